@@ -1,0 +1,88 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Signal } from '../hub/signals';
+import type { Database, Sql, Write } from './database';
+import type { Tables } from './tables';
+
+/** Bounds how long one commit holds the event loop. */
+const mostWritesPerCommit = 64;
+
+interface WaitingWrite {
+  /** Does the work and returns what to call once it is on disk. */
+  run: (db: Sql, signals: Signal[]) => Promise<() => void>;
+  fail: (error: unknown) => void;
+}
+
+/** Writes that arrive together share one sync to disk, each inside its own savepoint. */
+export function openSqlite(file: string): Database {
+  const connection = new Sqlite(file);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: (sql) => connection.prepare(sql),
+  });
+  const prepare = (sql: string) => statements.memo(sql);
+  const db = new Kysely<Tables>({
+    dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }),
+  });
+  const listeners: ((signals: Signal[]) => void)[] = [];
+  const waiting: WaitingWrite[] = [];
+
+  async function runInSavepoint(held: Sql, write: WaitingWrite, committed: Signal[]) {
+    const signals: Signal[] = [];
+    prepare('savepoint write').run();
+    try {
+      const confirm = await write.run(held, signals);
+      for (const signal of signals) committed.push(signal);
+      return confirm;
+    } catch (error) {
+      // A full disk rolls the whole transaction back, and with it the other writes.
+      if (!connection.inTransaction) throw error;
+      prepare('rollback to write').run();
+      return () => write.fail(error);
+    } finally {
+      if (connection.inTransaction) prepare('release write').run();
+    }
+  }
+
+  async function commitTogether(held: Sql, writes: WaitingWrite[]) {
+    const signals: Signal[] = [];
+    const answers: (() => void)[] = [];
+    try {
+      prepare('begin immediate').run();
+      for (const write of writes) answers.push(await runInSavepoint(held, write, signals));
+      prepare('commit').run();
+    } catch (error) {
+      if (connection.inTransaction) prepare('rollback').run();
+      for (const write of writes) write.fail(error);
+      return;
+    }
+    for (const answer of answers) answer();
+    for (const listener of listeners) listener(signals);
+  }
+
+  function commitWaiting() {
+    const writes = waiting.splice(0, mostWritesPerCommit);
+    if (waiting.length > 0) setImmediate(commitWaiting);
+    // Holding the connection keeps reads from seeing what is not yet committed.
+    void db.connection().execute((held) => commitTogether(held, writes));
+  }
+
+  return {
+    db,
+    write: <Result>(work: Write<Result>) =>
+      new Promise<Result>((resolve, fail) => {
+        const run: WaitingWrite['run'] = async (held, signals) => {
+          const result = await work(held, signals);
+          return () => resolve(result);
+        };
+        if (waiting.push({ run, fail }) === 1) setImmediate(commitWaiting);
+      }),
+    listen: (listener) => void listeners.push(listener),
+    close: () => db.destroy(),
+  };
+}

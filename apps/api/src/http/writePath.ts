@@ -1,0 +1,78 @@
+import type { Capability } from '@ttpm/domain/permissions';
+import { Refusal } from '@ttpm/domain/refusal';
+import { sql } from 'kysely';
+import type { Caller } from '../accounts/signer';
+import type { Sql } from '../database/database';
+import type { Services } from '../services';
+import { admit } from './actor';
+import type { ReadContext, WriteContext } from './context';
+import { notFound } from './errors';
+
+export interface WriteRequest {
+  caller: Caller;
+  capability: Capability;
+  /** Present when the request brought an `Idempotency-Key`. */
+  repeatable?: { key: string; route: string };
+  locate: (db: Sql) => string | undefined | Promise<string | undefined>;
+  recheck?: (context: ReadContext) => Promise<unknown>;
+  /** Does the work and returns the answer as JSON. */
+  run: (context: WriteContext) => Promise<string>;
+}
+
+/** Lines up a workspace's writes: on PostgreSQL the next one waits here until this one ends. */
+export async function lockWorkspace(db: Sql, workspaceId: string): Promise<void> {
+  await db
+    .updateTable('workspaces')
+    .set({ revision: sql`revision + 1` })
+    .where('id', '=', workspaceId)
+    .execute();
+}
+
+async function findStoredReply(db: Sql, { caller, repeatable }: WriteRequest) {
+  if (!repeatable) return undefined;
+  return db
+    .selectFrom('storedReplies')
+    .select(['workspaceId', 'body'])
+    .where('userId', '=', caller.userId)
+    .where('key', '=', repeatable.key)
+    .where('route', '=', repeatable.route)
+    .executeTakeFirst();
+}
+
+/** The one way in which a signed-in caller changes anything. Returns the answer as JSON. */
+export async function runWrite(services: Services, request: WriteRequest): Promise<string> {
+  const { caller, capability, repeatable } = request;
+  const afterCommit: WriteContext['afterCommit'] = [];
+
+  const answer = await services.database.write(async (db, signals) => {
+    // A repeated deletion has no record left to find its workspace by.
+    const workspaceId =
+      (await request.locate(db)) ?? (await findStoredReply(db, request))?.workspaceId;
+    if (!workspaceId) throw notFound();
+    await lockWorkspace(db, workspaceId);
+    const actor = await admit(db, caller, workspaceId, capability);
+    const now = new Date(services.clock()).toISOString();
+
+    const stored = await findStoredReply(db, request);
+    if (stored) {
+      if (stored.workspaceId !== workspaceId) {
+        throw new Refusal('key_in_use', 'That Idempotency-Key was used in another workspace.');
+      }
+      await request.recheck?.({ db, actor, now });
+      if (stored.body) return stored.body;
+      throw new Refusal('already_applied', 'This change was already made.');
+    }
+
+    const body = await request.run({ db, actor, now, signals, afterCommit });
+    if (repeatable) {
+      await db
+        .insertInto('storedReplies')
+        .values({ ...repeatable, userId: caller.userId, workspaceId, body, createdAt: now })
+        .execute();
+    }
+    return body;
+  });
+
+  for (const task of afterCommit) await task(services);
+  return answer;
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import type { NewOrganization, Organization } from '@ttpm/domain/organizations/schemas';
+import { dateIn } from '@ttpm/domain/zones';
+import { readUser } from '../accounts/users';
+import type { WriteContext } from '../http/context';
+import { addMember } from './members';
+import { readOrganization, workspaceDefaults } from './workspaces';
+
+export async function createOrganization(
+  { db, actor, now, signals }: WriteContext,
+  input: NewOrganization,
+): Promise<Organization> {
+  const { id: userId, email, name } = await readUser(db, actor.userId);
+  const orgId = randomUUID();
+  await db
+    .insertInto('workspaces')
+    .values({
+      ...workspaceDefaults,
+      ...input,
+      id: orgId,
+      kind: 'organization',
+      ownerId: userId,
+      createdAt: now,
+    })
+    .execute();
+  await addMember(
+    db,
+    {
+      orgId,
+      userId,
+      inviteEmail: email,
+      name: name || email.replace(/@.*/, ''),
+      role: 'owner',
+      status: 'active',
+    },
+    now,
+    dateIn(now, input.timeZone),
+  );
+  signals.push({ type: 'accessChanged', userId });
+  return readOrganization(db, orgId);
+}

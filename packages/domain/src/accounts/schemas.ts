@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { email, requiredText, timeZone } from '../fields';
+import { toAsciiDigits } from '../text';
+
+export const language = z.enum(['en', 'ar']);
+export type Language = z.infer<typeof language>;
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  /** Empty until the person, or an invite, gives one. */
+  name: z.string(),
+  phone: z.string().nullable(),
+  timeZone: z.string(),
+  createdAt: z.string(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const codeRequest = z.object({ email, language: language.default('en') });
+
+/** What a client may say about itself when it signs in, whichever way it does. */
+export const signInOptions = z.object({
+  /** Asks for the refresh token as an HttpOnly cookie instead of in the reply. */
+  useCookie: z.boolean().optional(),
+  deviceName: requiredText(100).optional(),
+});
+export type SignInOptions = z.infer<typeof signInOptions>;
+
+export const codeVerification = signInOptions.extend({
+  email,
+  code: z
+    .string()
+    .max(40)
+    .overwrite((typed) => toAsciiDigits(typed).replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, 'not_a_code'),
+});
+
+export const refreshRequest = z.object({ refreshToken: z.string().max(200).optional() });
+
+export const tokensSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().optional(),
+  user: userSchema,
+});
+export type Tokens = z.infer<typeof tokensSchema>;
+
+export const accountChanges = z.object({ name: requiredText(100), timeZone }).partial();

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { currencyCode, email, id, requiredText, timeZone } from '../fields';
+import { roles } from '../permissions';
+import { language } from '../accounts/schemas';
+
+export const organizationSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  baseCurrency: z.literal('USD'),
+  localCurrency: z.string(),
+  timeZone: z.string(),
+  weekend: z.array(z.number()),
+  invoicePrefix: z.string(),
+  ownerId: z.string(),
+  createdAt: z.string(),
+  version: z.number(),
+});
+export type Organization = z.infer<typeof organizationSchema>;
+
+export const newOrganization = z.object({
+  name: requiredText(100),
+  localCurrency: currencyCode.default('IQD'),
+  timeZone: timeZone.default('Asia/Baghdad'),
+});
+export type NewOrganization = z.infer<typeof newOrganization>;
+
+/** A workspace as one person sees it. The personal one has the user's id. */
+export const workspaceSchema = z.object({
+  id: z.string(),
+  kind: z.enum(['personal', 'organization']),
+  name: z.string(),
+  role: z.enum([...roles, 'personal']),
+  employeeId: z.string().nullable(),
+  timeZone: z.string(),
+  localCurrency: z.string(),
+  weekend: z.array(z.number()),
+});
+export type Workspace = z.infer<typeof workspaceSchema>;
+
+export const grantableRole = z.enum(roles).exclude(['owner']);
+
+export const newInvite = z.object({
+  orgId: id,
+  email,
+  name: requiredText(100),
+  role: grantableRole,
+  language: language.default('en'),
+});
+export type NewInvite = z.infer<typeof newInvite>;
+
+export const membershipSchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  orgName: z.string(),
+  userId: z.string().nullable(),
+  employeeId: z.string(),
+  name: z.string(),
+  inviteEmail: z.string(),
+  role: z.enum(roles),
+  status: z.enum(['invited', 'active', 'removed']),
+  version: z.number(),
+});
+export type Membership = z.infer<typeof membershipSchema>;
+
+/** What managers may know of a colleague: no pay and no contact details. */
+export const personSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  jobTitle: z.string(),
+  status: membershipSchema.shape.status,
+});
+export type Person = z.infer<typeof personSchema>;

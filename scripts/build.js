@@ -1,0 +1,61 @@
+// Brings dist/ up to date: the server in dist/server and the app's web build in dist/web.
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzipSync } from 'node:zlib';
+import { expoEnv, install, root, run, whenStale } from './lib/prepare.js';
+
+const shared = ['package-lock.json', 'packages/domain/src', 'scripts/build.js'];
+
+async function buildServer() {
+  const { build } = await import('esbuild');
+  rmSync(join(root, 'dist/server'), { recursive: true, force: true });
+  await build({
+    absWorkingDir: root,
+    entryPoints: ['apps/api/src/main.ts'],
+    outdir: 'dist/server',
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: ['better-sqlite3', 'pg-native'],
+    // The bundled CommonJS packages still call `require` for Node's own modules.
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
+  });
+}
+
+async function compress(file) {
+  const content = readFileSync(file);
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+  writeFileSync(`${file}.br`, await promisify(brotliCompress)(content, { params }));
+}
+
+async function buildWeb() {
+  const output = join(root, 'dist/web');
+  run('npx expo export --platform web --output-dir ../../dist/web', {
+    cwd: join(root, 'apps/mobile'),
+    env: { ...expoEnv, CI: '1' },
+  });
+  const files = readdirSync(output, { recursive: true }).filter((file) =>
+    /\.(js|css|ttf)$/.test(file),
+  );
+  await Promise.all(files.map((file) => compress(join(output, file))));
+}
+
+await install();
+await whenStale(
+  { message: 'Building the server…', stamp: 'dist/.server', sources: [...shared, 'apps/api/src'] },
+  buildServer,
+);
+await whenStale(
+  {
+    message: 'Building the web app (about a minute)…',
+    stamp: 'dist/.web',
+    sources: [...shared, 'apps/mobile'],
+  },
+  buildWeb,
+);

@@ -1,0 +1,21 @@
+import { defineConfig } from 'vitest/config';
+
+const onDatabase = (name) => ({
+  test: {
+    name,
+    include: ['apps/api/**/*.test.ts'],
+    env: { TEST_DATABASE: name },
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'domain', include: ['packages/domain/**/*.test.ts'], testTimeout: 30_000 } },
+      onDatabase('sqlite'),
+      onDatabase('postgres'),
+    ],
+  },
+});

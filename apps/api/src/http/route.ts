@@ -3,6 +3,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Caller } from '../accounts/signer';
 import type { Services } from '../services';
+import type { Settings } from '../settings';
 import { admit } from './actor';
 import type { ReadContext, WriteContext } from './context';
 import { malformed, notFound, notSignedIn } from './errors';
@@ -32,7 +33,11 @@ export interface Route extends Shape {
 interface Guarded<Params, Input, Reply, Context> extends Shape<Params, Input, Reply> {
   needs: Capability;
   workspace: Locate<NoInfer<Params & Input>>;
-  run(context: Context, input: NoInfer<Params & Input>): Promise<NoInfer<Reply>>;
+  run(
+    context: Context,
+    input: NoInfer<Params & Input>,
+    settings: Settings,
+  ): Promise<NoInfer<Reply>>;
 }
 
 export const takesBody = (method: string) => method !== 'GET' && method !== 'DELETE';
@@ -67,14 +72,14 @@ export function query<Params, Input, Reply>(
   return {
     ...route,
     method: 'GET',
-    async handle({ database: { db }, clock }, request) {
+    async handle({ database: { db }, clock, settings }, request) {
       const caller = callerOf(request);
       const input = inputOf<Params & Input>(request);
       const workspaceId = await route.workspace(input, db, caller);
       if (!workspaceId) throw notFound();
       const actor = await admit(db, caller, workspaceId, route.needs);
       const now = new Date(clock()).toISOString();
-      return toJson(route.reply, await route.run({ db, actor, now }, input));
+      return toJson(route.reply, await route.run({ db, actor, now }, input, settings));
     },
   };
 }
@@ -100,7 +105,8 @@ export function command<Params, Input, Reply>(
         repeatable: route.endsWorkspace ? undefined : repeatableOf(request),
         locate: (db) => route.workspace(input, db, caller),
         recheck: async (context) => route.recheck?.(context, input),
-        run: async (context) => toJson(route.reply, await route.run(context, input)),
+        run: async (context) =>
+          toJson(route.reply, await route.run(context, input, services.settings)),
       });
     },
   };

@@ -1,1 +1,8 @@
-export type LeaveTables = Record<never, never>;
+import type { LeaveRequest } from '@ttpm/domain/leave/schemas';
+
+export interface LeaveTables {
+  leaveRequests: Omit<LeaveRequest, 'employeeName' | 'reviewerName'> & {
+    /** A JSON array of the working days taken. Approval fixes them for good. */
+    countedDates: string;
+  };
+}

@@ -1,0 +1,87 @@
+import type { ShiftInForce, WorkCalendar } from '@ttpm/domain/schedule/schemas';
+import type { Sql } from '../database/database';
+import type { ReadContext } from '../http/context';
+
+interface Dated {
+  startsOn: string;
+}
+
+type Period = WorkCalendar['periods'][number];
+
+/** Of rows in date order, those in force at any time from one date until before another. */
+function inForce<Row extends Dated>(rows: Row[], from: string, until?: string): Row[] {
+  const overlapping = rows.filter((row, index) => {
+    const next = rows[index + 1];
+    return (!next || next.startsOn > from) && (!until || row.startsOn < until);
+  });
+  return overlapping.map((row) => (row.startsOn < from ? { ...row, startsOn: from } : row));
+}
+
+function append<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
+async function loadShiftPeriods(db: Sql, orgId: string, to: string) {
+  const rows = await db
+    .selectFrom('shifts')
+    .innerJoin('shiftHours', 'shiftHours.shiftId', 'shifts.id')
+    .select(['id', 'name', 'startsOn', 'start', 'end', 'graceMinutes', 'workingDays'])
+    .where('orgId', '=', orgId)
+    .where('startsOn', '<=', to)
+    .orderBy('startsOn')
+    .execute();
+  const byShift = new Map<string, Period[]>();
+  for (const { startsOn, workingDays, ...row } of rows) {
+    const shift: ShiftInForce = { ...row, workingDays: JSON.parse(workingDays) as number[] };
+    append(byShift, shift.id, { startsOn, shift });
+  }
+  return byShift;
+}
+
+/**
+ * Loads the work calendars of a whole organization, or of the one person named, in three queries at
+ * most. The result gives a person's calendar by Employee id.
+ */
+export async function loadWorkCalendars(
+  { db, actor }: ReadContext,
+  { from, to, employeeId }: { from: string; to: string; employeeId?: string },
+): Promise<(employeeId: string) => WorkCalendar> {
+  const { workspaceId: orgId, weekend } = actor;
+  const holidayRows = await db
+    .selectFrom('holidays')
+    .select(['date', 'name'])
+    .where('orgId', '=', orgId)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .execute();
+  const holidays = Object.fromEntries(holidayRows.map(({ date, name }) => [date, name]));
+
+  const assignments = await db
+    .selectFrom('shiftAssignments')
+    .select(['employeeId', 'startsOn', 'shiftId'])
+    .where((where) => where.and(employeeId ? { employeeId, orgId } : { orgId }))
+    .where('startsOn', '<=', to)
+    .orderBy('startsOn')
+    .execute();
+  const byEmployee = new Map<string, typeof assignments>();
+  for (const assignment of assignments) append(byEmployee, assignment.employeeId, assignment);
+  const byShift = assignments.length > 0 ? await loadShiftPeriods(db, orgId, to) : undefined;
+
+  return (id) => {
+    const own = inForce(byEmployee.get(id) ?? [], from);
+    const periods = own.flatMap(({ startsOn, shiftId }, index) => {
+      if (!shiftId) return [{ startsOn, shift: null }];
+      return inForce(byShift?.get(shiftId) ?? [], startsOn, own[index + 1]?.startsOn);
+    });
+    return { weekend, holidays, periods };
+  };
+}
+
+export async function loadWorkCalendar(
+  context: ReadContext,
+  range: { from: string; to: string; employeeId: string },
+): Promise<WorkCalendar> {
+  return (await loadWorkCalendars(context, range))(range.employeeId);
+}

@@ -1,0 +1,59 @@
+import { countShifts } from '@ttpm/domain/projects/progress';
+import type { Task } from '@ttpm/domain/tasks/schemas';
+import { dateIn } from '@ttpm/domain/zones';
+import type { WriteContext } from '../http/context';
+
+// A project's counts are kept as its tasks change, so that listing projects reads no tasks for them.
+
+const peopleShown = 4;
+
+export async function recountPeople({ db, actor }: WriteContext, projectId: string): Promise<void> {
+  const people = await db
+    .selectFrom('tasks')
+    .select('assigneeId')
+    .where('projectId', '=', projectId)
+    .where('workspaceId', '=', actor.workspaceId)
+    .where('archived', '=', 0)
+    .groupBy('assigneeId')
+    .orderBy(({ fn }) => fn.countAll(), 'desc')
+    .orderBy('assigneeId')
+    .execute();
+  const ids = people.flatMap(({ assigneeId }) => assigneeId ?? []);
+  await db
+    .updateTable('projects')
+    .set({ peopleIds: JSON.stringify(ids.slice(0, peopleShown)), peopleCount: ids.length })
+    .where('id', '=', projectId)
+    .execute();
+}
+
+/** Call once the task's row is written. Creation has no before, and deletion no after. */
+export async function countTaskChange(
+  context: WriteContext,
+  before: Task | undefined,
+  after: Task | undefined,
+): Promise<void> {
+  const { db, actor, now } = context;
+  for (const [projectId, shift] of countShifts(before, after)) {
+    const assigned = Boolean(before?.assigneeId ?? after?.assigneeId);
+    if (assigned && (shift.total !== 0 || before?.assigneeId !== after?.assigneeId)) {
+      await recountPeople(context, projectId);
+    }
+    if (Object.values(shift).every((step) => step === 0)) continue;
+    const counts = await db
+      .updateTable('projects')
+      .set((column) => ({
+        total: column('total', '+', shift.total),
+        done: column('done', '+', shift.done),
+        inProgress: column('inProgress', '+', shift.inProgress),
+      }))
+      .where('id', '=', projectId)
+      .returning(['total', 'done'])
+      .executeTakeFirstOrThrow();
+    if (shift.total === 0 && shift.done === 0) continue;
+    await db
+      .insertInto('projectDays')
+      .values({ ...counts, projectId, date: dateIn(now, actor.timeZone) })
+      .onConflict((day) => day.columns(['projectId', 'date']).doUpdateSet(counts))
+      .execute();
+  }
+}

@@ -1,0 +1,88 @@
+import { addDays } from '@ttpm/domain/calendar';
+import type { Page, PageQuery } from '@ttpm/domain/fields';
+import { burnUp, progressOf } from '@ttpm/domain/projects/progress';
+import type { Project, ProjectDay } from '@ttpm/domain/projects/schemas';
+import { firstUndatedUrgency, urgencyDueAt } from '@ttpm/domain/tasks/listing';
+import { dateIn } from '@ttpm/domain/zones';
+import type { ExpressionBuilder } from 'kysely';
+import { mapPage, readPage } from '../database/paging';
+import type { Tables } from '../database/tables';
+import type { ReadContext } from '../http/context';
+import { notFound } from '../http/errors';
+
+const countedTasks = (project: ExpressionBuilder<Tables, 'projects'>) =>
+  project
+    .selectFrom('tasks')
+    .whereRef('tasks.projectId', '=', 'projects.id')
+    .whereRef('tasks.workspaceId', '=', 'projects.orgId')
+    .where('tasks.archived', '=', 0);
+
+/** What depends on the clock can't be kept, and comes from two short ranges of an index. */
+function selectProjects({ db, actor, now }: ReadContext) {
+  return db
+    .selectFrom('projects')
+    .selectAll()
+    .select((project) => [
+      countedTasks(project)
+        .where('urgency', '<', urgencyDueAt(now))
+        .select(({ fn }) => fn.countAll<number>().as('count'))
+        .$asScalar()
+        .$notNull()
+        .as('overdue'),
+      countedTasks(project)
+        .where('urgency', '>=', urgencyDueAt(now))
+        .where('urgency', '<', firstUndatedUrgency)
+        .orderBy('urgency')
+        .limit(1)
+        .select('dueAt')
+        .as('nextDueAt'),
+    ])
+    .where('orgId', '=', actor.workspaceId);
+}
+
+function toProject(row: Tables['projects'] & Pick<Project, 'overdue' | 'nextDueAt'>): Project {
+  return {
+    ...row,
+    archived: row.archived === 1,
+    peopleIds: JSON.parse(row.peopleIds) as string[],
+    progress: progressOf(row),
+  };
+}
+
+export async function readProject(context: ReadContext, { id }: { id: string }): Promise<Project> {
+  return toProject(
+    await selectProjects(context).where('id', '=', id).executeTakeFirstOrThrow(notFound),
+  );
+}
+
+export async function listProjects(
+  context: ReadContext,
+  { archived, ...paging }: PageQuery & { archived?: boolean },
+): Promise<Page<Project>> {
+  let rows = selectProjects(context);
+  if (archived !== undefined) rows = rows.where('archived', '=', Number(archived));
+  return mapPage(await readPage(rows, paging, ['name', 'id']), toProject);
+}
+
+/** Daily counts up to today, from no earlier than the day before the project began. */
+export async function readHistory(
+  context: ReadContext,
+  { id, days }: { id: string; days: number },
+): Promise<ProjectDay[]> {
+  const { db, actor, now } = context;
+  const { createdAt } = await readProject(context, { id });
+  const today = dateIn(now, actor.timeZone);
+  const [eve, earliest] = [
+    addDays(dateIn(createdAt, actor.timeZone), -1),
+    addDays(today, 1 - days),
+  ];
+  // With at most one row a day, these reach the last row before the first day shown.
+  const recorded = await db
+    .selectFrom('projectDays')
+    .select(['date', 'total', 'done'])
+    .where('projectId', '=', id)
+    .orderBy('date', 'desc')
+    .limit(days + 1)
+    .execute();
+  return burnUp(recorded.reverse(), eve > earliest ? eve : earliest, today);
+}

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import type { Page, PageQuery } from '@ttpm/domain/fields';
+import type { Activity, Task } from '@ttpm/domain/tasks/schemas';
+import { mapPage, readPage } from '../database/paging';
+import type { ReadContext, WriteContext } from '../http/context';
+
+type Entry = { task: Task } & Pick<Activity, 'kind'> &
+  Partial<Pick<Activity, 'id' | 'text' | 'changes'>>;
+
+/** Keeps one statement under both databases' limits on parameters. */
+const mostRowsPerInsert = 1000;
+
+/** Adds to the feeds of team tasks. Personal tasks have none. */
+export async function recordActivity(
+  { db, actor, now }: WriteContext,
+  entries: Entry[],
+): Promise<void> {
+  const authorId = actor.employeeId;
+  if (!authorId) return;
+  const rows = entries.map(({ id = randomUUID(), task, kind, text = '', changes = {} }) => ({
+    id,
+    taskId: task.id,
+    projectId: task.projectId,
+    authorId,
+    kind,
+    text,
+    changes: JSON.stringify(changes),
+    // A comment follows the version that it was made on.
+    position: `${now}${String(task.version).padStart(10, '0')}${Number(kind === 'comment')}`,
+    createdAt: now,
+  }));
+  while (rows.length > 0) {
+    await db.insertInto('taskActivity').values(rows.splice(0, mostRowsPerInsert)).execute();
+  }
+}
+
+/** The feed of one task or one project, newest first. */
+export async function listActivity(
+  { db }: ReadContext,
+  of: 'taskId' | 'projectId',
+  { id, ...paging }: PageQuery & { id: string },
+): Promise<Page<Activity>> {
+  const rows = db
+    .selectFrom('taskActivity')
+    .innerJoin('tasks', 'tasks.id', 'taskActivity.taskId')
+    .innerJoin('employees', 'employees.id', 'taskActivity.authorId')
+    .selectAll('taskActivity')
+    .select(['tasks.title as taskTitle', 'employees.name as authorName'])
+    .where(`taskActivity.${of}`, '=', id);
+  return mapPage(await readPage(rows, paging, ['position', 'taskActivity.id'], 'desc'), (row) => ({
+    ...row,
+    changes: JSON.parse(row.changes) as Activity['changes'],
+  }));
+}
+
+export async function commentersOn({ db }: ReadContext, task: Task): Promise<string[]> {
+  const rows = await db
+    .selectFrom('taskActivity')
+    .select('authorId')
+    .distinct()
+    .where('taskId', '=', task.id)
+    .where('kind', '=', 'comment')
+    .execute();
+  return rows.map(({ authorId }) => authorId);
+}

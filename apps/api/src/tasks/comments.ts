@@ -1,0 +1,51 @@
+import type { Deleted } from '@ttpm/domain/fields';
+import type { Activity, NewComment } from '@ttpm/domain/tasks/schemas';
+import { claimId } from '../database/ids';
+import { ownEmployeeId } from '../http/actor';
+import { announce, type WriteContext } from '../http/context';
+import { forbidden, notFound } from '../http/errors';
+import { commentersOn, recordActivity } from './activity';
+import { notifyReaders, readersOf } from './events';
+import { readTask } from './queries';
+
+/** A comment is no change to the task, so the version stays and nobody's edit goes stale. */
+export async function addComment(
+  context: WriteContext,
+  { taskId, text, ...input }: NewComment & { taskId: string },
+): Promise<Activity> {
+  const { db, actor, now } = context;
+  const task = await readTask(context, { id: taskId });
+  const id = await claimId(db, 'taskActivity', input.id);
+  const comment = { id, kind: 'comment', text, changes: {} } as const;
+  const involved = [task.assigneeId, task.creatorId, ...(await commentersOn(context, task))];
+  await recordActivity(context, [{ ...comment, task }]);
+  await notifyReaders(context, task, 'task_commented', involved);
+  announce(context, 'comments', readersOf(task));
+  return {
+    ...comment,
+    taskId: task.id,
+    taskTitle: task.title,
+    authorId: ownEmployeeId(actor),
+    authorName: actor.name,
+    createdAt: now,
+  };
+}
+
+export async function deleteComment(
+  context: WriteContext,
+  { id, taskId }: { id: string; taskId: string },
+): Promise<Deleted> {
+  const { db, actor } = context;
+  const task = await readTask(context, { id: taskId });
+  const { authorId } = await db
+    .selectFrom('taskActivity')
+    .select('authorId')
+    .where('id', '=', id)
+    .where('taskId', '=', task.id)
+    .where('kind', '=', 'comment')
+    .executeTakeFirstOrThrow(notFound);
+  if (authorId !== actor.employeeId) throw forbidden();
+  await db.deleteFrom('taskActivity').where('id', '=', id).execute();
+  announce(context, 'comments', readersOf(task));
+  return { id, deleted: true };
+}

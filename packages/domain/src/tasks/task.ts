@@ -1,0 +1,66 @@
+import { Refusal } from '../refusal';
+import type { NewTask, Task, TaskChanges } from './schemas';
+
+export const statuses = ['todo', 'in_progress', 'done'] as const;
+export const priorities = ['low', 'normal', 'high'] as const;
+export const repeats = ['none', 'daily', 'weekly', 'monthly'] as const;
+
+export type Status = (typeof statuses)[number];
+
+/** Ticking a task that was never started passes through both steps at once. */
+export const movesFrom: Record<Status, Status[]> = {
+  todo: ['in_progress', 'done'],
+  in_progress: ['done'],
+  done: ['todo'],
+};
+
+export function isOverdue({ status, dueAt }: Pick<Task, 'status' | 'dueAt'>, now: string): boolean {
+  return status !== 'done' && dueAt !== null && dueAt < now;
+}
+
+export function checkStatusMove(task: Task, { status, archived }: TaskChanges): void {
+  if (!status || status === task.status) return;
+  if (task.archived && archived !== false) {
+    throw new Refusal('task_archived', 'Restore this task before changing its status.');
+  }
+  if (!movesFrom[task.status].includes(status)) {
+    throw new Refusal('status_move_refused', `A task can't go from ${task.status} to ${status}.`);
+  }
+}
+
+/** The names that go with a changed `projectId` or `assigneeId`. */
+export type TaskNames = Partial<Pick<Task, 'projectName' | 'assigneeName'>>;
+
+/** The task after an edit. The version is the server's to raise. */
+export function applyTaskChanges(task: Task, changes: TaskChanges & TaskNames, now: string): Task {
+  const changed = { ...task, ...changes, updatedAt: now };
+  const completedAt = changed.status === 'done' ? (task.completedAt ?? now) : null;
+  return { ...changed, completedAt };
+}
+
+export function draftTask(
+  { id, workspaceId, ...fields }: NewTask & TaskNames & { id: string },
+  now: string,
+): Task {
+  const blank: Task = {
+    id,
+    workspaceId,
+    projectId: null,
+    projectName: null,
+    assigneeId: null,
+    assigneeName: null,
+    title: '',
+    notes: '',
+    dueAt: null,
+    reminderMinutes: null,
+    repeat: 'none',
+    priority: 'normal',
+    status: 'todo',
+    archived: false,
+    completedAt: null,
+    createdAt: now,
+    updatedAt: now,
+    version: 1,
+  };
+  return applyTaskChanges(blank, fields, now);
+}

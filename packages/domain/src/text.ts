@@ -17,6 +17,7 @@ export function foldForSearch(text: string): string {
     .replaceAll('\u0640', '')
     .replace(/[ىیةکٱ]/g, (letter) => letterVariants[letter] ?? letter)
     .toLowerCase()
+    .replaceAll('ς', 'σ')
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -17,6 +17,12 @@ export async function sendCode(services: Services, email: string, language: Lang
   const code = String(randomInt(1_000_000)).padStart(6, '0');
 
   await database.write(async (db) => {
+    // Requests take turns here. Side by side, each would miss the others and pass the limit.
+    await db
+      .updateTable('secrets')
+      .set({ name: 'signing' })
+      .where('name', '=', 'signing')
+      .execute();
     const recent = await db
       .updateTable('signInCodes')
       .set({ triesLeft: 0 })

@@ -2,15 +2,19 @@ import {
   accountChanges,
   codeRequest,
   codeVerification,
+  deviceSchema,
   refreshRequest,
   tokensSchema,
   userSchema,
 } from '@ttpm/domain/accounts/schemas';
-import { okSchema } from '@ttpm/domain/fields';
+import { byId, deletedSchema, okSchema, pageOf, pageQuery } from '@ttpm/domain/fields';
 import { ownWorkspace } from '../http/locate';
 import { command, publicRoute, query } from '../http/route';
 import { sendCode, spendCode } from './codes';
 import { clearCookie, deliverTokens, readCookie } from './cookie';
+import { deleteAccount } from './deleteAccount';
+import { listDevices, signDeviceOut } from './devices';
+import { passkeyRoutes } from './passkeys/routes';
 import { endSession, openSession, readRefreshToken, refreshSession } from './sessions';
 import { ensureUser, readUser, updateAccount } from './users';
 
@@ -81,4 +85,34 @@ export const accountRoutes = [
     reply: userSchema,
     run: updateAccount,
   }),
+  command({
+    method: 'DELETE',
+    url: '/account',
+    summary: "Delete the caller's account and personal workspace",
+    needs: 'ownTasks',
+    workspace: ownWorkspace,
+    reply: deletedSchema,
+    endsWorkspace: true,
+    run: deleteAccount,
+  }),
+  query({
+    url: '/sessions',
+    summary: 'The devices on which the caller is signed in',
+    needs: 'ownTasks',
+    workspace: ownWorkspace,
+    input: pageQuery,
+    reply: pageOf(deviceSchema),
+    run: listDevices,
+  }),
+  command({
+    method: 'DELETE',
+    url: '/sessions/:id',
+    summary: "Sign one of the caller's devices out",
+    needs: 'ownTasks',
+    workspace: ownWorkspace,
+    params: byId,
+    reply: deletedSchema,
+    run: signDeviceOut,
+  }),
+  ...passkeyRoutes,
 ];

@@ -11,4 +11,16 @@ export interface AccountTables {
     createdAt: string;
     refreshedAt: string;
   };
+  passkeys: {
+    id: string;
+    userId: string;
+    credentialId: string;
+    publicKey: string;
+    /** The device's count of signatures, which gives a cloned key away. Synced passkeys keep it at 0. */
+    counter: number;
+    name: string;
+    createdAt: string;
+    usedAt: string | null;
+  };
+  passkeyChallenges: { challenge: string; purpose: string; createdAt: string };
 }

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import type { accountChanges, User } from '@ttpm/domain/accounts/schemas';
-import type { z } from 'zod';
+import type { AccountChanges, User } from '@ttpm/domain/accounts/schemas';
 import type { Sql } from '../database/database';
 import { announce, type WriteContext } from '../http/context';
+import { inEachOrganization } from '../organizations/ownMemberships';
 import { workspaceDefaults } from '../organizations/workspaces';
 
 export function readUser(db: Sql, userId: string): Promise<User> {
   return db
     .selectFrom('users')
     .innerJoin('workspaces', 'workspaces.id', 'users.id')
+    .leftJoin('photos', 'photos.userId', 'users.id')
+    .select('photos.id as photoId')
     .select(['users.id', 'email', 'users.name', 'phone', 'timeZone', 'users.createdAt'])
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow();
@@ -39,16 +41,40 @@ export async function ensureUser(db: Sql, email: string, now: string): Promise<s
   return id;
 }
 
+/** Shows a changed profile on the caller's devices and, under any new name, to their colleagues. */
+export async function shareProfile(context: WriteContext, newName?: string): Promise<User> {
+  const { db, actor } = context;
+  const user = await readUser(db, actor.userId);
+  announce(context, 'account', { holding: 'ownTasks' });
+  await inEachOrganization(context, user.email, async (inside, { status, employeeId }) => {
+    if (status !== 'active') return;
+    if (newName) {
+      await db
+        .updateTable('employees')
+        .set((column) => ({ name: newName, version: column('version', '+', 1) }))
+        .where('id', '=', employeeId)
+        .execute();
+    }
+    announce(inside, 'people', { holding: 'seeColleagues', employeeIds: [employeeId] });
+  });
+  return user;
+}
+
 export async function updateAccount(
   context: WriteContext,
-  { name, timeZone }: z.infer<typeof accountChanges>,
+  { timeZone, ...profile }: AccountChanges,
 ): Promise<User> {
   const { db, actor } = context;
-  if (name) await db.updateTable('users').set({ name }).where('id', '=', actor.userId).execute();
   if (timeZone) {
     await db.updateTable('workspaces').set({ timeZone }).where('id', '=', actor.userId).execute();
     announce(context, 'workspaces', { holding: 'ownTasks' });
   }
-  announce(context, 'account', { holding: 'ownTasks' });
-  return readUser(db, actor.userId);
+  const current = await readUser(db, actor.userId);
+  const { name, phone } = { ...current, ...profile };
+  await db
+    .updateTable('users')
+    .set({ name, phone: phone || null })
+    .where('id', '=', actor.userId)
+    .execute();
+  return shareProfile(context, name === current.name ? undefined : name);
 }

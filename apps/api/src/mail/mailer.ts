@@ -1,3 +1,4 @@
+import { HttpError } from '../http/errors';
 import type { Settings } from '../settings';
 
 export interface Mail {
@@ -10,11 +11,24 @@ export interface Mail {
 
 export type Mailer = (mail: Mail) => Promise<void>;
 
+/** Someone is waiting on the sign-in screen, so a silent mail server soon counts as down. */
+const patienceMs = 10_000;
+
 export async function createMailer({ smtpUrl, mailFrom }: Settings): Promise<Mailer> {
   if (!smtpUrl) return async ({ terminalLine }) => console.log(terminalLine);
   const { createTransport } = await import('nodemailer');
-  const transport = createTransport(smtpUrl);
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: patienceMs,
+    greetingTimeout: patienceMs,
+    socketTimeout: patienceMs,
+  });
   return async ({ to, subject, text }) => {
-    await transport.sendMail({ from: mailFrom, to, subject, text });
+    try {
+      await transport.sendMail({ from: mailFrom, to, subject, text });
+    } catch (error) {
+      console.error(`Mail to ${to} was not sent: ${String(error)}`);
+      throw new HttpError(502, 'mail_failed', 'The mail could not be sent. Try again later.');
+    }
   };
 }

@@ -1,51 +1,38 @@
 import type { Membership, NewInvite } from '@ttpm/domain/organizations/schemas';
-import { grantableRoles } from '@ttpm/domain/permissions';
+import { mayGrant } from '@ttpm/domain/people/membership';
 import { Refusal } from '@ttpm/domain/refusal';
 import { dateIn } from '@ttpm/domain/zones';
 import { readUser } from '../accounts/users';
-import { announce, type ReadContext, type WriteContext } from '../http/context';
+import type { ReadContext, WriteContext } from '../http/context';
 import { forbidden, notFound } from '../http/errors';
-import { lockWorkspace } from '../http/writePath';
 import { inviteMail } from '../mail/messages';
+import { announceMembership, changeMembership } from './memberChanges';
 import { addMember, readMembership, selectMemberships } from './members';
-import { readOrganization } from './workspaces';
+import { enterOrganization } from './ownMemberships';
 
 /** Inviting an address again sends the mail again, and brings a removed member's record back. */
 export async function invite(context: WriteContext, input: NewInvite): Promise<Membership> {
-  const { db, actor, now, signals, afterCommit } = context;
+  const { db, actor, now, afterCommit } = context;
   const { orgId, email, name, role, language } = input;
   const earlier = await selectMemberships(db)
     .where('memberships.orgId', '=', orgId)
     .where('inviteEmail', '=', email)
     .executeTakeFirst();
 
-  const mayGrant = (granted: string) => grantableRoles(actor.role).some((own) => own === granted);
-  if (!mayGrant(role)) throw forbidden();
+  if (!mayGrant(actor.role, role)) throw forbidden();
   if (earlier?.status === 'active') {
     throw new Refusal('already_member', 'That person is already a member.');
   }
-  if (earlier?.status === 'invited' && !mayGrant(earlier.role)) throw forbidden();
+  if (earlier?.status === 'invited' && !mayGrant(actor.role, earlier.role)) throw forbidden();
 
   const invited = { role, status: 'invited' } as const;
-  if (earlier) {
-    await db
-      .updateTable('memberships')
-      .set({ ...invited, version: earlier.version + 1 })
-      .where('id', '=', earlier.id)
-      .execute();
-  }
+  if (earlier) await changeMembership(context, earlier, invited);
   const id =
     earlier?.id ??
     (await addMember(db, { ...invited, orgId, userId: null, inviteEmail: email, name }, now));
   const membership = await readMembership(db, id);
+  if (!earlier) await announceMembership(context, membership);
 
-  const user = await db
-    .selectFrom('users')
-    .select('id')
-    .where('email', '=', email)
-    .executeTakeFirst();
-  if (user) signals.push({ type: 'accessChanged', userId: user.id });
-  announce(context, 'people', { holding: 'seeColleagues' });
   afterCommit.push(({ mailer, settings }) =>
     mailer(inviteMail(email, language, membership.orgName, `${settings.publicUrl}/invite/${id}`)),
   );
@@ -65,20 +52,16 @@ export async function acceptInvite(
   context: WriteContext,
   { id }: { id: string },
 ): Promise<Membership> {
-  const { db, actor, now, signals } = context;
-  const { orgId } = await readMembership(db, id);
-  await lockWorkspace(db, orgId);
-  const invited = await readMembership(db, id);
+  const { db, actor, now } = context;
   const user = await readUser(db, actor.userId);
-  if (invited.inviteEmail !== user.email || invited.status === 'removed') throw notFound();
+  const entered = await enterOrganization(context, await readMembership(db, id));
+  if (entered?.member.inviteEmail !== user.email) throw notFound();
+  const { inside, member: invited } = entered;
+  if (invited.status === 'removed') throw notFound();
   if (invited.status === 'active') return invited;
 
-  const today = dateIn(now, (await readOrganization(db, orgId)).timeZone);
-  await db
-    .updateTable('memberships')
-    .set({ userId: user.id, status: 'active', version: invited.version + 1 })
-    .where('id', '=', id)
-    .execute();
+  const today = dateIn(now, inside.actor.timeZone);
+  await changeMembership(inside, invited, { userId: user.id, status: 'active' });
   await db
     .updateTable('employees')
     .set((column) => ({
@@ -91,10 +74,5 @@ export async function acceptInvite(
   if (!user.name) {
     await db.updateTable('users').set({ name: invited.name }).where('id', '=', user.id).execute();
   }
-
-  signals.push({ type: 'accessChanged', userId: user.id });
-  announce({ ...context, actor: { ...actor, workspaceId: orgId } }, 'people', {
-    holding: 'seeColleagues',
-  });
   return readMembership(db, id);
 }

@@ -13,6 +13,7 @@ import { command, query } from '../http/route';
 import { createOrganization } from './createOrganization';
 import { acceptInvite, invite, listOwnInvites } from './invites';
 import { selectPeople } from './members';
+import { settingsRoutes } from './settingsRoutes';
 import { listWorkspaces } from './workspaces';
 
 export const organizationRoutes = [
@@ -72,4 +73,5 @@ export const organizationRoutes = [
     run: ({ db }, input) =>
       readPage(selectPeople(db, input.orgId), input, ['name', 'employees.id']),
   }),
+  ...settingsRoutes,
 ];

@@ -1,1 +1,4 @@
-export type PeopleTables = Record<never, never>;
+export interface PeopleTables {
+  /** `uri` is the picture itself, as a data URI. */
+  photos: { id: string; userId: string; uri: string };
+}

@@ -11,6 +11,7 @@ export const userSchema = z.object({
   /** Empty until the person, or an invite, gives one. */
   name: z.string(),
   phone: z.string().nullable(),
+  photoId: z.string().nullable(),
   timeZone: z.string(),
   createdAt: z.string(),
 });
@@ -44,4 +45,24 @@ export const tokensSchema = z.object({
 });
 export type Tokens = z.infer<typeof tokensSchema>;
 
-export const accountChanges = z.object({ name: requiredText(100), timeZone }).partial();
+/** Keeps the digits and a leading plus of what was typed. Empty text removes the number. */
+export const phone = z
+  .string()
+  .max(40)
+  .overwrite((typed) => toAsciiDigits(typed).replace(/[\s().-]/g, ''))
+  .regex(/^(\+?\d{5,17})?$/, 'not_a_phone');
+
+export const accountChanges = z
+  .object({ name: requiredText(100), phone: phone.nullable(), timeZone })
+  .partial();
+export type AccountChanges = z.infer<typeof accountChanges>;
+
+/** A session, as its owner sees it. */
+export const deviceSchema = z.object({
+  id: z.string(),
+  deviceName: z.string().nullable(),
+  createdAt: z.string(),
+  refreshedAt: z.string(),
+  current: z.boolean(),
+});
+export type Device = z.infer<typeof deviceSchema>;

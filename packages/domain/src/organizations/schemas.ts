@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { currencyCode, email, id, requiredText, timeZone } from '../fields';
+import {
+  currencyCode,
+  email,
+  id,
+  requiredText,
+  text,
+  timeZone,
+  version,
+  weekdays,
+} from '../fields';
 import { roles } from '../permissions';
 import { language } from '../accounts/schemas';
 
@@ -23,6 +32,19 @@ export const newOrganization = z.object({
   timeZone: timeZone.default('Asia/Baghdad'),
 });
 export type NewOrganization = z.infer<typeof newOrganization>;
+
+export const organizationChanges = z
+  .object({
+    name: requiredText(100),
+    localCurrency: currencyCode,
+    timeZone,
+    weekend: weekdays.refine((days) => days.length < 7, 'no_working_day'),
+    // A prefix that ended in a digit could repeat an earlier number: A1 with 23, and A12 with 3.
+    invoicePrefix: text(12).regex(/^([\p{L}\d#/._-]*[\p{L}#/._-])?$/u, 'not_a_prefix'),
+    version,
+  })
+  .partial();
+export type OrganizationChanges = z.infer<typeof organizationChanges>;
 
 /** A workspace as one person sees it. The personal one has the user's id. */
 export const workspaceSchema = z.object({
@@ -61,6 +83,9 @@ export const membershipSchema = z.object({
   version: z.number(),
 });
 export type Membership = z.infer<typeof membershipSchema>;
+
+export const roleChange = z.object({ role: grantableRole, version: version.optional() });
+export type RoleChange = z.infer<typeof roleChange>;
 
 /** What managers may know of a colleague: no pay and no contact details. */
 export const personSchema = z.object({

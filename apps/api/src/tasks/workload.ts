@@ -8,7 +8,7 @@ import { selectPeople } from '../organizations/members';
 
 const idle = { open: 0, inProgress: 0, overdue: 0, doneInLastWeek: 0, nextDueAt: null };
 
-/** Reads one index range, the open and lately finished tasks, however many older ones there are. */
+/** Reads one index range a person, the open and lately finished tasks, however many older ones there are. */
 function selectLoads({ db, actor, now }: ReadContext) {
   const weekAgo = new Date(Date.parse(now) - 7 * dayMs).toISOString();
   return db
@@ -39,14 +39,19 @@ export async function listWorkload(context: ReadContext): Promise<Workload[]> {
     const load = await selectLoads(context).where('assigneeId', '=', employeeId).executeTakeFirst();
     return [{ ...idle, ...load, employeeId, name: actor.name }];
   }
-  const loads = new Map((await selectLoads(context).execute()).map((row) => [row.assigneeId, row]));
   const people = await selectPeople(db, actor.workspaceId)
     .where('status', '!=', 'removed')
     .orderBy('name')
     .execute();
+  // Naming the people lets the index hand over their tasks already grouped.
+  const ids = people.map(({ id }) => id);
+  const loads = await selectLoads(context)
+    .where('assigneeId', 'in', ids)
+    .unionAll(selectLoads(context).where('assigneeId', 'is', null))
+    .execute();
   return [...people, { id: null, name: null }].map(({ id, name }) => ({
     ...idle,
-    ...loads.get(id),
+    ...loads.find(({ assigneeId }) => assigneeId === id),
     employeeId: id,
     name,
   }));

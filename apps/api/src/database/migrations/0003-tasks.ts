@@ -55,10 +55,10 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('notes', 'text', required)
     .execute();
   // Each index gives a list its order. The columns after `id` let filters and counts skip the table.
-  const listed = ['workspaceId', 'archived', 'urgency', 'id', 'status'];
-  await index('tasksByUrgency', 'tasks', [...listed, 'assigneeId', 'dueAt']);
+  const listed = ['workspaceId', 'archived', 'urgency', 'id', 'status', 'priority'];
+  await index('tasksByUrgency', 'tasks', [...listed, 'assigneeId']);
   await index('tasksByProject', 'tasks', ['projectId', ...listed, 'assigneeId']);
-  await index('tasksByAssignee', 'tasks', ['assigneeId', ...listed]);
+  await index('tasksByAssignee', 'tasks', ['assigneeId', ...listed, 'dueAt']);
   await index('tasksByCreator', 'tasks', ['creatorId']);
 
   await schema

@@ -62,6 +62,18 @@ describe('removal', () => {
     expect((await owner.send('PATCH', path(hr), { role: 'admin' })).status).toBe(422);
   });
 
+  test.each(['the owner', 'deleting the account'])('by %s unassigns open tasks', async (way) => {
+    const { orgId, owner, employee } = await server.company(['employee']);
+    const assign = (title) =>
+      owner.post('/tasks', { workspaceId: orgId, title, assigneeId: employee.employeeId });
+    const [open, done] = [await assign('Open'), await assign('Done')];
+    await employee.patch(`/tasks/${done.id}`, { version: done.version, status: 'done' });
+    await (way === 'the owner' ? owner.delete(path(employee)) : employee.delete('/account'));
+
+    expect((await owner.get(`/tasks/${open.id}`)).assigneeId).toBeNull();
+    expect((await owner.get(`/tasks/${done.id}`)).assigneeId).toBe(employee.employeeId);
+  });
+
   test('is undone by a new invite, with the same record and only the new role', async () => {
     const { orgId, owner, admin, hr } = await server.company(['admin', 'hr']);
     await owner.patch(`/employees/${admin.employeeId}`, { jobTitle: 'Deputy' });

@@ -4,6 +4,7 @@ import { Refusal } from '@ttpm/domain/refusal';
 import { dateIn } from '@ttpm/domain/zones';
 import { announce, type WriteContext } from '../http/context';
 import { checkVersion, forbidden } from '../http/errors';
+import { unassignOpenTasks } from '../tasks/unassign';
 import { readMembership } from './members';
 
 export async function changeMembership(
@@ -52,6 +53,7 @@ export async function endMembership(context: WriteContext, member: Membership): 
   const { db, actor, now } = context;
   if (member.status === 'removed') return;
   await changeMembership(context, member, { status: 'removed' });
+  await unassignOpenTasks(context, member.employeeId);
   if (member.status === 'invited') return;
   await db
     .updateTable('employees')

@@ -82,6 +82,14 @@ describe('an employee record', () => {
     expect((await hr.patch(path(person), { hireDate: null })).hireDate).toBeNull();
   });
 
+  test('takes a salary as typed, and writes it with the decimals of its currency', async () => {
+    const record = path(await company.hire('employee'));
+    const pay = async (changes) => (await hr.patch(record, changes)).baseSalary;
+    expect(await pay({ baseSalary: '900' })).toBe('900.00');
+    expect(await pay({ baseSalary: '٧٥٠٬٠٠٠', salaryCurrency: 'iqd' })).toBe('750000');
+    expect(await pay({ baseSalary: null })).toBeNull();
+  });
+
   test('has its terms changed by its own person only if that is the owner', async () => {
     const terms = [
       { baseSalary: '9000' },
@@ -115,6 +123,7 @@ describe('an employee record', () => {
     [{ hireDate: '2027-02-30' }, 400],
     [{ name: '  ' }, 400],
     [{ salaryCurrency: 'EUR' }, 422],
+    [{ baseSalary: '1000.50', salaryCurrency: 'IQD' }, 422],
   ])('refuses %j', async (changes, status) => {
     expect((await hr.send('PATCH', path(accountant), changes)).status).toBe(status);
   });

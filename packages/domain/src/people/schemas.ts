@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { currencyCode, date, requiredText, text, version } from '../fields';
+import { positiveAmount } from '../money/schemas';
 import { personSchema } from '../organizations/schemas';
 import { roles } from '../permissions';
 
@@ -31,10 +32,7 @@ export const employeeChanges = z
     name: requiredText(100),
     jobTitle: text(100),
     hireDate: date.nullable(),
-    baseSalary: z
-      .string()
-      .regex(/^\d{1,12}(\.\d{1,2})?$/)
-      .nullable(),
+    baseSalary: positiveAmount().nullable(),
     salaryCurrency: currencyCode,
     leaveBalances: z.object({ vacation: leaveDays, sick: leaveDays }).partial(),
     version,

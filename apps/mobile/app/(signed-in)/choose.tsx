@@ -1,0 +1,5 @@
+import { SwitcherScreen } from '@/components/workspaces/SwitcherScreen';
+
+export default function Choose() {
+  return <SwitcherScreen />;
+}

@@ -1,0 +1,5 @@
+import { OrganizationHome } from '@/components/home/OrganizationHome';
+
+export default function Home() {
+  return <OrganizationHome />;
+}

@@ -1,0 +1,32 @@
+import { can } from '@ttpm/domain/permissions';
+import { useTranslation } from 'react-i18next';
+import { LiveMark } from '@/components/sync/LiveMark';
+import { Row } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { destinations } from '@/constants/destinations';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { Tile } from './Tile';
+
+export function OrganizationHome() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { role } = useWorkspace();
+  const [name] = useAccount().name.split(' ');
+  return (
+    <Screen
+      title={name ? t('home.greeting', { name }) : t('home.title')}
+      subtitle={format.day(format.today())}
+      action={<LiveMark />}
+    >
+      <Row wrap gap="md">
+        {destinations
+          .filter(({ tile, needs }) => tile && can(role, needs))
+          .map((destination) => (
+            <Tile key={destination.page} destination={destination} />
+          ))}
+      </Row>
+    </Screen>
+  );
+}

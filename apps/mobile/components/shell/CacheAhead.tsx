@@ -1,0 +1,7 @@
+import { usePeople } from '@/hooks/people/usePeople';
+
+/** Keeps what must work offline fetched and current, whichever page is open. */
+export function CacheAhead() {
+  usePeople();
+  return null;
+}

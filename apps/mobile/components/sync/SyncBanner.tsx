@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { size, space, tint } from '@/constants/theme';
+import { useColors } from '@/hooks/ui/useColors';
+import { useConnection } from '@/stores/connection';
+import { reviewQueue, useQueue } from '@/stores/queue';
+import { QueueSheet } from './QueueSheet';
+
+export function SyncBanner() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isOffline = useConnection(({ isOnline, hub }) => !isOnline || hub === 'down');
+  const { commands, holdUp, isReviewing } = useQueue();
+  const refused = commands.filter(({ problem }) => problem).length;
+  const isHeldUp = holdUp !== undefined && commands.length > refused;
+  const tone = refused > 0 ? 'danger' : 'warning';
+
+  return (
+    <>
+      {(isOffline || isHeldUp || refused > 0) && (
+        <Touchable
+          onPress={reviewQueue}
+          aria-live="polite"
+          style={{ backgroundColor: tint(colors[tone]) }}
+        >
+          <Row style={{ minHeight: size.target, paddingHorizontal: space.lg }}>
+            <Icon name={isOffline ? 'wifi-off' : 'alert-circle'} tone={tone} />
+            <Column gap="none" grow>
+              {isOffline && (
+                <Text variant="strong" tone={tone}>
+                  {t('sync.offline')}
+                </Text>
+              )}
+              {!isOffline && isHeldUp && (
+                <Text variant="strong" tone={tone}>
+                  {t('sync.heldUp')}
+                </Text>
+              )}
+              {refused > 0 && (
+                <Text variant="strong" tone={tone}>
+                  {t('sync.refused', { count: refused })}
+                </Text>
+              )}
+            </Column>
+            {commands.length > refused && (
+              <Text variant="label" tone={tone}>
+                {t('sync.waitingCount', { number: commands.length - refused })}
+              </Text>
+            )}
+            <Icon name="chevron-right" tone={tone} />
+          </Row>
+        </Touchable>
+      )}
+      {isReviewing && <QueueSheet />}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { Image, View } from 'react-native';
+import { brand } from '@/constants/theme';
+import { Text } from './Text';
+
+interface Props {
+  name: string;
+  photo?: string;
+  size?: number;
+  /** The colour of a ring around it. */
+  ring?: string;
+}
+
+function initialsOf(name: string): string {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  // The joiner keeps two Arabic initials from fusing into a word.
+  return words.map((word) => [...word][0]?.toUpperCase()).join('\u200c');
+}
+
+export function Avatar({ name, photo, size = 40, ring }: Props) {
+  return (
+    <View
+      aria-hidden
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 2,
+        borderWidth: ring ? 2 : 0,
+        borderColor: ring,
+        backgroundColor: brand.signIn,
+        alignItems: 'center',
+        justifyContent: 'center',
+        overflow: 'hidden',
+      }}
+    >
+      {photo ? (
+        <Image source={{ uri: photo }} style={{ width: size, height: size }} />
+      ) : (
+        <Text
+          variant="strong"
+          color={brand.white}
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.38, lineHeight: size * 0.6 }}
+        >
+          {initialsOf(name)}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { IconName } from '@/constants/destinations';
+import { radius, size, space, type Tone } from '@/constants/theme';
+import { useColors } from '@/hooks/ui/useColors';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  children: ReactNode;
+  /** Colours the start edge, for a card that shows a status. */
+  edge?: Tone;
+  /** Makes the whole card one button, which must then hold no other. */
+  onPress?: () => void;
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Card({ children, edge, onPress, label, style }: Props) {
+  const colors = useColors();
+  const look = [
+    styles.card,
+    { backgroundColor: colors.card, borderColor: colors.border },
+    edge && { borderStartWidth: 4, borderStartColor: colors[edge] },
+    style,
+  ];
+  if (!onPress) return <View style={look}>{children}</View>;
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={look}>
+      {children}
+    </Touchable>
+  );
+}
+
+interface LineProps {
+  title: string;
+  caption?: string;
+  icon?: IconName;
+  /** Before the text, in place of an icon: an avatar, say. */
+  start?: ReactNode;
+  end?: ReactNode;
+  onPress?: () => void;
+}
+
+/** One line of a card or a sheet. With `onPress` it ends in a chevron. */
+export function Line({ title, caption, icon, start, end, onPress }: LineProps) {
+  const content = (
+    <Row gap="md" style={styles.line}>
+      {icon ? <Icon name={icon} /> : start}
+      <Column gap="none" grow>
+        <Text variant="strong">{title}</Text>
+        {caption ? (
+          <Text variant="caption" tone="secondary">
+            {caption}
+          </Text>
+        ) : null}
+      </Column>
+      {end}
+      {onPress && <Icon name="chevron-right" />}
+    </Row>
+  );
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+}
+
+/** A labelled figure. Put two or three in a `Row`. */
+export function Figure({
+  label,
+  value,
+  tone,
+  ...card
+}: Omit<Props, 'children'> & { label: string; value: ReactNode; tone?: Tone }) {
+  return (
+    <Card {...card} style={[styles.figure, card.style]}>
+      <Text variant="caption" tone="secondary">
+        {label}
+      </Text>
+      <Text variant="heading" tone={tone}>
+        {value}
+      </Text>
+    </Card>
+  );
+}
+
+/** A name at the start and its value at the end. */
+export function Fact({ label, value, tone }: { label: string; value: string; tone?: Tone }) {
+  return (
+    <Row spread wrap>
+      <Text tone="secondary">{label}</Text>
+      <Text variant="strong" tone={tone}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.card, borderWidth: 1, padding: space.lg, gap: space.sm },
+  line: { minHeight: size.target },
+  figure: { flex: 1, alignSelf: 'stretch', padding: space.md, gap: 0 },
+});

@@ -1,0 +1,95 @@
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { radius, size, space } from '@/constants/theme';
+import { useColors } from '@/hooks/ui/useColors';
+import { useIsRtl } from '@/hooks/ui/useIsRtl';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { useFont } from './Text';
+
+export interface InputProps extends TextInputProps {
+  /** Its accessible name. A visible label is `Labelled`'s job. */
+  label: string;
+  invalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** The ground and border that every kind of field shares. */
+export function useWell(invalid?: boolean) {
+  const colors = useColors();
+  return [
+    styles.well,
+    { backgroundColor: colors.page, borderColor: invalid ? colors.danger : colors.border },
+  ];
+}
+
+export function Input({ label, invalid, style, ...props }: InputProps) {
+  const colors = useColors();
+  const { fontFamily } = useFont('body');
+  // Under 16 points, Safari zooms the page in on focus.
+  const font = {
+    fontFamily,
+    fontSize: 16,
+    color: colors.text,
+    textAlign: useIsRtl() ? 'right' : 'left',
+  } as const;
+  return (
+    <TextInput
+      aria-label={label}
+      aria-invalid={invalid}
+      placeholderTextColor={colors.secondary}
+      {...props}
+      style={[useWell(invalid), font, props.multiline && styles.tall, style]}
+    />
+  );
+}
+
+export function SearchInput({
+  label,
+  value,
+  onChange,
+}: {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+}) {
+  const { t } = useTranslation();
+  const ground = { backgroundColor: useColors().card };
+  return (
+    <Row>
+      <Input
+        label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        maxLength={100}
+        inputMode="search"
+        autoCorrect={false}
+        style={[styles.search, ground]}
+      />
+      <Row style={styles.glass}>
+        <Icon name="search" />
+      </Row>
+      {value !== '' && (
+        <IconButton icon="x" label={t('clear')} onPress={() => onChange('')} style={styles.clear} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  well: {
+    minHeight: size.target,
+    minWidth: 0,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+  tall: { minHeight: 88, textAlignVertical: 'top' },
+  search: { flex: 1, paddingHorizontal: size.target - space.xs },
+  glass: { position: 'absolute', start: space.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', end: 0 },
+});

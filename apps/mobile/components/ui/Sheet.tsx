@@ -1,0 +1,183 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { brand, radius, size, space } from '@/constants/theme';
+import { useColors } from '@/hooks/ui/useColors';
+import { SlideIn } from './SlideIn';
+import { Button, IconButton } from './Button';
+import { Column, Directed, Row } from './Layout';
+import { ErrorNote } from './States';
+import { Text } from './Text';
+
+interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Covers the screen. Escape, Android's back button and a tap outside all close it. */
+export function Overlay({ label, onClose, children }: OverlayProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <Directed style={{ backgroundColor: brand.scrim }}>
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        {children}
+      </Directed>
+    </Modal>
+  );
+}
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Stays in view below what scrolls. */
+  footer?: ReactNode;
+}
+
+/** Open for as long as it is rendered. Render a sheet that opens from another inside that one. */
+export function Sheet({ title, onClose, children, footer }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isWide = useWindowDimensions().width >= size.wideFrom;
+  const ground = {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    paddingBottom: insets.bottom + space.lg,
+  };
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior={Platform.OS === 'web' ? undefined : 'padding'}
+        style={[styles.frame, { paddingTop: insets.top + space.xl }, isWide && styles.centred]}
+      >
+        <SlideIn y={48} style={[styles.sheet, ground, isWide && styles.floating]}>
+          <Row style={styles.header}>
+            <Text role="heading" aria-level={2} variant="heading" grow numberOfLines={3}>
+              {title}
+            </Text>
+            <IconButton icon="x" label={t('close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+          {footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </SlideIn>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+interface ConfirmProps extends Omit<Props, 'footer'> {
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  disabled?: boolean;
+  /** The sheet closes when this succeeds, and shows the error when it fails. */
+  onConfirm: () => unknown;
+}
+
+export function ConfirmSheet(props: ConfirmProps) {
+  const {
+    title,
+    message,
+    confirmLabel,
+    cancelLabel,
+    danger,
+    disabled,
+    onConfirm,
+    onClose,
+    children,
+  } = props;
+  const { t } = useTranslation();
+  const [attempt, setAttempt] = useState<{ busy?: boolean; error?: unknown }>({});
+
+  async function confirm() {
+    setAttempt({ busy: true });
+    try {
+      await onConfirm();
+      onClose();
+    } catch (error) {
+      setAttempt({ error });
+    }
+  }
+
+  const footer = (
+    <>
+      <ErrorNote error={attempt.error} />
+      <Row>
+        <Button
+          grow
+          kind="outlined"
+          tone="text"
+          label={cancelLabel ?? t('cancel')}
+          onPress={onClose}
+        />
+        <Button
+          grow
+          kind={danger ? 'tinted' : 'filled'}
+          tone="danger"
+          label={confirmLabel}
+          busy={attempt.busy}
+          disabled={disabled}
+          onPress={confirm}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      {message ? <Text tone="secondary">{message}</Text> : null}
+      {children}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
+  centred: { justifyContent: 'center', paddingBottom: space.xl },
+  sheet: {
+    width: '100%',
+    maxWidth: size.sheet,
+    flexShrink: 1,
+    borderTopWidth: 1,
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
+  },
+  floating: { borderWidth: 1, borderRadius: radius.sheet },
+  header: { paddingStart: space.lg, paddingEnd: space.xs, paddingTop: space.sm },
+  scroller: { flexGrow: 0 },
+  body: { paddingHorizontal: space.lg, paddingVertical: space.xs, gap: space.md },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.md },
+});

@@ -1,0 +1,61 @@
+import { Platform, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText } from 'react-native';
+import { typography, type Tone } from '@/constants/theme';
+import { useColors } from '@/hooks/ui/useColors';
+import { useIsRtl } from '@/hooks/ui/useIsRtl';
+
+type Variant = keyof typeof typography;
+
+interface Props extends TextProps {
+  variant?: Variant;
+  tone?: Tone;
+  /** For text on a coloured ground. Elsewhere use `tone`. */
+  color?: string;
+  center?: boolean;
+  /** Takes the rest of a row, and wraps instead of pushing its neighbours out. */
+  grow?: boolean;
+}
+
+export function useFont(variant: Variant): TextStyle {
+  const isRtl = useIsRtl();
+  const { fontWeight, ...font } = typography[variant];
+  if (!isRtl) return { ...font, fontWeight, textAlign: 'left' };
+  // Text starts where the layout does, whatever its own script. Phones mirror `left` by themselves.
+  const textAlign = Platform.OS === 'web' ? 'right' : 'left';
+  return { ...font, textAlign, fontFamily: fontWeight === '400' ? 'Vazirmatn' : 'VazirmatnBold' };
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  color,
+  center,
+  grow,
+  style,
+  ...props
+}: Props) {
+  const colors = useColors();
+  const own: TextStyle = {
+    ...useFont(variant),
+    color: color ?? colors[tone],
+    fontVariant: ['tabular-nums'],
+    flexShrink: 1,
+    ...(center && { textAlign: 'center' }),
+    ...(grow && { flex: 1 }),
+  };
+  return <NativeText {...props} style={[own, style]} />;
+}
+
+export function SectionLabel({ children, tone = 'secondary' }: Pick<Props, 'children' | 'tone'>) {
+  return (
+    <Text
+      role="heading"
+      aria-level={2}
+      variant="label"
+      tone={tone}
+      style={{ textTransform: 'uppercase' }}
+    >
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,36 @@
+import type Feather from '@expo/vector-icons/Feather';
+import type { Capability } from '@ttpm/domain/permissions';
+import type { gradients } from './theme';
+
+export type IconName = keyof typeof Feather.glyphMap;
+
+interface Entry {
+  /** The page below `/w/<workspaceId>/`, and its name's key under `destinations`. */
+  page: string;
+  icon: IconName;
+  needs: Capability;
+  /** Gives it a tile on Home as well as a row in the drawer. */
+  tile?: keyof typeof gradients;
+}
+
+const entries = [
+  { page: 'my-tasks', icon: 'check-square', needs: 'ownRecords', tile: 'blue' },
+  { page: 'attendance', icon: 'clock', needs: 'ownRecords', tile: 'green' },
+  { page: 'team-tasks', icon: 'list', needs: 'manageProjects', tile: 'violet' },
+  { page: 'projects', icon: 'folder', needs: 'manageProjects', tile: 'cyan' },
+  { page: 'workload', icon: 'bar-chart-2', needs: 'manageProjects' },
+  { page: 'team-attendance', icon: 'user-check', needs: 'manageAttendance', tile: 'teal' },
+  { page: 'leave', icon: 'sun', needs: 'ownRecords', tile: 'amber' },
+  { page: 'leave-approvals', icon: 'inbox', needs: 'decideLeave', tile: 'red' },
+  { page: 'directory', icon: 'users', needs: 'managePay', tile: 'blue' },
+  { page: 'payroll', icon: 'dollar-sign', needs: 'managePay', tile: 'green' },
+  { page: 'payslips', icon: 'credit-card', needs: 'ownRecords' },
+  { page: 'transactions', icon: 'repeat', needs: 'manageBooks', tile: 'violet' },
+  { page: 'invoices', icon: 'file-text', needs: 'manageBooks', tile: 'cyan' },
+  { page: 'cash-flow', icon: 'trending-up', needs: 'manageBooks', tile: 'teal' },
+  { page: 'profile', icon: 'user', needs: 'ownTasks' },
+  { page: 'settings', icon: 'settings', needs: 'ownTasks' },
+] as const satisfies Entry[];
+
+export type Destination = Entry & { page: (typeof entries)[number]['page'] };
+export const destinations: readonly Destination[] = entries;

@@ -1,0 +1,20 @@
+import type { Destination } from '@/constants/destinations';
+
+export interface TileFigure {
+  figure?: string | number;
+  /** What the figure counts, or what in it needs attention. */
+  caption?: string;
+}
+
+/** The hook that gives each Home tile its live figure. */
+export const tileFigures: Partial<Record<Destination['page'], () => TileFigure>> = {
+  // Tasks
+
+  // Attendance
+
+  // Leave and payroll
+
+  // People
+
+  // Books
+};

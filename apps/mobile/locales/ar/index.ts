@@ -1,0 +1,31 @@
+// Model-written, and not yet read by a native speaker.
+import { attendance } from './attendance';
+import { books } from './books';
+import { common } from './common';
+import { leave } from './leave';
+import { payroll } from './payroll';
+import { people } from './people';
+import { projects } from './projects';
+import { reminders } from './reminders';
+import { schedule } from './schedule';
+import { settings } from './settings';
+import { tasks } from './tasks';
+
+export const ar = {
+  common,
+  tasks,
+  projects,
+  attendance,
+  schedule,
+  leave,
+  payroll,
+  people,
+  settings,
+  books,
+  reminders,
+};
+
+export const fonts = {
+  Vazirmatn: require('@expo-google-fonts/vazirmatn/400Regular/Vazirmatn_400Regular.ttf') as number,
+  VazirmatnBold: require('@expo-google-fonts/vazirmatn/700Bold/Vazirmatn_700Bold.ttf') as number,
+};

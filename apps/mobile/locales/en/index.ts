@@ -1,0 +1,25 @@
+import { attendance } from './attendance';
+import { books } from './books';
+import { common } from './common';
+import { leave } from './leave';
+import { payroll } from './payroll';
+import { people } from './people';
+import { projects } from './projects';
+import { reminders } from './reminders';
+import { schedule } from './schedule';
+import { settings } from './settings';
+import { tasks } from './tasks';
+
+export const en = {
+  common,
+  tasks,
+  projects,
+  attendance,
+  schedule,
+  leave,
+  payroll,
+  people,
+  settings,
+  books,
+  reminders,
+};

@@ -1,0 +1,113 @@
+import type { Tokens } from '@ttpm/domain/accounts/schemas';
+import axios from 'axios';
+import { ApiError, problemOf, type Problem } from './ApiError';
+
+export interface Call {
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  params?: object;
+  body?: object;
+  idempotencyKey?: string;
+}
+
+/** Where the refresh token is kept. In a browser that is a cookie, so `read` finds nothing. */
+export interface Vault {
+  read(): Promise<string | undefined>;
+  write(refreshToken: string | undefined): Promise<void>;
+}
+
+interface ClientParts {
+  baseUrl: () => string;
+  vault: Vault;
+  /** The server refused the refresh, or gave another account's tokens. */
+  onSignedOut: () => void;
+  onReach?: (answered: boolean) => void;
+}
+
+const offline: Problem = { status: 0, code: 'offline', message: 'No connection.' };
+const signedOut: Problem = { status: 401, code: 'not_signed_in', message: 'Sign in to continue.' };
+
+export type ApiClient = ReturnType<typeof createClient>;
+
+export function createClient({ baseUrl, vault, onSignedOut, onReach }: ClientParts) {
+  interface Session {
+    userId: string;
+    accessToken?: string;
+    refreshing?: Promise<string>;
+  }
+  let session: Session | undefined;
+
+  async function send<Reply>({ method, path, params, body, idempotencyKey }: Call, token?: string) {
+    const reply = await axios
+      .request<Reply & Partial<Problem>>({
+        baseURL: baseUrl(),
+        url: path,
+        method,
+        params,
+        data: body ?? (method === 'POST' ? {} : undefined),
+        headers: { Authorization: token && `Bearer ${token}`, 'Idempotency-Key': idempotencyKey },
+        withCredentials: true,
+        timeout: 20_000,
+        validateStatus: null,
+      })
+      .catch(() => undefined);
+    // A proxy's error page or a Wi-Fi portal is no answer from the API, whatever its status.
+    const answered =
+      reply && typeof reply.data === 'object' && (reply.status < 300 || reply.data.code);
+    onReach?.(Boolean(answered));
+    if (!answered) throw new ApiError(offline);
+    if (reply.status >= 300)
+      throw new ApiError({ ...offline, ...reply.data, status: reply.status });
+    return reply.data as Reply;
+  }
+
+  async function refresh(own: Session): Promise<string> {
+    const body = { refreshToken: await vault.read() };
+    const tokens = await send<Tokens>({ method: 'POST', path: '/auth/refresh', body }).catch(
+      (error) => {
+        if (problemOf(error).status !== 401) throw error;
+      },
+    );
+    if (session !== own) throw new ApiError(signedOut);
+    if (tokens?.user.id !== own.userId) {
+      session = undefined;
+      onSignedOut();
+      throw new ApiError(signedOut);
+    }
+    await vault.write(tokens.refreshToken);
+    own.accessToken = tokens.accessToken;
+    return tokens.accessToken;
+  }
+
+  /** A token other than the one just refused. Calls that need one together share one refresh. */
+  async function tokenFor(own: Session | undefined, refused?: string): Promise<string> {
+    if (!own || own !== session) throw new ApiError(signedOut);
+    if (own.accessToken && own.accessToken !== refused) return own.accessToken;
+    own.refreshing ??= refresh(own).finally(() => (own.refreshing = undefined));
+    return own.refreshing;
+  }
+
+  return {
+    /** Calls a route that needs no sign-in. */
+    callPublic: <Reply>(call: Call) => send<Reply>(call),
+
+    /** Calls as the user who is signed in now, and never as one who signs in meanwhile. */
+    async call<Reply>(call: Call): Promise<Reply> {
+      const own = session;
+      const token = await tokenFor(own);
+      try {
+        return await send<Reply>(call, token);
+      } catch (error) {
+        if (problemOf(error).status !== 401) throw error;
+        return send<Reply>(call, await tokenFor(own, token));
+      }
+    },
+
+    accessToken: (refused?: string) => tokenFor(session, refused),
+
+    /** Without an access token, as after a restart, the first call refreshes. */
+    actAs(userId: string | undefined, accessToken?: string) {
+      session = userId ? { userId, accessToken } : undefined;
+    },
+  };
+}

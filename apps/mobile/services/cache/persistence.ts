@@ -1,0 +1,124 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Query } from '@tanstack/react-query';
+import { keyOf, queryClient, type Key } from './queryClient';
+
+// In characters. Android reads no row over 2 MB, and browsers keep about 5 million in all, of which
+// the rest is the queue's.
+const mostPerQuery = 900_000;
+const mostInAll = 3_000_000;
+const mostQueries = 300;
+const storeDelayMs = 500;
+
+const root = 'cache/';
+
+interface Entry {
+  key: Key;
+  data: unknown;
+  updatedAt: number;
+}
+
+/** What is stored for each query, least recently written first. */
+const sizes = new Map<string, number>();
+const changed = new Set<Query>();
+let prefix: string | undefined;
+let timer: ReturnType<typeof setTimeout> | undefined;
+let lastWrite = Promise.resolve();
+
+/** A list keeps its first page, or as much of it as fits. */
+function serialize(query: Query): string | undefined {
+  const { data, dataUpdatedAt: updatedAt } = query.state;
+  if (data === undefined || queryClient.getQueryCache().get(query.queryHash) !== query)
+    return undefined;
+  const toText = (kept: unknown) =>
+    JSON.stringify({ key: keyOf(query), data: kept, updatedAt } satisfies Entry);
+  const page = (data as { pages?: { items: unknown[] }[] } | null)?.pages?.[0];
+  for (let count = page?.items.length ?? 0; ; count = Math.floor(count / 2)) {
+    const text = toText(
+      page ? { pages: [{ ...page, items: page.items.slice(0, count) }], pageParams: [null] } : data,
+    );
+    if (text.length <= mostPerQuery) return text;
+    if (count === 0) return undefined;
+  }
+}
+
+async function forget(hash: string) {
+  sizes.delete(hash);
+  await AsyncStorage.removeItem(prefix + hash);
+}
+
+/** Drops the queries longest unused, from memory too. Those on screen or cached ahead stay. */
+async function makeRoom() {
+  let total = [...sizes.values()].reduce((sum, size) => sum + size, 0);
+  for (const [hash, size] of sizes) {
+    if (total <= mostInAll && sizes.size <= mostQueries) return;
+    const query = queryClient.getQueryCache().get(hash);
+    if (query?.getObserversCount()) continue;
+    if (query) queryClient.getQueryCache().remove(query);
+    total -= size;
+    await forget(hash);
+  }
+}
+
+async function writeChanged() {
+  for (const query of changed) {
+    changed.delete(query);
+    const hash = query.queryHash;
+    const text = serialize(query);
+    sizes.delete(hash);
+    if (text) sizes.set(hash, text.length);
+    await makeRoom();
+    // If storage is full, no copy is better than an old one.
+    if (text && prefix && sizes.has(hash))
+      await AsyncStorage.setItem(prefix + hash, text).catch(() => forget(hash));
+    else await forget(hash);
+  }
+}
+
+export function storeCacheNow(): Promise<void> {
+  clearTimeout(timer);
+  timer = undefined;
+  lastWrite = lastWrite.then(writeChanged, writeChanged);
+  return lastWrite;
+}
+
+queryClient.getQueryCache().subscribe((event) => {
+  const hasNewData =
+    event.type === 'updated' && ['success', 'setState'].includes(event.action.type);
+  if (!prefix || !(hasNewData || event.type === 'removed')) return;
+  changed.add(event.query as Query);
+  timer ??= setTimeout(storeCacheNow, storeDelayMs);
+});
+
+const storedKeys = async (start: string) =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(start));
+
+/** Loads one user's cache, marked stale, and stores what changes from here on. */
+export async function openCache(userId: string): Promise<void> {
+  const own = `${root}1/${userId}/`;
+  const stored = await AsyncStorage.multiGet(await storedKeys(own));
+  const entries = stored.flatMap(([name, text]) =>
+    text ? { ...(JSON.parse(text) as Entry), hash: name.slice(own.length), size: text.length } : [],
+  );
+  for (const { key, data, updatedAt, hash, size } of entries.sort(
+    (a, b) => a.updatedAt - b.updatedAt,
+  )) {
+    queryClient.setQueryData(key, data, { updatedAt });
+    sizes.set(hash, size);
+  }
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+  prefix = own;
+}
+
+export async function eraseStoredCache(): Promise<void> {
+  sizes.clear();
+  const keys = await storedKeys(root);
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
+
+export async function closeCache(): Promise<void> {
+  prefix = undefined;
+  changed.clear();
+  queryClient.clear();
+  await storeCacheNow();
+  await eraseStoredCache();
+}

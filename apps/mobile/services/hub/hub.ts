@@ -1,0 +1,57 @@
+import type { Area, RecordChange } from '@ttpm/domain/events';
+import { api, serverUrl } from '@/services/api/api';
+import { queryClient } from '@/services/cache/queryClient';
+import { rememberChange } from '@/services/cache/recent';
+import { refresh, refreshAll } from '@/services/cache/refresh';
+import { workspacesQuery } from '@/services/cache/workspaces';
+import { flushQueue } from '@/services/queue/queue';
+import { useConnection } from '@/stores/connection';
+import { createHub, type Hub } from './createHub';
+
+let hub: Hub | undefined;
+
+const onRecordChange = (collection: string, area: Area) => (change: RecordChange) => {
+  rememberChange(collection, change);
+  refresh(change.workspaceId, area);
+};
+
+function markDown() {
+  useConnection.setState((state) => ({
+    hub: 'down',
+    lastLiveAt: state.hub === 'live' ? Date.now() : state.lastLiveAt,
+  }));
+}
+
+export function openHub(userId: string): void {
+  hub = createHub({
+    baseUrl: serverUrl(),
+    api,
+    async organizationIds() {
+      const workspaces = await queryClient.fetchQuery({ ...workspacesQuery(userId), staleTime: 0 });
+      return workspaces.filter(({ kind }) => kind === 'organization').map(({ id }) => id);
+    },
+    handlers: {
+      TaskChanged: onRecordChange('/tasks', 'tasks'),
+      AttendanceChanged: onRecordChange('/attendance', 'attendance'),
+      WorkspaceChanged({ workspaceId, area }) {
+        // The server sends nothing while it reads a changed membership, so everything is fetched.
+        if (area === 'workspaces') void hub?.rejoin().then(refreshAll, reconnectHub);
+        else refresh(workspaceId, area);
+      },
+    },
+    onLive() {
+      useConnection.setState({ hub: 'live' });
+      void refreshAll();
+      void flushQueue();
+    },
+    onDown: markDown,
+  });
+}
+
+export const reconnectHub = () => hub?.reconnect();
+
+export function closeHub(): void {
+  hub?.stop();
+  hub = undefined;
+  useConnection.setState({ hub: 'starting', lastLiveAt: undefined });
+}

@@ -1,0 +1,169 @@
+import { isPassing, problemOf, type Problem } from '../api/ApiError';
+import type { Call } from '../api/createClient';
+import { atVersion, sendable, versionOf, type Command, type Edit } from './command';
+import { isRealConflict } from './conflicts';
+
+/** The part of AsyncStorage that the queue uses. */
+export interface QueueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+interface QueueParts {
+  userId: string;
+  storage: QueueStorage;
+  call: (call: Call) => Promise<unknown>;
+  newId: () => string;
+  now: () => number;
+  /** Lets one browser tab send at a time. */
+  exclusively: (work: () => Promise<void>) => Promise<void>;
+  onChange: (commands: Command[]) => void;
+  /** Runs before the command leaves storage, so that the edit never blinks out of sight. */
+  onConfirmed: (command: Command, reply: unknown) => Promise<void>;
+}
+
+export const queuePrefix = 'queue/';
+
+export type Queue = ReturnType<typeof createQueue>;
+
+/** One user's edits, stored one to a key, and sent in order until each is confirmed or discarded. */
+export function createQueue(parts: QueueParts) {
+  const { storage, now } = parts;
+  const prefix = `${queuePrefix}${parts.userId}/`;
+  let isStopped = false;
+  let lastStep: Promise<unknown> = Promise.resolve();
+  let lastFlush: Promise<unknown> = Promise.resolve();
+  /** A stored command keeps its identity until it changes, so that its row is not redrawn. */
+  let parsed = new Map<string, Command>();
+
+  async function read(): Promise<Command[]> {
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    const texts = (await storage.multiGet(keys)).flatMap(([, text]) => text ?? []);
+    parsed = new Map(
+      texts.map((text) => [text, parsed.get(text) ?? (JSON.parse(text) as Command)]),
+    );
+    return [...parsed.values()].sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
+  }
+
+  const save = (command: Command) => storage.setItem(prefix + command.id, JSON.stringify(command));
+  const remove = (id: string) => storage.removeItem(prefix + id);
+
+  /** Changes storage one step at a time, always from what it holds now: another tab may have written. */
+  function step(change?: (commands: Command[]) => Promise<unknown>): Promise<Command[]> {
+    const run = async () => {
+      if (change) await change(await read());
+      const commands = await read();
+      if (!isStopped) parts.onChange(commands);
+      return commands;
+    };
+    const result = lastStep.then(run, run);
+    lastStep = result;
+    return result;
+  }
+
+  /** Leaves alone a command that was discarded meanwhile. */
+  const revise = (id: string, change: (command: Command) => Command) =>
+    step(async (commands) => {
+      const command = commands.find((stored) => stored.id === id);
+      if (command) await save(change(command));
+    });
+
+  async function confirm(command: Command, reply: unknown) {
+    await parts.onConfirmed(command, reply);
+    const { id, version = 0 } = (reply ?? {}) as { id?: string; version?: number };
+    await step(async (commands) => {
+      for (const later of commands) {
+        const from = versionOf(later) ?? Infinity;
+        if (later.id === command.id || later.recordId !== id || from >= version) continue;
+        // An edit that sent no version may have passed over someone else's, which must still conflict.
+        if (versionOf(command) !== undefined || from === version - 1)
+          await save(atVersion(later, version));
+      }
+      await remove(command.id);
+    });
+  }
+
+  /** Returns the problem, if it is one that will pass. */
+  async function send(command: Command): Promise<Problem | undefined> {
+    const { id, method, path, sendsWait, createdAt } = command;
+    const body = sendsWait
+      ? { ...command.body, waitedMs: Math.max(0, now() - createdAt) }
+      : command.body;
+    const outcome = await parts.call({ method, path, body, idempotencyKey: id }).then(
+      (reply) => ({ reply, problem: undefined }),
+      (error) => ({ reply: undefined, problem: problemOf(error) }),
+    );
+    const { reply, problem } = outcome;
+    if (problem && isPassing(problem)) return problem;
+
+    const current = problem?.current;
+    if (!problem || problem.code === 'already_applied') await confirm(command, reply);
+    else if (
+      current &&
+      current.version !== versionOf(command) &&
+      !isRealConflict(command, current)
+    ) {
+      await revise(id, (stored) => atVersion(stored, current.version));
+    } else await revise(id, (stored) => ({ ...stored, problem }));
+    return undefined;
+  }
+
+  async function sendAll(): Promise<Problem | undefined> {
+    let holdUp: Problem | undefined;
+    await parts.exclusively(async () => {
+      while (!holdUp) {
+        const [next] = sendable(await step());
+        if (!next || isStopped) return;
+        holdUp = await send(next);
+      }
+    });
+    return holdUp;
+  }
+
+  return {
+    /** Reads storage again, and reports what it holds. */
+    load: () => step(),
+
+    /** Resolves once the edit is in storage. */
+    async add(workspaceId: string, edit: Edit): Promise<Command> {
+      const createdAt = now();
+      const command: Command = {
+        ...edit,
+        format: 1,
+        id: parts.newId(),
+        workspaceId,
+        createdAt,
+        order: 0,
+      };
+      await step((commands) => {
+        command.order = Math.max(createdAt, (commands.at(-1)?.order ?? 0) + 1);
+        return save(command);
+      });
+      return command;
+    },
+
+    /** Sends what can be sent. Resolves with the problem that stopped it, if one did. */
+    flush(): Promise<Problem | undefined> {
+      const result = lastFlush.then(sendAll, sendAll);
+      lastFlush = result;
+      return result;
+    },
+
+    /** Makes a refused edit sendable again. After a conflict, this is "Keep mine". */
+    retry: (id: string) =>
+      revise(id, (command) => {
+        const current = command.problem?.current;
+        if (!current) return { ...command, problem: undefined };
+        return { ...atVersion(command, current.version), seen: command.seen && current };
+      }),
+
+    discard: (id: string) => step(() => remove(id)),
+
+    /** Sends and reports nothing more. What is stored stays for this user's next sign-in. */
+    stop() {
+      isStopped = true;
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { useConnection } from '@/stores/connection';
+import { usePreferences } from '@/stores/preferences';
+import { useSession } from '@/stores/session';
+import { restoreSession, sessionKey } from './account/session';
+import { storeCacheNow } from './cache/persistence';
+import { onOtherTabWrite } from './device/tabs';
+import { reconnectHub } from './hub/hub';
+import { startTranslations } from './language/i18n';
+import { queuePrefix } from './queue/createQueue';
+import { flushQueue, reloadQueue } from './queue/queue';
+
+function catchUp() {
+  reconnectHub();
+  void flushQueue();
+}
+
+/** Reads the device's storage, then follows the network, the foreground and other tabs. */
+export async function startApp(): Promise<void> {
+  await usePreferences.persist.rehydrate();
+  await Promise.all([startTranslations(), restoreSession()]);
+  useSession.setState({ isReady: true });
+
+  addNetworkStateListener(({ isConnected }) => {
+    if (isConnected === false) useConnection.setState({ isOnline: false });
+    catchUp();
+  });
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') catchUp();
+    else void storeCacheNow();
+  });
+  onOtherTabWrite((key) => {
+    if (key === sessionKey) void restoreSession();
+    else if (key.startsWith(queuePrefix)) void reloadQueue();
+  });
+}

@@ -1,0 +1,11 @@
+import { create } from 'zustand';
+
+interface Connection {
+  /** Whether the server answered the last call, and the device has not lost its network since. */
+  isOnline: boolean;
+  hub: 'starting' | 'live' | 'down';
+  /** When the hub was last connected, once it has dropped. */
+  lastLiveAt?: number;
+}
+
+export const useConnection = create<Connection>(() => ({ isOnline: true, hub: 'starting' }));

@@ -1,1 +1,17 @@
-export type BooksTables = Record<never, never>;
+import type { Stage } from '@ttpm/domain/books/invoices';
+import type { Category, Invoice, Transaction } from '@ttpm/domain/books/schemas';
+
+export interface BooksTables {
+  categories: Omit<Category, 'archived' | 'builtIn'> & { archived: number; builtIn: number };
+  transactions: Omit<Transaction, 'isPayment' | 'invoiceNumber'> & { isPayment: number };
+  /** The sum of `amountBase` over a category's transactions in a month. Only `ledger.ts` writes it. */
+  monthlyTotals: { categoryId: string; month: string; total: string };
+  /** The last sequence given out, which outlives a deleted draft. */
+  invoiceCounters: { orgId: string; last: number };
+  invoices: Omit<Invoice, 'status' | 'lines' | 'payments'> & {
+    stage: Stage;
+    /** Padded with zeros, so that text order is number order. */
+    sequence: string;
+  };
+  invoiceLines: Omit<Invoice['lines'][number], 'qty'> & { qty: string; position: number };
+}

@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { NewOrganization, Organization } from '@ttpm/domain/organizations/schemas';
 import { dateIn } from '@ttpm/domain/zones';
 import { readUser } from '../accounts/users';
+import { addStarterCategories } from '../books/starterCategories';
 import type { WriteContext } from '../http/context';
 import { addMember } from './members';
 import { readOrganization, workspaceDefaults } from './workspaces';
 
 export async function createOrganization(
   { db, actor, now, signals }: WriteContext,
-  input: NewOrganization,
+  { language, ...input }: NewOrganization,
 ): Promise<Organization> {
   const { id: userId, email, name } = await readUser(db, actor.userId);
   const orgId = randomUUID();
@@ -36,6 +37,7 @@ export async function createOrganization(
     now,
     dateIn(now, input.timeZone),
   );
+  await addStarterCategories(db, orgId, language);
   signals.push({ type: 'accessChanged', userId });
   return readOrganization(db, orgId);
 }

@@ -30,6 +30,8 @@ export const newOrganization = z.object({
   name: requiredText(100),
   localCurrency: currencyCode.default('IQD'),
   timeZone: timeZone.default('Asia/Baghdad'),
+  /** In which the starting categories are named. */
+  language: language.optional(),
 });
 export type NewOrganization = z.infer<typeof newOrganization>;
 

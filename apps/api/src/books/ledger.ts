@@ -1,0 +1,54 @@
+import { monthOf } from '@ttpm/domain/calendar';
+import { baseCurrency, roundMoney } from '@ttpm/domain/money/amounts';
+import Big from 'big.js';
+import type { Sql } from '../database/database';
+import type { BooksTables } from './tables';
+
+// Every transaction is written here, together with its month's total. Cash flow reads only those
+// totals, so its cost does not grow with the books. The workspace's lock keeps them exact.
+
+type TransactionRow = BooksTables['transactions'];
+type Counted = Pick<TransactionRow, 'categoryId' | 'date' | 'amountBase'>;
+
+async function shiftTotal(db: Sql, categoryId: string, month: string, change: Big) {
+  const stored = await db
+    .selectFrom('monthlyTotals')
+    .select('total')
+    .where('categoryId', '=', categoryId)
+    .where('month', '=', month)
+    .executeTakeFirst();
+  const total = roundMoney(change.plus(stored?.total ?? 0), baseCurrency);
+  await db
+    .insertInto('monthlyTotals')
+    .values({ categoryId, month, total })
+    .onConflict((conflict) => conflict.columns(['categoryId', 'month']).doUpdateSet({ total }))
+    .execute();
+}
+
+async function count(db: Sql, rows: Counted[], sign: 1 | -1) {
+  const changes = new Map<string, { categoryId: string; month: string; sum: Big }>();
+  for (const { categoryId, date, amountBase } of rows) {
+    const month = monthOf(date);
+    const sum = new Big(amountBase).plus(changes.get(categoryId + month)?.sum ?? 0);
+    changes.set(categoryId + month, { categoryId, month, sum });
+  }
+  for (const { categoryId, month, sum } of changes.values()) {
+    await shiftTotal(db, categoryId, month, sum.times(sign));
+  }
+}
+
+/** Takes up to 2,000 rows, which is what one SQLite statement holds. */
+export async function addToLedger(db: Sql, rows: TransactionRow[]): Promise<void> {
+  await db.insertInto('transactions').values(rows).execute();
+  await count(db, rows, 1);
+}
+
+export async function removeFromLedger(db: Sql, id: string): Promise<void> {
+  const removed = await db.deleteFrom('transactions').where('id', '=', id).returningAll().execute();
+  await count(db, removed, -1);
+}
+
+export async function replaceInLedger(db: Sql, row: TransactionRow): Promise<void> {
+  await removeFromLedger(db, row.id);
+  await addToLedger(db, [row]);
+}

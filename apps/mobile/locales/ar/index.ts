@@ -3,6 +3,7 @@ import { attendance } from './attendance';
 import { books } from './books';
 import { common } from './common';
 import { leave } from './leave';
+import { money } from './money';
 import { payroll } from './payroll';
 import { people } from './people';
 import { projects } from './projects';
@@ -21,6 +22,7 @@ export const ar = {
   payroll,
   people,
   settings,
+  money,
   books,
   reminders,
 };

@@ -2,6 +2,7 @@ import { attendance } from './attendance';
 import { books } from './books';
 import { common } from './common';
 import { leave } from './leave';
+import { money } from './money';
 import { payroll } from './payroll';
 import { people } from './people';
 import { projects } from './projects';
@@ -20,6 +21,7 @@ export const en = {
   payroll,
   people,
   settings,
+  money,
   books,
   reminders,
 };

@@ -10,4 +10,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, wanted, platform);
 };
 
+// A module runs when it is first used, so start-up pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -1,5 +1,5 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 import type { IconName } from '@/constants/destinations';
 import { brand, radius, size, space, tint, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
@@ -47,7 +47,10 @@ export function Button(props: Props) {
   }[kind];
 
   return (
-    <Touchable
+    <TouchableRipple
+      borderless
+      role="button"
+      rippleColor={tint(color)}
       aria-label={props.name ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
@@ -55,17 +58,26 @@ export function Button(props: Props) {
         if (kind === 'filled' || kind === 'gold') tapFeedback();
         onPress();
       }}
-      style={[styles.button, ground, large && styles.large, grow && styles.grow, props.style]}
+      style={[
+        styles.button,
+        ground,
+        large && styles.large,
+        grow && styles.grow,
+        disabled && styles.faded,
+        props.style,
+      ]}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden size={16} color={color} />
-      ) : (
-        icon && <Icon name={icon} color={color} />
-      )}
-      <Text center variant={large ? 'cardTitle' : 'strong'} color={color}>
-        {label}
-      </Text>
-    </Touchable>
+      <>
+        {busy ? (
+          <ActivityIndicator aria-hidden size={16} color={color} />
+        ) : (
+          icon && <Icon name={icon} color={color} />
+        )}
+        <Text center variant={large ? 'cardTitle' : 'strong'} color={color}>
+          {label}
+        </Text>
+      </>
+    </TouchableRipple>
   );
 }
 
@@ -112,5 +124,6 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: 56, borderRadius: radius.card },
   grow: { flex: 1 },
+  faded: { opacity: 0.45 },
   square: { ...centred, width: size.target, height: size.target },
 });

@@ -1,6 +1,6 @@
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { space } from '@/constants/theme';
-import { useColors } from '@/hooks/ui/useColors';
 import { useIsRtl } from '@/hooks/ui/useIsRtl';
 
 interface Props extends ViewProps {
@@ -32,7 +32,7 @@ export function Row({
 }
 
 export function Hairline() {
-  return <View style={{ height: 1, backgroundColor: useColors().border }} />;
+  return <Divider bold />;
 }
 
 /** Fills the screen, or a modal, and lays it out in the language's direction. */

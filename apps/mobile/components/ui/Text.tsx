@@ -1,5 +1,4 @@
-import { Platform, type TextProps, type TextStyle } from 'react-native';
-import { Text as NativeText } from 'react-native';
+import { Platform, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { typography, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
 import { useIsRtl } from '@/hooks/ui/useIsRtl';

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperTheme } from 'react-native-paper';
+import { ThemeProvider as PaperTheme, useTheme } from 'react-native-paper';
 import { brand, palettes } from '@/constants/theme';
 import { ColorsContext } from '@/hooks/ui/useColors';
 import { RtlContext } from '@/hooks/ui/useIsRtl';
@@ -17,21 +17,23 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const colors = palettes[scheme];
   const isRtl = language === 'ar';
 
+  const base = useTheme();
   const paper = useMemo(() => {
-    const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
     const { button: primary, page: background, card: surface, text: onSurface } = colors;
     return {
       ...base,
+      dark: scheme === 'dark',
       colors: {
         ...base.colors,
         primary,
         background,
         surface,
         onSurface,
+        outlineVariant: colors.border,
         inverseSurface: brand.navy,
       },
     };
-  }, [scheme, colors]);
+  }, [base, scheme, colors]);
 
   useEffect(() => {
     if (Platform.OS !== 'web') return;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { daysBetween } from '../calendar';
-import { date, id } from '../fields';
+import { date, id, requiredText, version, weekdays } from '../fields';
+import { toAsciiDigits } from '../text';
 
 /** A shift's times are `HH:MM` in the organization's zone. An end before the start is next day's. */
 export const shiftHoursSchema = z.object({
@@ -31,3 +32,61 @@ export const workCalendarQuery = z
     path: ['to'],
     error: 'range_too_long:1100',
   });
+
+export const timeOfDay = z
+  .string()
+  .max(20)
+  .overwrite((typed) => toAsciiDigits(typed).trim().replace(/^\d:/, '0$&'))
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'not_a_time');
+
+export const shiftSchema = shiftInForceSchema.extend({ orgId: z.string(), version: z.number() });
+export type Shift = z.infer<typeof shiftSchema>;
+
+export const shiftFields = z.object({
+  name: requiredText(60),
+  start: timeOfDay,
+  end: timeOfDay,
+  graceMinutes: z.int().min(0).max(240),
+  workingDays: weekdays.min(1),
+});
+
+export const newShift = shiftFields.extend({ id: id.optional(), orgId: id });
+export type NewShift = z.infer<typeof newShift>;
+
+export const shiftEdit = shiftFields.partial().extend({ version: version.optional() });
+export type ShiftEdit = z.infer<typeof shiftEdit>;
+
+/** With no shift, these people follow the weekend again. With no date, it starts today. */
+export const newAssignment = z.object({
+  orgId: id,
+  employeeIds: z.array(id).min(1).max(500),
+  shiftId: id.nullable(),
+  startsOn: date.optional(),
+});
+export type NewAssignment = z.infer<typeof newAssignment>;
+
+/** A person with today's shift and the changes planned after today. */
+export const rosterEntrySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  shiftId: z.string().nullable(),
+  planned: z.array(z.object({ startsOn: z.string(), shiftId: z.string().nullable() })),
+});
+export type RosterEntry = z.infer<typeof rosterEntrySchema>;
+
+export const holidaySchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  date: z.string(),
+  name: z.string(),
+  version: z.number(),
+});
+export type Holiday = z.infer<typeof holidaySchema>;
+
+export const holidayFields = z.object({ date, name: requiredText(100) });
+
+export const newHoliday = holidayFields.extend({ id: id.optional(), orgId: id });
+export type NewHoliday = z.infer<typeof newHoliday>;
+
+export const holidayEdit = holidayFields.partial().extend({ version: version.optional() });
+export type HolidayEdit = z.infer<typeof holidayEdit>;

@@ -1,0 +1,107 @@
+import type { Mark } from '@ttpm/domain/attendance/marks';
+import type { DayState, ExportQuery } from '@ttpm/domain/attendance/schemas';
+
+/** Each layout's column headings, and the words for states and marks. */
+type Words = Record<ExportQuery['layout'], string[]> & {
+  states: Record<DayState, string>;
+  marks: Record<Mark, string>;
+};
+
+export const exportWords: Record<ExportQuery['language'], Words> = {
+  en: {
+    days: [
+      'Name',
+      'Work date',
+      'State',
+      'Shift',
+      'Check-in',
+      'Check-out',
+      'Minutes',
+      'Hours',
+      'Late minutes',
+      'Left early minutes',
+      'Marks',
+      'Correction reason',
+    ],
+    totals: [
+      'Name',
+      'Days present',
+      'Minutes',
+      'Hours',
+      'Late minutes',
+      'Absences',
+      'Leave days',
+      'Unresolved days',
+    ],
+    states: {
+      working: 'Working',
+      checked_out: 'Checked out',
+      missing_check_out: 'Missing check-out',
+      not_in_yet: 'Not in yet',
+      absent: 'Absent',
+      on_leave: 'On leave',
+      holiday: 'Holiday',
+      day_off: 'Day off',
+      upcoming: 'Upcoming',
+      not_employed: 'Not tracked',
+    },
+    marks: {
+      late: 'Late',
+      left_early: 'Left early',
+      corrected: 'Corrected',
+      voided: 'Voided',
+      recorded_offline: 'Recorded offline',
+      unconfirmed: 'Unconfirmed',
+      during_leave: 'During leave',
+      on_day_off: 'On a day off',
+    },
+  },
+  ar: {
+    days: [
+      'الاسم',
+      'يوم العمل',
+      'الحالة',
+      'المناوبة',
+      'الحضور',
+      'الانصراف',
+      'الدقائق',
+      'الساعات',
+      'دقائق التأخير',
+      'دقائق الانصراف المبكر',
+      'ملاحظات',
+      'سبب التصحيح',
+    ],
+    totals: [
+      'الاسم',
+      'أيام الحضور',
+      'الدقائق',
+      'الساعات',
+      'دقائق التأخير',
+      'أيام الغياب',
+      'أيام الإجازة',
+      'أيام معلّقة',
+    ],
+    states: {
+      working: 'في العمل',
+      checked_out: 'انصرف',
+      missing_check_out: 'انصراف غير مسجّل',
+      not_in_yet: 'لم يحضر بعد',
+      absent: 'غائب',
+      on_leave: 'في إجازة',
+      holiday: 'عطلة رسمية',
+      day_off: 'يوم راحة',
+      upcoming: 'قادم',
+      not_employed: 'غير محتسب',
+    },
+    marks: {
+      late: 'متأخر',
+      left_early: 'انصراف مبكر',
+      corrected: 'مصحَّح',
+      voided: 'ملغى',
+      recorded_offline: 'سُجّل دون اتصال',
+      unconfirmed: 'غير مؤكد',
+      during_leave: 'أثناء الإجازة',
+      on_day_off: 'في يوم راحة',
+    },
+  },
+};

@@ -1,0 +1,54 @@
+import type { Deleted } from '@ttpm/domain/fields';
+import { Refusal } from '@ttpm/domain/refusal';
+import type { Holiday, HolidayEdit, NewHoliday } from '@ttpm/domain/schedule/schemas';
+import type { Sql } from '../database/database';
+import { claimId } from '../database/ids';
+import type { WriteContext } from '../http/context';
+import { checkVersion, notFound } from '../http/errors';
+import { announceSchedule } from './announce';
+
+export function selectHolidays(db: Sql, orgId: string) {
+  return db.selectFrom('holidays').selectAll().where('orgId', '=', orgId);
+}
+
+async function checkDateIsFree(db: Sql, { id, orgId, date }: Holiday) {
+  const other = await selectHolidays(db, orgId).where('date', '=', date).executeTakeFirst();
+  if (!other || other.id === id) return;
+  throw new Refusal('holiday_exists', `That date is already a holiday: ${other.name}.`, {
+    name: other.name,
+  });
+}
+
+export async function createHoliday(context: WriteContext, input: NewHoliday): Promise<Holiday> {
+  const { db } = context;
+  const holiday = { ...input, id: await claimId(db, 'holidays', input.id), version: 1 };
+  await checkDateIsFree(db, holiday);
+  await db.insertInto('holidays').values(holiday).execute();
+  announceSchedule(context);
+  return holiday;
+}
+
+export async function editHoliday(
+  context: WriteContext,
+  { id, version, ...edit }: HolidayEdit & { id: string },
+): Promise<Holiday> {
+  const { db, actor } = context;
+  const before = await selectHolidays(db, actor.workspaceId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  checkVersion(before, version);
+  const holiday = { ...before, ...edit, version: before.version + 1 };
+  await checkDateIsFree(db, holiday);
+  await db.updateTable('holidays').set(holiday).where('id', '=', id).execute();
+  announceSchedule(context);
+  return holiday;
+}
+
+export async function deleteHoliday(
+  context: WriteContext,
+  { id }: { id: string },
+): Promise<Deleted> {
+  await context.db.deleteFrom('holidays').where('id', '=', id).execute();
+  announceSchedule(context);
+  return { id, deleted: true };
+}

@@ -1,20 +1,14 @@
 import type { Attendee } from '@ttpm/domain/attendance/day';
 import type { Circumstances } from '@ttpm/domain/attendance/record';
 import { addDays } from '@ttpm/domain/calendar';
+import { groupsBy } from '../database/groups';
 import type { ReadContext } from '../http/context';
 import { selectPeople } from '../organizations/members';
 import { loadWorkCalendars } from '../schedule/workCalendar';
 import { loadRecords, type Range } from './records';
 
-export function byEmployee<Row extends { employeeId: string }>(rows: Row[]) {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.employeeId);
-    if (group) group.push(row);
-    else groups.set(row.employeeId, [row]);
-  }
-  return (employeeId: string) => groups.get(employeeId) ?? [];
-}
+export const byEmployee = <Row extends { employeeId: string }>(rows: Row[]) =>
+  groupsBy(rows, 'employeeId');
 
 /** Each person's work calendar and dates of approved leave. */
 export async function loadExpectations(context: ReadContext, range: Range) {

@@ -21,8 +21,8 @@ export interface Range {
 }
 
 /** Reads a stored row's flag as a boolean. */
-export function fromRow<Row extends { unconfirmed: number }>(row: Row) {
-  return { ...row, unconfirmed: row.unconfirmed === 1 };
+export function fromRow<Row extends { unconfirmed: number }>({ unconfirmed, ...row }: Row) {
+  return { ...row, unconfirmed: unconfirmed === 1 };
 }
 
 /** Selects no columns yet. The caller has made sure that a person named is of this organization. */

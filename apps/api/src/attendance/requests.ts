@@ -34,8 +34,12 @@ export function selectRequests(db: Sql) {
     .select('employees.name as employeeName');
 }
 
-export function toRequest<Row extends { voidsDay: number; taps: string }>(row: Row) {
-  return { ...row, voidsDay: row.voidsDay === 1, taps: JSON.parse(row.taps) as Tap[] };
+export function toRequest<Row extends { voidsDay: number; taps: string }>({
+  voidsDay,
+  taps,
+  ...row
+}: Row) {
+  return { ...row, voidsDay: voidsDay === 1, taps: JSON.parse(taps) as Tap[] };
 }
 
 export async function loadPendingRequests(

@@ -1,12 +1,11 @@
 import type { ShiftInForce, WorkCalendar } from '@ttpm/domain/schedule/schemas';
 import type { Sql } from '../database/database';
+import { groupsBy } from '../database/groups';
 import type { ReadContext } from '../http/context';
 
 interface Dated {
   startsOn: string;
 }
-
-type Period = WorkCalendar['periods'][number];
 
 /** Of rows in date order, those in force at any time from one date until before another. */
 function inForce<Row extends Dated>(rows: Row[], from: string, until?: string): Row[] {
@@ -15,12 +14,6 @@ function inForce<Row extends Dated>(rows: Row[], from: string, until?: string): 
     return (!next || next.startsOn > from) && (!until || row.startsOn < until);
   });
   return overlapping.map((row) => (row.startsOn < from ? { ...row, startsOn: from } : row));
-}
-
-function append<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
 }
 
 async function loadShiftPeriods(db: Sql, orgId: string, to: string) {
@@ -32,12 +25,11 @@ async function loadShiftPeriods(db: Sql, orgId: string, to: string) {
     .where('startsOn', '<=', to)
     .orderBy('startsOn')
     .execute();
-  const byShift = new Map<string, Period[]>();
-  for (const { startsOn, workingDays, ...row } of rows) {
+  const periods = rows.map(({ startsOn, workingDays, ...row }) => {
     const shift: ShiftInForce = { ...row, workingDays: JSON.parse(workingDays) as number[] };
-    append(byShift, shift.id, { startsOn, shift });
-  }
-  return byShift;
+    return { shiftId: shift.id, startsOn, shift };
+  });
+  return groupsBy(periods, 'shiftId');
 }
 
 /**
@@ -65,15 +57,14 @@ export async function loadWorkCalendars(
     .where('startsOn', '<=', to)
     .orderBy('startsOn')
     .execute();
-  const byEmployee = new Map<string, typeof assignments>();
-  for (const assignment of assignments) append(byEmployee, assignment.employeeId, assignment);
-  const byShift = assignments.length > 0 ? await loadShiftPeriods(db, orgId, to) : undefined;
+  const assignmentsOf = groupsBy(assignments, 'employeeId');
+  const periodsOf = assignments.length > 0 ? await loadShiftPeriods(db, orgId, to) : undefined;
 
   return (id) => {
-    const own = inForce(byEmployee.get(id) ?? [], from);
-    const periods = own.flatMap(({ startsOn, shiftId }, index) => {
+    const own = inForce(assignmentsOf(id), from);
+    const periods = own.flatMap(({ startsOn, shiftId }, index): WorkCalendar['periods'] => {
       if (!shiftId) return [{ startsOn, shift: null }];
-      return inForce(byShift?.get(shiftId) ?? [], startsOn, own[index + 1]?.startsOn);
+      return inForce(periodsOf?.(shiftId) ?? [], startsOn, own[index + 1]?.startsOn);
     });
     return { weekend, holidays, periods };
   };

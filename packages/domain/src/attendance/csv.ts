@@ -1,7 +1,7 @@
 export type Cell = string | number | null;
 
 /** Spreadsheets run a cell that starts with one of these, even behind spaces or in full width. */
-const formulaStart = /^[\s\p{Cf}]*[=+\-@＝＋－＠]|^[\t\r\n]/u;
+const formulaStart = /^[\s"\p{Cf}]*[=+\-@＝＋－＠]|^[\t\r\n]/u;
 
 /** Where the list separator is a semicolon, Excel starts a new cell there despite the quotes. */
 const formulaAfterBreak = /([;\t\r\n][\s"]*)(?=[=+\-@])/g;

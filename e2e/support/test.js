@@ -57,6 +57,9 @@ export const field = (scope, name) => scope.getByRole('textbox', { name, exact: 
 /** Pages further down the stack stay mounted, so text is looked for among what is visible. */
 export const text = (scope, words) => scope.getByText(words).filter({ visible: true });
 
+/** Presses the button of the sheet on top, where the page behind has one of the same name. */
+export const confirm = (page, label) => button(page.getByRole('dialog').last(), label).click();
+
 export async function goTo(page, destination) {
   await button(page, 'Menu').click();
   await page.getByRole('menuitem', { name: destination, exact: true }).click();

@@ -12,6 +12,8 @@ interface Preferences {
   serverUrl?: string;
   /** The workspace that the app opens in. */
   lastWorkspaceId?: string;
+  /** The user who last turned down the offer of a passkey. */
+  passkeyDeclinedBy?: string;
 }
 
 export const usePreferences = create<Preferences>()(

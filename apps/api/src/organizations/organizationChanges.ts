@@ -2,6 +2,7 @@ import type { Organization, OrganizationChanges } from '@ttpm/domain/organizatio
 import { can } from '@ttpm/domain/permissions';
 import { Refusal } from '@ttpm/domain/refusal';
 import type { Deleted } from '@ttpm/domain/fields';
+import { booksUseLocalCurrency } from '../books/currencyInUse';
 import type { WriteContext } from '../http/context';
 import { checkVersion, forbidden, notFound } from '../http/errors';
 import { changeMembership } from './memberChanges';
@@ -33,7 +34,7 @@ async function releaseLocalCurrency({ db, actor }: WriteContext): Promise<void> 
     .where('salaryCurrency', '=', localCurrency)
     .where('baseSalary', 'is not', null)
     .executeTakeFirst();
-  if (salary) {
+  if (salary || (await booksUseLocalCurrency(db, orgId))) {
     throw new Refusal('currency_in_use', `Records in ${localCurrency} exist, so it is fixed.`, {
       currency: localCurrency,
     });

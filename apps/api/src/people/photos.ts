@@ -49,7 +49,7 @@ export function listPortraits(context: ReadContext, page: PageQuery): Promise<Pa
   const rows = selectPortraits(context).select([
     'employees.id as employeeId',
     'employees.membershipId',
-    'photos.id as photoId',
+    'photos.id',
   ]);
   return readPage(rows, page, ['membershipId']);
 }

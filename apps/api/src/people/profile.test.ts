@@ -43,7 +43,7 @@ describe('a photo', () => {
       person.send('GET', `/photos/${photoId}?workspaceId=${workspaceId}`);
 
     expect(await manager.list(`/photos?orgId=${orgId}`)).toEqual([
-      { employeeId: employee.employeeId, photoId },
+      { id: photoId, employeeId: employee.employeeId },
     ]);
     expect((await open(manager, orgId)).body.uri).toBe(`data:image/png;base64,${onePixelPng}`);
     expect((await open(employee, employee.user.id)).status).toBe(200);

@@ -1,8 +1,9 @@
 import { Avatar } from '@/components/ui/Avatar';
 import { brand } from '@/constants/theme';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useOwnPhoto } from '@/hooks/people/usePhotos';
 
 export function OwnAvatar() {
   const { name, email } = useAccount();
-  return <Avatar name={name || email} ring={brand.white} />;
+  return <Avatar name={name || email} photo={useOwnPhoto()} ring={brand.white} />;
 }

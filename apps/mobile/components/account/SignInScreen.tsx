@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PasskeySignIn } from '@/components/settings/Passkeys';
 import { Logo } from '@/components/shell/Logo';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
@@ -57,6 +58,7 @@ export function SignInScreen() {
                 onSent={(email) => setAddress({ email, isSent: true })}
               />
             )}
+            {!address.isSent && <PasskeySignIn />}
             {canChooseServer && !address.isSent && <ServerAddress />}
           </Column>
         </ColorsContext>

@@ -1,5 +1,6 @@
 import { Image, View } from 'react-native';
 import { brand } from '@/constants/theme';
+import { useEmployeePhoto } from '@/hooks/people/usePhotos';
 import { Text } from './Text';
 
 interface Props {
@@ -16,7 +17,7 @@ function initialsOf(name: string): string {
   return words.map((word) => [...word][0]?.toUpperCase()).join('\u200c');
 }
 
-export function Avatar({ name, photo, size = 40, ring }: Props) {
+function Disc({ name, photo, size = 40, ring }: Props) {
   return (
     <View
       aria-hidden
@@ -46,4 +47,13 @@ export function Avatar({ name, photo, size = 40, ring }: Props) {
       )}
     </View>
   );
+}
+
+function EmployeeDisc({ employeeId, ...props }: Props & { employeeId: string }) {
+  return <Disc {...props} photo={useEmployeePhoto(employeeId)} />;
+}
+
+/** With an `employeeId`, shows that person's photo to those who may see it. */
+export function Avatar({ employeeId, ...props }: Props & { employeeId?: string | null }) {
+  return employeeId ? <EmployeeDisc {...props} employeeId={employeeId} /> : <Disc {...props} />;
 }

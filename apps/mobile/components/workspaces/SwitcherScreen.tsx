@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignOut } from '@/components/account/SignOut';
+import { PasskeyOffer } from '@/components/settings/Passkeys';
 import { Header, HeaderButton } from '@/components/shell/Header';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Avatar } from '@/components/ui/Avatar';
@@ -87,6 +88,7 @@ export function SwitcherScreen({ inviteId }: { inviteId?: string }) {
             }
           </QueryView>
           <Button icon="plus" label={t('workspaces.create')} onPress={() => setCreating(true)} />
+          <PasskeyOffer />
         </Screen>
       </Column>
       {isCreating && (

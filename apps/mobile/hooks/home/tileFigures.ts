@@ -1,4 +1,5 @@
 import type { Destination } from '@/constants/destinations';
+import { useHeadcount } from '@/hooks/people/useHeadcount';
 
 export interface TileFigure {
   figure?: string | number;
@@ -15,6 +16,7 @@ export const tileFigures: Partial<Record<Destination['page'], () => TileFigure>>
   // Leave and payroll
 
   // People
+  directory: useHeadcount,
 
   // Books
 };

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { currencyCode, date, requiredText, text, version } from '../fields';
-import { positiveAmount } from '../money/schemas';
+import { roundMoney } from '../money/amounts';
+import { checkAmount, positiveAmount } from '../money/schemas';
 import { personSchema } from '../organizations/schemas';
 import { roles } from '../permissions';
+import { toAsciiDigits } from '../text';
 
 const leaveDays = z.int().min(0).max(999);
 
@@ -40,6 +42,31 @@ export const employeeChanges = z
   .partial();
 export type EmployeeChanges = z.infer<typeof employeeChanges>;
 
+const typedDays = z
+  .string()
+  .overwrite((typed) => toAsciiDigits(typed).trim())
+  .regex(/^\d{1,3}$/, 'not_whole_days')
+  .transform(Number);
+
+/** The same fields as a form holds them. It gives them back in the form that the server stores. */
+export const employeeForm = employeeChanges
+  .omit({ version: true })
+  .required()
+  .extend({
+    baseSalary: z
+      .string()
+      .transform((typed) => typed.trim() || null)
+      .pipe(positiveAmount().nullable()),
+    leaveBalances: z.object({ vacation: typedDays, sick: typedDays }),
+  })
+  .superRefine(({ baseSalary, salaryCurrency }, context) => {
+    if (baseSalary) checkAmount(context, ['baseSalary'], baseSalary, salaryCurrency);
+  })
+  .transform(({ baseSalary, ...values }) => ({
+    ...values,
+    baseSalary: baseSalary && roundMoney(baseSalary, values.salaryCurrency),
+  }));
+
 /** About 150 kB of picture. The app scales a photo down far below that. */
 export const longestPhoto = 200_000;
 
@@ -52,5 +79,5 @@ export const photoSchema = z.object({ id: z.string(), uri: z.string() });
 export type Photo = z.infer<typeof photoSchema>;
 
 /** Who has a photo. A new photo has a new id, so a copy never goes stale. */
-export const portraitSchema = z.object({ employeeId: z.string(), photoId: z.string() });
+export const portraitSchema = z.object({ id: z.string(), employeeId: z.string() });
 export type Portrait = z.infer<typeof portraitSchema>;

@@ -1,0 +1,51 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Note } from '@/components/ui/Badge';
+import { Button, IconButton } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/Sheet';
+import type { IconName } from '@/constants/destinations';
+import { useIsOnline } from '@/hooks/data/useOnline';
+
+/** Says why the buttons beside it are disabled. */
+export function OfflineNote() {
+  const { t } = useTranslation();
+  return !useIsOnline() && <Note tone="warning" icon="wifi-off" label={t('needsConnection')} />;
+}
+
+interface Props {
+  icon: IconName;
+  label: string;
+  title: string;
+  message: string;
+  /** Shows only the icon, named by the title, at the end of a line. */
+  compact?: boolean;
+  /** Holds the confirmation back, until something in `children` is done. */
+  held?: boolean;
+  children?: ReactNode;
+  onConfirm: () => Promise<unknown>;
+}
+
+/** A button for something that is hard to undo. It asks first, and needs a connection. */
+export function ConfirmedAction({ icon, label, compact, held, ...question }: Props) {
+  const isOnline = useIsOnline();
+  const [isAsking, setAsking] = useState(false);
+  const button = { icon, disabled: !isOnline, onPress: () => setAsking(true) };
+  return (
+    <>
+      {compact ? (
+        <IconButton {...button} tone="danger" label={question.title} />
+      ) : (
+        <Button {...button} kind="outlined" tone="danger" label={label} />
+      )}
+      {isAsking && (
+        <ConfirmSheet
+          {...question}
+          danger
+          confirmLabel={label}
+          disabled={held || !isOnline}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -87,7 +87,7 @@ test('a sole owner deletes the organization by typing its name', async ({ open, 
 test('signing a device out from another ends its session at once', async ({ open, server }) => {
   const person = await server.signIn();
   const lost = await open(person, '/choose');
-  await expect(text(lost, /^Live$/)).toBeVisible();
+  await expect(button(lost, /Personal/)).toBeVisible();
   const page = await open(person, `/w/${person.user.id}/settings`);
   await expect(text(page, 'This device')).toBeVisible();
 

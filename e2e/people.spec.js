@@ -66,6 +66,7 @@ test('HR invites someone, sends the invite again and withdraws it', async ({ ope
   await button(page, 'Withdraw invite').click();
   await confirm(page, 'Withdraw invite');
   await expect.poll(() => invited.list('/invites')).toEqual([]);
+  await expect(text(page, 'Nothing matches.')).toBeVisible();
 });
 
 test("HR sets a colleague's pay and balances offline, but never their own", async ({

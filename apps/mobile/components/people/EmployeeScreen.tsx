@@ -48,7 +48,7 @@ function EmployeeDetail({ person }: { person: DirectoryEntry }) {
           tone={baseSalary ? 'text' : 'warning'}
         />
       </Card>
-      <SectionLabel>{t('fields.leaveBalances')}</SectionLabel>
+      <SectionLabel>{t('balances')}</SectionLabel>
       <LeaveBalances {...person} />
       <Card>
         <Line

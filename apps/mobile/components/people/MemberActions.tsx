@@ -15,7 +15,7 @@ import {
   useRemoveMember,
   useTransferOwnership,
 } from '@/hooks/people/useMembers';
-import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { usePages, useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { describeError } from '@/services/language/i18n';
 import { showToast } from '@/stores/toast';
 import { ConfirmedAction, OfflineNote } from './ConfirmedAction';
@@ -65,6 +65,7 @@ function Resend({ member: { email, name, role } }: { member: Member }) {
 export function MemberActions({ member }: { member: Member }) {
   const { t } = useTranslation('people');
   const { role: standing } = useWorkspace();
+  const pages = usePages();
   const isOnline = useIsOnline();
   const [isChangingRole, setChangingRole] = useState(false);
   const remove = useRemoveMember(member.id);
@@ -73,6 +74,12 @@ export function MemberActions({ member }: { member: Member }) {
   if (status === 'removed' || !mayRemove(standing, member)) return null;
 
   const removal = status === 'invited' ? 'withdraw' : 'remove';
+  async function end() {
+    await remove.run();
+    // A withdrawn invite leaves the directory, while a former member keeps their page.
+    if (removal === 'withdraw') pages.back('directory');
+  }
+
   return (
     <Column gap="sm">
       <OfflineNote />
@@ -100,7 +107,7 @@ export function MemberActions({ member }: { member: Member }) {
         label={t(`member.${removal}.label`)}
         title={t(`member.${removal}.title`, { name })}
         message={t(`member.${removal}.message`)}
-        onConfirm={() => remove.run()}
+        onConfirm={end}
       />
       {isChangingRole && <RoleSheet member={member} onClose={() => setChangingRole(false)} />}
     </Column>

@@ -8,6 +8,7 @@ export const people = {
   formerMember: 'عضو سابق',
   notSet: 'غير محدد',
   lastDay: 'آخر يوم عمل',
+  balances: 'أرصدة الإجازات',
   vacationDays: 'أيام الاعتيادية المتبقية',
   sickDays: 'أيام المرضية المتبقية',
   attendanceHint: 'الأيام والساعات والتصحيحات لكل شهر',
@@ -62,7 +63,7 @@ export const people = {
     hireDate: 'تاريخ التعيين',
     baseSalary: 'الراتب الشهري',
     salaryCurrency: 'عملة الراتب',
-    leaveBalances: 'أرصدة الإجازات',
+    leaveBalances: 'أيام الاعتيادية · المرضية',
   },
   invalid: {
     not_a_phone: 'أدخل رقماً مثل 07700000000',

@@ -8,6 +8,7 @@ export const people = {
   formerMember: 'Former member',
   notSet: 'Not set',
   lastDay: 'Last day',
+  balances: 'Leave balances',
   vacationDays: 'Vacation days left',
   sickDays: 'Sick days left',
   attendanceHint: 'Days, hours and corrections by month',
@@ -62,7 +63,7 @@ export const people = {
     hireDate: 'Hire date',
     baseSalary: 'Monthly salary',
     salaryCurrency: 'Salary currency',
-    leaveBalances: 'Leave balances',
+    leaveBalances: 'Vacation · sick days',
   },
   invalid: {
     not_a_phone: 'Enter a number such as 0770 000 0000.',

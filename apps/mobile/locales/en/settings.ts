@@ -57,6 +57,17 @@ export const settings = {
     weekend: 'Weekend',
     invoicePrefix: 'Invoice prefix',
   },
+  values: {
+    weekend: {
+      0: 'Sunday',
+      1: 'Monday',
+      2: 'Tuesday',
+      3: 'Wednesday',
+      4: 'Thursday',
+      5: 'Friday',
+      6: 'Saturday',
+    },
+  },
   invalid: {
     no_working_day: 'Leave at least one working day.',
     not_a_prefix: 'Use letters, digits or # / . _ - and do not end with a digit.',

@@ -41,7 +41,8 @@ export function layEdits<Item extends Stored>(
   for (const { recordId, method, seen, changes, problem } of commands) {
     const item = recordId && (byId.get(recordId) ?? (seen as Item | undefined));
     if (!item) continue;
-    if (method === 'DELETE' && !problem) byId.delete(item.id);
+    // A deletion that brings changes removes only a part of its record, such as one payment.
+    if (method === 'DELETE' && !changes && !problem) byId.delete(item.id);
     else byId.set(item.id, changes && !problem ? apply(item, changes) : item);
   }
 }

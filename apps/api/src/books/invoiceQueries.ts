@@ -14,7 +14,7 @@ async function complete(context: ReadContext, rows: BooksTables['invoices'][]): 
   if (rows.length === 0) return [];
   const today = todayOf(context);
   const invoices = new Map<string | null, Invoice>();
-  for (const { stage, sequence, ...row } of rows) {
+  for (const { stage, ...row } of rows) {
     const status = statusOn(today, stage, row.dueDate);
     invoices.set(row.id, { ...row, status, lines: [], payments: [] });
   }

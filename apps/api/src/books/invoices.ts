@@ -6,6 +6,7 @@ import {
   checkVoidable,
   invoiceNumber,
   priceLines,
+  sameLines,
   stageOf,
 } from '@ttpm/domain/books/invoices';
 import type { Invoice, InvoiceChanges, LineInput, NewInvoice } from '@ttpm/domain/books/schemas';
@@ -94,9 +95,6 @@ export async function createInvoice(
   return readInvoice(context, id);
 }
 
-const wording = (lines: LineInput[]) =>
-  JSON.stringify(lines.map(({ description, qty, unitPrice }) => [description, qty, unitPrice]));
-
 export async function updateInvoice(
   context: WriteContext,
   { id, version, lines: entered, ...changes }: InvoiceChanges & Target,
@@ -107,7 +105,7 @@ export async function updateInvoice(
   checkCurrency(next.currency, context.actor.localCurrency);
   checkDates(next);
   const { lines, total } = priceLines(entered ?? current.lines, next.currency);
-  if (next.currency !== current.currency || wording(lines) !== wording(current.lines)) {
+  if (next.currency !== current.currency || !sameLines(lines, current.lines)) {
     checkDraft(current);
     await replaceLines(context.db, id, lines);
   }

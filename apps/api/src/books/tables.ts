@@ -8,10 +8,6 @@ export interface BooksTables {
   monthlyTotals: { categoryId: string; month: string; total: string };
   /** The last sequence given out, which outlives a deleted draft. */
   invoiceCounters: { orgId: string; last: number };
-  invoices: Omit<Invoice, 'status' | 'lines' | 'payments'> & {
-    stage: Stage;
-    /** Padded with zeros, so that text order is number order. */
-    sequence: string;
-  };
+  invoices: Omit<Invoice, 'status' | 'lines' | 'payments'> & { stage: Stage };
   invoiceLines: Omit<Invoice['lines'][number], 'qty'> & { qty: string; position: number };
 }

@@ -12,6 +12,7 @@ import { useAccount } from '@/hooks/account/useAccount';
 import { useOnlineAction } from '@/hooks/data/useOnline';
 import { useCreateOrganization } from '@/hooks/workspaces/useWorkspaces';
 import { deviceTimeZone } from '@/services/device/about';
+import { currentLanguage } from '@/services/language/i18n';
 
 const organizationForm = newOrganization.extend({ ownName: requiredText(100) });
 
@@ -41,7 +42,7 @@ export function CreateOrganizationSheet({ onCreated, onClose }: Props) {
 
   async function save({ ownName, ...organization }: z.infer<typeof organizationForm>) {
     if (ownName !== account.name) await rename.run(ownName);
-    onCreated((await create.run(organization)).id);
+    onCreated((await create.run({ ...organization, language: currentLanguage() })).id);
   }
 
   const { control } = form;

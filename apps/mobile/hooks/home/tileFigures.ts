@@ -1,4 +1,5 @@
 import type { Destination } from '@/constants/destinations';
+import { useNetFigure, useOverdueFigure, useSpentFigure } from '@/hooks/books/useBooksAtHand';
 import { useHeadcount } from '@/hooks/people/useHeadcount';
 
 export interface TileFigure {
@@ -19,4 +20,7 @@ export const tileFigures: Partial<Record<Destination['page'], () => TileFigure>>
   directory: useHeadcount,
 
   // Books
+  transactions: useSpentFigure,
+  invoices: useOverdueFigure,
+  'cash-flow': useNetFigure,
 };

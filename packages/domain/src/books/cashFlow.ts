@@ -28,3 +28,26 @@ export function summarizeMonth(month: string, totals: CategoryTotal[]): CashFlow
     categories: [...totals].sort((a, b) => new Big(b.total).cmp(a.total)),
   };
 }
+
+const chartMonths = 6;
+
+/** The chart's months come in runs of six, one of which ends with the current month. */
+export function spanAround(month: string, thisMonth: string): { from: string; to: string } {
+  let to = thisMonth;
+  while (to < month) to = addMonths(to, chartMonths);
+  while (addMonths(to, -chartMonths) >= month) to = addMonths(to, -chartMonths);
+  return { from: addMonths(to, 1 - chartMonths), to };
+}
+
+/** The tallest bar, and the distance from there down to zero or to the lowest net. */
+export function chartRange(months: CashFlowMonth[]): { top: string; span: string } {
+  let [top, bottom] = [new Big(1), new Big(0)];
+  for (const { income, expense, net } of months) {
+    for (const bar of [income, expense]) if (top.lt(bar)) top = new Big(bar);
+    if (bottom.gt(net)) bottom = new Big(net);
+  }
+  return { top: top.toFixed(), span: top.minus(bottom).toFixed() };
+}
+
+/** A proportion to draw with, which is no longer money. */
+export const shareOf = (part: string, whole: string) => new Big(part).div(whole).toNumber();

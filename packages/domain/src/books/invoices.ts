@@ -45,7 +45,7 @@ export function balanceOf(invoice: Pick<Invoice, 'total' | 'paid' | 'currency' |
 }
 
 /** Whether a total can be paid in one go: more than nothing, and within an amount's limit. */
-export const isPayable = (total: string) => positive(readAmount(total)).problem === undefined;
+const isPayable = (total: string) => positive(readAmount(total)).problem === undefined;
 
 /** Lines with their prices as stored, and their total. */
 export function priceLines<Line extends Priced>(lines: Line[], currency: string) {
@@ -57,6 +57,12 @@ export function priceLines<Line extends Priced>(lines: Line[], currency: string)
     total,
     lines: lines.map((line) => ({ ...line, unitPrice: amountIn(line.unitPrice, currency) })),
   };
+}
+
+export function sameLines(first: LineInput[], second: LineInput[]): boolean {
+  const wording = (lines: LineInput[]) =>
+    JSON.stringify(lines.map(({ description, qty, unitPrice }) => [description, qty, unitPrice]));
+  return wording(first) === wording(second);
 }
 
 export function checkDates({ issueDate, dueDate }: Pick<Invoice, 'issueDate' | 'dueDate'>): void {

@@ -35,6 +35,11 @@ export function readRateToBase(typed: string, currency: string, way: RateWay): R
   return perDollar ? readRate(invert(value).toFixed()) : rate;
 }
 
+/** A form keeps its rate while the currency is switched back and forth, but dollars ignore it. */
+export function readFormRate(typed: string, currency: string, way: RateWay): Reading {
+  return currency === baseCurrency ? { value: '1' } : readRateToBase(typed, currency, way);
+}
+
 /** The shorter way to say a stored rate exactly, which is nearly always the way it was typed. */
 export function sayRate(rateToBase: string): { rate: string; way: RateWay } {
   for (let decimals = 0; decimals <= rateDecimals; decimals++) {

@@ -109,6 +109,8 @@ export const invoiceSchema = z.object({
   id: z.string(),
   orgId: z.string(),
   number: z.string(),
+  /** The number's count, padded with zeros so that text order is number order. */
+  sequence: z.string(),
   clientName: z.string(),
   clientEmail: z.string().nullable(),
   clientPhone: z.string().nullable(),
@@ -140,7 +142,7 @@ export const quantity = z
   .transform(Number)
   .pipe(z.number().max(1_000_000_000));
 
-const lineInput = z.object({
+export const lineInput = z.object({
   description: requiredText(300),
   qty: quantity,
   unitPrice: positiveAmount(),

@@ -1,28 +1,57 @@
+#!/usr/bin/env node
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { version } from '../../../package.json';
+import type { BackupServices } from './backups/folder';
+import { backupCommand, restoreCommand } from './cli/backups';
+import { help } from './cli/help';
+import { serve } from './cli/serve';
 import { openDatabase } from './database/database';
-import { buildServer } from './http/server';
-import { createMailer } from './mail/mailer';
-import { prepareServices } from './services';
+import { messageOf } from './log';
 import { readSettings } from './settings';
-
-const settings = readSettings(process.env);
-const database = await openDatabase(settings);
-const mailer = await createMailer(settings);
-const services = await prepareServices({ settings, database, mailer, clock: Date.now });
 
 // The build puts the web app beside the server. In development Expo serves it instead.
 const webRoot = join(import.meta.dirname, '../web');
-const app = await buildServer(services, { webRoot: existsSync(webRoot) ? webRoot : undefined });
-await app.listen({ port: settings.port, host: settings.host });
 
-console.log(`Team Task Payroll Manager is running at ${settings.publicUrl}`);
-console.log(
-  settings.smtpUrl
-    ? 'Sign in with your e-mail address; the code arrives by mail.'
-    : 'Sign in with any e-mail address; the code is printed here.',
-);
-
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, () => void app.close().then(() => database.close()));
+function commandFor([name = 'serve', file, ...extra]: string[], force?: boolean) {
+  const commands: Record<string, false | ((services: BackupServices) => Promise<void>)> = {
+    serve:
+      !file &&
+      (({ settings, database }) =>
+        serve(settings, database, existsSync(webRoot) ? webRoot : undefined)),
+    backup: (services) => backupCommand(services, file),
+    restore: !!file && ((services) => restoreCommand(services, file, force)),
+  };
+  const command = extra.length === 0 && Object.hasOwn(commands, name) && commands[name];
+  if (!command) throw new Error(`That is not one of the commands.\n\n${help}`);
+  return command;
 }
+
+async function main() {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      help: { type: 'boolean', short: 'h' },
+      version: { type: 'boolean', short: 'v' },
+      force: { type: 'boolean' },
+    },
+  });
+  if (values.help) return console.log(help);
+  if (values.version) return console.log(version);
+
+  const command = commandFor(positionals, values.force);
+  const settings = readSettings(process.env);
+  const database = await openDatabase(settings);
+  await command({ settings, database, clock: Date.now }).finally(() => database.close());
+}
+
+// Every file that the server makes is for its own user alone.
+process.umask(0o077);
+// A log that can't be written, as on a full disk, must not stop the server.
+for (const log of [process.stdout, process.stderr]) log.on('error', () => undefined);
+
+await main().catch((error) => {
+  console.error(messageOf(error));
+  process.exitCode = 1;
+});

@@ -1,4 +1,5 @@
 import { loadSigner, type Signer } from './accounts/signer';
+import { backUp } from './backups/folder';
 import type { Database } from './database/database';
 import { migrate } from './database/migrate';
 import type { Mailer } from './mail/mailer';
@@ -15,6 +16,6 @@ export interface Services {
 }
 
 export async function prepareServices(parts: Omit<Services, 'signer'>): Promise<Services> {
-  await migrate(parts.database);
+  await migrate(parts.database, () => backUp(parts, 'before-upgrade'));
   return { ...parts, signer: await loadSigner(parts.database, parts.clock) };
 }

@@ -1,27 +1,43 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import { z } from 'zod';
+import { messageOf } from './log';
 
 /** A comma-separated list whose every item has one form. */
-const listOf = (form: RegExp, error: string) =>
+const listOf = (form: Pick<RegExp, 'test'>, error: string) =>
   z
     .string()
     .transform((list) => list.split(',').map((item) => item.trim()))
     .refine((items) => items.every((item) => form.test(item)), error)
     .default([]);
 
+const wholeNumber = (least: number, most: number) => {
+  const error = `must be a whole number from ${least} to ${most}`;
+  return z.coerce.number(error).int(error).min(least, error).max(most, error);
+};
+
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const isProxy = (item: string) => proxy.safeParse(item).success && !item.endsWith('/0');
+
 const environment = z.object({
-  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
+  PORT: wholeNumber(0, 65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
+  BACKUP_DIR: z.string().optional(),
+  BACKUPS_KEPT: wholeNumber(1, 10_000).default(30),
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' })
     .optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }).optional(),
-  MAIL_FROM: z.string().default('Team Task Payroll Manager <no-reply@localhost>'),
+  MAIL_FROM: z
+    .string()
+    .regex(/\S@\S/, 'must hold an e-mail address')
+    .default('Team Task Payroll Manager <no-reply@localhost>'),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
     .optional(),
-  CORS_ORIGINS: z.string().optional(),
+  TRUST_PROXY: listOf({ test: isProxy }, 'must list addresses or ranges, as 127.0.0.1,10.0.0.0/8'),
+  RATE_LIMIT: wholeNumber(1, 1_000_000_000).default(3000),
+  CORS_ORIGINS: listOf(/^https?:\/\/[^/\s]+$/, 'must list origins, as https://example.com'),
   APPLE_APP_IDS: listOf(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must list <team id>.<bundle id>'),
   ANDROID_PACKAGES: listOf(/^\w+(\.\w+)+$/, 'must list package names'),
   ANDROID_CERT_FINGERPRINTS: listOf(
@@ -31,6 +47,13 @@ const environment = z.object({
 });
 
 export type Settings = ReturnType<typeof readSettings>;
+
+/** For a setting that is well formed, but names something that can't be used. */
+export const blameSetting =
+  (name: string) =>
+  (cause: unknown): never => {
+    throw new Error(`Bad setting. ${name}: ${messageOf(cause)}`, { cause });
+  };
 
 export function readSettings(variables: Record<string, string | undefined>) {
   const given = Object.entries(variables).filter(([, value]) => value);
@@ -44,12 +67,16 @@ export function readSettings(variables: Record<string, string | undefined>) {
     port: env.PORT,
     host: env.HOST,
     dataDir: resolve(env.DATA_DIR),
+    backupDir: resolve(env.BACKUP_DIR ?? join(env.DATA_DIR, 'backups')),
+    backupsKept: env.BACKUPS_KEPT,
     databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     // Passkeys need a host name, so the default is not the loopback address itself.
     publicUrl: new URL(env.PUBLIC_URL ?? `http://localhost:${env.PORT}`).origin,
-    corsOrigins: env.CORS_ORIGINS?.split(',').map((origin) => origin.trim()) ?? [],
+    trustedProxies: env.TRUST_PROXY,
+    callsPerMinute: env.RATE_LIMIT,
+    corsOrigins: env.CORS_ORIGINS,
     // The phone apps that may use this server's passkeys and open its invite links.
     appleAppIds: env.APPLE_APP_IDS,
     androidPackages: env.ANDROID_PACKAGES,

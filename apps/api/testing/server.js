@@ -7,12 +7,12 @@ import { apiClient, makeCompany } from './client';
 import { openTestDatabase } from './database';
 
 /** The real server on loopback and a real database, until the test file ends. */
-export async function startServer({ env = {}, ...options } = {}) {
+export async function startServer({ env = {}, database, ...options } = {}) {
   const outbox = [];
   let fixedTime;
   const services = await prepareServices({
     settings: readSettings(env),
-    database: await openTestDatabase(),
+    database: database ?? (await openTestDatabase()),
     mailer: async (mail) => void outbox.push(mail),
     clock: () => fixedTime ?? Date.now(),
   });

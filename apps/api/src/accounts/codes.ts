@@ -15,14 +15,11 @@ const signedText = (email: string, code: string) => `code ${email} ${code}`;
 export async function sendCode(services: Services, email: string, language: Language) {
   const { database, signer, mailer, clock } = services;
   const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const id = randomUUID();
 
   await database.write(async (db) => {
     // Requests take turns here. Side by side, each would miss the others and pass the limit.
-    await db
-      .updateTable('secrets')
-      .set({ name: 'signing' })
-      .where('name', '=', 'signing')
-      .execute();
+    await database.lock(db, `codes ${email}`);
     const recent = await db
       .updateTable('signInCodes')
       .set({ triesLeft: 0 })
@@ -35,7 +32,7 @@ export async function sendCode(services: Services, email: string, language: Lang
     await db
       .insertInto('signInCodes')
       .values({
-        id: randomUUID(),
+        id,
         email,
         hash: signer.digest(signedText(email, code)),
         triesLeft: triesPerCode,
@@ -43,7 +40,17 @@ export async function sendCode(services: Services, email: string, language: Lang
       })
       .execute();
   });
-  await mailer(codeMail(email, language, code));
+  await mailer(codeMail(email, language, code)).catch(async (error) => {
+    // An outage must not use up the hour's codes. One that was guessed at still counts.
+    await database.write((db) =>
+      db
+        .deleteFrom('signInCodes')
+        .where('id', '=', id)
+        .where('triesLeft', '=', triesPerCode)
+        .execute(),
+    );
+    throw error;
+  });
 }
 
 /** Uses the code up, or refuses it. A wrong try is committed, so that it counts. */

@@ -1,5 +1,7 @@
-import { Migrator, type Migration } from 'kysely';
-import type { Database } from './database';
+import type { Migration } from 'kysely';
+import { listTables } from './catalog';
+import { primary } from './columns';
+import type { Database, Sql } from './database';
 import * as accounts from './migrations/0001-accounts';
 import * as organizations from './migrations/0002-organizations';
 import * as tasks from './migrations/0003-tasks';
@@ -9,8 +11,9 @@ import * as leave from './migrations/0006-leave';
 import * as payroll from './migrations/0007-payroll';
 import * as books from './migrations/0008-books';
 import * as profiles from './migrations/0009-profiles';
+import * as jobs from './migrations/0010-jobs';
 
-/** Applied in the order of their names. A released migration never changes. */
+/** Applied in this order. A released migration never changes. */
 const migrations: Record<string, Migration> = {
   '0001-accounts': accounts,
   '0002-organizations': organizations,
@@ -21,10 +24,47 @@ const migrations: Record<string, Migration> = {
   '0007-payroll': payroll,
   '0008-books': books,
   '0009-profiles': profiles,
+  '0010-jobs': jobs,
 };
 
-export async function migrate({ db }: Database): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+/** Lists the migrations that a database has had. */
+export const migrationsTable = 'migrations';
+
+export async function appliedMigrations(db: Sql): Promise<string[]> {
+  if (!(await listTables(db)).some(({ name }) => name === migrationsTable)) return [];
+  const rows = await db.selectFrom(migrationsTable).select('name').orderBy('name').execute();
+  return rows.map(({ name }) => name);
+}
+
+export function refuseNewer(applied: string[], what: 'database' | 'backup'): void {
+  if (applied.every((name) => name in migrations)) return;
+  throw new Error(`This ${what} comes from a newer release. Upgrade first. Nothing was changed.`);
+}
+
+/**
+ * Runs inside the caller's write. Kysely's own migrator uses no transaction on SQLite, where a
+ * crash would leave half a migration behind.
+ */
+export async function applyMigrations(db: Sql, wanted = Object.keys(migrations)): Promise<void> {
+  const applied = await appliedMigrations(db);
+  if (applied.length === 0) {
+    await db.schema.createTable(migrationsTable).addColumn('name', 'text', primary).execute();
+  }
+  for (const [name, { up }] of Object.entries(migrations)) {
+    if (!wanted.includes(name) || applied.includes(name)) continue;
+    await up(db);
+    await db.insertInto(migrationsTable).values({ name }).execute();
+  }
+}
+
+/** Brings the database up to date, whole or not at all. `beforeUpgrade` runs if it holds older data. */
+export function migrate(database: Database, beforeUpgrade: () => Promise<unknown>): Promise<void> {
+  return database.write(async (db) => {
+    await database.lock(db, 'schema');
+    const applied = await appliedMigrations(db);
+    refuseNewer(applied, 'database');
+    if (applied.length === Object.keys(migrations).length) return;
+    if (applied.length > 0) await beforeUpgrade();
+    await applyMigrations(db);
+  });
 }

@@ -2,12 +2,23 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Signal } from '../hub/signals';
 import type { Database, Sql } from './database';
+import { deferReferences, dropTables, snapshotsOf } from './postgresBackups';
 import type { Tables } from './tables';
 
 const channel = 'signals';
 /** NOTIFY carries under 8,000 bytes. */
 const pieceLength = 7900;
 const relistenMs = 1000;
+const patienceMs = 10_000;
+/** Every process has one connection by this name, which is how they find each other. */
+const listenerName = 'team-task-payroll-manager listener';
+
+/** Keep-alive probes notice a server that vanished without closing its connections. */
+const connectionOptions = {
+  connectionTimeoutMillis: patienceMs,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: patienceMs,
+};
 
 /** Counts and sums arrive as numbers, as they do from SQLite. */
 const types = new pg.TypeOverrides();
@@ -33,7 +44,11 @@ async function keepListening(connectionString: string, deliver: (signals: Signal
 
   async function connect() {
     let encoded = '';
-    client = new pg.Client({ connectionString, keepAlive: true });
+    client = new pg.Client({
+      connectionString,
+      ...connectionOptions,
+      application_name: listenerName,
+    });
     client.on('notification', ({ payload = '' }) => {
       const [remaining, piece] = payload.split(':');
       encoded += piece;
@@ -65,7 +80,7 @@ async function keepListening(connectionString: string, deliver: (signals: Signal
 }
 
 export async function openPostgres(connectionString: string): Promise<Database> {
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({ connectionString, types, ...connectionOptions });
   // The pool replaces a lost connection, and the query that was using it fails by itself.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
@@ -84,6 +99,19 @@ export async function openPostgres(connectionString: string): Promise<Database> 
         if (signals.length > 0) await notify(transaction, signals);
         return result;
       }),
+    lock: async (held, name) => {
+      await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(held);
+    },
+    snapshot: snapshotsOf(db),
+    dropTables,
+    deferReferences,
+    isOpenElsewhere: async () => {
+      const { rows } = await sql`
+        select 1 from pg_stat_activity
+        where datname = current_database() and application_name = ${listenerName}
+      `.execute(db);
+      return rows.length > 1;
+    },
     listen: (listener) => void listeners.push(listener),
     close: async () => {
       await stopListening();

@@ -3,6 +3,7 @@ import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Signal } from '../hub/signals';
 import type { Database, Sql, Write } from './database';
+import { backupParts } from './sqliteBackups';
 import type { Tables } from './tables';
 
 /** Bounds how long one commit holds the event loop. */
@@ -73,6 +74,7 @@ export function openSqlite(file: string): Database {
   }
 
   return {
+    ...backupParts(connection),
     db,
     write: <Result>(work: Write<Result>) =>
       new Promise<Result>((resolve, fail) => {
@@ -82,6 +84,8 @@ export function openSqlite(file: string): Database {
         };
         if (waiting.push({ run, fail }) === 1) setImmediate(commitWaiting);
       }),
+    // Writes already run one at a time.
+    lock: async () => undefined,
     listen: (listener) => void listeners.push(listener),
     close: () => db.destroy(),
   };

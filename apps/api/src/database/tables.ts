@@ -8,6 +8,7 @@ import type { LeaveTables } from '../leave/tables';
 import type { PayrollTables } from '../payroll/tables';
 import type { BooksTables } from '../books/tables';
 import type { PeopleTables } from '../people/tables';
+import type { JobTables } from '../jobs/tables';
 
 // Instants are ISO text, dates `YYYY-MM-DD`, money decimal text, and flags 0 or 1.
 export type Tables = AccountTables &
@@ -19,4 +20,5 @@ export type Tables = AccountTables &
   LeaveTables &
   PayrollTables &
   BooksTables &
-  PeopleTables;
+  PeopleTables &
+  JobTables & { migrations: { name: string } };

@@ -1,5 +1,6 @@
 import { Refusal } from '@ttpm/domain/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseAway, isStorageFull } from '../database/outages';
 
 export class HttpError extends Error {
   constructor(
@@ -47,10 +48,21 @@ function toHttpError(error: FastifyError | Refusal | HttpError): HttpError | und
   return new HttpError(status, code, error.message);
 }
 
+function toServerError(error: Error): HttpError {
+  if (isStorageFull(error)) {
+    return new HttpError(503, 'storage_full', "The server's disk is full. Tell whoever runs it.");
+  }
+  if (isDatabaseAway(error)) {
+    const message = "The server can't reach its database now. Try again soon.";
+    return new HttpError(503, 'database_unavailable', message);
+  }
+  return new HttpError(500, 'server_error', 'The server could not do that. Try again.');
+}
+
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const known = toHttpError(error);
-  if (!known) request.log.error(error);
-  const { status, code, message, extra } =
-    known ?? new HttpError(500, 'server_error', 'The server could not do that. Try again.');
+  if (!known)
+    request.log.error({ err: error, route: `${request.method} ${request.routeOptions.url}` });
+  const { status, code, message, extra } = known ?? toServerError(error);
   return reply.status(status).send({ code, message, ...extra });
 }

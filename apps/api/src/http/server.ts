@@ -10,13 +10,12 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { registerHub } from '../hub/routes';
+import { logOptions } from '../log';
 import { routes } from '../routes';
 import type { Services } from '../services';
 import { answerError } from './errors';
 import { registerRoutes } from './register';
 import { serveWebApp } from './webApp';
-
-const callsPerMinute = 3000;
 
 export interface ServerOptions {
   /** The folder of the app's web build. */
@@ -27,7 +26,19 @@ export interface ServerOptions {
 
 export async function buildServer(services: Services, options: ServerOptions = {}) {
   const { settings, signer } = services;
-  const app = Fastify({ logger: { level: 'warn' } });
+  const app = Fastify({
+    logger: logOptions,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    bodyLimit: 1024 * 1024,
+    // Long enough for a photo on a poor connection; after that a slow client is cut off.
+    requestTimeout: 120_000,
+    connectionTimeout: 120_000,
+    // A request that still arrives on an open connection during shutdown is served.
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+  });
+  // Otherwise a connection that was busy when the shutdown began would idle on, and hold it up.
+  app.addHook('preClose', async () => void (app.server.keepAliveTimeout = 1));
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
@@ -51,7 +62,7 @@ export async function buildServer(services: Services, options: ServerOptions = {
   await app.register(cookie);
   await serveWebApp(app, options.webRoot);
   await app.register(rateLimit, {
-    max: callsPerMinute,
+    max: settings.callsPerMinute,
     timeWindow: '1 minute',
     keyGenerator: (request) => request.caller?.userId ?? request.ip,
   });

@@ -9,6 +9,9 @@ export const longestMessage = 4096;
 /** A client this far behind is dropped; it fetches afresh when it reconnects. */
 const mostUnsentBytes = 4 * 1024 * 1024;
 
+/** Each call holds memory until the database has answered it. */
+const mostCallsInHand = 200;
+
 export const eventFrame = (target: string, payload: object) =>
   protocol.writeMessage({ type: MessageType.Invocation, target, arguments: [payload] });
 
@@ -25,6 +28,7 @@ export function speakSignalR(
 ): HubConnection {
   let unread = '';
   let greeted = false;
+  let callsInHand = 0;
   let heardAt = performance.now();
 
   function send(frame: string) {
@@ -47,10 +51,13 @@ export function speakSignalR(
   async function answer(message: HubMessage) {
     if (message.type !== MessageType.Invocation) return;
     const { invocationId, target, arguments: args } = message;
+    if (callsInHand >= mostCallsInHand) return socket.terminate();
+    callsInHand += 1;
     const error = await invoke(target, args).then(
       () => undefined,
       () => "You don't have access",
     );
+    callsInHand -= 1;
     if (invocationId)
       send(protocol.writeMessage({ type: MessageType.Completion, invocationId, error }));
   }
@@ -70,6 +77,9 @@ export function speakSignalR(
       close('Malformed message.');
     }
   });
+
+  // The library answers each ping, whether or not the client reads the answers.
+  socket.on('ping', () => socket.bufferedAmount > mostUnsentBytes && socket.terminate());
 
   const pings = setInterval(() => {
     if (!greeted || performance.now() - heardAt > silenceLimitMs) socket.terminate();

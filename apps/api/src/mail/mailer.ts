@@ -1,4 +1,5 @@
 import { HttpError } from '../http/errors';
+import { messageOf } from '../log';
 import type { Settings } from '../settings';
 
 export interface Mail {
@@ -11,24 +12,23 @@ export interface Mail {
 
 export type Mailer = (mail: Mail) => Promise<void>;
 
-/** Someone is waiting on the sign-in screen, so a silent mail server soon counts as down. */
-const patienceMs = 10_000;
+/** Someone is waiting on screen, and the library's own limits run to minutes. */
+const patience = { connectionTimeout: 8000, greetingTimeout: 8000, socketTimeout: 12_000 };
+
+function explain(error: Error & { command?: string; responseCode?: number }): never {
+  // A mail server's answer may quote the message, and with it a sign-in code.
+  console.error(`Mail was not sent: ${messageOf(error).replace(/\d{6}/g, '******')}`);
+  if (error.command === 'RCPT TO' && (error.responseCode ?? 0) >= 500) {
+    throw new HttpError(422, 'mail_refused', 'The mail server refused that address. Check it.');
+  }
+  throw new HttpError(503, 'mail_failed', "The server can't send mail now. Try again soon.");
+}
 
 export async function createMailer({ smtpUrl, mailFrom }: Settings): Promise<Mailer> {
   if (!smtpUrl) return async ({ terminalLine }) => console.log(terminalLine);
   const { createTransport } = await import('nodemailer');
-  const transport = createTransport({
-    url: smtpUrl,
-    connectionTimeout: patienceMs,
-    greetingTimeout: patienceMs,
-    socketTimeout: patienceMs,
-  });
+  const transport = createTransport({ url: smtpUrl, ...patience });
   return async ({ to, subject, text }) => {
-    try {
-      await transport.sendMail({ from: mailFrom, to, subject, text });
-    } catch (error) {
-      console.error(`Mail to ${to} was not sent: ${String(error)}`);
-      throw new HttpError(502, 'mail_failed', 'The mail could not be sent. Try again later.');
-    }
+    await transport.sendMail({ from: mailFrom, to, subject, text }).catch(explain);
   };
 }

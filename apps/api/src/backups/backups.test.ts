@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { dayMs } from '@ttpm/domain/calendar';
+import { expect, test } from 'vitest';
+import { makeInstallation } from '../../testing/installation';
+import { readTables } from '../../testing/tables';
+import { ensureUser } from '../accounts/users';
+import { appliedMigrations, applyMigrations } from '../database/migrate';
+import { prepareServices } from '../services';
+import { backUp } from './folder';
+import { restore } from './restore';
+
+const openEmpty = async (options?) => (await makeInstallation(options)).open();
+
+const addUser = (db) => ensureUser(db, `${randomUUID()}@example.com`, new Date().toISOString());
+
+async function openInUse(options?) {
+  const services = await prepareServices(await openEmpty(options));
+  await services.database.write(addUser);
+  return services;
+}
+
+test('a backup taken during writes holds each of them whole or not at all', async () => {
+  const source = await openInUse();
+  let writing = true;
+  const writer = (async () => {
+    while (writing) await source.database.write(addUser);
+  })();
+  for (let count = 0; count < 250; count += 1) await source.database.write(addUser);
+  const file = await backUp(source, 'manual');
+  writing = false;
+  await writer;
+
+  const target = await openEmpty();
+  await restore(target, file);
+  const { users, workspaces } = await readTables(target.database);
+  expect(users.length).toBeGreaterThan(250);
+  expect(workspaces).toHaveLength(users.length);
+});
+
+test('replaces data only when forced, and keeps a backup of what it replaced', async () => {
+  const [source, target] = [await openInUse(), await openInUse()];
+  const file = await backUp(source, 'manual');
+  const before = await readTables(target.database);
+  await expect(restore(target, file)).rejects.toThrow('--force');
+  expect(await readTables(target.database)).toEqual(before);
+
+  const { replacedCopy } = await restore(target, file, { force: true });
+  expect(await readTables(target.database)).toEqual(await readTables(source.database));
+  await restore(target, replacedCopy, { force: true });
+  expect(await readTables(target.database)).toEqual(before);
+});
+
+test('refuses a damaged file whole', async () => {
+  const services = await openInUse();
+  const file = await backUp(services, 'manual');
+  await services.database.write(addUser);
+  const before = await readTables(services.database);
+  const bytes = readFileSync(file);
+  const text = gunzipSync(bytes).toString();
+  const damaged = {
+    empty: '',
+    notGzip: text,
+    cutShort: bytes.subarray(0, -4),
+    flippedBit: bytes.map((byte, index) => (index === bytes.length >> 1 ? byte ^ 1 : byte)),
+    edited: gzipSync(text.replace('example.com', 'example.org')),
+    lastLineLost: gzipSync(text.replace(/.*\n$/, '')),
+    doubled: gzipSync(text + text),
+    otherJson: gzipSync('{"hello":1}\n'),
+  };
+  for (const [kind, content] of Object.entries(damaged)) {
+    writeFileSync(file, content);
+    await expect(restore(services, file, { force: true }), kind).rejects.toThrow('damaged');
+  }
+  await expect(restore(services, `${file}.gone`)).rejects.toThrow('no such file');
+  expect(await readTables(services.database)).toEqual(before);
+});
+
+test('a restore that fails part of the way leaves what was there', async () => {
+  const [source, target] = [await openInUse(), await openInUse()];
+  await source.database.db.schema.alterTable('workspaces').addColumn('stray', 'text').execute();
+  const before = await readTables(target.database);
+  const file = await backUp(source, 'manual');
+  await expect(restore(target, file, { force: true })).rejects.toThrow('stray');
+  expect(await readTables(target.database)).toEqual(before);
+});
+
+test("leaves another program's tables alone", async () => {
+  const [source, target] = [await openInUse(), await openEmpty()];
+  await target.database.db.schema.createTable('recipes').addColumn('id', 'text').execute();
+  const file = await backUp(source, 'manual');
+  await expect(restore(target, file, { force: true })).rejects.toThrow('another program');
+});
+
+test('backs up before an upgrade, and that older backup restores into this release', async () => {
+  const older = await openEmpty();
+  const all = await appliedMigrations((await openInUse()).database.db);
+  await older.database.write(async (db) => {
+    await applyMigrations(db, all.slice(0, -1));
+    await addUser(db);
+  });
+  await prepareServices(older);
+  await prepareServices(older);
+  const names = readdirSync(older.settings.backupDir);
+  expect(names).toEqual([expect.stringContaining('before-upgrade')]);
+
+  const target = await openEmpty();
+  await restore(target, join(older.settings.backupDir, names[0]));
+  const { users, migrations } = await readTables(older.database);
+  expect(await readTables(target.database)).toMatchObject({ users, migrations });
+});
+
+test('refuses a database or a backup from a newer release, and changes nothing', async () => {
+  const newer = await openInUse();
+  await newer.database.db.insertInto('migrations').values({ name: '9999-later' }).execute();
+  const before = await readTables(newer.database);
+  await expect(prepareServices(newer)).rejects.toThrow('newer release');
+  expect(await readTables(newer.database)).toEqual(before);
+
+  const target = await openEmpty();
+  await expect(restore(target, await backUp(newer, 'manual'))).rejects.toThrow('newer release');
+  expect(await readTables(target.database)).toEqual({});
+});
+
+test('keeps the newest daily backups, and every other file', async () => {
+  const services = await openInUse({ BACKUPS_KEPT: '2' });
+  const onDay = (day) => ({ ...services, clock: () => Date.UTC(2027, 2, 0) + day * dayMs });
+  await backUp(onDay(1), 'manual');
+  for (const day of [2, 3, 4, 5]) await backUp(onDay(day), 'daily');
+  expect(readdirSync(services.settings.backupDir).sort()).toEqual([
+    'backup-20270301T000000000Z-manual.jsonl.gz',
+    'backup-20270304T000000000Z-daily.jsonl.gz',
+    'backup-20270305T000000000Z-daily.jsonl.gz',
+  ]);
+});

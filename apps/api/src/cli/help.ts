@@ -1,0 +1,24 @@
+export const help = `Usage: team-task-payroll-manager [command]
+
+Commands:
+  serve                    Serve the API and the web app (the default)
+  backup [file]            Write a backup, to the file or into BACKUP_DIR; safe while serving
+  restore <file> [--force] Load a backup; --force replaces data that is already there
+
+Options:
+  -h, --help               Show this text
+  -v, --version            Show the version
+
+Settings, as environment variables:
+  PORT, HOST               Where to listen (3000, 127.0.0.1)
+  PUBLIC_URL               The address that people open (http://localhost:PORT)
+  DATA_DIR                 The folder of the SQLite database (./data)
+  DATABASE_URL             A postgres:// URL, to use PostgreSQL instead
+  SMTP_URL, MAIL_FROM      Outgoing mail; without it, sign-in codes are printed here
+  BACKUP_DIR               The folder of the backups (DATA_DIR/backups)
+  BACKUPS_KEPT             How many daily backups to keep (30)
+  TRUST_PROXY              The proxies whose X-Forwarded-For is believed, as addresses or ranges
+  RATE_LIMIT               Calls a minute for one user, or one address before sign-in (3000)
+  CORS_ORIGINS             Other web origins that may call the API
+  APPLE_APP_IDS, ANDROID_PACKAGES, ANDROID_CERT_FINGERPRINTS
+                           The phone apps that may use passkeys and open invite links`;

@@ -1,0 +1,3 @@
+export interface JobTables {
+  jobs: { name: string; dueAt: string };
+}

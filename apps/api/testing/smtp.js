@@ -4,7 +4,7 @@ import { SMTPServer } from 'smtp-server';
 
 /** A mail server on loopback. It refuses any address that starts with `unknown`. */
 export async function startSmtp(port) {
-  const received = [];
+  const inbox = [];
   const server = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
@@ -12,13 +12,15 @@ export async function startSmtp(port) {
     onRcptTo: ({ address }, _session, done) =>
       done(address.startsWith('unknown') ? new Error('No such mailbox') : undefined),
     async onData(stream, { envelope }, done) {
-      received.push({ to: envelope.rcptTo[0].address, body: await text(stream) });
+      inbox.push({ to: envelope.rcptTo.map(({ address }) => address), raw: await text(stream) });
       done();
     },
   });
   await once(server.listen(port, '127.0.0.1'), 'listening');
   return {
-    codeFor: (email) => received.findLast(({ to }) => to === email)?.body.match(/is (\d{6})/)?.[1],
+    inbox,
+    codeFor: (email) =>
+      inbox.findLast(({ to }) => to.includes(email))?.raw.match(/is (\d{6})/)?.[1],
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
 }

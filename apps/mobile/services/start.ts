@@ -10,10 +10,12 @@ import { reconnectHub } from './hub/hub';
 import { startTranslations } from './language/i18n';
 import { queuePrefix } from './queue/createQueue';
 import { flushQueue, reloadQueue } from './queue/queue';
+import { dismissedKey, reviewReminders } from './reminders/scheduler';
 
 function catchUp() {
   reconnectHub();
   void flushQueue();
+  reviewReminders();
 }
 
 /** Reads the device's storage, then follows the network, the foreground and other tabs. */
@@ -32,6 +34,7 @@ export async function startApp(): Promise<void> {
   });
   onOtherTabWrite((key) => {
     if (key === sessionKey) void restoreSession();
+    else if (key === dismissedKey) reviewReminders();
     else if (key.startsWith(queuePrefix)) void reloadQueue();
   });
 }

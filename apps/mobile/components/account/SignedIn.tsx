@@ -1,12 +1,13 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
+import { KeepReminders } from '@/components/reminders/KeepReminders';
 import { useKeepTimeZone, UserContext } from '@/hooks/account/useAccount';
 import { useSession } from '@/stores/session';
 
 /** What runs for as long as somebody is signed in, whichever workspace is open. */
 function Background() {
   useKeepTimeZone();
-  return null;
+  return <KeepReminders />;
 }
 
 export function SignedIn({ children }: { children: ReactNode }) {

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, useWindowDimensions } from 'react-native';
 import { OwnAvatar } from '@/components/account/OwnAvatar';
+import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Column, Row } from '@/components/ui/Layout';
 import { Overlay } from '@/components/ui/Sheet';
@@ -44,6 +45,7 @@ export function Shell({ children }: { children: ReactNode }) {
           </Touchable>
         </Header>
         <SyncBanner />
+        <ReminderBanner />
         <KeyboardAvoidingView
           role="main"
           behavior={Platform.OS === 'web' ? undefined : 'padding'}

@@ -1,1 +1,12 @@
-export const reminders = {};
+export const reminders = {
+  channel: 'التذكيرات',
+  open: 'تذكير: {{title}}',
+  dismiss: 'إغلاق التذكير',
+  more: 'و{{number}} أخرى',
+  due: 'الموعد {{time}}',
+  dueIn: 'الموعد {{time}} · {{workspace}}',
+  denied: 'الإشعارات متوقفة، لذا تظهر التذكيرات داخل التطبيق فقط.',
+  unsupported:
+    'في المتصفح تظهر التذكيرات ما دام التطبيق مفتوحًا فقط. لتلقي التنبيهات، اسمح بالإشعارات في إعدادات تطبيق الهاتف.',
+  openSettings: 'فتح الإعدادات',
+};

@@ -6,6 +6,7 @@ import { deviceName } from '@/services/device/about';
 import { usesCookie, vault } from '@/services/device/vault';
 import { closeHub, openHub } from '@/services/hub/hub';
 import { closeQueue, flushQueue, openQueue } from '@/services/queue/queue';
+import { eraseReminders } from '@/services/reminders/scheduler';
 import { useSession } from '@/stores/session';
 
 export const sessionKey = 'session';
@@ -27,7 +28,7 @@ async function close(user: User) {
   closeQueue();
   // Another tab may have signed somebody else in.
   if ((await readStoredUser())?.id === user.id) await AsyncStorage.removeItem(sessionKey);
-  await Promise.all([closeCache(), vault.write(undefined)]);
+  await Promise.all([closeCache(), eraseReminders(), vault.write(undefined)]);
 }
 
 useSession.subscribe(({ user }, before) => {

@@ -51,11 +51,12 @@ await whenStale(
   { message: 'Building the server…', stamp: 'dist/.server', sources: [...shared, 'apps/api/src'] },
   buildServer,
 );
-await whenStale(
-  {
-    message: 'Building the web app (about a minute)…',
-    stamp: 'dist/.web',
-    sources: [...shared, 'apps/mobile'],
-  },
-  buildWeb,
-);
+if (!process.argv.includes('--server-only'))
+  await whenStale(
+    {
+      message: 'Building the web app (about a minute)…',
+      stamp: 'dist/.web',
+      sources: [...shared, 'apps/mobile'],
+    },
+    buildWeb,
+  );

@@ -1,31 +1,12 @@
 // Brings dist/ up to date: the server in dist/server and the app's web build in dist/web.
-import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzipSync } from 'node:zlib';
+import { bundleServer } from './lib/bundle.js';
 import { expoEnv, install, root, run, whenStale } from './lib/prepare.js';
 
 const shared = ['package-lock.json', 'packages/domain/src', 'scripts/build.js'];
-
-async function buildServer() {
-  const { build } = await import('esbuild');
-  rmSync(join(root, 'dist/server'), { recursive: true, force: true });
-  await build({
-    absWorkingDir: root,
-    entryPoints: ['apps/api/src/main.ts'],
-    outdir: 'dist/server',
-    bundle: true,
-    splitting: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    external: ['better-sqlite3', 'pg-native'],
-    // The bundled CommonJS packages still call `require` for Node's own modules.
-    banner: {
-      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
-    },
-  });
-}
 
 async function compress(file) {
   const content = readFileSync(file);
@@ -48,8 +29,12 @@ async function buildWeb() {
 
 await install();
 await whenStale(
-  { message: 'Building the server…', stamp: 'dist/.server', sources: [...shared, 'apps/api/src'] },
-  buildServer,
+  {
+    message: 'Building the server…',
+    stamp: 'dist/.server',
+    sources: [...shared, 'package.json', 'scripts/lib/bundle.js', 'apps/api/src'],
+  },
+  () => bundleServer('dist/server'),
 );
 if (!process.argv.includes('--server-only'))
   await whenStale(

@@ -1,11 +1,18 @@
+import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { onTestFinished } from 'vitest';
+import { dirname, join } from 'node:path';
+import { afterAll, onTestFinished } from 'vitest';
+import { bundleServer } from '../../../scripts/lib/bundle';
 import { openDatabase } from '../src/database/database';
 import { readSettings } from '../src/settings';
 import { createPostgresDatabase, onPostgres } from './database';
 import { runCommand, startProcess } from './process';
+
+/** The command as it is shipped, built once for a test file that needs it. */
+let bundle;
+const shipped = async () => ({ command: await (bundle ??= bundleServer(`dist/.${randomUUID()}`)) });
+afterAll(async () => bundle && rmSync(dirname((await bundle)[1]), { recursive: true }));
 
 /** A data folder and an empty database that outlive any one process, until the test ends. */
 export async function makeInstallation({ postgres = onPostgres, ...extra } = {}) {
@@ -21,9 +28,9 @@ export async function makeInstallation({ postgres = onPostgres, ...extra } = {})
   return {
     folder,
     settings,
-    run: (args, more) => runCommand(args, { ...env, ...more }),
+    run: async (args, more) => runCommand(args, { ...env, ...more }, await shipped()),
     async start(more) {
-      const server = await startProcess({ ...env, ...more });
+      const server = await startProcess({ ...env, ...more }, await shipped());
       cleanUps.push(() => server.stop('SIGKILL'));
       return server;
     },

@@ -1,15 +1,12 @@
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { freePort } from '../../../scripts/lib/ports.js';
 import { apiClient } from './client.js';
 
-const fromSource = [process.execPath, '--import=tsx', join(import.meta.dirname, '../src/main.ts')];
-
 /** The command sees only the settings given, never those of whoever runs the tests. */
-function launch(args, env, { command = fromSource, cwd } = {}) {
+function launch(args, env, { command, cwd }) {
   const [program, ...rest] = [...command, ...args];
   const child = spawn(program, rest, { cwd, env: { PATH: process.env.PATH, ...env } });
   const running = { child, output: '', ended: once(child, 'close').then(([status]) => status) };

@@ -2,7 +2,6 @@
 // its rows, then the SHA-256 of all the lines before. Nothing in it belongs to one kind of database.
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
 import { createGunzip } from 'node:zlib';
 import { z } from 'zod';
 import { listTables } from '../database/catalog';
@@ -39,18 +38,29 @@ async function* entriesOf({ db, batchesOf }: Snapshot, createdAt: string) {
   }
 }
 
-/** JSON leaves these two unescaped, and some line readers break at them. */
-const escapeSeparators = (json: string) =>
-  json.replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029');
-
 export async function* backupLines(snapshot: Snapshot, createdAt: string) {
   const hash = createHash('sha256');
   for await (const value of entriesOf(snapshot, createdAt)) {
-    const line = escapeSeparators(JSON.stringify(value));
+    const line = JSON.stringify(value);
     hash.update(line);
     yield `${line}\n`;
   }
   yield `${JSON.stringify({ sha256: hash.digest('hex') })}\n`;
+}
+
+/** Not `readline`, which can miss a stream's error and then waits for ever. */
+async function* linesOf(file: string) {
+  const [source, text] = [createReadStream(file), createGunzip().setEncoding('utf8')];
+  source.on('error', (error) => text.destroy(error)).pipe(text);
+  text.on('close', () => source.destroy());
+  let rest = '';
+  for await (const piece of text as AsyncIterable<string>) {
+    const lines = piece.split('\n');
+    lines[0] = rest + lines[0];
+    rest = lines.pop() ?? '';
+    yield* lines;
+  }
+  if (rest) yield rest;
 }
 
 /** Hands over each batch in turn, and throws at the end unless the file was whole. */
@@ -58,11 +68,10 @@ export async function readBackup(
   file: string,
   take?: (batch: Batch) => Promise<void>,
 ): Promise<Header> {
-  const input = createReadStream(file).compose(createGunzip());
   const hash = createHash('sha256');
   let found: Header | undefined;
   let isWhole = false;
-  for await (const line of createInterface({ input })) {
+  for await (const line of linesOf(file)) {
     const value = entry.safeParse(JSON.parse(line)).data;
     if (!value) throw new Error('it is no backup that this release can read');
     isWhole = 'sha256' in value && value.sha256 === hash.copy().digest('hex');

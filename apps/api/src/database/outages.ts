@@ -3,7 +3,7 @@
 const codeOf = (error: Error) => ('code' in error ? String(error.code) : '');
 
 /** SQLite reports a quota or a file-size limit as a failed write. 53100 is PostgreSQL's full disk. */
-export const isStorageFull = (error: Error) =>
+export const isDiskFull = (error: Error) =>
   /^(SQLITE_FULL|SQLITE_IOERR_(WRITE|FSYNC|SHMSIZE)|53100)$/.test(codeOf(error));
 
 /** PostgreSQL's classes: 08 connection, 40 deadlock, 53 resources, 57 shutdown. */

@@ -1,6 +1,6 @@
 import { Refusal } from '@ttpm/domain/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isDatabaseAway, isStorageFull } from '../database/outages';
+import { isDatabaseAway, isDiskFull } from '../database/outages';
 
 export class HttpError extends Error {
   constructor(
@@ -49,8 +49,8 @@ function toHttpError(error: FastifyError | Refusal | HttpError): HttpError | und
 }
 
 function toServerError(error: Error): HttpError {
-  if (isStorageFull(error)) {
-    return new HttpError(503, 'storage_full', "The server's disk is full. Tell whoever runs it.");
+  if (isDiskFull(error)) {
+    return new HttpError(503, 'disk_full', "The server's disk is full. Tell whoever runs it.");
   }
   if (isDatabaseAway(error)) {
     const message = "The server can't reach its database now. Try again soon.";

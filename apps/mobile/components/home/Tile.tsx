@@ -10,6 +10,9 @@ import { brand, gradients, radius, space } from '@/constants/theme';
 import { tileFigures } from '@/hooks/home/tileFigures';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
 
+/** With more characters than this, a figure at full size would be cut off on a small phone. */
+const longFigure = 5;
+
 export function Tile({ destination: { page, icon, tile = 'blue' } }: { destination: Destination }) {
   const { t } = useTranslation();
   const pages = usePages();
@@ -37,7 +40,11 @@ export function Tile({ destination: { page, icon, tile = 'blue' } }: { destinati
           <View style={styles.disc}>
             <Icon name={icon} color={brand.white} />
           </View>
-          <Text variant="title" color={brand.white} numberOfLines={1}>
+          <Text
+            variant={String(figure).length > longFigure ? 'strong' : 'title'}
+            color={brand.white}
+            numberOfLines={1}
+          >
             {figure}
           </Text>
         </Row>

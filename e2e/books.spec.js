@@ -112,6 +112,33 @@ test('the last rate is offered as it was typed, and a transaction is edited, fil
   expect(await transactions()).toMatchObject([{ amount: '45.50', rateToBase: '1' }]);
 });
 
+test('another local currency asks which way round its rate is', async ({ open, server }) => {
+  const { orgId, accountant, transactions } = await openBooks(server, [], { localCurrency: 'EUR' });
+  const page = await open(accountant, `/w/${orgId}/transactions`);
+  await logExpense(page, { amount: '100', rate: '0.8', category: 'Rent' });
+  await expect(text(sheet(page), '125.00 USD')).toBeVisible();
+  await choice(page, 'Dollars per EUR').click();
+  await save(page);
+  expect(await transactions()).toMatchObject([{ rateToBase: '0.8', amountBase: '80.00' }]);
+});
+
+test('two people changing one transaction see both amounts, and one chooses', async ({
+  open,
+  server,
+}) => {
+  const { orgId, owner, accountant, expense, cashFlow } = await openBooks(server);
+  const { id } = await accountant.post('/transactions', expense());
+  const page = await open(accountant, `/w/${orgId}/transactions`);
+  await button(page, /Rent/).click();
+  await field(page, 'Amount').fill('12');
+  await owner.patch(`/transactions/${id}`, { amount: '15' });
+  await button(page, 'Save').click();
+
+  await expect(sheet(page)).toContainText(/Amount \(differs\)\s*12\.00\s*15\.00/);
+  await button(page, 'Keep mine').click();
+  await expect.poll(() => cashFlow('2027-03')).toMatchObject([{ expense: '12.00' }]);
+});
+
 test('a category is added, renamed, and no longer offered once archived', async ({
   open,
   server,

@@ -61,7 +61,8 @@ export async function listTransactions(
   }
   if (currency) rows = rows.where('currency', '=', currency);
   if (from) rows = rows.where('date', '>=', from);
-  if (to) rows = rows.where('date', '<=', to);
+  // A cursor already lies within `to`, and given both, SQLite would scan down from `to`.
+  if (to && !page.cursor) rows = rows.where('date', '<=', to);
   return mapPage(await readPage(rows, page, ['date', 'createdAt', 'id'], 'desc'), toTransaction);
 }
 

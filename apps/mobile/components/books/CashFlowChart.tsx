@@ -47,6 +47,11 @@ export function CashFlowChart({ months, chosen, onChoose }: Props) {
         <Text variant="label" tone={kindTones.income}>{`■ ${t('groups.income')}`}</Text>
         <Text variant="label" tone={kindTones.expense}>{`■ ${t('groups.expense')}`}</Text>
         <Text variant="label" tone="gold">{`● ${t('cashFlow.net')}`}</Text>
+        {months.some(({ categories }) => categories.length > 0) && (
+          <Text variant="caption" tone="secondary">
+            {t('cashFlow.scale', { amount: dollars(top) })}
+          </Text>
+        )}
       </Row>
       <Row gap="none" role="radiogroup" aria-label={t('cashFlow.chart')}>
         {months.map((month) => {
@@ -93,6 +98,6 @@ export function CashFlowChart({ months, chosen, onChoose }: Props) {
 
 const styles = StyleSheet.create({
   card: { padding: space.sm },
-  legend: { padding: space.sm },
+  legend: { padding: space.sm, rowGap: 0 },
   column: { flex: 1, alignSelf: 'stretch', borderRadius: radius.control, paddingBottom: space.xs },
 });

@@ -35,13 +35,17 @@ export const TransactionRow = memo(function TransactionRow(props: Props) {
         <Text variant="caption" tone="secondary">
           {`${t(`values.type.${type}`)} · ${format.day(date)}`}
         </Text>
-        {invoiceNumber ? <Badge icon="file-text" tone="link" label={invoiceNumber} /> : null}
         {currency !== baseCurrency && (
           <Text variant="caption" tone="secondary">
             {money.show(amountBase, baseCurrency)}
           </Text>
         )}
       </Row>
+      {invoiceNumber ? (
+        <Row>
+          <Badge icon="file-text" tone="link" label={invoiceNumber} />
+        </Row>
+      ) : null}
       <SyncMark recordId={id} />
     </Card>
   );

@@ -113,7 +113,7 @@ export function TransactionSheet({ seen, onClose }: Props) {
           options={offered.map(({ id, name }) => ({ value: id, label: name }))}
         />
         <DateField control={control} name="date" label={t('fields.date')} />
-        <TextField control={control} name="note" label={t('fields.note')} />
+        <TextField control={control} name="note" label={t('fields.note')} multiline />
         <InvoiceLinkField invoices={invoices} linkedNumber={seen?.invoiceNumber} />
       </FormProvider>
       {seen && (

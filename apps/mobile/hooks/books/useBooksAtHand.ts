@@ -17,8 +17,9 @@ export function useBooksAhead(): void {
 function useThisMonthFigure(side: 'expense' | 'net') {
   const { t } = useTranslation('books');
   const thisMonth = useCashFlow().data?.at(-1);
+  const figure = thisMonth && formatWhole(thisMonth[side]);
   return {
-    figure: thisMonth && leftToRight(formatWhole(thisMonth[side])),
+    figure: figure?.startsWith('-') ? leftToRight(figure) : figure,
     caption: t(`tiles.${side}`),
   };
 }

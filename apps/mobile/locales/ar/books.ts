@@ -72,8 +72,8 @@ export const books = {
       message: 'تُقفل بعدها بنودها وعملتها. لا يُرسل أي بريد: شارك ملف PDF بنفسك.',
     },
     void: {
-      action: 'إلغاء الفاتورة',
-      title: 'إلغاء هذه الفاتورة؟',
+      action: 'إبطال الفاتورة',
+      title: 'إبطال هذه الفاتورة؟',
       message: 'تبقى في القائمة ولا يمكن دفعها أبدًا. لا يمكن التراجع عن ذلك.',
     },
     delete: {
@@ -89,7 +89,7 @@ export const books = {
     edits: {
       save: 'فاتورة {{client}}',
       send: 'تحديد فاتورة {{client}} كمرسلة',
-      void: 'إلغاء فاتورة {{client}}',
+      void: 'إبطال فاتورة {{client}}',
       delete: 'حذف مسودة {{client}}',
       pay: 'دفعة من {{client}}',
       unpay: 'إزالة دفعة من {{client}}',
@@ -98,6 +98,7 @@ export const books = {
   cashFlow: {
     subtitle: 'شهريًا، بالدولار الأمريكي',
     net: 'الصافي',
+    scale: 'أعلى عمود: {{amount}}',
     chart: 'الإيرادات والمصروفات والصافي لكل شهر',
     column: '{{month}}: الإيرادات {{income}}، المصروفات {{expense}}، الصافي {{net}}',
     incomeByCategory: 'الإيرادات حسب الفئة',
@@ -149,7 +150,7 @@ export const books = {
     invoice_void: 'هذه الفاتورة ملغاة.',
     invoice_sent: 'أُرسلت هذه الفاتورة، فبنودها وعملتها مقفلة.',
     invoice_not_sent: 'حدّد الفاتورة كمرسلة قبل تسجيل دفعة.',
-    invoice_has_payments: 'أزل الدفعات قبل إلغاء هذه الفاتورة.',
+    invoice_has_payments: 'أزل الدفعات قبل إبطال هذه الفاتورة.',
     more_than_balance: 'المتبقي للدفع هو {{balance}} فقط.',
     too_many_payments: 'الحد الأقصى للدفعات على فاتورة واحدة هو {{most}}.',
   },

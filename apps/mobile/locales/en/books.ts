@@ -99,6 +99,7 @@ export const books = {
   cashFlow: {
     subtitle: 'By month, in US dollars',
     net: 'Net',
+    scale: 'Tallest bar: {{amount}}',
     chart: 'Income, expenses and net by month',
     column: '{{month}}: income {{income}}, expenses {{expense}}, net {{net}}',
     incomeByCategory: 'Income by category',

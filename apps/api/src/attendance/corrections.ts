@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { correct, noTimes } from '@ttpm/domain/attendance/corrections';
+import { checkTimes, correct, noTimes, timesAfter } from '@ttpm/domain/attendance/corrections';
 import type { Circumstances } from '@ttpm/domain/attendance/record';
 import type {
   AttendanceRecord,
@@ -17,7 +17,7 @@ import { peopleToChange } from '../schedule/access';
 import { loadCircumstances, rangeAround } from './circumstances';
 import { appendHistory, fromRow, saveRecords } from './records';
 
-/** The app's page for one person's day, or for one's own. */
+/** The app's page for one's own day. */
 export const dayLink = (date: string) => `attendance/day/${date}`;
 
 function planCorrection({ actor, now }: WriteContext, change: Change, person: Circumstances) {
@@ -65,19 +65,20 @@ export async function correctSeveral(
 ): Promise<AttendanceRecord[]> {
   const seen = new Map(people.map(({ employeeId, version }) => [employeeId, version]));
   const names = await peopleToChange(context, [...seen.keys()]);
+  checkTimes(timesAfter(noTimes, change), context.now);
   const circumstancesOf = await loadCircumstances(context, rangeAround(change.date));
 
   const plans = [...names].map(([employeeId, name]) => {
     const person = circumstancesOf(employeeId);
     const version = person.records.find(({ date }) => date === change.date)?.version ?? 0;
+    if ((seen.get(employeeId) ?? version) !== version) {
+      throw new Refusal('day_changed', `${name}: that day changed since you opened it.`, { name });
+    }
     try {
-      if ((seen.get(employeeId) ?? version) !== version) {
-        throw new Refusal('day_changed', 'That day changed since you opened it.');
-      }
       return planCorrection(context, change, person);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      throw new Refusal(error.code, `${name}: ${error.message}`, { ...error.details, name });
+      throw new Refusal('clashes_for_person', `${name}: ${error.message}`, { name });
     }
   });
   await saveRecords(

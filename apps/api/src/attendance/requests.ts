@@ -94,7 +94,7 @@ async function openRequest(context: WriteContext, asked: Asked) {
   await notify(context, deciders, {
     kind: 'correction_requested',
     details: { date: asked.date },
-    link: 'attendance/attention',
+    link: 'team-attendance/attention',
   });
   return saveRequest(context, {
     ...asked,

@@ -7,24 +7,18 @@ import { dateIn } from '@ttpm/domain/zones';
 import { ownEmployeeId } from '../http/actor';
 import type { ReadContext, WriteContext } from '../http/context';
 import { loadCircumstances, rangeAround } from './circumstances';
-import { saveRecords, type Range } from './records';
+import { saveRecords } from './records';
 import { addTapToRequest, loadPendingRequests } from './requests';
 
 /** How far ahead the app can remind of shifts and judge taps without hearing from the server. */
 const daysAhead = 21;
 
-async function loadOwn(context: ReadContext, { from, to }: Range) {
-  const employeeId = ownEmployeeId(context.actor);
-  const range = { from, to, employeeId };
-  const circumstancesOf = await loadCircumstances(context, range);
-  return { ...circumstancesOf(employeeId), requests: await loadPendingRequests(context, range) };
-}
-
 export async function readClock(context: ReadContext): Promise<Clock> {
   const { actor, now } = context;
   const today = dateIn(now, actor.timeZone);
-  const range = { ...rangeAround(today), to: addDays(today, daysAhead) };
-  return { ...(await loadOwn(context, range)), now };
+  const employeeId = ownEmployeeId(actor);
+  const range = { ...rangeAround(today, employeeId), to: addDays(today, daysAhead) };
+  return { ...(await loadCircumstances(context, range))(employeeId), now };
 }
 
 /** The server's clock decides: the app only says how long ago the tap was. */
@@ -35,7 +29,11 @@ export async function recordTap(
 ): Promise<TapAnswer> {
   const { actor, now } = context;
   const at = later(now, -Math.round(waitedMs));
-  const person = await loadOwn(context, rangeAround(dateIn(at, actor.timeZone)));
+  const employeeId = ownEmployeeId(actor);
+  const range = { ...rangeAround(dateIn(at, actor.timeZone)), employeeId };
+  const circumstancesOf = await loadCircumstances(context, range);
+  const requests = await loadPendingRequests(context, range);
+  const person = { ...circumstancesOf(employeeId), requests };
   const outcome = judgeTap({ kind, at, receivedAt: now, newId: randomUUID() }, person);
   if ('records' in outcome) {
     await saveRecords(context, outcome.records);

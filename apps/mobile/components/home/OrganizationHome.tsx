@@ -1,5 +1,6 @@
 import { can } from '@ttpm/domain/permissions';
 import { useTranslation } from 'react-i18next';
+import { HomeClock } from '@/components/attendance/HomeClock';
 import { LiveMark } from '@/components/sync/LiveMark';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
@@ -20,6 +21,7 @@ export function OrganizationHome() {
       subtitle={format.day(format.today())}
       action={<LiveMark />}
     >
+      <HomeClock />
       <Row wrap gap="md">
         {destinations
           .filter(({ tile, needs }) => tile && can(role, needs))

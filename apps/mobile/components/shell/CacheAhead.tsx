@@ -1,9 +1,11 @@
 import { useBooksAhead } from '@/hooks/books/useBooksAtHand';
+import { useOwnAttendance } from '@/hooks/attendance/useClock';
 import { usePeople } from '@/hooks/people/usePeople';
 
 /** Keeps what must work offline fetched and current, whichever page is open. */
 export function CacheAhead() {
   usePeople();
   useBooksAhead();
+  useOwnAttendance();
   return null;
 }

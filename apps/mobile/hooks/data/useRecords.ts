@@ -14,7 +14,11 @@ import { isWithdrawn, type Loaded } from './useServer';
 const usualPageSize = 50;
 const mostPerCall = 200;
 const noRecent: Recent[] = [];
-const recordGone = new ApiError({ status: 404, code: 'not_found', message: 'That record is gone.' });
+const recordGone = new ApiError({
+  status: 404,
+  code: 'not_found',
+  message: 'That record is gone.',
+});
 
 type FetchedPage<Item> = Page<Item> & { fetchedAt: number };
 
@@ -47,10 +51,12 @@ function listQuery<Item extends Stored, Filter extends object>(
   });
 }
 
-function useRecent(workspaceId: string, path: string): Recent[] {
+export function useRecent(workspaceId: string, path: string): Recent[] {
   const queryKey = recentKey(workspaceId, path);
   // Entries shift along the array, so sharing by position would copy each one and redraw its row.
-  return useQuery<Recent[]>({ queryKey, queryFn: skipToken, structuralSharing: false }).data ?? noRecent;
+  return (
+    useQuery<Recent[]>({ queryKey, queryFn: skipToken, structuralSharing: false }).data ?? noRecent
+  );
 }
 
 /** A list as the user should see it: the server's pages, then newer records, then unsent edits. */
@@ -61,15 +67,21 @@ export function useRecords<Item extends Stored, Filter extends object>(
 ): LoadedList<Item> {
   const { id: workspaceId } = useWorkspace();
   const { path, offlineSource } = collection;
-  const query = useInfiniteQuery({ ...listQuery(collection, workspaceId, filter, pageSize), enabled });
+  const query = useInfiniteQuery({
+    ...listQuery(collection, workspaceId, filter, pageSize),
+    enabled,
+  });
   const { error, refetch, hasNextPage: hasMore, fetchNextPage } = query;
   const recent = useRecent(workspaceId, path);
   const edits = usePendingEdits(path);
 
   const sourceKey =
-    offlineSource && listQuery(collection, workspaceId, offlineSource.filter, offlineSource.pageSize).queryKey;
+    offlineSource &&
+    listQuery(collection, workspaceId, offlineSource.filter, offlineSource.pageSize).queryKey;
   const isFetched = query.data !== undefined;
-  const pages = (query.data ?? (enabled && sourceKey ? queryClient.getQueryData(sourceKey) : undefined))?.pages;
+  const pages = (
+    query.data ?? (enabled && sourceKey ? queryClient.getQueryData(sourceKey) : undefined)
+  )?.pages;
   const filterText = JSON.stringify(filter);
 
   const items = useMemo(() => {
@@ -89,7 +101,8 @@ export function useRecords<Item extends Stored, Filter extends object>(
   }, [collection, filterText, pages, isFetched, hasMore, recent, edits]);
 
   // Until the server has answered, an empty list would be a guess, unless there is no reaching it.
-  const isKnown = isFetched || (pages ? items.length > 0 || Boolean(error) : Boolean(error) && items.length > 0);
+  const isKnown =
+    isFetched || (pages ? items.length > 0 || Boolean(error) : Boolean(error) && items.length > 0);
   return {
     data: isKnown && !isWithdrawn(error) ? items : undefined,
     error,
@@ -99,10 +112,17 @@ export function useRecords<Item extends Stored, Filter extends object>(
   };
 }
 
-function findInLists<Item extends Stored>(workspaceId: string, path: string, id: string): Item | undefined {
+function findInLists<Item extends Stored>(
+  workspaceId: string,
+  path: string,
+  id: string,
+): Item | undefined {
   return queryClient
     .getQueriesData<{ pages?: Page<Item>[] }>({ queryKey: [workspaceId, path] })
-    .flatMap(([, data]) => data?.pages?.flatMap((page) => page.items.filter((item) => item.id === id)) ?? [])
+    .flatMap(
+      ([, data]) =>
+        data?.pages?.flatMap((page) => page.items.filter((item) => item.id === id)) ?? [],
+    )
     .sort((a, b) => (b.version ?? 0) - (a.version ?? 0))[0];
 }
 
@@ -119,7 +139,10 @@ export function useRecord<Item extends Stored, Filter extends object>(
   const { data, error, refetch } = useQuery({
     queryKey,
     enabled: !isUnsent,
-    queryFn: async () => ({ fetchedAt: Date.now(), item: await api.call<Item>({ path: `${path}/${id}` }) }),
+    queryFn: async () => ({
+      fetchedAt: Date.now(),
+      item: await api.call<Item>({ path: `${path}/${id}` }),
+    }),
   });
 
   return useMemo(() => {
@@ -129,6 +152,10 @@ export function useRecord<Item extends Stored, Filter extends object>(
     const byId = withRecent(known ? [known] : [], known ? (data?.fetchedAt ?? 0) : 0, own);
     layEdits(byId, edits, apply);
     const item = isWithdrawn(error) ? undefined : byId.get(id);
-    return { data: item, error: error ?? (!item && (known || own.length > 0) ? recordGone : null), refetch };
+    return {
+      data: item,
+      error: error ?? (!item && (known || own.length > 0) ? recordGone : null),
+      refetch,
+    };
   }, [workspaceId, path, id, data, error, refetch, recent, edits, apply]);
 }

@@ -1,5 +1,6 @@
 import type { Destination } from '@/constants/destinations';
 import { useNetFigure, useOverdueFigure, useSpentFigure } from '@/hooks/books/useBooksAtHand';
+import { useAttentionFigure, useClockFigure } from '@/hooks/attendance/useTileFigures';
 import { useHeadcount } from '@/hooks/people/useHeadcount';
 
 export interface TileFigure {
@@ -13,6 +14,8 @@ export const tileFigures: Partial<Record<Destination['page'], () => TileFigure>>
   // Tasks
 
   // Attendance
+  attendance: useClockFigure,
+  'team-attendance': useAttentionFigure,
 
   // Leave and payroll
 

@@ -1,10 +1,9 @@
-import { addDays, dayMs } from '../calendar';
+import { dayMs } from '../calendar';
 import { Refusal } from '../refusal';
-import type { ShiftHours } from '../schedule/schemas';
-import { dateIn, instantAt } from '../zones';
+import { dateIn } from '../zones';
 import { blankRecord, later, overlaps, settle, withTimes, type Circumstances } from './record';
 import type { AttendanceRecord, Change, CorrectionRequest, Times } from './schemas';
-import { arrivesFor, workDateOf } from './workDate';
+import { workDateOf } from './workDate';
 
 export const noTimes: Times = { checkIn: null, checkOut: null };
 
@@ -88,31 +87,4 @@ export function correct(
     reason: change.reason,
   };
   return settle(corrected, person.records);
-}
-
-/** The calendar date of a check-in picked for a work date: 00:10 on a night shift is the next day. */
-export function checkInDate(date: string, time: string, shift: ShiftHours | null): string {
-  const daysLater = shift && [0, 1, -1].find((days) => arrivesFor(shift, time, days));
-  return addDays(date, daysLater ?? 0);
-}
-
-export interface PickedTimes {
-  checkIn: string;
-  /** Empty while the person is still at work. */
-  checkOut: string;
-  /** The check-out is on the day after the check-in. */
-  nextDay: boolean;
-}
-
-/** Turns the `HH:MM` of a form's pickers into instants. */
-export function instantsOfPicked(
-  { checkIn, checkOut, nextDay }: PickedTimes,
-  startDate: string,
-  timeZone: string,
-): Times {
-  const endDate = nextDay ? addDays(startDate, 1) : startDate;
-  return {
-    checkIn: checkIn ? instantAt(startDate, checkIn, timeZone) : null,
-    checkOut: checkOut ? instantAt(endDate, checkOut, timeZone) : null,
-  };
 }

@@ -115,7 +115,6 @@ export const clockSchema = z.object({
   calendar: workCalendarSchema,
   leaveDates: z.array(z.string()),
   records: z.array(recordSchema),
-  requests: z.array(requestSchema),
 });
 export type Clock = z.infer<typeof clockSchema>;
 

@@ -26,7 +26,7 @@ export interface ReceivedTap extends Tap {
 
 /** A person's circumstances with their pending requests. */
 export interface TapCircumstances extends Circumstances {
-  requests: Pick<CorrectionRequest, 'date' | 'checkIn' | 'taps'>[];
+  requests: Pick<CorrectionRequest, 'date' | 'checkIn' | 'checkOut' | 'reason' | 'taps'>[];
 }
 
 /** The records to store, the tapped one first, or else the date whose request the tap joins. */

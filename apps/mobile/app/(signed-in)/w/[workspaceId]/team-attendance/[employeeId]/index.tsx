@@ -1,0 +1,12 @@
+import { useLocalSearchParams } from 'expo-router';
+import { PersonScreen } from '@/components/attendance/PersonScreen';
+import { Guard } from '@/components/ui/Screen';
+
+export default function PersonMonth() {
+  const { employeeId } = useLocalSearchParams<{ employeeId: string }>();
+  return (
+    <Guard needs="manageAttendance">
+      <PersonScreen employeeId={employeeId} />
+    </Guard>
+  );
+}

@@ -1,0 +1,10 @@
+import { AttentionScreen } from '@/components/attendance/AttentionScreen';
+import { Guard } from '@/components/ui/Screen';
+
+export default function NeedsAttention() {
+  return (
+    <Guard needs="manageAttendance">
+      <AttentionScreen />
+    </Guard>
+  );
+}

@@ -1,0 +1,99 @@
+import type { Day, Tap } from '@ttpm/domain/attendance/schemas';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Note } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { ConfirmSheet, Sheet } from '@/components/ui/Sheet';
+import { ErrorNote } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import type { OwnClock } from '@/hooks/attendance/useClock';
+import { useTaps } from '@/hooks/attendance/useTaps';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { RequestSheet } from './CorrectionSheets';
+
+const icons = { checkIn: 'log-in', checkOut: 'log-out' } as const;
+
+/** With `onlyNext`, just the tap that is due. Otherwise both, and a blocked one says why. */
+export function ClockButtons({ clock, onlyNext }: { clock: OwnClock; onlyNext?: boolean }) {
+  const { t } = useTranslation('attendance');
+  const format = useFormat();
+  const { tap, send, error, question, dismiss } = useTaps(clock);
+  const [forgotten, setForgotten] = useState<Day>();
+  const { leftOpen, nextTap } = clock;
+  const isStillRunning = leftOpen?.state === 'working';
+  const openSince = leftOpen?.record?.checkIn;
+  const openNote = openSince && t('clock.leftOpen', { time: format.dateTime(openSince) });
+
+  const tapButton = (kind: Tap['kind']) => (
+    <Button
+      key={kind}
+      grow
+      large={!onlyNext}
+      kind={kind === nextTap ? 'gold' : 'outlined'}
+      tone="text"
+      icon={icons[kind]}
+      label={t(kind === 'checkOut' && isStillRunning ? 'clock.checkOutNow' : `clock.${kind}`)}
+      onPress={() => tap(kind)}
+    />
+  );
+  const forgotButton = (
+    <Button
+      kind="tinted"
+      label={t('clock.forgot')}
+      onPress={() => {
+        dismiss();
+        setForgotten(leftOpen);
+      }}
+    />
+  );
+
+  return (
+    <>
+      {onlyNext ? (
+        nextTap && <Row>{tapButton(nextTap)}</Row>
+      ) : (
+        <Row gap="md">{[tapButton('checkIn'), tapButton('checkOut')]}</Row>
+      )}
+      <ErrorNote error={error} />
+      {openNote && (
+        <>
+          <Note tone="warning" icon="alert-triangle" label={openNote} />
+          {forgotButton}
+        </>
+      )}
+
+      {question === 'forgot' && (
+        <Sheet
+          title={t('ask.forgot.title')}
+          onClose={dismiss}
+          footer={
+            <>
+              <Button label={t('ask.forgot.checkIn')} onPress={() => send('checkIn')} />
+              {isStillRunning && (
+                <Button
+                  kind="tinted"
+                  label={t('clock.checkOutNow')}
+                  onPress={() => send('checkOut')}
+                />
+              )}
+            </>
+          }
+        >
+          <Text>{openNote}</Text>
+          <Text tone="secondary">{t('ask.forgot.message')}</Text>
+        </Sheet>
+      )}
+      {question && question !== 'forgot' && (
+        <ConfirmSheet
+          title={t(`ask.${question}.title`)}
+          message={t(`ask.${question}.message`)}
+          confirmLabel={t('clock.checkOut')}
+          onConfirm={() => send('checkOut')}
+          onClose={dismiss}
+        />
+      )}
+      {forgotten && <RequestSheet day={forgotten} onClose={() => setForgotten(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { minutesBetween } from '@ttpm/domain/attendance/record';
+import type { Day } from '@ttpm/domain/attendance/schemas';
+import { useTranslation } from 'react-i18next';
+import { Card, Figure } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { QueryView } from '@/components/ui/States';
+import { SectionLabel, Text } from '@/components/ui/Text';
+import { useClock, useServerNow } from '@/hooks/attendance/useClock';
+import { useToday } from '@/hooks/attendance/useDays';
+import { usePendingRequests } from '@/hooks/attendance/useRequests';
+import { useTimeWords } from '@/hooks/attendance/useTimeWords';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { ClockButtons } from './ClockButtons';
+import { ClockStatus } from './ClockStatus';
+import { DayBadges } from './DayBadges';
+import { MonthCalendar } from './MonthCalendar';
+import { RequestCard } from './RequestCard';
+
+const secondMs = 1000;
+
+function WallClock() {
+  const now = useServerNow(secondMs);
+  return (
+    <Text role="timer" variant="title" tone="gold">
+      {`${useFormat().time(now)}:${now.slice(17, 19)}`}
+    </Text>
+  );
+}
+
+/** Hours and minutes, which tick while the record runs. */
+function Worked({ state, record }: Day) {
+  const now = useServerNow(secondMs);
+  const isRunning = state === 'working' && record?.checkIn;
+  const minutes = isRunning ? Math.max(0, minutesBetween(isRunning, now)) : record?.minutes;
+  if (typeof minutes !== 'number') return '—';
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+}
+
+function OwnRequests() {
+  const { t } = useTranslation('attendance');
+  const requests = usePendingRequests(useWorkspace().employeeId).data ?? [];
+  if (requests.length === 0) return null;
+  return (
+    <>
+      <SectionLabel>{t('request.yours')}</SectionLabel>
+      {requests.map((request) => (
+        <RequestCard key={request.id} request={request} />
+      ))}
+    </>
+  );
+}
+
+export function ClockScreen() {
+  const { t } = useTranslation(['attendance', 'common']);
+  const format = useFormat();
+  const words = useTimeWords();
+  return (
+    <Screen
+      title={t('common:destinations.attendance')}
+      subtitle={format.day(useToday())}
+      action={<WallClock />}
+    >
+      <QueryView query={useClock()}>
+        {(clock) => {
+          const { day } = clock;
+          const tapped = day.record?.checkIn ? day.record : clock.request;
+          return (
+            <>
+              <Card edge="gold">
+                <ClockStatus clock={clock} />
+                <DayBadges day={day} />
+              </Card>
+              <Row>
+                <Figure label={t('clock.in')} value={words.time(day.date, tapped?.checkIn)} />
+                <Figure label={t('clock.out')} value={words.time(day.date, tapped?.checkOut)} />
+                <Figure
+                  label={t('clock.worked')}
+                  tone={day.state === 'working' ? 'gold' : undefined}
+                  value={<Worked {...day} />}
+                />
+              </Row>
+              <ClockButtons clock={clock} />
+            </>
+          );
+        }}
+      </QueryView>
+      <OwnRequests />
+      <SectionLabel>{t('month.yours')}</SectionLabel>
+      <MonthCalendar />
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import type { DayState } from '@ttpm/domain/attendance/schemas';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { tones } from '@/constants/attendance';
+import { radius, size, tint } from '@/constants/theme';
+import { useColors } from '@/hooks/ui/useColors';
+
+const lettered = [
+  'checked_out',
+  'working',
+  'late',
+  'absent',
+  'missing_check_out',
+  'on_leave',
+  'holiday',
+  'day_off',
+] as const;
+
+/** A late day shows as late, unless its missing check-out matters more. */
+function letterKey(state: DayState, lateMinutes: number) {
+  const shown = lateMinutes > 0 && state !== 'missing_check_out' ? 'late' : state;
+  return lettered.find((key) => key === shown);
+}
+
+interface Props {
+  date: string;
+  state: DayState;
+  lateMinutes: number;
+  minutes: number;
+  isToday: boolean;
+  /** Says whose day or which day it is, to a screen reader. */
+  name: string;
+  onPress: () => void;
+}
+
+/** One day of a calendar or a timesheet, coloured and lettered by its state. */
+export function DayCell({ date, state, lateMinutes, minutes, isToday, name, onPress }: Props) {
+  const { t } = useTranslation('attendance');
+  const colors = useColors();
+  const key = letterKey(state, lateMinutes);
+  const tone = key && tones[key];
+  const described = [
+    t(`states.${state}`),
+    minutes > 0 && t('duration.both', { hours: Math.floor(minutes / 60), minutes: minutes % 60 }),
+    lateMinutes > 0 && t('states.late'),
+  ];
+  return (
+    <Touchable
+      aria-label={`${name}: ${described.filter(Boolean).join(', ')}`}
+      onPress={onPress}
+      style={[
+        styles.cell,
+        tone && key !== 'day_off' && { backgroundColor: tint(colors[tone]) },
+        isToday && { borderWidth: 1, borderColor: colors.gold },
+      ]}
+    >
+      <Text center variant="caption" tone={key === 'day_off' ? 'secondary' : 'text'}>
+        {Number(date.slice(8))}
+      </Text>
+      <Text center variant="label" tone={tone}>
+        {key ? t(`letters.${key}`) : '\u00a0'}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function Legend() {
+  const { t } = useTranslation('attendance');
+  return (
+    <Row wrap gap="none" style={styles.legend}>
+      {lettered.map((key) => (
+        <Row key={key} gap="xs">
+          <Text variant="label" tone={tones[key]}>
+            {t(`letters.${key}`)}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {t(key === 'checked_out' ? 'month.present' : `states.${key}`)}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { minHeight: size.target, justifyContent: 'center', borderRadius: radius.control },
+  legend: { columnGap: 14, rowGap: 2 },
+});

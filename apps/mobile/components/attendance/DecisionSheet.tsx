@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { decision, type CorrectionRequest } from '@ttpm/domain/attendance/schemas';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '@/components/forms/Fields';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { useDecideRequest, type Verdict } from '@/hooks/attendance/useRequests';
+import { useFormat } from '@/hooks/ui/useFormat';
+
+interface Props {
+  request: CorrectionRequest;
+  verdict: Verdict;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function DecisionSheet({ request, verdict, onClose, children }: Props) {
+  const { t } = useTranslation('attendance');
+  const decide = useDecideRequest(request, verdict);
+  const form = useForm({ resolver: zodResolver(decision), defaultValues: { note: '' } });
+  return (
+    <FormSheet
+      needsConnection
+      title={`${request.employeeName} · ${useFormat().day(request.date)}`}
+      submitLabel={t(`request.${verdict}`)}
+      form={form}
+      onSubmit={({ note }) => decide.run(note)}
+      onClose={onClose}
+    >
+      {children}
+      <TextField
+        multiline
+        control={form.control}
+        name="note"
+        label={t('request.note')}
+        hint={t('request.noteHint')}
+      />
+    </FormSheet>
+  );
+}

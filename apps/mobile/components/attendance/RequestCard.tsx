@@ -1,0 +1,106 @@
+import { changeAskedBy, timesAfter } from '@ttpm/domain/attendance/corrections';
+import type { CorrectionRequest, Times } from '@ttpm/domain/attendance/schemas';
+import { mayActOn } from '@ttpm/domain/permissions';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SyncMark } from '@/components/sync/SyncMark';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card, Fact } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { tones } from '@/constants/attendance';
+import { useRequestEdits, type Verdict } from '@/hooks/attendance/useRequests';
+import { useTimeWords } from '@/hooks/attendance/useTimeWords';
+import { useIsOnline } from '@/hooks/data/useOnline';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useCan, useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { BeforeAfter } from './BeforeAfter';
+import { DecisionSheet } from './DecisionSheet';
+
+interface Props {
+  request: CorrectionRequest;
+  /** The day's times as they stand, to show what approving would change. */
+  current?: Times;
+  /** Names the person, on a list of several people's. */
+  named?: boolean;
+}
+
+function Asked({ request, current }: Props) {
+  const { t } = useTranslation('attendance');
+  const { span } = useTimeWords();
+  const { date, status, voidsDay } = request;
+  if (current && status === 'pending') {
+    const after = timesAfter(current, changeAskedBy(request));
+    return <BeforeAfter date={date} before={current} after={after} />;
+  }
+  return (
+    <Fact label={t('request.asked')} value={voidsDay ? t('correct.void') : span(date, request)} />
+  );
+}
+
+function Actions({ request, current }: Props) {
+  const { t } = useTranslation('attendance');
+  const workspace = useWorkspace();
+  const isOnline = useIsOnline();
+  const { withdraw } = useRequestEdits();
+  const mayDecide = useCan('manageAttendance') && mayActOn(workspace, request.employeeId);
+  const [deciding, setDeciding] = useState<{ verdict: Verdict; request: CorrectionRequest }>();
+  return (
+    <Row wrap>
+      {request.employeeId === workspace.employeeId && (
+        <Button
+          grow
+          kind="outlined"
+          label={t('request.withdraw')}
+          onPress={() => withdraw(request)}
+        />
+      )}
+      {mayDecide &&
+        (['reject', 'approve'] as const).map((verdict) => (
+          <Button
+            key={verdict}
+            grow
+            kind="tinted"
+            tone={verdict === 'approve' ? 'good' : 'danger'}
+            label={t(`request.${verdict}`)}
+            disabled={!isOnline}
+            onPress={() => setDeciding({ verdict, request })}
+          />
+        ))}
+      {deciding && (
+        <DecisionSheet {...deciding} onClose={() => setDeciding(undefined)}>
+          <Asked request={deciding.request} current={current} />
+        </DecisionSheet>
+      )}
+    </Row>
+  );
+}
+
+export function RequestCard(props: Props) {
+  const { t } = useTranslation('attendance');
+  const format = useFormat();
+  const { id, date, employeeName, status, reason, taps, reviewerName, reviewNote } = props.request;
+  return (
+    <Card edge={tones[status]}>
+      <Row spread wrap>
+        <Text variant="cardTitle">
+          {props.named ? `${employeeName} · ${format.day(date)}` : format.day(date)}
+        </Text>
+        <Badge tone={tones[status]} label={t(`request.status.${status}`)} />
+      </Row>
+      <Asked {...props} />
+      {reason ? <Text>{reason}</Text> : null}
+      {taps.map(({ kind, at }, index) => (
+        <Text key={index} variant="caption" tone="secondary">
+          {t(`request.tapped.${kind}`, { time: format.dateTime(at) })}
+        </Text>
+      ))}
+      {reviewerName ? (
+        <Text tone="secondary">{reviewNote ? `${reviewerName}: ${reviewNote}` : reviewerName}</Text>
+      ) : null}
+      <SyncMark recordId={id} />
+      {status === 'pending' && <Actions {...props} />}
+    </Card>
+  );
+}

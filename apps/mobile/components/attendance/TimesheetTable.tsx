@@ -1,0 +1,140 @@
+import type { TimesheetRow } from '@ttpm/domain/attendance/schemas';
+import { datesFrom, firstDayOf, lastDayOf, weekdayOf } from '@ttpm/domain/calendar';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { size, space } from '@/constants/theme';
+import { dayPage } from '@/hooks/attendance/paths';
+import { useTimeWords } from '@/hooks/attendance/useTimeWords';
+import { useColors } from '@/hooks/ui/useColors';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { usePages } from '@/hooks/workspaces/useWorkspace';
+import { DayCell } from './DayCell';
+import { totalColumns } from './totalColumns';
+
+interface DaysProps {
+  row: TimesheetRow;
+  month: string;
+  today: string;
+}
+
+const datesOf = (month: string) => datesFrom(firstDayOf(month), lastDayOf(month));
+
+const Days = memo(function Days({ row, month, today }: DaysProps) {
+  const format = useFormat();
+  const pages = usePages();
+  return datesOf(month).map((date, index) => (
+    <View key={date} style={styles.day}>
+      <DayCell
+        date={date}
+        state={row.states[index] ?? 'upcoming'}
+        minutes={row.minutes[index] ?? 0}
+        lateMinutes={row.lateMinutes[index] ?? 0}
+        isToday={date === today}
+        name={`${row.name}, ${format.date(date)}`}
+        onPress={() => pages.open(dayPage(row.employeeId, date))}
+      />
+    </View>
+  ));
+});
+
+function TotalCells({ name: person, totals }: TimesheetRow) {
+  const { t } = useTranslation('attendance');
+  const { duration } = useTimeWords();
+  return totalColumns.map(({ name, isTime, warns }) => {
+    const value = isTime ? duration(totals[name]) : totals[name];
+    return (
+      <View
+        key={name}
+        accessible
+        role="group"
+        aria-label={`${person}, ${t(`totals.${name}`)}: ${value}`}
+        style={isTime ? styles.time : styles.count}
+      >
+        <Text center variant="strong" tone={totals[name] > 0 ? warns : 'secondary'}>
+          {value}
+        </Text>
+      </View>
+    );
+  });
+}
+
+interface Props extends Omit<DaysProps, 'row'> {
+  rows: TimesheetRow[];
+  shows: 'days' | 'totals';
+}
+
+/** Names stay put while the days or the totals scroll sideways, so both halves fix their heights. */
+export function TimesheetTable({ rows, shows, month, today }: Props) {
+  const { t } = useTranslation('attendance');
+  const format = useFormat();
+  const pages = usePages();
+  const { fontScale, width } = useWindowDimensions();
+  const line = {
+    height: 50 * Math.max(1, fontScale),
+    borderBottomWidth: 1,
+    borderColor: useColors().border,
+  };
+  const heading = { ...line, height: line.height * 0.8 };
+  const headings =
+    shows === 'days'
+      ? datesOf(month).map((date) => ({
+          label: format.weekday(weekdayOf(date), 'narrow'),
+          style: styles.day,
+        }))
+      : totalColumns.map(({ name, isTime }) => ({
+          label: t(`totals.${name}`),
+          style: isTime ? styles.time : styles.count,
+        }));
+
+  return (
+    <Row gap="none" style={styles.table}>
+      <View style={{ width: width < size.wideFrom ? 112 : 200 }}>
+        <View style={heading} />
+        {rows.map(({ employeeId, name }) => (
+          <Touchable
+            key={employeeId}
+            role="link"
+            onPress={() => pages.open(`team-attendance/${employeeId}`)}
+            style={[line, styles.name]}
+          >
+            <Text variant="strong" numberOfLines={2}>
+              {name}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      <ScrollView horizontal key={shows} tabIndex={0}>
+        <View>
+          <Row aria-hidden gap="none" style={heading}>
+            {headings.map(({ label, style }, index) => (
+              <Text key={index} center variant="caption" tone="secondary" style={style}>
+                {label}
+              </Text>
+            ))}
+          </Row>
+          {rows.map((row) => (
+            <Row key={row.employeeId} gap="none" style={line}>
+              {shows === 'days' ? (
+                <Days row={row} month={month} today={today} />
+              ) : (
+                <TotalCells {...row} />
+              )}
+            </Row>
+          ))}
+        </View>
+      </ScrollView>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { alignItems: 'flex-start' },
+  name: { justifyContent: 'center', paddingEnd: space.sm },
+  day: { width: size.target + 2, paddingHorizontal: 1 },
+  count: { width: 76 },
+  time: { width: 104 },
+});

@@ -1,0 +1,18 @@
+import type { Totals } from '@ttpm/domain/attendance/schemas';
+import type { Tone } from '@/constants/theme';
+
+interface TotalColumn {
+  name: Exclude<keyof Totals, 'missingCheckOuts'>;
+  isTime?: true;
+  /** Its colour once it is above nought. */
+  warns?: Tone;
+}
+
+export const totalColumns: TotalColumn[] = [
+  { name: 'daysPresent' },
+  { name: 'minutes', isTime: true },
+  { name: 'lateMinutes', isTime: true, warns: 'warning' },
+  { name: 'absences', warns: 'danger' },
+  { name: 'unresolved', warns: 'danger' },
+  { name: 'leaveDays' },
+];

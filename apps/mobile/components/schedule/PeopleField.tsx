@@ -1,0 +1,85 @@
+import { matchesSearch } from '@ttpm/domain/text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Picked } from '@/components/forms/Fields';
+import { Button } from '@/components/ui/Button';
+import { Line } from '@/components/ui/Card';
+import type { Option } from '@/components/ui/Choices';
+import { Icon } from '@/components/ui/Icon';
+import { SearchInput } from '@/components/ui/Input';
+import { Row } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+
+interface Props {
+  options: Option<string>[];
+  value: string[];
+  onChange: (ids: string[]) => void;
+  fault?: string;
+}
+
+const mostShown = 100;
+const mostNamed = 3;
+
+function PeopleSheet({ options, value, onChange, onClose }: Props & { onClose: () => void }) {
+  const { t } = useTranslation(['schedule', 'common']);
+  const [search, setSearch] = useState('');
+  const found = options.filter(({ label, caption }) =>
+    matchesSearch(`${label} ${caption ?? ''}`, search),
+  );
+  const chooseAll = () => onChange([...new Set([...value, ...found.map((each) => each.value)])]);
+  return (
+    <Sheet
+      title={t('people.label')}
+      onClose={onClose}
+      footer={<Button label={t('people.done', { number: value.length })} onPress={onClose} />}
+    >
+      <SearchInput label={t('common:search')} value={search} onChange={setSearch} />
+      <Row spread>
+        <Button kind="plain" label={t('people.chooseAll')} onPress={chooseAll} />
+        <Button kind="plain" label={t('common:clear')} onPress={() => onChange([])} />
+      </Row>
+      {found.slice(0, mostShown).map(({ value: id, label, caption }) => {
+        const isChosen = value.includes(id);
+        const box = isChosen ? 'check-square' : 'square';
+        return (
+          <Touchable
+            key={id}
+            role="checkbox"
+            aria-checked={isChosen}
+            onPress={() =>
+              onChange(isChosen ? value.filter((each) => each !== id) : [...value, id])
+            }
+          >
+            <Line
+              title={label}
+              caption={caption}
+              start={<Icon name={box} size={22} tone={isChosen ? 'link' : 'secondary'} />}
+            />
+          </Touchable>
+        );
+      })}
+      {found.length === 0 && <Text tone="secondary">{t('common:nothingFound')}</Text>}
+      {found.length > mostShown && <Text tone="secondary">{t('common:searchForMore')}</Text>}
+    </Sheet>
+  );
+}
+
+/** Chooses any number of colleagues. */
+export function PeopleField(props: Props) {
+  const { t } = useTranslation('schedule');
+  const { options, value, fault } = props;
+  const names = options.filter((option) => value.includes(option.value)).map(({ label }) => label);
+  const shown =
+    names.length > mostNamed ? t('people.count', { count: names.length }) : names.join(' · ');
+  return (
+    <Picked
+      icon="users"
+      label={t('people.label')}
+      shown={shown || undefined}
+      fault={fault}
+      renderSheet={(close) => <PeopleSheet {...props} onClose={close} />}
+    />
+  );
+}

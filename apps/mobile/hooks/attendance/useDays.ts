@@ -1,0 +1,61 @@
+import { totalsOf } from '@ttpm/domain/attendance/day';
+import type {
+  DayDetail,
+  ExportQuery,
+  Grid,
+  PersonMonth,
+  Timesheet,
+  TimesheetExport,
+} from '@ttpm/domain/attendance/schemas';
+import type { Area } from '@ttpm/domain/events';
+import { dateIn } from '@ttpm/domain/zones';
+import { useMemo } from 'react';
+import { useOnlineAction } from '@/hooks/data/useOnline';
+import { useServer } from '@/hooks/data/useServer';
+import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { currentLanguage } from '@/services/language/i18n';
+import { dayAreas } from './paths';
+import { useServerNow } from './useClock';
+import { useWithUnsentCorrections } from './useCorrections';
+
+export function useSheet<Data>(name: string, params: object = {}, follows: Area[] = dayAreas) {
+  const { id: orgId } = useWorkspace();
+  const path = `/attendance/${name}`;
+  return useServer<Data>({ workspaceId: orgId, path, params: { ...params, orgId }, follows });
+}
+
+export const useToday = () => dateIn(useServerNow(), useWorkspace().timeZone);
+
+export function useGrid(date: string) {
+  const { data, ...query } = useSheet<Grid>('grid', { date });
+  const withUnsent = useWithUnsentCorrections();
+  const rows = useMemo(
+    () => data?.rows.map((row) => ({ ...withUnsent(row.employeeId, row), id: row.employeeId })),
+    [data, withUnsent],
+  );
+  return { ...query, data: rows, holidayName: data?.holidayName };
+}
+
+export function usePersonMonth(employeeId: string, month: string) {
+  const { data, ...query } = useSheet<PersonMonth>('month', { employeeId, month });
+  const withUnsent = useWithUnsentCorrections();
+  const days = data?.days.map((day) => withUnsent(employeeId, day));
+  return { ...query, data: days && { days, totals: totalsOf(days) } };
+}
+
+export function useDayDetail(employeeId: string, date: string) {
+  const follows: Area[] = [...dayAreas, 'requests'];
+  const { data, ...query } = useSheet<DayDetail>('day', { employeeId, date }, follows);
+  const withUnsent = useWithUnsentCorrections();
+  return { ...query, data: data && withUnsent(employeeId, data) };
+}
+
+export const useTimesheet = (month: string) => useSheet<Timesheet>('timesheet', { month });
+
+export function useTimesheetExport(month: string) {
+  const { id: orgId } = useWorkspace();
+  return useOnlineAction<TimesheetExport, ExportQuery['layout']>((layout) => ({
+    path: '/attendance/timesheet/export',
+    params: { orgId, month, layout, language: currentLanguage() },
+  }));
+}

@@ -1,0 +1,78 @@
+import { hourMs } from '../calendar';
+import { Refusal } from '../refusal';
+import { compareText } from '../text';
+import { dayOf, momentOf } from './day';
+import { hasStarted, isRunning, later, replaceRecords } from './record';
+import type { Day, Tap } from './schemas';
+import { joinTap, judgeTap, type TapCircumstances } from './taps';
+import { workDateOf } from './workDate';
+
+/** How long the clock keeps showing a night that ended this morning. */
+const lingerMs = 4 * hourMs;
+
+/** What the server would make of a tap that reached it at once. */
+export function judgeOnDevice(tap: Tap, person: TapCircumstances) {
+  try {
+    return judgeTap({ ...tap, receivedAt: tap.at, newId: tap.at }, person);
+  } catch (error) {
+    if (error instanceof Refusal) return { refusal: error };
+    throw error;
+  }
+}
+
+/** Plays the taps that still wait on the device. One that the server already has changes nothing. */
+export function withUnsentTaps(known: TapCircumstances, taps: Tap[]): TapCircumstances {
+  return taps.reduce((person, tap) => {
+    const outcome = judgeOnDevice(tap, person);
+    if ('refusal' in outcome) return person;
+    if ('records' in outcome) {
+      return { ...person, records: replaceRecords(person.records, outcome.records) };
+    }
+    const date = outcome.requestFor;
+    const pending = person.requests.find((request) => request.date === date);
+    const others = person.requests.filter((request) => request !== pending);
+    return { ...person, requests: [...others, { ...joinTap(pending, tap), date }] };
+  }, known);
+}
+
+export interface ClockFace {
+  /** The day that the clock shows. */
+  day: Day;
+  /** An earlier work date that was never checked out of, and that no request closes. */
+  leftOpen: Day | undefined;
+  /** The shown day's request, while it waits for a manager. */
+  request: TapCircumstances['requests'][number] | undefined;
+  nextTap: Tap['kind'] | undefined;
+}
+
+export function clockFace(person: TapCircumstances, now: string): ClockFace {
+  const { calendar, timeZone, records, requests } = person;
+  const requestOn = (date: string) => requests.find((request) => request.date === date);
+  const dayOn = (date: string) =>
+    dayOf(
+      { ...person, firstDay: date, lastDay: null },
+      date,
+      records.find((record) => record.date === date),
+      momentOf(now, timeZone),
+    );
+
+  const workDate = workDateOf(now, calendar, timeZone);
+  const started = records.filter(hasStarted).sort((a, b) => compareText(b.checkIn, a.checkIn));
+  const open = started.filter(({ date, checkOut }) => !checkOut && !requestOn(date)?.checkOut);
+  const running = open.find((record) => isRunning(record, now));
+  const [last] = started;
+  const justEnded = last?.checkOut && now < later(last.checkOut, lingerMs) ? last : undefined;
+  const day = dayOn((running ?? justEnded)?.date ?? workDate);
+  const earlier = open.find(({ date }) => date < workDate);
+
+  const request = requestOn(day.date);
+  const isAtWork = running ?? (request?.checkIn && !request.checkOut && !day.record?.checkIn);
+  const hasBegun = started.some(({ date }) => date === workDate) || requestOn(workDate)?.checkIn;
+  return {
+    // An early arrival for tomorrow's shift is expected now.
+    day: day.state === 'upcoming' ? { ...day, state: 'not_in_yet' } : day,
+    leftOpen: earlier && dayOn(earlier.date),
+    request,
+    nextTap: isAtWork ? 'checkOut' : hasBegun ? undefined : 'checkIn',
+  };
+}

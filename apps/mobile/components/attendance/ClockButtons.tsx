@@ -1,5 +1,4 @@
 import type { Day, Tap } from '@ttpm/domain/attendance/schemas';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Note } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -10,16 +9,20 @@ import { Text } from '@/components/ui/Text';
 import type { OwnClock } from '@/hooks/attendance/useClock';
 import { useTaps } from '@/hooks/attendance/useTaps';
 import { useFormat } from '@/hooks/ui/useFormat';
-import { RequestSheet } from './CorrectionSheets';
 
 const icons = { checkIn: 'log-in', checkOut: 'log-out' } as const;
 
-/** With `onlyNext`, just the tap that is due. Otherwise both, and a blocked one says why. */
-export function ClockButtons({ clock, onlyNext }: { clock: OwnClock; onlyNext?: boolean }) {
+interface Props {
+  clock: OwnClock;
+  /** Shows just the tap that is due. Otherwise both show, and a blocked one says why. */
+  onlyNext?: boolean;
+  onForgot: (day: Day) => void;
+}
+
+export function ClockButtons({ clock, onlyNext, onForgot }: Props) {
   const { t } = useTranslation('attendance');
   const format = useFormat();
   const { tap, send, error, question, dismiss } = useTaps(clock);
-  const [forgotten, setForgotten] = useState<Day>();
   const { leftOpen, nextTap } = clock;
   const isStillRunning = leftOpen?.state === 'working';
   const openSince = leftOpen?.record?.checkIn;
@@ -37,16 +40,6 @@ export function ClockButtons({ clock, onlyNext }: { clock: OwnClock; onlyNext?: 
       onPress={() => tap(kind)}
     />
   );
-  const forgotButton = (
-    <Button
-      kind="tinted"
-      label={t('clock.forgot')}
-      onPress={() => {
-        dismiss();
-        setForgotten(leftOpen);
-      }}
-    />
-  );
 
   return (
     <>
@@ -56,10 +49,10 @@ export function ClockButtons({ clock, onlyNext }: { clock: OwnClock; onlyNext?: 
         <Row gap="md">{[tapButton('checkIn'), tapButton('checkOut')]}</Row>
       )}
       <ErrorNote error={error} />
-      {openNote && (
+      {leftOpen && openNote && (
         <>
           <Note tone="warning" icon="alert-triangle" label={openNote} />
-          {forgotButton}
+          <Button kind="tinted" label={t('clock.forgot')} onPress={() => onForgot(leftOpen)} />
         </>
       )}
 
@@ -93,7 +86,6 @@ export function ClockButtons({ clock, onlyNext }: { clock: OwnClock; onlyNext?: 
           onClose={dismiss}
         />
       )}
-      {forgotten && <RequestSheet day={forgotten} onClose={() => setForgotten(undefined)} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { minutesBetween } from '@ttpm/domain/attendance/record';
 import type { Day } from '@ttpm/domain/attendance/schemas';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Figure } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
@@ -14,6 +15,7 @@ import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { ClockButtons } from './ClockButtons';
 import { ClockStatus } from './ClockStatus';
+import { RequestSheet } from './CorrectionSheets';
 import { DayBadges } from './DayBadges';
 import { MonthCalendar } from './MonthCalendar';
 import { RequestCard } from './RequestCard';
@@ -56,6 +58,7 @@ export function ClockScreen() {
   const { t } = useTranslation(['attendance', 'common']);
   const format = useFormat();
   const words = useTimeWords();
+  const [forgotten, setForgotten] = useState<Day>();
   return (
     <Screen
       title={t('common:destinations.attendance')}
@@ -81,7 +84,7 @@ export function ClockScreen() {
                   value={<Worked {...day} />}
                 />
               </Row>
-              <ClockButtons clock={clock} />
+              <ClockButtons clock={clock} onForgot={setForgotten} />
             </>
           );
         }}
@@ -89,6 +92,7 @@ export function ClockScreen() {
       <OwnRequests />
       <SectionLabel>{t('month.yours')}</SectionLabel>
       <MonthCalendar />
+      {forgotten && <RequestSheet day={forgotten} onClose={() => setForgotten(undefined)} />}
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ function HolidaySheet({ holiday, onSaved, onClose }: SheetProps) {
   const { saveHoliday, deleteHoliday } = useScheduleEdits();
   const form = useForm({
     resolver: zodResolver(holidayFields),
-    defaultValues: { name: holiday?.name ?? '', date: holiday?.date },
+    defaultValues: { name: holiday?.name ?? '', date: holiday?.date ?? '' },
   });
   return (
     <FormSheet

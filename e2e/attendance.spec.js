@@ -117,3 +117,44 @@ test('a night worker is offered both ways out, and can withdraw a request', asyn
   await expect.poll(async () => (await records())[0].minutes).toBeGreaterThanOrEqual(480);
   await expect(text(page, /^Checked out$/)).toBeVisible();
 });
+
+test('a shift that has begun reminds, until reminders are switched off', async ({
+  server,
+  open,
+}) => {
+  const { home, orgId, owner, employee, timeOf } = await companyAt(server, 12);
+  const start = timeOf(new Date(Date.now() - 60_000).toISOString());
+  const hours = { start, end: '20:00', graceMinutes: 10, workingDays: [0, 1, 2, 3, 4, 5, 6] };
+  const shift = await owner.post('/shifts', { ...hours, orgId, name: 'Afternoon' });
+  await owner.post('/roster', { orgId, shiftId: shift.id, employeeIds: [employee.employeeId] });
+
+  const page = await open(employee, `${home}/attendance`);
+  await expect(text(page, 'Time to check in')).toBeVisible();
+  await page.getByRole('switch', { name: 'Shift reminders' }).click();
+  await expect(text(page, 'Time to check in')).toBeHidden();
+});
+
+test('a correction made offline shows on the grid at once, and arrives later', async ({
+  server,
+  open,
+}) => {
+  const { home, manager, records } = await companyAt(server, 12);
+  const page = await open(manager, `${home}/team-attendance`);
+  await expect(counter(page, 'Not in yet: 3')).toBeVisible();
+  await page.context().setOffline(true);
+  for (const [label, time] of [
+    ['Check-in', '08:00'],
+    ['Check-out', '11:00'],
+  ]) {
+    await button(page, 'Correct: Test employee').click();
+    await pickTime(page, label, time);
+    await field(page, 'Reason').fill('No signal in the yard');
+    await button(page, 'Save correction').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+  await expect(counter(page, 'Checked out: 1')).toBeVisible();
+  await expect(text(page, 'Waiting to sync')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect.poll(records).toMatchObject([{ minutes: 180, version: 2 }]);
+});

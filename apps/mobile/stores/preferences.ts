@@ -12,6 +12,7 @@ interface Preferences {
   serverUrl?: string;
   /** The workspace that the app opens in. */
   lastWorkspaceId?: string;
+  shiftRemindersOff?: boolean;
   /** The user who last turned down the offer of a passkey. */
   passkeyDeclinedBy?: string;
 }

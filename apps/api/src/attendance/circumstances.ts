@@ -7,15 +7,12 @@ import { selectPeople } from '../organizations/members';
 import { loadWorkCalendars } from '../schedule/workCalendar';
 import { loadRecords, type Range } from './records';
 
-export const byEmployee = <Row extends { employeeId: string }>(rows: Row[]) =>
-  groupsBy(rows, 'employeeId');
-
 /** Each person's work calendar and dates of approved leave. */
 export async function loadExpectations(context: ReadContext, range: Range) {
   const { db, actor } = context;
   const { from, to, employeeId } = range;
   const calendarOf = await loadWorkCalendars(context, range);
-  const leaveOf = byEmployee(
+  const leaveOf = groupsBy(
     await db
       .selectFrom('leaveRequests')
       .select(['employeeId', 'countedDates'])
@@ -24,6 +21,7 @@ export async function loadExpectations(context: ReadContext, range: Range) {
       .where('endDate', '>=', from)
       .where('startDate', '<=', to)
       .execute(),
+    'employeeId',
   );
   return (id: string) => ({
     calendar: calendarOf(id),
@@ -41,7 +39,7 @@ export function rangeAround(date: string, employeeId?: string): Range {
 /** What the rules need to judge a tap or a correction inside the range, by Employee id. */
 export async function loadCircumstances(context: ReadContext, range: Range) {
   const expectationsOf = await loadExpectations(context, range);
-  const recordsOf = byEmployee(await loadRecords(context, range));
+  const recordsOf = groupsBy(await loadRecords(context, range), 'employeeId');
   return (employeeId: string): Circumstances => ({
     ...expectationsOf(employeeId),
     employeeId,
@@ -73,6 +71,7 @@ export async function loadPeople(context: ReadContext, range: Range): Promise<Pe
     // Those still here are listed before they joined too, so that earlier days can be entered.
     const wasHere = firstDay !== null && firstDay <= to && from <= (lastDay ?? from);
     const listed = status === 'removed' ? wasHere : (hireDate ?? to) <= to;
-    return { ...expectationsOf(id), employeeId: id, name, jobTitle, firstDay, lastDay, listed };
+    const { calendar, leaveDates } = expectationsOf(id);
+    return { employeeId: id, name, jobTitle, calendar, leaveDates, firstDay, lastDay, listed };
   });
 }

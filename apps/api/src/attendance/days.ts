@@ -1,10 +1,11 @@
 import { dayOf, momentOf, type Figures } from '@ttpm/domain/attendance/day';
 import type { DayDetail, Grid } from '@ttpm/domain/attendance/schemas';
 import { datesFrom } from '@ttpm/domain/calendar';
+import { groupsBy } from '../database/groups';
 import type { ReadContext } from '../http/context';
 import { notFound } from '../http/errors';
 import { personToRead } from '../schedule/access';
-import { byEmployee, loadPeople } from './circumstances';
+import { loadPeople } from './circumstances';
 import { fromRow, loadRecords, readHistory, type Range } from './records';
 import { selectRequests, toRequest } from './requests';
 
@@ -16,7 +17,7 @@ export async function layOutDays<Recorded extends Figures & { employeeId: string
 ) {
   const moment = momentOf(context.now, context.actor.timeZone);
   const dates = datesFrom(range.from, range.to);
-  const recordsOf = byEmployee(records);
+  const recordsOf = groupsBy(records, 'employeeId');
   return (await loadPeople(context, range)).flatMap((person) => {
     const own = new Map(recordsOf(person.employeeId).map((record) => [record.date, record]));
     if (!person.listed && own.size === 0 && !range.employeeId) return [];
@@ -39,12 +40,15 @@ export async function readGrid(context: ReadContext, query: { date?: string }): 
     .where('orgId', '=', actor.workspaceId)
     .where('openUntil', '>', now)
     .where('date', '!=', date);
-  const runningOf = byEmployee(date === today ? (await running.execute()).map(fromRow) : []);
+  const runningOf = groupsBy(
+    date === today ? (await running.execute()).map(fromRow) : [],
+    'employeeId',
+  );
   return {
     holidayName: sheet[0]?.person.calendar.holidays[date] ?? null,
     rows: sheet.flatMap(({ person: { employeeId, name, jobTitle }, days }) => {
       const stillWorking = runningOf(employeeId)[0] ?? null;
-      return days.map((day) => ({ ...day, employeeId, name, jobTitle, stillWorking }));
+      return days.map((day) => Object.assign(day, { employeeId, name, jobTitle, stillWorking }));
     }),
   };
 }

@@ -20,9 +20,10 @@ export interface Range {
   employeeId?: string;
 }
 
-/** Reads a stored row's flag as a boolean. */
-export function fromRow<Row extends { unconfirmed: number }>({ unconfirmed, ...row }: Row) {
-  return { ...row, unconfirmed: unconfirmed === 1 };
+/** Turns a fresh row's flag into a boolean, in place: copying a month of rows costs as much as reading it. */
+export function fromRow<Row extends { unconfirmed: number }>(row: Row) {
+  const rest: Omit<Row, 'unconfirmed'> = row;
+  return Object.assign(rest, { unconfirmed: row.unconfirmed === 1 });
 }
 
 /** Selects no columns yet. The caller has made sure that a person named is of this organization. */

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LiveMark } from '@/components/sync/LiveMark';
 import { SyncMark } from '@/components/sync/SyncMark';
+import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card, Line } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
@@ -29,13 +30,15 @@ function RecordCard({
   children: ReactNode;
 }) {
   const format = useFormat();
+  const words = useTimeWords();
   const pages = usePages();
   const { employeeId, employeeName, date } = record;
   return (
     <Card edge={edge}>
       <Line
-        title={`${employeeName} · ${format.day(date)}`}
-        caption={useTimeWords().span(date, record)}
+        title={employeeName}
+        start={<Avatar name={employeeName} employeeId={employeeId} />}
+        caption={`${format.day(date)} · ${words.span(date, record)}`}
         onPress={() => pages.open(dayPage(employeeId, date))}
       />
       <SyncMark recordId={dayKey(employeeId, date)} />

@@ -3,16 +3,18 @@ import type { Day } from '@ttpm/domain/attendance/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Figure } from '@/components/ui/Card';
+import { Toggle } from '@/components/ui/Choices';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { QueryView } from '@/components/ui/States';
 import { SectionLabel, Text } from '@/components/ui/Text';
-import { useClock, useServerNow } from '@/hooks/attendance/useClock';
+import { useClock, useOwnAttendance, useServerNow } from '@/hooks/attendance/useClock';
 import { useToday } from '@/hooks/attendance/useDays';
 import { usePendingRequests } from '@/hooks/attendance/useRequests';
 import { useTimeWords } from '@/hooks/attendance/useTimeWords';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { usePreferences } from '@/stores/preferences';
 import { ClockButtons } from './ClockButtons';
 import { ClockStatus } from './ClockStatus';
 import { RequestSheet } from './CorrectionSheets';
@@ -34,8 +36,8 @@ function WallClock() {
 /** Hours and minutes, which tick while the record runs. */
 function Worked({ state, record }: Day) {
   const now = useServerNow(secondMs);
-  const isRunning = state === 'working' && record?.checkIn;
-  const minutes = isRunning ? Math.max(0, minutesBetween(isRunning, now)) : record?.minutes;
+  const since = state === 'working' && record?.checkIn;
+  const minutes = since ? Math.max(0, minutesBetween(since, now)) : record?.minutes;
   if (typeof minutes !== 'number') return '—';
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 }
@@ -51,6 +53,23 @@ function OwnRequests() {
         <RequestCard key={request.id} request={request} />
       ))}
     </>
+  );
+}
+
+function ReminderSwitch() {
+  const { t } = useTranslation('attendance');
+  const isOff = usePreferences((preferences) => preferences.shiftRemindersOff);
+  const periods = useOwnAttendance().data?.person.calendar.periods;
+  if (!periods?.some(({ shift }) => shift)) return null;
+  return (
+    <Card>
+      <Toggle
+        label={t('reminders.switch')}
+        caption={t('reminders.switchHint')}
+        value={!isOff}
+        onChange={(isOn) => usePreferences.setState({ shiftRemindersOff: !isOn })}
+      />
+    </Card>
   );
 }
 
@@ -92,6 +111,7 @@ export function ClockScreen() {
       <OwnRequests />
       <SectionLabel>{t('month.yours')}</SectionLabel>
       <MonthCalendar />
+      <ReminderSwitch />
       {forgotten && <RequestSheet day={forgotten} onClose={() => setForgotten(undefined)} />}
     </Screen>
   );

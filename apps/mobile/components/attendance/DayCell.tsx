@@ -5,7 +5,8 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { tones } from '@/constants/attendance';
-import { radius, size, tint } from '@/constants/theme';
+import { radius, size, space, tint } from '@/constants/theme';
+import { useTimeWords } from '@/hooks/attendance/useTimeWords';
 import { useColors } from '@/hooks/ui/useColors';
 
 const lettered = [
@@ -40,11 +41,12 @@ interface Props {
 export function DayCell({ date, state, lateMinutes, minutes, isToday, name, onPress }: Props) {
   const { t } = useTranslation('attendance');
   const colors = useColors();
+  const { duration } = useTimeWords();
   const key = letterKey(state, lateMinutes);
   const tone = key && tones[key];
   const described = [
     t(`states.${state}`),
-    minutes > 0 && t('duration.both', { hours: Math.floor(minutes / 60), minutes: minutes % 60 }),
+    minutes > 0 && duration(minutes),
     lateMinutes > 0 && t('states.late'),
   ];
   return (
@@ -70,9 +72,9 @@ export function DayCell({ date, state, lateMinutes, minutes, isToday, name, onPr
 export function Legend() {
   const { t } = useTranslation('attendance');
   return (
-    <Row wrap gap="none" style={styles.legend}>
+    <Row wrap gap="xs">
       {lettered.map((key) => (
-        <Row key={key} gap="xs">
+        <Row key={key} gap="xs" style={styles.entry}>
           <Text variant="label" tone={tones[key]}>
             {t(`letters.${key}`)}
           </Text>
@@ -87,5 +89,5 @@ export function Legend() {
 
 const styles = StyleSheet.create({
   cell: { minHeight: size.target, justifyContent: 'center', borderRadius: radius.control },
-  legend: { columnGap: 14, rowGap: 2 },
+  entry: { marginEnd: space.sm },
 });

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/forms/Fields';
 import { FormSheet } from '@/components/forms/FormSheet';
+import { Text } from '@/components/ui/Text';
 import { useDecideRequest, type Verdict } from '@/hooks/attendance/useRequests';
 import { useFormat } from '@/hooks/ui/useFormat';
 
@@ -22,12 +23,13 @@ export function DecisionSheet({ request, verdict, onClose, children }: Props) {
   return (
     <FormSheet
       needsConnection
-      title={`${request.employeeName} · ${useFormat().day(request.date)}`}
+      title={request.employeeName}
       submitLabel={t(`request.${verdict}`)}
       form={form}
       onSubmit={({ note }) => decide.run(note)}
       onClose={onClose}
     >
+      <Text tone="secondary">{useFormat().day(request.date)}</Text>
       {children}
       <TextField
         multiline

@@ -1,3 +1,4 @@
+import { minutesBetween } from '@ttpm/domain/attendance/record';
 import type { GridRow } from '@ttpm/domain/attendance/schemas';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { dayKey, dayPage } from '@/hooks/attendance/paths';
+import { useServerNow } from '@/hooks/attendance/useClock';
 import { useTimeWords } from '@/hooks/attendance/useTimeWords';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
@@ -22,6 +24,11 @@ interface Props {
   onCorrect?: (row: GridRow) => void;
 }
 
+function SoFar({ since }: { since: string }) {
+  const minutes = Math.max(0, minutesBetween(since, useServerNow()));
+  return ` · ${useTimeWords().duration(minutes)}`;
+}
+
 export const GridCard = memo(function GridCard({ row, onCorrect }: Props) {
   const { t } = useTranslation('attendance');
   const format = useFormat();
@@ -29,6 +36,7 @@ export const GridCard = memo(function GridCard({ row, onCorrect }: Props) {
   const pages = usePages();
   const { employeeId, name, jobTitle, date, record, shift, timeOff, stillWorking } = row;
   const since = stillWorking?.checkIn;
+  const runningSince = since ?? (row.state === 'working' && record?.checkIn);
   const expected = shift && !timeOff ? `${shift.name} · ${words.shiftHours(shift)}` : jobTitle;
   const times = since
     ? t('grid.since', { time: format.dateTime(since) })
@@ -42,12 +50,15 @@ export const GridCard = memo(function GridCard({ row, onCorrect }: Props) {
           style={styles.main}
         >
           <Row gap="md">
-            <Avatar name={name} />
+            <Avatar employeeId={employeeId} name={name} />
             <Column grow gap="xs">
               <Column gap="none">
                 <Text variant="cardTitle">{name}</Text>
                 {times || expected ? (
-                  <Text tone={times ? 'text' : 'secondary'}>{times || expected}</Text>
+                  <Text tone={times ? 'text' : 'secondary'}>
+                    {times || expected}
+                    {runningSince && <SoFar since={runningSince} />}
+                  </Text>
                 ) : null}
               </Column>
               <DayBadges

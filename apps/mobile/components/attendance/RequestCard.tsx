@@ -4,9 +4,10 @@ import { mayActOn } from '@ttpm/domain/permissions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncMark } from '@/components/sync/SyncMark';
+import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Card, Fact } from '@/components/ui/Card';
+import { Card, Fact, Line } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { tones } from '@/constants/attendance';
@@ -83,12 +84,12 @@ export function RequestCard(props: Props) {
   const { id, date, employeeName, status, reason, taps, reviewerName, reviewNote } = props.request;
   return (
     <Card edge={tones[status]}>
-      <Row spread wrap>
-        <Text variant="cardTitle">
-          {props.named ? `${employeeName} · ${format.day(date)}` : format.day(date)}
-        </Text>
-        <Badge tone={tones[status]} label={t(`request.status.${status}`)} />
-      </Row>
+      <Line
+        title={props.named ? employeeName : format.day(date)}
+        caption={props.named ? format.day(date) : undefined}
+        start={props.named && <Avatar name={employeeName} employeeId={props.request.employeeId} />}
+        end={<Badge tone={tones[status]} label={t(`request.status.${status}`)} />}
+      />
       <Asked {...props} />
       {reason ? <Text>{reason}</Text> : null}
       {taps.map(({ kind, at }, index) => (

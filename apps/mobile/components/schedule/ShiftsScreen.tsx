@@ -101,7 +101,7 @@ export function ShiftsScreen() {
             <Line
               title={person.name}
               caption={describe(person)}
-              start={<Avatar name={person.name} />}
+              start={<Avatar employeeId={person.id} name={person.name} />}
               onPress={
                 mayActOn(workspace, person.id)
                   ? () => setDraft({ employeeIds: [person.id], shiftId: person.shiftId })

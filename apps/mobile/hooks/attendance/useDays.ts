@@ -1,4 +1,5 @@
 import { totalsOf } from '@ttpm/domain/attendance/day';
+import { isRunning } from '@ttpm/domain/attendance/record';
 import type {
   DayDetail,
   ExportQuery,
@@ -9,10 +10,11 @@ import type {
 } from '@ttpm/domain/attendance/schemas';
 import type { Area } from '@ttpm/domain/events';
 import { dateIn } from '@ttpm/domain/zones';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useOnlineAction } from '@/hooks/data/useOnline';
 import { useServer } from '@/hooks/data/useServer';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { refresh } from '@/services/cache/refresh';
 import { currentLanguage } from '@/services/language/i18n';
 import { dayAreas } from './paths';
 import { useServerNow } from './useClock';
@@ -33,6 +35,18 @@ export function useGrid(date: string) {
     () => data?.rows.map((row) => ({ ...withUnsent(row.employeeId, row), id: row.employeeId })),
     [data, withUnsent],
   );
+
+  // No event marks the moment at which an open record turns into a missing check-out.
+  const { id: orgId } = useWorkspace();
+  const now = useServerNow();
+  const lapsed = data?.rows.filter(({ state, record, stillWorking }) => {
+    const running = state === 'working' ? record : stillWorking;
+    return running && !isRunning(running, now);
+  }).length;
+  useEffect(() => {
+    if (lapsed) refresh(orgId, 'attendance');
+  }, [lapsed, orgId]);
+
   return { ...query, data: rows, holidayName: data?.holidayName };
 }
 

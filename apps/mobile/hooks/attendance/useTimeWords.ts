@@ -25,18 +25,21 @@ export function useTimeWords() {
     return days === 0 ? wall.time : `${wall.time} (${days > 0 ? '+' : '−'}${Math.abs(days)})`;
   }
 
+  const time = (date: string, instant: string | null | undefined) =>
+    instant ? leftToRight(timeOn(date, instant)) : '—';
+
   return {
     duration,
-    time: (date: string, instant: string | null | undefined) =>
-      instant ? leftToRight(timeOn(date, instant)) : '—',
+    time,
     /** `22:00–06:00 (+1) · 8 h` */
     span(date: string, times: Times | null) {
       const { checkIn, checkOut } = times ?? {};
-      if (!checkIn && !checkOut) return t('noTimes');
-      const ends = [checkIn, checkOut].map((instant) => (instant ? timeOn(date, instant) : '…'));
-      const range = leftToRight(ends.join('–'));
-      if (!checkIn || !checkOut || checkOut < checkIn) return range;
-      return `${range} · ${duration(minutesBetween(checkIn, checkOut))}`;
+      if (!checkIn) return checkOut ? t('onlyOut', { time: time(date, checkOut) }) : t('noTimes');
+      if (!checkOut) return t('onlyIn', { time: time(date, checkIn) });
+      const range = leftToRight(`${timeOn(date, checkIn)}–${timeOn(date, checkOut)}`);
+      return checkOut < checkIn
+        ? range
+        : `${range} · ${duration(minutesBetween(checkIn, checkOut))}`;
     },
     shiftHours: (hours: Pick<ShiftHours, 'start' | 'end'>) =>
       leftToRight(`${hours.start}–${hours.end}${endsNextDay(hours) ? ' (+1)' : ''}`),

@@ -1,4 +1,5 @@
 import type { Workspace } from '@ttpm/domain/organizations/schemas';
+import { useShiftReminders } from '@/hooks/attendance/useShiftReminders';
 import type { Reminder } from '@/services/reminders/reminder';
 
 export interface ReminderSource {
@@ -9,4 +10,6 @@ export interface ReminderSource {
 }
 
 /** Everything that reminds. Whenever a list changes, the device's reminders follow it. */
-export const reminderSources: ReminderSource[] = [];
+export const reminderSources: ReminderSource[] = [
+  { name: 'shifts', kinds: ['organization'], useList: useShiftReminders },
+];

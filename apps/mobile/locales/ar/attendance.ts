@@ -1,4 +1,6 @@
 export const attendance = {
+  onlyIn: 'الحضور {{time}}',
+  onlyOut: 'الانصراف {{time}}',
   noTimes: 'لا أوقات',
   duration: { hours: '{{hours}} س', minutes: '{{minutes}} د', both: '{{hours}} س {{minutes}} د' },
   states: {
@@ -64,6 +66,12 @@ export const attendance = {
       message:
         'لا يوجد على هذا الهاتف حضور لليوم. إن لم يوجد على الخادم أيضاً فسيُحال انصرافك إلى المدير.',
     },
+  },
+  reminders: {
+    switch: 'تذكير المناوبة',
+    switchHint: 'على هذا الجهاز عند بداية مناوبتك ونهايتها، عدا أيام الراحة.',
+    checkIn: 'حان وقت تسجيل الحضور',
+    checkOut: 'حان وقت تسجيل الانصراف',
   },
   month: { yours: 'شهرك', present: 'حاضر' },
   totals: {

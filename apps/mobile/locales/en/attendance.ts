@@ -1,4 +1,6 @@
 export const attendance = {
+  onlyIn: 'In at {{time}}',
+  onlyOut: 'Out at {{time}}',
   noTimes: 'No times',
   duration: {
     hours: '{{hours}} h',
@@ -68,6 +70,12 @@ export const attendance = {
       message:
         'This phone knows of no check-in today. If the server has none either, your check-out goes to a manager.',
     },
+  },
+  reminders: {
+    switch: 'Shift reminders',
+    switchHint: 'On this device, as your shift starts and ends. Never on days off.',
+    checkIn: 'Time to check in',
+    checkOut: 'Time to check out',
   },
   month: { yours: 'Your month', present: 'Present' },
   totals: {

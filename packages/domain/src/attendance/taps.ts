@@ -78,7 +78,8 @@ function checkOut(tap: ReceivedTap, person: TapCircumstances): TapOutcome {
   const record = lastBegun(records.filter(hasStarted), tap.at);
   // A check-in that still waits in a request has no record to close.
   const requested = lastBegun(person.requests, tap.at);
-  if (requested && (!record || requested.date > record.date)) return { requestFor: requested.date };
+  const takesTap = requested && (!requested.checkOut || wasOffline(tap));
+  if (takesTap && (!record || requested.date > record.date)) return { requestFor: requested.date };
 
   const tooOld = waitOf(tap) > requestAfterMs;
   if (record?.openUntil && tap.at <= record.openUntil) {

@@ -1,0 +1,106 @@
+import { describe, expect, test } from 'vitest';
+import { clockFace, withUnsentTaps } from './clock';
+import { changeOfPicked } from './editing';
+import { shiftReminders } from './reminders';
+
+const timeZone = 'Asia/Baghdad';
+const march = (time) => new Date(`2027-03-${time.replace(' ', 'T')}+03:00`).toISOString();
+const night = {
+  id: 's',
+  name: 'Night',
+  start: '22:00',
+  end: '06:00',
+  graceMinutes: 10,
+  workingDays: [0, 1, 2, 3, 4],
+};
+const guard = {
+  employeeId: 'e',
+  timeZone,
+  calendar: {
+    weekend: [5, 6],
+    holidays: { '2027-03-03': 'Eid' },
+    periods: [{ startsOn: '2027-01-01', shift: night }],
+  },
+  leaveDates: ['2027-03-04'],
+  records: [],
+  requests: [],
+};
+const checkIn = { kind: 'checkIn', at: march('01 22:00:30') };
+const checkOut = { kind: 'checkOut', at: march('02 06:05:10') };
+
+describe('the clock on a device', () => {
+  test('keeps a finished night in view through the morning, then turns to the next', () => {
+    const person = withUnsentTaps(guard, [checkIn, checkOut]);
+    expect(clockFace(person, march('02 06:06')).day).toMatchObject({
+      date: '2027-03-01',
+      record: { minutes: 485 },
+    });
+    expect(clockFace(person, march('02 21:00'))).toMatchObject({
+      day: { date: '2027-03-02', state: 'not_in_yet' },
+      nextTap: 'checkIn',
+    });
+  });
+
+  test('does not count twice a tap whose reply was lost', () => {
+    const confirmed = withUnsentTaps(guard, [checkIn, checkOut]);
+    expect(withUnsentTaps(confirmed, [checkIn, checkOut])).toEqual(confirmed);
+  });
+
+  test('does not ask about a forgotten check-out while the shift is still on', () => {
+    const person = withUnsentTaps(guard, [checkIn]);
+    expect(clockFace(person, march('02 03:00'))).toMatchObject({
+      nextTap: 'checkOut',
+      leftOpen: undefined,
+    });
+    expect(clockFace(person, march('02 21:00'))).toMatchObject({
+      nextTap: 'checkIn',
+      leftOpen: { state: 'missing_check_out' },
+    });
+  });
+});
+
+describe('times picked in a form', () => {
+  const change = (checkIn, checkOut, { record = null, longDay = false } = {}) =>
+    changeOfPicked(
+      { date: '2027-03-01', shift: night, record },
+      { checkIn, checkOut, longDay },
+      timeZone,
+    );
+
+  test('fall after midnight on a night shift', () => {
+    expect(change('00:10', '06:00')).toEqual({
+      checkIn: march('02 00:10'),
+      checkOut: march('02 06:00'),
+    });
+  });
+
+  test('make a 23-hour day only when the user says so', () => {
+    expect(change('09:00', '08:00').checkOut).toBe(march('01 08:00'));
+    expect(change('09:00', '08:00', { longDay: true }).checkOut).toBe(march('02 08:00'));
+  });
+
+  test('leave out what is unchanged, seconds aside', () => {
+    const [record] = withUnsentTaps(guard, [checkIn, checkOut]).records;
+    expect(change('22:00', '06:05', { record })).toEqual({});
+    expect(change('21:30', '06:05', { record })).toEqual({ checkIn: march('01 21:30') });
+    expect(change('22:00', null, { record })).toEqual({ checkOut: null });
+  });
+});
+
+describe('shift reminders', () => {
+  const times = (person, now) => shiftReminders(person, march(now)).map(({ at }) => at);
+
+  test('skip holidays, leave and days off', () => {
+    expect(times(guard, '01 12:00').slice(0, 5)).toEqual(
+      ['01 22:00', '02 06:00', '02 22:00', '03 06:00', '07 22:00'].map(march),
+    );
+  });
+
+  test('skip what is already tapped, and the end of a shift that was never begun', () => {
+    expect(times(withUnsentTaps(guard, [checkIn]), '01 22:01')[0]).toBe(march('02 06:00'));
+    expect(times(withUnsentTaps(guard, [checkIn, checkOut]), '02 06:06')[0]).toBe(
+      march('02 22:00'),
+    );
+    expect(times(guard, '02 02:00')[0]).toBe(march('02 22:00'));
+  });
+});

@@ -26,14 +26,12 @@ export function useTaps({ person }: OwnClock) {
   const serverNow = useServerClock();
   const [error, setError] = useState<unknown>();
   const [question, setQuestion] = useState<Question>();
-  const lastSentAt = useRef(-Infinity);
-
-  const isDoubleTap = () => performance.now() - lastSentAt.current < doubleTapMs;
+  const lastSentAt = useRef({ checkIn: -Infinity, checkOut: -Infinity });
 
   function send(kind: Tap['kind']) {
     setQuestion(undefined);
-    if (isDoubleTap()) return;
-    lastSentAt.current = performance.now();
+    if (performance.now() - lastSentAt.current[kind] < doubleTapMs) return;
+    lastSentAt.current[kind] = performance.now();
     submit({
       method: 'POST',
       path: tapPaths[kind],

@@ -33,9 +33,9 @@ export async function updateProject(
     .set({ name: project.name, archived: Number(project.archived), version: project.version })
     .where('id', '=', id)
     .execute();
-  announceProjects(context);
-  // Tasks carry their project's name.
-  if (project.name !== before.name) announce(context, 'tasks', { holding: 'ownTasks' });
+  // Everyone's tasks carry their project's name.
+  if (project.name !== before.name) announce(context, 'projects', { holding: 'ownTasks' });
+  else announceProjects(context);
   return project;
 }
 

@@ -2,6 +2,7 @@ import { can } from '@ttpm/domain/permissions';
 import { useTranslation } from 'react-i18next';
 import { HomeClock } from '@/components/attendance/HomeClock';
 import { LiveMark } from '@/components/sync/LiveMark';
+import { HomeTasks, TeamPulse } from '@/components/tasks/HomeTasks';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { destinations } from '@/constants/destinations';
@@ -22,6 +23,7 @@ export function OrganizationHome() {
       action={<LiveMark />}
     >
       <HomeClock />
+      <TeamPulse />
       <Row wrap gap="md">
         {destinations
           .filter(({ tile, needs }) => tile && can(role, needs))
@@ -29,6 +31,7 @@ export function OrganizationHome() {
             <Tile key={destination.page} destination={destination} />
           ))}
       </Row>
+      <HomeTasks />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
+import { GestureRoot } from '@/components/ui/SidewaysDrag';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { Toasts } from '@/components/ui/Toasts';
 import { queryClient } from '@/services/cache/queryClient';
@@ -21,7 +22,7 @@ export function AppRoot({ children }: { children: ReactNode }) {
     <QueryClientProvider client={queryClient}>
       <ThemeProvider>
         <StatusBar style="light" />
-        {children}
+        <GestureRoot>{children}</GestureRoot>
         <Toasts />
       </ThemeProvider>
     </QueryClientProvider>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Platform, useWindowDimensions } from 'react-nativ
 import { OwnAvatar } from '@/components/account/OwnAvatar';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { SyncBanner } from '@/components/sync/SyncBanner';
+import { DoneFlourish } from '@/components/tasks/DoneFlourish';
 import { Column, Row } from '@/components/ui/Layout';
 import { Overlay } from '@/components/ui/Sheet';
 import { SlideIn } from '@/components/ui/SlideIn';
@@ -53,6 +54,7 @@ export function Shell({ children }: { children: ReactNode }) {
         >
           {children}
         </KeyboardAvoidingView>
+        <DoneFlourish />
       </Column>
       {isOpen && !isWide && (
         <Overlay label={t('menu')} onClose={close}>

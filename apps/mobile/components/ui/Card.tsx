@@ -69,10 +69,11 @@ export function Figure({
   label,
   value,
   tone,
+  name,
   ...card
-}: Omit<Props, 'children'> & { label: string; value: ReactNode; tone?: Tone }) {
+}: Omit<Props, 'children'> & { label: string; value: ReactNode; tone?: Tone; name?: string }) {
   return (
-    <Card {...card} style={[styles.figure, card.style]}>
+    <Card {...card} label={name} style={[styles.figure, card.style]}>
       <Text variant="caption" tone="secondary">
         {label}
       </Text>

@@ -2,6 +2,7 @@ import type { Destination } from '@/constants/destinations';
 import { useNetFigure, useOverdueFigure, useSpentFigure } from '@/hooks/books/useBooksAtHand';
 import { useAttentionFigure, useClockFigure } from '@/hooks/attendance/useTileFigures';
 import { useHeadcount } from '@/hooks/people/useHeadcount';
+import { useMyTasksFigure, useProjectsFigure, useTeamTasksFigure } from '@/hooks/tasks/tileFigures';
 
 export interface TileFigure {
   figure?: string | number;
@@ -12,6 +13,9 @@ export interface TileFigure {
 /** The hook that gives each Home tile its live figure. */
 export const tileFigures: Partial<Record<Destination['page'], () => TileFigure>> = {
   // Tasks
+  'my-tasks': useMyTasksFigure,
+  'team-tasks': useTeamTasksFigure,
+  projects: useProjectsFigure,
 
   // Attendance
   attendance: useClockFigure,

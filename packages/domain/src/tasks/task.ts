@@ -1,14 +1,16 @@
 import { Refusal } from '../refusal';
-import type { NewTask, Task, TaskChanges } from './schemas';
+import type { NewTask, Task, TaskChanges, TaskFields } from './schemas';
 
 export const statuses = ['todo', 'in_progress', 'done'] as const;
 export const priorities = ['low', 'normal', 'high'] as const;
 export const repeats = ['none', 'daily', 'weekly', 'monthly'] as const;
 
+export const mostTitleLength = 200;
+
 export type Status = (typeof statuses)[number];
 
 /** Ticking a task that was never started passes through both steps at once. */
-export const movesFrom: Record<Status, Status[]> = {
+export const movesFrom: Record<Status, [next: Status, ...skipping: Status[]]> = {
   todo: ['in_progress', 'done'],
   in_progress: ['done'],
   done: ['todo'],
@@ -38,29 +40,25 @@ export function applyTaskChanges(task: Task, changes: TaskChanges & TaskNames, n
   return { ...changed, completedAt };
 }
 
+export const blankFields: TaskFields = {
+  title: '',
+  notes: '',
+  dueAt: null,
+  reminderMinutes: null,
+  repeat: 'none',
+  priority: 'normal',
+  assigneeId: null,
+  projectId: null,
+  status: 'todo',
+  archived: false,
+};
+
 export function draftTask(
   { id, workspaceId, ...fields }: NewTask & TaskNames & { id: string },
   now: string,
 ): Task {
-  const blank: Task = {
-    id,
-    workspaceId,
-    projectId: null,
-    projectName: null,
-    assigneeId: null,
-    assigneeName: null,
-    title: '',
-    notes: '',
-    dueAt: null,
-    reminderMinutes: null,
-    repeat: 'none',
-    priority: 'normal',
-    status: 'todo',
-    archived: false,
-    completedAt: null,
-    createdAt: now,
-    updatedAt: now,
-    version: 1,
-  };
+  const names = { projectName: null, assigneeName: null };
+  const times = { completedAt: null, createdAt: now, updatedAt: now };
+  const blank = { ...blankFields, ...names, ...times, id, workspaceId, version: 1 };
   return applyTaskChanges(blank, fields, now);
 }

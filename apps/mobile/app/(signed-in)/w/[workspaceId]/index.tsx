@@ -1,5 +1,7 @@
 import { OrganizationHome } from '@/components/home/OrganizationHome';
+import { PersonalHome } from '@/components/tasks/PersonalHome';
+import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 
 export default function Home() {
-  return <OrganizationHome />;
+  return useWorkspace().kind === 'personal' ? <PersonalHome /> : <OrganizationHome />;
 }

@@ -1,0 +1,118 @@
+import {
+  deadlineShortcuts,
+  lastMinuteOfDay,
+  shortcutDeadline,
+  type DeadlineShortcut,
+} from '@ttpm/domain/tasks/deadlines';
+import { dateIn, instantAt, wallTime } from '@ttpm/domain/zones';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Picked } from '@/components/forms/Fields';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Choices';
+import { Column, Row } from '@/components/ui/Layout';
+import { DateSheet, TimeSheet } from '@/components/ui/Pickers';
+import { Sheet } from '@/components/ui/Sheet';
+import { useFormat } from '@/hooks/ui/useFormat';
+
+interface Props {
+  value: string | null;
+  onChange: (dueAt: string | null) => void;
+}
+
+/** Tapping the shortcut that is on takes the deadline off again. */
+export function DeadlineChips({ value, onChange }: Props) {
+  const { t } = useTranslation('tasks');
+  const { timeZone } = useFormat();
+  const dueAt = (shortcut: DeadlineShortcut) =>
+    shortcutDeadline(shortcut, new Date().toISOString(), timeZone);
+  return (Object.keys(deadlineShortcuts) as DeadlineShortcut[]).map((shortcut) => {
+    const isOn = value !== null && dateIn(value, timeZone) === dateIn(dueAt(shortcut), timeZone);
+    return (
+      <Chip
+        key={shortcut}
+        role="checkbox"
+        label={t(`shortcuts.${shortcut}`)}
+        selected={isOn}
+        onPress={() => onChange(isOn ? null : dueAt(shortcut))}
+      />
+    );
+  });
+}
+
+/** A date and a time in the workspace's zone. A date alone means the end of that day. */
+export function DeadlineField({
+  label,
+  fault,
+  value,
+  onChange,
+}: Props & { label: string; fault?: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const wall = value ? wallTime(value, format.timeZone) : undefined;
+  const set = (date = format.today(), time = lastMinuteOfDay) =>
+    onChange(instantAt(date, time, format.timeZone));
+  return (
+    <Column gap="xs">
+      <Row>
+        <Column style={{ flex: 3, alignSelf: 'flex-start' }}>
+          <Picked
+            label={label}
+            fault={fault}
+            icon="calendar"
+            shown={wall && format.day(wall.date)}
+            onClear={() => onChange(null)}
+            renderSheet={(close) => (
+              <DateSheet
+                title={label}
+                value={wall?.date}
+                onPick={(date) => set(date, wall?.time)}
+                onClose={close}
+              />
+            )}
+          />
+        </Column>
+        <Column style={{ flex: 2, alignSelf: 'flex-start' }}>
+          <Picked
+            label={t('time')}
+            icon="clock"
+            shown={wall?.time}
+            renderSheet={(close) => (
+              <TimeSheet
+                title={t('time')}
+                value={wall?.time}
+                onPick={(time) => set(wall?.date, time)}
+                onClose={close}
+              />
+            )}
+          />
+        </Column>
+      </Row>
+      <Row wrap style={{ rowGap: 0 }}>
+        <DeadlineChips value={value} onChange={onChange} />
+      </Row>
+    </Column>
+  );
+}
+
+export function DeadlineSheet({
+  onPick,
+  onClose,
+}: {
+  onPick: Props['onChange'];
+  onClose: () => void;
+}) {
+  const { t } = useTranslation('tasks');
+  const [dueAt, setDueAt] = useState<string | null>(null);
+  const footer = (
+    <>
+      <Button label={t('setDeadline')} disabled={!dueAt} onPress={() => onPick(dueAt)} />
+      <Button kind="plain" label={t('removeDeadline')} onPress={() => onPick(null)} />
+    </>
+  );
+  return (
+    <Sheet title={t('deadline')} onClose={onClose} footer={footer}>
+      <DeadlineField label={t('deadline')} value={dueAt} onChange={setDueAt} />
+    </Sheet>
+  );
+}

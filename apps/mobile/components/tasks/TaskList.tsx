@@ -1,0 +1,77 @@
+import { agendaAt } from '@ttpm/domain/tasks/deadlines';
+import { urgencyOf } from '@ttpm/domain/tasks/listing';
+import type { Task } from '@ttpm/domain/tasks/schemas';
+import { useMemo, useState, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '@/components/ui/Layout';
+import { RecordList } from '@/components/ui/RecordList';
+import { SectionLabel } from '@/components/ui/Text';
+import { useMinute } from '@/hooks/tasks/useTasks';
+import { useHeldRows, useThumbRest } from '@/hooks/ui/useThumbRest';
+import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+
+export type TaskListProps = Omit<ComponentProps<typeof RecordList<Task>>, 'listProps'>;
+
+const sectionTones = { overdue: 'danger', today: 'gold', upcoming: 'secondary' } as const;
+
+/** From here down, the page's own controls are out of sight and the rows in view are what counts. */
+const anchorFrom = 240;
+
+/** A task that changes place counts as another row, or the list would scroll after it. */
+const keyExtractor = (task: Task) => task.id + urgencyOf(task);
+
+/** The section that begins at each of these tasks. */
+function useSectionStarts(rows: Task[] | undefined) {
+  const { timeZone } = useWorkspace();
+  const now = useMinute();
+  return useMemo(() => {
+    const sectionOf = agendaAt(now, timeZone);
+    const starts = new Map<keyof typeof sectionTones, string>();
+    for (const task of rows ?? []) {
+      const section = sectionOf(task);
+      if (task.status !== 'done' && !starts.has(section)) starts.set(section, task.id);
+    }
+    return new Map([...starts].map(([section, id]) => [id, section]));
+  }, [rows, now, timeZone]);
+}
+
+/** A live list that never moves under a thumb, nor when tasks come and go above those in view. */
+export function TaskList({
+  list,
+  renderItem,
+  sectioned,
+  ...page
+}: TaskListProps & { sectioned?: boolean }) {
+  const { t } = useTranslation('tasks');
+  const { isResting, touch, drag } = useThumbRest();
+  const [isAnchored, setAnchored] = useState(false);
+  const rows = useHeldRows(list.data, isResting, ({ id }) => id);
+  const sectionStarts = useSectionStarts(sectioned ? rows : undefined);
+
+  function renderUnderSection(task: Task) {
+    const section = sectionStarts.get(task.id);
+    return (
+      <Column gap="sm">
+        {section && (
+          <SectionLabel tone={sectionTones[section]}>{t(`sections.${section}`)}</SectionLabel>
+        )}
+        {renderItem(task)}
+      </Column>
+    );
+  }
+
+  return (
+    <RecordList
+      {...page}
+      list={{ ...list, data: rows }}
+      renderItem={sectioned ? renderUnderSection : renderItem}
+      listProps={{
+        ...touch,
+        ...drag,
+        keyExtractor,
+        maintainVisibleContentPosition: { disabled: !isAnchored },
+        onScroll: ({ nativeEvent }) => setAnchored(nativeEvent.contentOffset.y > anchorFrom),
+      }}
+    />
+  );
+}

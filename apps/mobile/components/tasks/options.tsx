@@ -1,0 +1,38 @@
+import type { Task } from '@ttpm/domain/tasks/schemas';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import type { Option } from '@/components/ui/Choices';
+import { usePeople } from '@/hooks/people/usePeople';
+import { useProjects } from '@/hooks/projects/useProjects';
+import { useWorkload } from '@/hooks/tasks/useWorkload';
+
+// Both lists keep the choice that a task already has, though it may since have left or been archived.
+
+/** The people who can be given a task, each with their load. */
+export function useAssigneeOptions(task?: Pick<Task, 'assigneeId'>): Option<string | null>[] {
+  const { t } = useTranslation('tasks');
+  const loads = useWorkload().data;
+  const people = (usePeople().data ?? [])
+    .filter(({ id, status }) => status !== 'removed' || id === task?.assigneeId)
+    .map(({ id, name }) => {
+      const load = loads?.find(({ employeeId }) => employeeId === id);
+      const overdue = load?.overdue ?? 0;
+      return {
+        value: id,
+        label: name,
+        caption: load && t('load', { open: load.open, inProgress: load.inProgress }),
+        start: <Avatar name={name} size={36} />,
+        end: overdue > 0 && <Badge tone="danger" label={t('overdueCount', { number: overdue })} />,
+      };
+    });
+  return [{ value: null, label: t('unassigned') }, ...people];
+}
+
+export function useProjectOptions(task?: Pick<Task, 'projectId'>): Option<string | null>[] {
+  const { t } = useTranslation('tasks');
+  const projects = (useProjects().data ?? [])
+    .filter(({ id, archived }) => !archived || id === task?.projectId)
+    .map(({ id, name }) => ({ value: id, label: name }));
+  return [{ value: null, label: t('noProject') }, ...projects];
+}

@@ -1,0 +1,27 @@
+import type { Task } from '@ttpm/domain/tasks/schemas';
+import { useEffect, useState } from 'react';
+import type { Recent } from '@/services/cache/overlay';
+import { queryClient } from '@/services/cache/queryClient';
+import { recentKey } from '@/services/cache/recent';
+import { tasks } from './useTasks';
+
+const highlightMs = 1800;
+
+/** True for a moment after a version of the task arrives, wherever that moves its row to. */
+export function useJustChanged({ id, workspaceId, version }: Task): boolean {
+  const [litId, setLitId] = useState<string>();
+  useEffect(() => {
+    const arrival = queryClient
+      .getQueryData<Recent[]>(recentKey(workspaceId, tasks.path))
+      ?.find((entry) => entry.id === id && entry.version === version);
+    const leftMs = (arrival?.at ?? 0) + highlightMs - Date.now();
+    if (leftMs <= 0) return;
+    setLitId(id);
+    const timer = setTimeout(() => setLitId(undefined), Math.min(leftMs, highlightMs));
+    return () => {
+      clearTimeout(timer);
+      setLitId(undefined);
+    };
+  }, [id, workspaceId, version]);
+  return litId === id;
+}

@@ -1,0 +1,43 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+
+/** Long enough for a second tap to land where it was aimed. */
+const settleMs = 350;
+
+/** Says whether a finger is on the view that gets `handlers`, or has only just left it. */
+export function useThumbRest() {
+  const [isResting, setResting] = useState(false);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timer.current), []);
+
+  const handlers = useMemo(() => {
+    const rest = () => {
+      clearTimeout(timer.current);
+      setResting(true);
+    };
+    const lift = () => {
+      clearTimeout(timer.current);
+      timer.current = setTimeout(() => setResting(false), settleMs);
+    };
+    return {
+      touch: { onTouchStart: rest, onTouchEnd: lift, onTouchCancel: lift },
+      // On a phone, a scroll view cancels the touch as it starts to drag.
+      drag: { onScrollBeginDrag: rest, onScrollEndDrag: lift },
+    };
+  }, []);
+  return { isResting, ...handlers };
+}
+
+/** While held, rows keep their places and none come or go, though each still shows its news. */
+export function useHeldRows<Row>(
+  rows: Row[] | undefined,
+  isHeld: boolean,
+  keyOf: (row: Row) => unknown,
+): Row[] | undefined {
+  const settled = useRef(rows);
+  useEffect(() => {
+    if (!isHeld) settled.current = rows;
+  });
+  if (!isHeld || !rows || !settled.current || settled.current === rows) return rows;
+  const current = new Map(rows.map((row) => [keyOf(row), row]));
+  return settled.current.map((row) => current.get(keyOf(row)) ?? row);
+}

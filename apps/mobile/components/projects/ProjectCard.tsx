@@ -65,7 +65,7 @@ export function ProjectFooter({ project: { peopleIds, peopleCount, nextDueAt } }
         <Row gap="none" role="img" accessible aria-label={names || t('nobody')}>
           {people.map(({ id, name }) => (
             <View key={id} style={{ marginEnd: -space.xs }}>
-              <Avatar name={name} size={30} ring={card} />
+              <Avatar name={name} employeeId={id} size={30} ring={card} />
             </View>
           ))}
           <Text variant="label" tone="secondary" style={{ marginHorizontal: space.sm }}>

@@ -59,7 +59,7 @@ export function ActivityEntry({ entry, showsTask, end }: EntryProps) {
   };
   return (
     <Row gap="md" style={{ alignItems: 'flex-start' }}>
-      <Avatar name={entry.authorName} size={32} />
+      <Avatar name={entry.authorName} employeeId={entry.authorId} size={32} />
       <Column gap="xs" grow style={{ alignItems: 'flex-start' }}>
         <Row wrap style={{ rowGap: 0, alignSelf: 'stretch' }}>
           <Text variant="strong">{entry.authorName}</Text>

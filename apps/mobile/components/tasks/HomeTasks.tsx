@@ -36,7 +36,7 @@ export function TeamPulse() {
       {busiest?.name && busiest.open > 0 ? (
         <Card style={{ padding: space.md }}>
           <Line
-            start={<Avatar name={busiest.name} size={36} />}
+            start={<Avatar name={busiest.name} employeeId={busiest.employeeId} size={36} />}
             title={t('home.busiest', { name: busiest.name })}
             caption={`${t('openCount', { number: busiest.open })} · ${t('overdueCount', { number: busiest.overdue })}`}
             onPress={() => pages.open('workload')}

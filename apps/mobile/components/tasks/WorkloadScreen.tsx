@@ -21,7 +21,7 @@ function LoadCard({ load, heaviest }: { load: Workload; heaviest: number }) {
         title={name}
         caption={t('doneInLastWeek', { number: load.doneInLastWeek })}
         icon={load.employeeId ? undefined : 'inbox'}
-        start={<Avatar name={name} />}
+        start={<Avatar name={name} employeeId={load.employeeId} />}
       />
       <Bar
         label={t('shareOfHeaviest', { name })}

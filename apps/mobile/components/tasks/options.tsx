@@ -22,7 +22,7 @@ export function useAssigneeOptions(task?: Pick<Task, 'assigneeId'>): Option<stri
         value: id,
         label: name,
         caption: load && t('load', { open: load.open, inProgress: load.inProgress }),
-        start: <Avatar name={name} size={36} />,
+        start: <Avatar name={name} employeeId={id} size={36} />,
         end: overdue > 0 && <Badge tone="danger" label={t('overdueCount', { number: overdue })} />,
       };
     });

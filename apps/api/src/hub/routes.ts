@@ -13,7 +13,11 @@ import { createHub, type Listener } from './hub';
 export async function registerHub(app: FastifyInstance, services: Services): Promise<void> {
   const { database, signer, clock } = services;
   const hub = createHub(database);
-  await app.register(websocket, { options: { maxPayload: longestMessage } });
+  await app.register(websocket, {
+    options: { maxPayload: longestMessage },
+    // A broken frame or a lost connection is no failure of the server's, so it is not logged.
+    errorHandler: (_error, socket) => socket.terminate(),
+  });
 
   /** Phones send the token as a header. Browsers can't, so theirs comes in the query. */
   async function preValidation(request: FastifyRequest) {

@@ -179,6 +179,8 @@ export const common = {
     too_often: 'Too many requests. Wait a minute.',
     disk_full: "The server's disk is full. Tell whoever runs it.",
     database_unavailable: "The server can't reach its database now. Try again soon.",
+    invite_not_mailed:
+      'The invite is saved, but its mail was not sent. Check the address, or send it again.',
     mail_refused: 'The mail server refused that address. Check it.',
     server_error: 'The server could not do that. Try again.',
     unexpected: 'Something went wrong. Try again.',

@@ -8,7 +8,7 @@ import { loadWorkCalendars } from '../schedule/workCalendar';
 import { loadRecords, type Range } from './records';
 
 /** Each person's work calendar and dates of approved leave. */
-export async function loadExpectations(context: ReadContext, range: Range) {
+async function loadExpectations(context: ReadContext, range: Range) {
   const { db, actor } = context;
   const { from, to, employeeId } = range;
   const calendarOf = await loadWorkCalendars(context, range);

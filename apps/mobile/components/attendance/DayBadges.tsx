@@ -1,15 +1,10 @@
 import { marksOf } from '@ttpm/domain/attendance/marks';
-import type { Day, DayState } from '@ttpm/domain/attendance/schemas';
+import type { Day } from '@ttpm/domain/attendance/schemas';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Layout';
 import { tones } from '@/constants/attendance';
 import { useTimeWords } from '@/hooks/attendance/useTimeWords';
-
-export function StateBadge({ state }: { state: DayState }) {
-  const { t } = useTranslation('attendance');
-  return <Badge tone={tones[state]} label={t(`states.${state}`)} />;
-}
 
 /** A day's marks, after its state if that is asked for. */
 export function DayBadges({ day, withState }: { day: Day; withState?: boolean }) {
@@ -23,7 +18,7 @@ export function DayBadges({ day, withState }: { day: Day; withState?: boolean })
   };
   return (
     <Row wrap gap="xs">
-      {withState && <StateBadge state={day.state} />}
+      {withState && <Badge tone={tones[day.state]} label={t(`states.${day.state}`)} />}
       {marks.map((mark) => (
         <Badge key={mark} tone={tones[mark]} label={t(`marks.${mark}`, lengths)} />
       ))}

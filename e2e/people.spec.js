@@ -97,6 +97,9 @@ test("HR sets a colleague's pay and balances offline, but never their own", asyn
     leaveBalances: { vacation: 12, sick: 0 },
   });
 
+  await button(page, /^Attendance/).click();
+  await expect(page.getByRole('heading', { name: 'Test employee' })).toBeVisible();
+
   await page.goto(`/w/${orgId}/directory/${hr.employeeId}`);
   await button(page, 'Edit').click();
   await expect(text(page, /^Someone else must change/)).toBeVisible();

@@ -4,7 +4,7 @@ import { Row } from '@/components/ui/Layout';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { Labelled, type FieldProps } from './Fields';
 
-const week = [0, 1, 2, 3, 4, 5, 6];
+export const week = [0, 1, 2, 3, 4, 5, 6];
 
 /** Holds any number of weekdays, in order, where 0 is Sunday. */
 export function WeekdaysField<Values extends FieldValues, Output>({

@@ -2,20 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { shiftFields, type Shift } from '@ttpm/domain/schedule/schemas';
 import { checkShiftLength } from '@ttpm/domain/schedule/shiftTimes';
 import { toAsciiDigits } from '@ttpm/domain/text';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Labelled, TextField, TimeField } from '@/components/forms/Fields';
+import { TextField, TimeField } from '@/components/forms/Fields';
 import { FormSheet } from '@/components/forms/FormSheet';
+import { week, WeekdaysField } from '@/components/forms/WeekdaysField';
 import { Note } from '@/components/ui/Badge';
-import { Chip } from '@/components/ui/Choices';
 import { Row } from '@/components/ui/Layout';
 import { useScheduleEdits } from '@/hooks/schedule/useSchedule';
-import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { DeleteButton } from './DeleteButton';
-
-const week = [0, 1, 2, 3, 4, 5, 6];
 
 const shiftForm = shiftFields.extend({
   graceMinutes: z
@@ -28,7 +25,6 @@ const shiftForm = shiftFields.extend({
 
 export function ShiftSheet({ shift, onClose }: { shift?: Shift; onClose: () => void }) {
   const { t } = useTranslation('schedule');
-  const format = useFormat();
   const { weekend } = useWorkspace();
   const { saveShift, deleteShift } = useScheduleEdits();
   const form = useForm({
@@ -42,9 +38,6 @@ export function ShiftSheet({ shift, onClose }: { shift?: Shift; onClose: () => v
     },
   });
   const { control } = form;
-  const { field: days, fieldState } = useController({ control, name: 'workingDays' });
-  const toggle = (day: number) =>
-    days.onChange(week.filter((each) => days.value.includes(each) !== (each === day)));
 
   return (
     <FormSheet
@@ -68,19 +61,7 @@ export function ShiftSheet({ shift, onClose }: { shift?: Shift; onClose: () => v
         label={t('fields.graceMinutes')}
         hint={t('shifts.graceHint')}
       />
-      <Labelled label={t('fields.workingDays')} fault={fieldState.error?.message}>
-        <Row wrap gap="xs">
-          {week.map((day) => (
-            <Chip
-              key={day}
-              role="checkbox"
-              label={format.weekday(day)}
-              selected={days.value.includes(day)}
-              onPress={() => toggle(day)}
-            />
-          ))}
-        </Row>
-      </Labelled>
+      <WeekdaysField control={control} name="workingDays" label={t('fields.workingDays')} />
       {shift && (
         <>
           <Note label={t('shifts.editHint')} />

@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzipSync } from 'node:zlib';
 import { bundleServer } from './lib/bundle.js';
 import { expoEnv, install, root, run, whenStale } from './lib/prepare.js';
+import { writeServiceWorker } from './lib/writeServiceWorker.js';
 
 const shared = ['package-lock.json', 'packages/domain/src', 'scripts/build.js'];
 
@@ -25,6 +26,7 @@ async function buildWeb() {
     /\.(js|css|ttf)$/.test(file),
   );
   await Promise.all(files.map((file) => compress(join(output, file))));
+  writeServiceWorker(output);
 }
 
 await install();
@@ -41,7 +43,12 @@ if (!process.argv.includes('--server-only'))
     {
       message: 'Building the web app (about a minute)…',
       stamp: 'dist/.web',
-      sources: [...shared, 'apps/mobile'],
+      sources: [
+        ...shared,
+        'apps/mobile',
+        'scripts/lib/serviceWorker.js',
+        'scripts/lib/writeServiceWorker.js',
+      ],
     },
     buildWeb,
   );

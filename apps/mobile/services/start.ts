@@ -3,8 +3,9 @@ import { AppState } from 'react-native';
 import { useConnection } from '@/stores/connection';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
-import { restoreSession, sessionKey } from './account/session';
+import { finishSignOut, restoreSession, sessionKey } from './account/session';
 import { storeCacheNow } from './cache/persistence';
+import { keepAppOffline } from './device/offlineCopy';
 import { onOtherTabWrite } from './device/tabs';
 import { reconnectHub } from './hub/hub';
 import { startTranslations } from './language/i18n';
@@ -16,6 +17,7 @@ function catchUp() {
   reconnectHub();
   void flushQueue();
   reviewReminders();
+  void finishSignOut();
 }
 
 /** Reads the device's storage, then follows the network, the foreground and other tabs. */
@@ -23,6 +25,8 @@ export async function startApp(): Promise<void> {
   await usePreferences.persist.rehydrate();
   await Promise.all([startTranslations(), restoreSession()]);
   useSession.setState({ isReady: true });
+  keepAppOffline();
+  void finishSignOut();
 
   addNetworkStateListener(({ isConnected }) => {
     if (isConnected === false) useConnection.setState({ isOnline: false });

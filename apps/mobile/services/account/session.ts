@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { SignInOptions, Tokens, User } from '@ttpm/domain/accounts/schemas';
 import { api } from '@/services/api/api';
+import { problemOf } from '@/services/api/ApiError';
 import { closeCache, openCache } from '@/services/cache/persistence';
 import { deviceName } from '@/services/device/about';
+import { readStoredJson } from '@/services/device/storedJson';
 import { usesCookie, vault } from '@/services/device/vault';
 import { closeHub, openHub } from '@/services/hub/hub';
 import { closeQueue, flushQueue, openQueue } from '@/services/queue/queue';
@@ -10,7 +12,9 @@ import { eraseReminders } from '@/services/reminders/scheduler';
 import { useSession } from '@/stores/session';
 
 export const sessionKey = 'session';
+const signOutOwedKey = 'signOutOwed';
 
+let lastChange = Promise.resolve();
 let closing: Promise<unknown> = Promise.resolve();
 
 async function open(user: User, accessToken?: string) {
@@ -32,22 +36,27 @@ async function close(user: User) {
 }
 
 useSession.subscribe(({ user }, before) => {
-  if (before.user && !user) closing = close(before.user);
+  if (before.user && !user) closing = close(before.user).catch(() => undefined);
 });
 
-async function readStoredUser(): Promise<User | undefined> {
-  const stored = await AsyncStorage.getItem(sessionKey);
-  return stored ? (JSON.parse(stored) as User) : undefined;
+const readStoredUser = async () => readStoredJson<User>(await AsyncStorage.getItem(sessionKey));
+
+/** One change of account at a time, so that two never leave two hubs or queues open. */
+function inTurn(change: () => Promise<void>): Promise<void> {
+  lastChange = lastChange.then(change, change);
+  return lastChange;
 }
 
 /** Follows the device's storage: at start, with no network needed, and when another tab changes it. */
-export async function restoreSession(): Promise<void> {
-  const stored = await readStoredUser();
-  if (stored?.id === useSession.getState().user?.id) return;
-  useSession.setState({ user: undefined });
-  await closing;
-  if (stored) await open(stored);
-}
+export const restoreSession = () =>
+  inTurn(async () => {
+    await closing;
+    const stored = await readStoredUser();
+    if (stored?.id === useSession.getState().user?.id) return;
+    useSession.setState({ user: undefined });
+    await closing;
+    if (stored) await open(stored);
+  });
 
 /** What every way of signing in sends along. */
 export const signInOptions = (): SignInOptions => ({
@@ -55,17 +64,35 @@ export const signInOptions = (): SignInOptions => ({
   deviceName: deviceName(),
 });
 
-export async function beginSession({ user, accessToken, refreshToken }: Tokens): Promise<void> {
-  useSession.setState({ user: undefined });
-  await closing;
-  await vault.write(refreshToken);
-  await AsyncStorage.setItem(sessionKey, JSON.stringify(user));
-  await open(user, accessToken);
+export const beginSession = ({ user, accessToken, refreshToken }: Tokens) =>
+  inTurn(async () => {
+    useSession.setState({ user: undefined });
+    await closing;
+    await vault.write(refreshToken);
+    await AsyncStorage.removeItem(signOutOwedKey);
+    await AsyncStorage.setItem(sessionKey, JSON.stringify(user));
+    await open(user, accessToken);
+  });
+
+/** Resolves with whether the server has heard. */
+const endOnServer = (refreshToken?: string) =>
+  api.callPublic({ method: 'POST', path: '/auth/sign-out', body: { refreshToken } }).then(
+    () => true,
+    (error) => problemOf(error).status === 401,
+  );
+
+/** Only the server can clear a browser's cookie, so a sign-out made offline is sent later. */
+export async function finishSignOut(): Promise<void> {
+  if (!(await AsyncStorage.getItem(signOutOwedKey)) || (await readStoredUser())) return;
+  if (await endOnServer()) await AsyncStorage.removeItem(signOutOwedKey);
 }
 
 export async function signOut(): Promise<void> {
-  const body = { refreshToken: await vault.read() };
+  const refreshToken = await vault.read();
   useSession.setState({ user: undefined });
-  // Offline, the device still forgets the session, and the server's copy lapses unused.
-  await api.callPublic({ method: 'POST', path: '/auth/sign-out', body }).catch(() => undefined);
+  await closing;
+  // Offline, a phone still forgets its token, and the server's copy lapses unused.
+  if (!usesCookie) return void (await endOnServer(refreshToken));
+  await AsyncStorage.setItem(signOutOwedKey, 'yes');
+  await finishSignOut();
 }

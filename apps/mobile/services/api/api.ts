@@ -1,4 +1,5 @@
 import { defaultServerUrl } from '@/services/device/server';
+import { inOneTab } from '@/services/device/tabs';
 import { vault } from '@/services/device/vault';
 import { useConnection } from '@/stores/connection';
 import { usePreferences } from '@/stores/preferences';
@@ -11,5 +12,6 @@ export const api = createClient({
   baseUrl: serverUrl,
   vault,
   onSignedOut: () => useSession.setState({ user: undefined }),
+  exclusively: (work) => inOneTab('refresh', work),
   onReach: (isOnline) => useConnection.setState({ isOnline }),
 });

@@ -21,6 +21,8 @@ interface ClientParts {
   vault: Vault;
   /** The server refused the refresh, or gave another account's tokens. */
   onSignedOut: () => void;
+  /** Lets one browser tab refresh at a time. They share a cookie, and an old one ends the session. */
+  exclusively?: <Result>(work: () => Promise<Result>) => Promise<Result>;
   onReach?: (answered: boolean) => void;
 }
 
@@ -29,7 +31,8 @@ const signedOut: Problem = { status: 401, code: 'not_signed_in', message: 'Sign 
 
 export type ApiClient = ReturnType<typeof createClient>;
 
-export function createClient({ baseUrl, vault, onSignedOut, onReach }: ClientParts) {
+export function createClient(parts: ClientParts) {
+  const { baseUrl, vault, onSignedOut, onReach, exclusively = (work) => work() } = parts;
   interface Session {
     userId: string;
     accessToken?: string;
@@ -53,9 +56,9 @@ export function createClient({ baseUrl, vault, onSignedOut, onReach }: ClientPar
       .catch(() => undefined);
     // A proxy's error page or a Wi-Fi portal is no answer from the API, whatever its status.
     const answered =
-      reply && typeof reply.data === 'object' && (reply.status < 300 || reply.data.code);
+      reply?.data && typeof reply.data === 'object' && (reply.status < 300 || reply.data.code);
     onReach?.(Boolean(answered));
-    if (!answered) throw new ApiError(offline);
+    if (!reply || !answered) throw new ApiError(offline);
     if (reply.status >= 300)
       throw new ApiError({ ...offline, ...reply.data, status: reply.status });
     return reply.data as Reply;
@@ -83,7 +86,12 @@ export function createClient({ baseUrl, vault, onSignedOut, onReach }: ClientPar
   async function tokenFor(own: Session | undefined, refused?: string): Promise<string> {
     if (!own || own !== session) throw new ApiError(signedOut);
     if (own.accessToken && own.accessToken !== refused) return own.accessToken;
-    own.refreshing ??= refresh(own).finally(() => (own.refreshing = undefined));
+    own.refreshing ??= exclusively(() => refresh(own))
+      .catch((error) => {
+        // A keychain that can't be opened just now is no refusal of the call.
+        throw error instanceof ApiError ? error : new ApiError(offline);
+      })
+      .finally(() => (own.refreshing = undefined));
     return own.refreshing;
   }
 

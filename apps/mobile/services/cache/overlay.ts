@@ -10,7 +10,7 @@ export interface Recent {
   id: string;
   version: number;
   record?: Stored;
-  /** When it arrived, by the device's clock. */
+  /** When it arrived, as a `nextMoment`. */
   at: number;
 }
 

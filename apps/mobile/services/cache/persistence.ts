@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Query } from '@tanstack/react-query';
+import { readStoredJson } from '../device/storedJson';
+import { nextMoment, resumeMomentsAfter } from './moments';
 import { keyOf, queryClient, type Key } from './queryClient';
 
 // In characters. Android reads no row over 2 MB, and browsers keep about 5 million in all, of which
@@ -15,6 +17,7 @@ interface Entry {
   key: Key;
   data: unknown;
   updatedAt: number;
+  storedAt: number;
 }
 
 /** What is stored for each query, least recently written first. */
@@ -30,7 +33,12 @@ function serialize(query: Query): string | undefined {
   if (data === undefined || queryClient.getQueryCache().get(query.queryHash) !== query)
     return undefined;
   const toText = (kept: unknown) =>
-    JSON.stringify({ key: keyOf(query), data: kept, updatedAt } satisfies Entry);
+    JSON.stringify({
+      key: keyOf(query),
+      data: kept,
+      updatedAt,
+      storedAt: nextMoment(),
+    } satisfies Entry);
   const page = (data as { pages?: { items: unknown[] }[] } | null)?.pages?.[0];
   for (let count = page?.items.length ?? 0; ; count = Math.floor(count / 2)) {
     const text = toText(
@@ -92,33 +100,42 @@ queryClient.getQueryCache().subscribe((event) => {
 const storedKeys = async (start: string) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(start));
 
+async function removeStored(keys: string[]) {
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
+
 /** Loads one user's cache, marked stale, and stores what changes from here on. */
 export async function openCache(userId: string): Promise<void> {
   const own = `${root}1/${userId}/`;
-  const stored = await AsyncStorage.multiGet(await storedKeys(own));
-  const entries = stored.flatMap(([name, text]) =>
-    text ? { ...(JSON.parse(text) as Entry), hash: name.slice(own.length), size: text.length } : [],
-  );
-  for (const { key, data, updatedAt, hash, size } of entries.sort(
-    (a, b) => a.updatedAt - b.updatedAt,
-  )) {
+  const keys = await storedKeys(root);
+  // Left by an older format, or by a sign-out that the app was closed in the middle of.
+  await removeStored(keys.filter((key) => !key.startsWith(own)));
+  const stored = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(own)));
+  const entries = stored.flatMap(([name, text]) => {
+    const entry = readStoredJson<Entry>(text);
+    return entry && text ? { ...entry, hash: name.slice(own.length), size: text.length } : [];
+  });
+  entries.sort((a, b) => a.storedAt - b.storedAt);
+  for (const { key, data, updatedAt, hash, size } of entries) {
     queryClient.setQueryData(key, data, { updatedAt });
     sizes.set(hash, size);
   }
+  resumeMomentsAfter(entries.at(-1)?.storedAt ?? 0);
   await queryClient.invalidateQueries({ refetchType: 'none' });
   prefix = own;
 }
 
-export async function eraseStoredCache(): Promise<void> {
+export async function eraseStoredCache(start = root): Promise<void> {
   sizes.clear();
-  const keys = await storedKeys(root);
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  await removeStored(await storedKeys(start));
 }
 
+/** Erases only this user's copy: in another tab, the next user may already be storing theirs. */
 export async function closeCache(): Promise<void> {
+  const own = prefix;
   prefix = undefined;
   changed.clear();
   queryClient.clear();
   await storeCacheNow();
-  await eraseStoredCache();
+  await eraseStoredCache(own);
 }

@@ -1,4 +1,5 @@
 import type { RecordChange } from '@ttpm/domain/events';
+import { nextMoment } from './moments';
 import type { Recent } from './overlay';
 import { queryClient, type Key } from './queryClient';
 import { refresh } from './refresh';
@@ -20,7 +21,7 @@ export function rememberChange(collection: string, change: RecordChange): void {
   const key = recentKey(workspaceId, collection);
   const kept = queryClient.getQueryData<Recent[]>(key) ?? [];
   if (kept.some((entry) => entry.id === id && entry.version > version)) return;
-  const entry: Recent = { id, version, record: gone ? undefined : record, at: Date.now() };
+  const entry: Recent = { id, version, record: gone ? undefined : record, at: nextMoment() };
   const entries = [...kept.filter((other) => other.id !== id), entry];
   if (entries.length > mostKept) {
     // The lists take over what is about to be forgotten.

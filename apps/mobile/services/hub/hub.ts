@@ -22,6 +22,17 @@ function markDown() {
   }));
 }
 
+/** Long enough for another call to show that the failure was a passing one. */
+const doubtMs = 3000;
+let doubtTimer: ReturnType<typeof setTimeout> | undefined;
+
+// A call can fail while the socket looks well. Nothing polls, so the hub must find out which is true,
+// and its return fetches whatever failed.
+useConnection.subscribe(({ isOnline, hub: state }) => {
+  clearTimeout(doubtTimer);
+  if (!isOnline && state === 'live') doubtTimer = setTimeout(reconnectHub, doubtMs);
+});
+
 export function openHub(userId: string): void {
   hub = createHub({
     baseUrl: serverUrl(),

@@ -39,6 +39,8 @@ export interface Command extends Edit {
   createdAt: number;
   /** Why the server refused it. It then waits for the user. */
   problem?: Problem;
+  /** It would overwrite a field that somebody else changed, so its version stays old and it conflicts. */
+  isContested?: boolean;
 }
 
 /** The commands that may be sent: not refused, and not behind a refused one on their record. */
@@ -58,4 +60,5 @@ export const atVersion = (command: Command, version: number): Command => ({
   ...command,
   body: { ...command.body, version },
   problem: undefined,
+  isContested: undefined,
 });

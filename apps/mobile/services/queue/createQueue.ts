@@ -1,7 +1,8 @@
 import { isPassing, problemOf, type Problem } from '../api/ApiError';
 import type { Call } from '../api/createClient';
+import { readStoredJson } from '../device/storedJson';
 import { atVersion, sendable, versionOf, type Command, type Edit } from './command';
-import { isRealConflict } from './conflicts';
+import { contests, isRealConflict } from './conflicts';
 
 /** The part of AsyncStorage that the queue uses. */
 export interface QueueStorage {
@@ -42,7 +43,11 @@ export function createQueue(parts: QueueParts) {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
     const texts = (await storage.multiGet(keys)).flatMap(([, text]) => text ?? []);
     parsed = new Map(
-      texts.map((text) => [text, parsed.get(text) ?? (JSON.parse(text) as Command)]),
+      texts.flatMap((text) => {
+        const command = parsed.get(text) ?? readStoredJson<Command>(text);
+        // One in a later release's format stays in storage for that release.
+        return command?.format === 1 ? [[text, command] as const] : [];
+      }),
     );
     return [...parsed.values()].sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
   }
@@ -77,6 +82,7 @@ export function createQueue(parts: QueueParts) {
       for (const later of commands) {
         const from = versionOf(later) ?? Infinity;
         if (later.id === command.id || later.recordId !== id || from >= version) continue;
+        if (later.isContested) continue;
         // An edit that sent no version may have passed over someone else's, which must still conflict.
         if (versionOf(command) !== undefined || from === version - 1)
           await save(atVersion(later, version));
@@ -153,10 +159,15 @@ export function createQueue(parts: QueueParts) {
 
     /** Makes a refused edit sendable again. After a conflict, this is "Keep mine". */
     retry: (id: string) =>
-      revise(id, (command) => {
-        const current = command.problem?.current;
-        if (!current) return { ...command, problem: undefined };
-        return { ...atVersion(command, current.version), seen: command.seen && current };
+      step(async (commands) => {
+        const command = commands.find((stored) => stored.id === id);
+        const current = command?.problem?.current;
+        if (!command) return;
+        if (!current) return save({ ...command, problem: undefined });
+        for (const later of commands) {
+          if (contests(later, command, current)) await save({ ...later, isContested: true });
+        }
+        await save({ ...atVersion(command, current.version), seen: command.seen && current });
       }),
 
     discard: (id: string) => step(() => remove(id)),

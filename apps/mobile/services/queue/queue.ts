@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api } from '@/services/api/api';
-import { ApiError } from '@/services/api/ApiError';
+import { ApiError, problemOf } from '@/services/api/ApiError';
 import { backoffMs } from '@/services/api/backoff';
 import { eraseStoredCache, storeCacheNow } from '@/services/cache/persistence';
 import { rememberReply } from '@/services/cache/recent';
@@ -67,20 +67,37 @@ export async function openQueue(userId: string): Promise<void> {
 export function closeQueue(): void {
   queue?.stop();
   queue = undefined;
+  failures = 0;
   clearTimeout(retryTimer);
   useQueue.setState({ commands: [], holdUp: undefined, isReviewing: false });
 }
 
 /** Sends what waits, and keeps trying for as long as something does. */
 export async function flushQueue(): Promise<void> {
-  const holdUp = await queue?.flush();
+  const own = queue;
+  const holdUp = await own?.flush().catch(problemOf);
+  if (own !== queue) return;
   useQueue.setState({ holdUp });
   failures = holdUp ? failures + 1 : 0;
   clearTimeout(retryTimer);
   if (holdUp && queue) retryTimer = setTimeout(flushQueue, backoffMs(failures));
 }
 
-export const reloadQueue = () => queue?.load();
+/** Follows what another tab has added or sent. */
+export async function reloadQueue(): Promise<void> {
+  const before = useQueue.getState().commands;
+  const commands = (await queue?.load()) ?? [];
+  // With the hub down, nothing else brings this tab the result.
+  for (const { id, workspaceId, collection, areas } of before) {
+    if (useConnection.getState().hub === 'live' || commands.some((kept) => kept.id === id))
+      continue;
+    for (const followed of [...areas, collection]) if (followed) refresh(workspaceId, followed);
+  }
+  // That tab may be closed before it sends.
+  if (failures > 0 || commands.length === 0) return;
+  clearTimeout(retryTimer);
+  retryTimer = setTimeout(flushQueue, verdictWaitMs);
+}
 
 export const retryEdit = (id: string) => queue?.retry(id).then(flushQueue);
 

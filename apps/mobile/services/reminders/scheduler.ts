@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { hourMs } from '@ttpm/domain/calendar';
 import { compareText } from '@ttpm/domain/text';
 import { notifier } from '@/services/device/notifier';
+import { readStoredJson } from '@/services/device/storedJson';
 import { i18n } from '@/services/language/i18n';
 import { useReminders } from '@/stores/reminders';
 import type { Reminder } from './reminder';
@@ -31,7 +32,7 @@ const occasionOf = ({ id, at }: Reminder) => `${id} ${at}`;
 const endOf = ({ at, until }: Reminder) => (until ? Date.parse(until) : Date.parse(at) + hourMs);
 
 const readDismissed = async () =>
-  JSON.parse((await AsyncStorage.getItem(dismissedKey)) ?? '[]') as string[];
+  readStoredJson<string[]>(await AsyncStorage.getItem(dismissedKey)) ?? [];
 
 async function reschedule() {
   const now = Date.now();

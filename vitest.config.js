@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
 const onDatabase = (name) => ({
@@ -16,6 +17,15 @@ export default defineConfig({
       { test: { name: 'domain', include: ['packages/domain/**/*.test.ts'], testTimeout: 30_000 } },
       onDatabase('sqlite'),
       onDatabase('postgres'),
+      {
+        resolve: { alias: { '@': join(import.meta.dirname, 'apps/mobile') } },
+        test: {
+          name: 'sync',
+          include: ['apps/mobile/**/*.node.test.ts'],
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
     ],
   },
 });

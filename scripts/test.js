@@ -9,6 +9,7 @@ const checks = [
   'test:domain',
   'test:api',
   'test:postgres',
+  'test:sync',
   'test:app',
   'test:browser',
 ];

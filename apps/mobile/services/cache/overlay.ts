@@ -1,9 +1,13 @@
+import type { Page } from '@ttpm/domain/fields';
 import type { Command } from '../queue/command';
 
 export interface Stored {
   id: string;
   version?: number;
 }
+
+/** `fetchedAt` is the `nextMoment` at which the fetch began. */
+export type FetchedPage<Item> = Page<Item> & { fetchedAt: number };
 
 /** A record as the server last sent it outside a list. Without `record`, it is gone. */
 export interface Recent {

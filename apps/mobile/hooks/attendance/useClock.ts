@@ -9,6 +9,7 @@ import { useNow } from '@/hooks/ui/useNow';
 import { useCan, useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { api } from '@/services/api/api';
 import { problemOf } from '@/services/api/ApiError';
+import { nextMoment } from '@/services/cache/moments';
 import { withRecent } from '@/services/cache/overlay';
 import type { Key } from '@/services/cache/queryClient';
 import { dayAreas, recordsPath, tapPaths } from './paths';
@@ -25,7 +26,7 @@ function useClockQuery() {
       queryKey,
       enabled: useCan('ownRecords'),
       async queryFn() {
-        const fetchedAt = Date.now();
+        const fetchedAt = nextMoment();
         const clock = await api.call<Clock>({ path, params: { orgId } });
         return { ...clock, fetchedAt, aheadMs: Date.parse(clock.now) - Date.now() };
       },

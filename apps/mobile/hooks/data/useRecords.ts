@@ -1,9 +1,12 @@
-import { infiniteQueryOptions, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { Page } from '@ttpm/domain/fields';
 import { useMemo } from 'react';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { api } from '@/services/api/api';
 import { ApiError } from '@/services/api/ApiError';
+import { assembleList } from '@/services/cache/assembleList';
+import { listQuery } from '@/services/cache/lists';
+import { nextMoment } from '@/services/cache/moments';
 import { layEdits, withRecent, type Recent, type Stored } from '@/services/cache/overlay';
 import { queryClient, type Key } from '@/services/cache/queryClient';
 import { recentKey } from '@/services/cache/recent';
@@ -12,7 +15,6 @@ import { usePendingEdits } from './useEdits';
 import { isWithdrawn, type Loaded } from './useServer';
 
 const usualPageSize = 50;
-const mostPerCall = 200;
 const noRecent: Recent[] = [];
 const recordGone = new ApiError({
   status: 404,
@@ -20,35 +22,9 @@ const recordGone = new ApiError({
   message: 'That record is gone.',
 });
 
-type FetchedPage<Item> = Page<Item> & { fetchedAt: number };
-
 export interface LoadedList<Item> extends Loaded<Item[]> {
   hasMore?: boolean;
   loadMore?: () => void;
-}
-
-function listQuery<Item extends Stored, Filter extends object>(
-  { path, scope, follows }: Collection<Item, Filter>,
-  workspaceId: string,
-  filter: Filter,
-  pageSize: number,
-) {
-  const queryKey: Key = [workspaceId, path, { filter, pageSize }, [path, ...follows]];
-  return infiniteQueryOptions({
-    queryKey,
-    initialPageParam: null as string | null,
-    getNextPageParam: (page: FetchedPage<Item>) => page.nextCursor,
-    async queryFn({ pageParam }) {
-      const page: FetchedPage<Item> = { items: [], nextCursor: pageParam, fetchedAt: Date.now() };
-      const limit = Math.min(pageSize, mostPerCall);
-      do {
-        const params = { ...filter, [scope]: workspaceId, limit, cursor: page.nextCursor };
-        const { items, nextCursor } = await api.call<Page<Item>>({ path, params });
-        Object.assign(page, { items: [...page.items, ...items], nextCursor });
-      } while (page.nextCursor && page.items.length < pageSize);
-      return page;
-    },
-  });
 }
 
 export function useRecent(workspaceId: string, path: string): Recent[] {
@@ -68,41 +44,35 @@ export function useRecords<Item extends Stored, Filter extends object>(
   const { id: workspaceId } = useWorkspace();
   const { path, offlineSource } = collection;
   const query = useInfiniteQuery({
-    ...listQuery(collection, workspaceId, filter, pageSize),
+    ...listQuery<Item>(collection, workspaceId, filter, pageSize),
     enabled,
   });
   const { error, refetch, hasNextPage: hasMore, fetchNextPage } = query;
   const recent = useRecent(workspaceId, path);
   const edits = usePendingEdits(path);
 
+  const pages = query.data?.pages;
   const sourceKey =
-    offlineSource &&
-    listQuery(collection, workspaceId, offlineSource.filter, offlineSource.pageSize).queryKey;
-  const isFetched = query.data !== undefined;
-  const pages = (
-    query.data ?? (enabled && sourceKey ? queryClient.getQueryData(sourceKey) : undefined)
-  )?.pages;
+    enabled && offlineSource && (!pages || error)
+      ? listQuery<Item>(collection, workspaceId, offlineSource.filter, offlineSource.pageSize)
+          .queryKey
+      : undefined;
+  const sourcePages = sourceKey && queryClient.getQueryData(sourceKey)?.pages;
   const filterText = JSON.stringify(filter);
 
   const items = useMemo(() => {
-    const { matches = () => true, compare, apply } = collection;
+    const { matches = () => true, compare, apply, offlineSource } = collection;
     const wanted = JSON.parse(filterText) as Filter;
-    const fetched = pages?.flatMap((page) => page.items) ?? [];
-    const byId = withRecent(fetched, pages?.[0]?.fetchedAt ?? 0, recent);
-    // A record that belongs further down arrives with its own page.
-    const last = hasMore ? fetched.at(-1) : undefined;
-    const untouched = new Set(fetched);
-    for (const item of byId.values()) {
-      if (last && !untouched.has(item) && compare(item, last) > 0) byId.delete(item.id);
-    }
-    layEdits(byId, edits, apply);
-    const isListed = (item: Item) => (isFetched && untouched.has(item)) || matches(item, wanted);
-    return [...byId.values()].filter(isListed).sort(compare);
-  }, [collection, filterText, pages, isFetched, hasMore, recent, edits]);
+    const covers = (item: Item) => matches(item, offlineSource?.filter ?? wanted);
+    const source = sourcePages && { pages: sourcePages, covers };
+    const rules = { matches: (item: Item) => matches(item, wanted), compare, apply };
+    return assembleList({ pages, source, recent, edits, ...rules });
+  }, [collection, filterText, pages, sourcePages, recent, edits]);
 
   // Until the server has answered, an empty list would be a guess, unless there is no reaching it.
   const isKnown =
-    isFetched || (pages ? items.length > 0 || Boolean(error) : Boolean(error) && items.length > 0);
+    pages ||
+    (sourcePages ? items.length > 0 || Boolean(error) : Boolean(error) && items.length > 0);
   return {
     data: isKnown && !isWithdrawn(error) ? items : undefined,
     error,
@@ -140,7 +110,7 @@ export function useRecord<Item extends Stored, Filter extends object>(
     queryKey,
     enabled: !isUnsent,
     queryFn: async () => ({
-      fetchedAt: Date.now(),
+      fetchedAt: nextMoment(),
       item: await api.call<Item>({ path: `${path}/${id}` }),
     }),
   });

@@ -39,8 +39,6 @@ export interface Command extends Edit {
   createdAt: number;
   /** Why the server refused it. It then waits for the user. */
   problem?: Problem;
-  /** It would overwrite a field that somebody else changed, so its version stays old and it conflicts. */
-  isContested?: boolean;
 }
 
 /** The commands that may be sent: not refused, and not behind a refused one on their record. */
@@ -60,5 +58,15 @@ export const atVersion = (command: Command, version: number): Command => ({
   ...command,
   body: { ...command.body, version },
   problem: undefined,
-  isContested: undefined,
 });
+
+/**
+ * An unsent edit is laid over its record, and so hides what others have since written in its fields.
+ * An edit made on top of it therefore starts from the same version, however new the copy on screen.
+ */
+export function behindOwnEdits(command: Command, commands: Command[]): Command {
+  const version = versionOf(command);
+  if (version === undefined || !command.recordId) return command;
+  const earlier = commands.filter((own) => own.recordId === command.recordId && !own.problem);
+  return atVersion(command, Math.min(version, ...earlier.flatMap((own) => versionOf(own) ?? [])));
+}

@@ -33,7 +33,6 @@ export function isRealConflict(command: Command, current: Fields): boolean {
 
 /** Whether a later edit would overwrite what somebody else wrote, in a field that this choice left to them. */
 export function contests(later: Command, chosen: Command, current: Fields): boolean {
-  if (later.recordId !== chosen.recordId || later.id === chosen.id) return false;
   const changes = (command: Command, field: string) => field in (command.changes ?? {});
   return compareVersions(later, current).some(
     ({ field, isNews }) => isNews && changes(later, field) && !changes(chosen, field),

@@ -1,7 +1,15 @@
 import { isPassing, problemOf, type Problem } from '../api/ApiError';
 import type { Call } from '../api/createClient';
 import { readStoredJson } from '../device/storedJson';
-import { atVersion, sendable, versionOf, type Command, type Edit } from './command';
+import {
+  atVersion,
+  behindOwnEdits,
+  sendable,
+  versionOf,
+  type Command,
+  type Edit,
+  type Fields,
+} from './command';
 import { contests, isRealConflict } from './conflicts';
 
 /** The part of AsyncStorage that the queue uses. */
@@ -26,6 +34,9 @@ interface QueueParts {
 }
 
 export const queuePrefix = 'queue/';
+
+const othersOn = (recordId: string | undefined, id: string, commands: Command[]) =>
+  commands.filter((other) => recordId && other.recordId === recordId && other.id !== id);
 
 export type Queue = ReturnType<typeof createQueue>;
 
@@ -69,22 +80,32 @@ export function createQueue(parts: QueueParts) {
   }
 
   /** Leaves alone a command that was discarded meanwhile. */
-  const revise = (id: string, change: (command: Command) => Command) =>
+  const revise = (id: string, change: (command: Command, others: Command[]) => Promise<void>) =>
     step(async (commands) => {
       const command = commands.find((stored) => stored.id === id);
-      if (command) await save(change(command));
+      if (command) await change(command, othersOn(command.recordId, id, commands));
     });
 
+  /** Moves a command onto the server's copy, with the later edits that overwrite nothing unseen there. */
+  async function rebase(
+    command: Command,
+    others: Command[],
+    current: Fields & { version: number },
+  ) {
+    for (const later of others) {
+      if (versionOf(later) === versionOf(command) && !contests(later, command, current))
+        await save(atVersion(later, current.version));
+    }
+    await save({ ...atVersion(command, current.version), seen: command.seen && current });
+  }
+
+  /** Later edits that started from the same version as this one go on from the version that it made. */
   async function confirm(command: Command, reply: unknown) {
     await parts.onConfirmed(command, reply);
     const { id, version = 0 } = (reply ?? {}) as { id?: string; version?: number };
     await step(async (commands) => {
-      for (const later of commands) {
-        const from = versionOf(later) ?? Infinity;
-        if (later.id === command.id || later.recordId !== id || from >= version) continue;
-        if (later.isContested) continue;
-        // An edit that sent no version may have passed over someone else's, which must still conflict.
-        if (versionOf(command) !== undefined || from === version - 1)
+      for (const later of othersOn(id, command.id, commands)) {
+        if (versionOf(later) === (versionOf(command) ?? version - 1))
           await save(atVersion(later, version));
       }
       await remove(command.id);
@@ -111,8 +132,8 @@ export function createQueue(parts: QueueParts) {
       current.version !== versionOf(command) &&
       !isRealConflict(command, current)
     ) {
-      await revise(id, (stored) => atVersion(stored, current.version));
-    } else await revise(id, (stored) => ({ ...stored, problem }));
+      await revise(id, (stored, others) => rebase(stored, others, current));
+    } else await revise(id, (stored) => save({ ...stored, problem }));
     return undefined;
   }
 
@@ -145,7 +166,7 @@ export function createQueue(parts: QueueParts) {
       };
       await step((commands) => {
         command.order = Math.max(createdAt, (commands.at(-1)?.order ?? 0) + 1);
-        return save(command);
+        return save(behindOwnEdits(command, commands));
       });
       return command;
     },
@@ -159,15 +180,11 @@ export function createQueue(parts: QueueParts) {
 
     /** Makes a refused edit sendable again. After a conflict, this is "Keep mine". */
     retry: (id: string) =>
-      step(async (commands) => {
-        const command = commands.find((stored) => stored.id === id);
-        const current = command?.problem?.current;
-        if (!command) return;
-        if (!current) return save({ ...command, problem: undefined });
-        for (const later of commands) {
-          if (contests(later, command, current)) await save({ ...later, isContested: true });
-        }
-        await save({ ...atVersion(command, current.version), seen: command.seen && current });
+      revise(id, (command, others) => {
+        const current = command.problem?.current;
+        return current
+          ? rebase(command, others, current)
+          : save({ ...command, problem: undefined });
       }),
 
     discard: (id: string) => step(() => remove(id)),

@@ -136,6 +136,18 @@ describe('two saves from one version', () => {
     expect(problems()).toEqual(['stale_version']);
   });
 
+  test('an edit on top of an unconfirmed one does not overwrite what that one was hiding', async () => {
+    const { id } = await existing('A');
+    faults.set({ losesReplies: true });
+    await phone.change('A', { notes: 'mine' });
+    await eventually(onServer).toMatchObject([{ version: 2 }]);
+    await owner.patch(`/tasks/${id}`, { version: 2, notes: 'theirs' });
+    await eventually(() => phone.task('A')).toMatchObject({ notes: 'mine', version: 3 });
+    await phone.change('A', { notes: 'mine again' });
+    await reconnect();
+    expect(problems()).toEqual(['stale_version']);
+  });
+
   test("the stand-in's switch makes a real one", async () => {
     await existing('A');
     faults.set({ conflict: true });

@@ -1,5 +1,6 @@
 import type { Workspace } from '@ttpm/domain/organizations/schemas';
 import { useShiftReminders } from '@/hooks/attendance/useShiftReminders';
+import { useTaskReminders } from '@/hooks/tasks/useTaskReminders';
 import type { Reminder } from '@/services/reminders/reminder';
 
 export interface ReminderSource {
@@ -11,5 +12,6 @@ export interface ReminderSource {
 
 /** Everything that reminds. Whenever a list changes, the device's reminders follow it. */
 export const reminderSources: ReminderSource[] = [
+  { name: 'tasks', kinds: ['personal', 'organization'], useList: useTaskReminders },
   { name: 'shifts', kinds: ['organization'], useList: useShiftReminders },
 ];

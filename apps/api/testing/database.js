@@ -27,3 +27,14 @@ export async function openTestDatabase() {
   const database = await openPostgres(url);
   return { ...database, close: () => database.close().then(drop) };
 }
+
+/** The tables of a test server in which a text occurs. */
+export async function tablesHolding(server, text) {
+  const { db } = server.services.database;
+  const holding = [];
+  for (const { name } of await db.introspection.getTables()) {
+    const rows = await db.selectFrom(name).selectAll().execute();
+    if (JSON.stringify(rows).includes(text)) holding.push(name);
+  }
+  return holding;
+}

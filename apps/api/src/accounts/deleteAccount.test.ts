@@ -1,19 +1,9 @@
 import { describe, expect, test, vi } from 'vitest';
 import { makePasskey, registerPasskey } from '../../testing/authenticator';
+import { tablesHolding } from '../../testing/database';
 import { startServer } from '../../testing/server';
 
 const server = await startServer();
-
-/** The tables in which a text occurs. */
-async function tablesHolding(text) {
-  const { db } = server.services.database;
-  const holding = [];
-  for (const { name } of await db.introspection.getTables()) {
-    const rows = await db.selectFrom(name).selectAll().execute();
-    if (JSON.stringify(rows).includes(text)) holding.push(name);
-  }
-  return holding;
-}
 
 describe('deleting an account', () => {
   test('leaves the name and the work records, and nothing personal', async () => {
@@ -35,7 +25,7 @@ describe('deleting an account', () => {
     await employee.delete('/account');
 
     for (const personal of [email, phone, photo, passkey.id, task.title, employee.user.id]) {
-      expect(await tablesHolding(personal)).toEqual([]);
+      expect(await tablesHolding(server, personal)).toEqual([]);
     }
     expect((await employee.send('GET', '/account')).status).toBe(401);
     await vi.waitFor(() => expect(hub.state).toBe('Disconnected'));

@@ -1,7 +1,17 @@
 import { describe, expect, test } from 'vitest';
+import { tablesHolding } from '../../testing/database';
 import { startServer } from '../../testing/server';
 
 const server = await startServer();
+
+const dinarInvoice = (orgId) => ({
+  orgId,
+  clientName: 'Example client',
+  currency: 'IQD',
+  issueDate: '2027-01-01',
+  dueDate: '2027-01-31',
+  lines: [{ description: 'Paper', qty: 1, unitPrice: '130000' }],
+});
 
 describe('settings', () => {
   test('are changed by an admin, and reach every member', async () => {
@@ -57,6 +67,13 @@ describe('the local currency', () => {
   });
 });
 
+test('an invoice in the local currency fixes it', async () => {
+  const { orgId, owner } = await server.company([]);
+  await owner.post('/invoices', dinarInvoice(orgId));
+  const { body } = await owner.send('PATCH', `/organizations/${orgId}`, { localCurrency: 'JOD' });
+  expect(body.code).toBe('currency_in_use');
+});
+
 describe('ownership', () => {
   const transfer = (orgId, by, membershipId) =>
     by.send('POST', `/organizations/${orgId}/transfer`, { membershipId });
@@ -96,4 +113,28 @@ test('an organization is deleted only by its owner, as its last member', async (
   await owner.delete(path, undefined, { 'idempotency-key': 'one' });
   expect(await owner.list('/workspaces')).toHaveLength(1);
   expect((await owner.send('GET', `/employees/${admin.employeeId}`)).status).toBe(404);
+});
+
+test('deleting an organization leaves none of its records in any table', async () => {
+  const { orgId, owner, employee } = await server.company(['employee']);
+  const { employeeId } = employee;
+  const project = await owner.post('/projects', { orgId, name: 'Stocktake' });
+  const task = {
+    workspaceId: orgId,
+    title: 'Count',
+    projectId: project.id,
+    assigneeId: employeeId,
+  };
+  await owner.post('/tasks', task, { 'idempotency-key': 'one' });
+  await employee.post('/attendance/check-in', { orgId });
+  const invoice = await owner.post('/invoices', dinarInvoice(orgId));
+  await owner.post(`/invoices/${invoice.id}/send`);
+  const payment = { amount: '1000', date: '2027-01-02', rateToBase: '0.00076' };
+  await owner.post(`/invoices/${invoice.id}/payments`, payment);
+  await owner.delete(`/memberships/${employee.membershipId}`);
+
+  await owner.delete(`/organizations/${orgId}`);
+  for (const id of [orgId, employeeId, project.id, invoice.id]) {
+    expect(await tablesHolding(server, id)).toEqual([]);
+  }
 });

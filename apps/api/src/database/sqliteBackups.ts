@@ -36,10 +36,20 @@ export function backupParts(connection: Sqlite.Database): BackupParts {
 
     async dropTables(db) {
       deferChecks();
-      const tables = await listTables(db);
-      // Dropping a table with rows would follow its cascades into tables that are already gone.
-      for (const { name } of tables) await db.deleteFrom(name as keyof Tables).execute();
-      for (const { name } of tables) await db.schema.dropTable(name).execute();
+      const left = new Set((await listTables(db)).map(({ name }) => name));
+      const referrers = connection
+        .prepare(
+          `select own.name from sqlite_schema own, pragma_foreign_key_list(own.name) reference
+           where reference."table" = ? and own.name != reference."table"`,
+        )
+        .pluck();
+      // A table goes after those that refer to it, or its cascades would lead to missing tables.
+      async function drop(table: string) {
+        if (!left.delete(table)) return;
+        for (const referrer of referrers.all(table)) await drop(String(referrer));
+        await db.schema.dropTable(table).execute();
+      }
+      for (const table of left) await drop(table);
     },
 
     deferReferences(_db, work) {

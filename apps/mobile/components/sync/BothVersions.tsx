@@ -47,7 +47,7 @@ export function BothVersions({ command, current }: { command: Command; current: 
         </Text>
       </Row>
       {rows
-        .filter(({ label, mine, theirs }) => label && (mine || theirs))
+        .filter(({ label, mine, differs }) => label && (mine || differs))
         .map(({ field, label, mine, theirs, differs }) => (
           <Column key={field} gap="none" style={[cell, differs && marked]}>
             <Text variant="label" tone={differs ? 'warning' : 'secondary'}>

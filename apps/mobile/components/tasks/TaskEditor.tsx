@@ -6,6 +6,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SegmentsField, SelectField, TextField } from '@/components/forms/Fields';
 import { FormSheet } from '@/components/forms/FormSheet';
+import { ReminderHint } from '@/components/reminders/ReminderHint';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/Sheet';
 import { useTaskEdits } from '@/hooks/tasks/useTaskEdits';
@@ -98,6 +99,7 @@ export function TaskEditor({ task, initial, onClose, onDeleted }: Props) {
         hint={needsDate ? t('reminder.needsDate') : undefined}
         options={reminders.map((value) => ({ value, label: reminderText(value) }))}
       />
+      {form.watch('reminderMinutes') !== null && <ReminderHint />}
       {task && (
         <Button
           kind="plain"

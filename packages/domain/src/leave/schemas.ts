@@ -1,7 +1,11 @@
 import { z } from 'zod';
+import { date, id, pageQuery, text, version } from '../fields';
+import { spanProblem } from './rules';
 
 export const leaveType = z.enum(['vacation', 'sick', 'unpaid']);
 export type LeaveType = z.infer<typeof leaveType>;
+
+const leaveStatus = z.enum(['pending', 'approved', 'rejected', 'cancelled']);
 
 export const leaveRequestSchema = z.object({
   id: z.string(),
@@ -13,12 +17,49 @@ export const leaveRequestSchema = z.object({
   endDate: z.string(),
   days: z.number(),
   reason: z.string(),
-  status: z.enum(['pending', 'approved', 'rejected', 'cancelled']),
-  /** The Employee who approved, rejected or cancelled it last. */
+  status: leaveStatus,
+  /** The Employee who last approved, rejected or cancelled it. */
   reviewerId: z.string().nullable(),
   reviewerName: z.string().nullable(),
   reviewNote: z.string().nullable(),
+  /** The person's balance for this type of leave as it stands now. Unpaid leave has none. */
+  balance: z.number().nullable(),
   createdAt: z.string(),
   version: z.number(),
 });
 export type LeaveRequest = z.infer<typeof leaveRequestSchema>;
+
+export const leaveForm = z
+  .object({ type: leaveType, startDate: date, endDate: date, reason: text(500).default('') })
+  .superRefine(({ startDate, endDate }, context) => {
+    const problem = spanProblem(startDate, endDate);
+    if (problem) context.addIssue({ code: 'custom', path: ['endDate'], message: problem });
+  });
+
+export const newLeaveRequest = leaveForm.safeExtend({ orgId: id, id: id.optional() });
+export type NewLeaveRequest = z.infer<typeof newLeaveRequest>;
+
+export const leaveDecision = z.object({ note: text(500).nullish(), version: version.optional() });
+export type LeaveDecision = z.infer<typeof leaveDecision>;
+
+export const leaveQuery = pageQuery.extend({
+  orgId: id,
+  employeeId: id.optional(),
+  status: leaveStatus.optional(),
+});
+export type LeaveQuery = z.infer<typeof leaveQuery>;
+
+/** `pending` is the part of `balance` that undecided requests already ask for. */
+const balanceSchema = z.object({ balance: z.number(), pending: z.number() });
+
+export const leaveBalancesSchema = z.object({ vacation: balanceSchema, sick: balanceSchema });
+export type LeaveBalances = z.infer<typeof leaveBalancesSchema>;
+
+/** Someone's approved leave, without its type or reason. */
+export const timeAwaySchema = leaveRequestSchema.pick({
+  id: true,
+  employeeId: true,
+  startDate: true,
+  endDate: true,
+});
+export type TimeAway = z.infer<typeof timeAwaySchema>;

@@ -1,0 +1,76 @@
+import { daysBetween } from '../calendar';
+import { can, mayActOn, type Standing } from '../permissions';
+import { Refusal } from '../refusal';
+import type { WorkCalendar } from '../schedule/schemas';
+import { workingDates } from '../schedule/workCalendar';
+import type { LeaveBalances, LeaveRequest, LeaveType } from './schemas';
+
+type Span = Pick<LeaveRequest, 'startDate' | 'endDate'>;
+
+interface Member {
+  role: Standing;
+  employeeId: string | null;
+}
+
+const longestLeave = 366;
+
+/** What is wrong with a request's dates, as a field's message. */
+export function spanProblem(startDate: string, endDate: string): string | undefined {
+  const span = daysBetween(startDate, endDate);
+  if (span < 0) return 'ends_before_start';
+  return span >= longestLeave ? `range_too_long:${longestLeave}` : undefined;
+}
+
+/** The working days that a request takes, of which there must be one at least. */
+export function countLeave(calendar: WorkCalendar, { startDate, endDate }: Span): string[] {
+  const dates = workingDates(calendar, startDate, endDate);
+  if (dates.length > 0) return dates;
+  throw new Refusal('no_working_days', 'Those dates hold no working day.');
+}
+
+/** The days that a new request may take. Unpaid leave has no limit. */
+export function daysAvailable(balances: LeaveBalances, type: LeaveType): number | null {
+  return type === 'unpaid' ? null : Math.max(0, balances[type].balance - balances[type].pending);
+}
+
+export function checkBalance(days: number, available: number | null): void {
+  if (available === null || days <= available) return;
+  throw new Refusal(
+    'not_enough_leave',
+    `Not enough leave. Days needed: ${days}. Days available: ${available}.`,
+    { days, available },
+  );
+}
+
+/** Whether a request still holds its dates. */
+export function isStanding({ status }: Pick<LeaveRequest, 'status'>): boolean {
+  return status === 'pending' || status === 'approved';
+}
+
+export function checkNoOverlap(wanted: Span, others: (Span & Pick<LeaveRequest, 'status'>)[]) {
+  const clash = others.find(
+    (other) =>
+      isStanding(other) && other.startDate <= wanted.endDate && other.endDate >= wanted.startDate,
+  );
+  if (!clash) return;
+  const { startDate, endDate } = clash;
+  throw new Refusal(
+    'leave_overlaps',
+    `Those dates overlap your request from ${startDate} to ${endDate}.`,
+    { startDate, endDate },
+  );
+}
+
+export function mayDecide(member: Member, { employeeId }: Pick<LeaveRequest, 'employeeId'>) {
+  return can(member.role, 'decideLeave') && mayActOn(member, employeeId);
+}
+
+/** Everyone may take back their own request, except approved leave that has begun. */
+export function mayCancel(
+  member: Member,
+  request: Pick<LeaveRequest, 'employeeId' | 'status' | 'startDate'>,
+  today: string,
+): boolean {
+  const begun = request.status === 'approved' && request.startDate <= today;
+  return mayDecide(member, request) || (request.employeeId === member.employeeId && !begun);
+}

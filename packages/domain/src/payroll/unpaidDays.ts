@@ -1,0 +1,113 @@
+import Big from 'big.js';
+import { daysBetween, firstDayOf, lastDayOf, monthOf } from '../calendar';
+import { compareText } from '../text';
+import { daysInPayMonth } from './pay';
+import type { Carried, LeftOut, Payslip, Unpaid } from './schemas';
+
+interface Employment {
+  hireDate: string | null;
+  lastDay: string | null;
+}
+
+/** The part of one month in which someone was employed, and their working days in it. */
+export interface PayPeriod {
+  from: string;
+  to: string;
+  workingDates: string[];
+}
+
+export type ProcessedLine = Pick<Payslip, 'month' | 'base' | 'unpaidDays' | 'unpaid'> & {
+  period: PayPeriod;
+};
+
+const clamp = (value: number, least: number, most: number) =>
+  Math.max(least, Math.min(most, value));
+
+export const sumDays = (parts: Carried[]) => parts.reduce((sum, { days }) => sum + days, 0);
+
+export function employedPart({ hireDate, lastDay }: Employment, month: string) {
+  const [first, last] = [firstDayOf(month), lastDayOf(month)];
+  return {
+    from: hireDate && hireDate > first ? hireDate : first,
+    to: lastDay && lastDay < last ? lastDay : last,
+  };
+}
+
+/** Why someone has no line in a month; nothing, if they have one. */
+export function whyLeftOut(
+  person: Employment & { inviteWithdrawn: boolean },
+  month: string,
+): Pick<LeftOut, 'reason' | 'date'> | undefined {
+  if (person.inviteWithdrawn) return { reason: 'invite_withdrawn', date: null };
+  const { from, to } = employedPart(person, month);
+  if (from <= to) return undefined;
+  return from > lastDayOf(month)
+    ? { reason: 'hired_later', date: from }
+    : { reason: 'left_earlier', date: to };
+}
+
+function countMonth({ from, to, workingDates }: PayPeriod, unpaidLeave: string[]) {
+  const month = monthOf(from);
+  const cutShort = from !== firstDayOf(month) || to !== lastDayOf(month);
+  const notEmployedDays = cutShort ? daysInPayMonth - (daysBetween(from, to) + 1) : 0;
+  const leaveDates = unpaidLeave.filter((date) => date >= from && date <= to);
+  // Otherwise a whole month of unpaid leave would still pay for its weekends.
+  const noPayableDay =
+    (cutShort || leaveDates.length > 0) && workingDates.every((date) => leaveDates.includes(date));
+  const monthDays = noPayableDay
+    ? daysInPayMonth
+    : Math.min(daysInPayMonth, leaveDates.length + notEmployedDays);
+  return { leaveDates, notEmployedDays, noPayableDay, monthDays };
+}
+
+/** The days of a month that processed lines dealt with, and how many of them really cost pay. */
+function settledFor(month: string, lines: ProcessedLine[]) {
+  let counted = 0;
+  let deducted = 0;
+  for (const { unpaid, unpaidDays, month: lineMonth } of lines) {
+    const waived = Math.max(0, unpaid.total - unpaidDays);
+    const added = lineMonth === month ? Math.max(0, unpaidDays - unpaid.total) : 0;
+    const share =
+      lineMonth === month
+        ? unpaid.monthDays
+        : sumDays(unpaid.carried.filter((part) => part.month === month));
+    counted += share;
+    deducted += share + added - clamp(share, 0, waived);
+  }
+  return { counted, deducted: clamp(deducted, 0, daysInPayMonth) };
+}
+
+/**
+ * What one person's unpaid leave, as it stands now, has changed in their processed months and no
+ * processed line has carried yet. A month never costs more than 30 days, and days that HR waived
+ * are never paid back.
+ */
+export function unsettledDays(lines: ProcessedLine[], unpaidLeave: string[]): Carried[] {
+  return lines.flatMap(({ month, base, period }) => {
+    if (new Big(base).eq(0)) return [];
+    const { counted, deducted } = settledFor(month, lines);
+    const change = countMonth(period, unpaidLeave).monthDays - counted;
+    const days = clamp(change, -deducted, daysInPayMonth - deducted);
+    return days === 0 ? [] : [{ month, days }];
+  });
+}
+
+/** What would take the total past 30 either way stays unsettled, for the month after. */
+export function countUnpaid(
+  period: PayPeriod,
+  unpaidLeave: string[],
+  unsettled: Carried[],
+): Unpaid {
+  const own = countMonth(period, unpaidLeave);
+  const paidBackFirst = [...unsettled].sort(
+    (a, b) => Math.sign(a.days) - Math.sign(b.days) || compareText(a.month, b.month),
+  );
+  const carried: Carried[] = [];
+  let total = own.monthDays;
+  for (const part of paidBackFirst) {
+    const days = clamp(total + part.days, -daysInPayMonth, daysInPayMonth) - total;
+    if (days !== 0) carried.push({ month: part.month, days });
+    total += days;
+  }
+  return { ...own, carried, total };
+}

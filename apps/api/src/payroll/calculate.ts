@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { calculateFigures } from '@ttpm/domain/payroll/pay';
 import type { PayrollMonth, PayrollRun, Payslip } from '@ttpm/domain/payroll/schemas';
+import { loadMonthTotals } from '../attendance/timesheet';
 import { announce, type WriteContext } from '../http/context';
 import { checkDraft } from './commands';
 import { readLines, readRun } from './queries';
@@ -43,6 +44,7 @@ export async function calculatePayroll(
     .onConflict((conflict) => conflict.column('id').doUpdateSet(draft))
     .execute();
 
+  const attendance = await loadMonthTotals(context, month);
   const earlierLines = new Map((await readLines(db, runId)).map((line) => [line.employeeId, line]));
   const lines = records.map((record) => {
     const earlier = earlierLines.get(record.employeeId);
@@ -52,8 +54,8 @@ export async function calculatePayroll(
       ...identityOf(line, earlier),
       unpaid: JSON.stringify(record.unpaid),
       period: JSON.stringify(record.period),
-      absences: 0,
-      missingCheckOuts: 0,
+      absences: attendance.get(record.employeeId)?.absences ?? 0,
+      missingCheckOuts: attendance.get(record.employeeId)?.missingCheckOuts ?? 0,
     };
   });
   await db.deleteFrom('payslips').where('runId', '=', runId).execute();

@@ -1,9 +1,8 @@
+import { card, choose } from './support/tasks.js';
 import { button, expect, field, goTo, test, text } from './support/test.js';
 
 const dayMs = 86_400_000;
-const card = (page, title) => page.getByRole('group', { name: title, exact: true });
 const tick = (page, title) => page.getByRole('checkbox', { name: `Done: ${title}` });
-const choose = (scope, name) => scope.getByRole('radio', { name, exact: true }).click();
 
 /** The section headings and task titles, from the top of the page down. */
 const agenda = (page) =>

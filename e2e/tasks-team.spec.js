@@ -1,26 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { card, choose, inMinutes, isLive, team } from './support/tasks.js';
 import { button, expect, field, goTo, signInOnScreen, test, text } from './support/test.js';
 
-const card = (scope, title) => scope.getByRole('group', { name: title, exact: true });
-const choose = (scope, name) =>
-  scope.getByRole('radio', { name, exact: typeof name === 'string' }).click();
 const ring = (page, name) => page.getByRole('progressbar', { name });
-const isLive = (page) => expect(text(page, /^Live$/)).toBeVisible();
-const inMinutes = (minutes) => new Date(Date.now() + minutes * 60_000).toISOString();
-
-async function team(server) {
-  const company = await server.company();
-  const { orgId, manager } = company;
-  const add = (title, fields) => manager.post('/tasks', { workspaceId: orgId, title, ...fields });
-  const edit = ({ id, version }, changes) => manager.patch(`/tasks/${id}`, { version, ...changes });
-  return {
-    ...company,
-    add,
-    edit,
-    home: `/w/${orgId}`,
-    held: { assigneeId: company.employee.employeeId },
-  };
-}
 
 async function swipe(page, target, distance) {
   const { x, y, width } = await target.boundingBox();
@@ -195,84 +177,4 @@ test('several tasks are reassigned, re-dated and archived together', async ({ op
   await forTwo('Archive');
   await expect(page.getByRole('group')).toHaveAccessibleName('Two');
   await expect.poll(held).toEqual([]);
-});
-
-test("a comment made offline reaches the manager's feed and bell, and spares their typing", async ({
-  open,
-  server,
-}) => {
-  const { home, manager, employee, add, held } = await team(server);
-  const task = await add('Count shelf A', held);
-  const boss = await open(manager, `${home}/tasks/${task.id}`);
-  const worker = await open(employee, home);
-  await button(worker, 'Notifications, 1 unread').click();
-  await button(worker, /assigned you “Count shelf A”/).click();
-  await expect(text(worker, 'Created the task')).toBeVisible();
-  await expect(button(worker, 'Edit')).toHaveCount(0);
-  await field(boss, 'Comment').fill('Half a thought');
-
-  await worker.context().setOffline(true);
-  await field(worker, 'Comment').fill('The ladder is missing');
-  await button(worker, 'Send').click();
-  await expect(text(worker, 'Waiting to sync')).toBeVisible();
-  await worker.context().setOffline(false);
-
-  await expect(text(boss, 'The ladder is missing')).toBeVisible();
-  await expect(button(boss, 'Notifications, 1 unread')).toBeVisible();
-  await expect(field(boss, 'Comment')).toHaveValue('Half a thought');
-  await expect(text(worker, 'Waiting to sync')).toHaveCount(0);
-  await expect(text(worker, 'The ladder is missing')).toHaveCount(1);
-});
-
-test('a task turns overdue by the clock, with no event', async ({ open, server }) => {
-  const { home, manager, add } = await team(server);
-  await add('Lock the gate', { dueAt: inMinutes(4) });
-  const page = await open(manager, '/choose');
-  await page.clock.install();
-  await page.goto(`${home}/team-tasks?overdue=true`);
-  await expect(text(page, 'Nothing matches.')).toBeVisible();
-  await page.context().setOffline(true);
-  await page.clock.fastForward('06:00');
-  await expect(card(page, 'Lock the gate')).toContainText('overdue');
-});
-
-test('a burst of 500 changes costs few requests, and leaves the rows in view where they are', async ({
-  open,
-  server,
-}) => {
-  const { home, manager, add, edit } = await team(server);
-  const tasks = [];
-  for (let number = 1; number <= 70; number += 1) {
-    tasks.push(await add(`Task ${number}`, { dueAt: inMinutes(3000 + number) }));
-  }
-  const page = await open(manager, `${home}/team-tasks`);
-  await isLive(page);
-  await card(page, 'Task 1').hover();
-  await page.mouse.wheel(0, 1500);
-  const watched = card(page, 'Task 12');
-  await expect(watched).toBeInViewport();
-  const place = async () => Math.round((await watched.boundingBox()).y);
-  const before = await place();
-
-  const requests = [];
-  page.on('request', (request) => requests.push(new URL(request.url()).pathname));
-  await add('Jumps the queue', { dueAt: inMinutes(5) });
-  await add('So does this', { dueAt: inMinutes(6) });
-  await edit(tasks[1], { status: 'done' });
-  await Promise.all(
-    tasks.slice(20).map(async (task) => {
-      for (let round = 0; round < 10; round += 1)
-        task = await edit(task, { reminderMinutes: round });
-    }),
-  );
-  await edit(tasks[11], { status: 'in_progress' });
-  await expect(watched).toContainText('In progress');
-  expect(await place()).toBe(before);
-  expect(requests).not.toContain('/tasks');
-  expect(requests.length).toBeLessThan(30);
-
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(card(page, 'Task 2')).toContainText('Finished', { timeout: 500 });
-  }).toPass();
 });

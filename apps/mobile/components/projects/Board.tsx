@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Deadline } from '@/components/tasks/Deadline';
-import { moveIcons, statusTones } from '@/components/tasks/status';
+import { moveLooks, statusTones } from '@/components/tasks/status';
 import { SwipeToMove } from '@/components/tasks/SwipeToMove';
 import { LiveCard, PriorityBadge } from '@/components/tasks/TaskParts';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -28,10 +28,10 @@ const BoardCard = memo(function BoardCard({ task, isRoomy }: { task: Task; isRoo
   const pages = usePages();
   const { move } = useTaskEdits();
   const [next] = movesFrom[task.status];
-  const tone = statusTones[next];
+  const { icon, tone } = moveLooks[next];
   const label = t(`moves.${next}`);
   const name = `${label}: ${task.title}`;
-  const action = { icon: moveIcons[next], tone, onPress: () => move(task, next) };
+  const action = { icon, tone, onPress: () => move(task, next) };
   return (
     <SwipeToMove task={task}>
       <LiveCard task={task} style={{ padding: isRoomy ? space.md : space.sm }}>

@@ -11,7 +11,7 @@ import { radius, space, tint } from '@/constants/theme';
 import { useTaskEdits } from '@/hooks/tasks/useTaskEdits';
 import { useColors } from '@/hooks/ui/useColors';
 import { useIsRtl } from '@/hooks/ui/useIsRtl';
-import { moveIcons, statusTones } from './status';
+import { moveLooks } from './status';
 
 const farEnough = 56;
 
@@ -52,13 +52,13 @@ export function SwipeToMove({ task, to = movesFrom[task.status][0], children }: 
     [direction, translateX, move, task, to],
   );
 
-  const tone = statusTones[to];
+  const { icon, tone } = moveLooks[to];
   const ground = { backgroundColor: tint(colors[tone]) };
   return (
     <View style={isRevealed && styles.clipped}>
       {isRevealed && (
         <Row aria-hidden style={[styles.behind, ground, isBack && styles.atEnd]}>
-          <Icon name={moveIcons[to]} tone={tone} />
+          <Icon name={icon} tone={tone} />
           <Text variant="strong" tone={tone} numberOfLines={1}>
             {t(`moves.${to}`)}
           </Text>

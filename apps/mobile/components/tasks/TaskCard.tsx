@@ -15,7 +15,7 @@ import { LiveCard, MoveButtons, PriorityBadge, StatusBadge } from './TaskParts';
 
 function Detail({ icon, text }: { icon: IconName; text: string }) {
   return (
-    <Row gap="xs" style={{ flexShrink: 1 }}>
+    <Row gap="xs" style={{ maxWidth: '100%' }}>
       <Icon name={icon} size={14} />
       <Text variant="caption" tone="secondary" numberOfLines={1}>
         {text}
@@ -62,7 +62,7 @@ function Summary({ task, assignee, project, selected, ...touch }: SummaryProps) 
         </Text>
       )}
       {Boolean(assignee || project || repeat) && (
-        <Row gap="md">
+        <Row wrap gap="md" style={{ rowGap: space.xs }}>
           {assignee ? <Detail icon="user" text={assignee} /> : null}
           {project ? <Detail icon="folder" text={project} /> : null}
           {repeat ? <Detail icon="repeat" text={repeat} /> : null}

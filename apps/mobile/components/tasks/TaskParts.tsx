@@ -11,7 +11,7 @@ import { radius, tint } from '@/constants/theme';
 import { useJustChanged } from '@/hooks/tasks/useJustChanged';
 import { useTaskEdits } from '@/hooks/tasks/useTaskEdits';
 import { useColors } from '@/hooks/ui/useColors';
-import { moveIcons, statusTones } from './status';
+import { moveLooks, statusTones } from './status';
 
 interface Props {
   task: Task;
@@ -64,8 +64,7 @@ export function MoveButtons({ task }: Props) {
           key={status}
           grow
           kind="tinted"
-          tone={statusTones[status]}
-          icon={moveIcons[status]}
+          {...moveLooks[status]}
           label={t(`moves.${status}`)}
           name={`${t(`moves.${status}`)}: ${task.title}`}
           onPress={() => move(task, status)}

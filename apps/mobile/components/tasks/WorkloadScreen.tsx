@@ -26,7 +26,6 @@ function LoadCard({ load, heaviest }: { load: Workload; heaviest: number }) {
       <Bar
         label={t('shareOfHeaviest', { name })}
         percent={Math.round((load.open * 100) / heaviest)}
-        tone={load.overdue > 0 ? 'warning' : 'link'}
       />
       <LoadFigures load={load} name={name} filter={filterOfLoad(load)} />
     </Card>

@@ -8,9 +8,9 @@ export const statusTones: Record<Status, Tone> = {
   done: 'good',
 };
 
-/** The icon of the action that leads to each status. */
-export const moveIcons: Record<Status, IconName> = {
-  todo: 'rotate-ccw',
-  in_progress: 'play',
-  done: 'check',
+/** The look of the action that leads to each status. */
+export const moveLooks: Record<Status, { icon: IconName; tone: Tone }> = {
+  todo: { icon: 'rotate-ccw', tone: 'text' },
+  in_progress: { icon: 'play', tone: 'link' },
+  done: { icon: 'check', tone: 'good' },
 };

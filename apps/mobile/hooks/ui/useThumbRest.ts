@@ -2,6 +2,8 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 
 /** Long enough for a second tap to land where it was aimed. */
 const settleMs = 350;
+/** A browser reports no end for a touch whose element has gone, and the list must not freeze. */
+const longestRestMs = 10_000;
 
 /** Says whether a finger is on the view that gets `handlers`, or has only just left it. */
 export function useThumbRest() {
@@ -10,14 +12,12 @@ export function useThumbRest() {
   useEffect(() => () => clearTimeout(timer.current), []);
 
   const handlers = useMemo(() => {
-    const rest = () => {
-      clearTimeout(timer.current);
+    const holdFor = (ms: number) => () => {
       setResting(true);
-    };
-    const lift = () => {
       clearTimeout(timer.current);
-      timer.current = setTimeout(() => setResting(false), settleMs);
+      timer.current = setTimeout(() => setResting(false), ms);
     };
+    const [rest, lift] = [holdFor(longestRestMs), holdFor(settleMs)];
     return {
       touch: { onTouchStart: rest, onTouchEnd: lift, onTouchCancel: lift },
       // On a phone, a scroll view cancels the touch as it starts to drag.

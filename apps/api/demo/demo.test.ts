@@ -16,13 +16,15 @@ describe.skipIf(onPostgres)('the demo', () => {
       person.list(`${path}?orgId=${demo.orgId}&workspaceId=${demo.orgId}`);
 
     expect(await list('/employees')).toHaveLength(25);
-    for (const path of ['/projects', '/shifts', '/transactions']) {
+    for (const path of ['/projects', '/shifts', '/holidays', '/transactions']) {
       expect(await list(path), path).not.toEqual([]);
     }
-    for (const path of ['/tasks', '/attendance']) {
+    for (const path of ['/tasks', '/attendance', '/leave', '/payslips']) {
       expect(await list(path, employee), path).not.toEqual([]);
     }
     const statuses = async (path) => new Set((await list(path)).map(({ status }) => status));
+    expect(await statuses('/payroll')).toEqual(new Set(['draft', 'processed']));
+    expect(await statuses('/leave')).toEqual(new Set(['pending', 'approved', 'rejected']));
     expect((await statuses('/invoices')).size).toBe(6);
     const attention = await owner.get(`/attendance/attention?orgId=${demo.orgId}`);
     for (const kind of ['requests', 'missingCheckOuts', 'unconfirmed']) {

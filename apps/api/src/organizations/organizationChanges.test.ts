@@ -74,6 +74,16 @@ test('an invoice in the local currency fixes it', async () => {
   expect(body.code).toBe('currency_in_use');
 });
 
+test('a payslip in the local currency fixes it, even after the salary moves to dollars', async () => {
+  const { orgId, owner } = await server.company([]);
+  const record = `/employees/${owner.employeeId}`;
+  await owner.patch(record, { baseSalary: '900000', salaryCurrency: 'IQD' });
+  await owner.post('/payroll/calculate', { orgId, month: '2026-03' });
+  await owner.patch(record, { baseSalary: '700', salaryCurrency: 'USD' });
+  const { body } = await owner.send('PATCH', `/organizations/${orgId}`, { localCurrency: 'JOD' });
+  expect(body.code).toBe('currency_in_use');
+});
+
 describe('ownership', () => {
   const transfer = (orgId, by, membershipId) =>
     by.send('POST', `/organizations/${orgId}/transfer`, { membershipId });
@@ -127,6 +137,12 @@ test('deleting an organization leaves none of its records in any table', async (
   };
   await owner.post('/tasks', task, { 'idempotency-key': 'one' });
   await employee.post('/attendance/check-in', { orgId });
+  const dates = { startDate: '2026-03-01', endDate: '2026-03-02' };
+  const leave = await employee.post('/leave', { orgId, type: 'unpaid', reason: 'Trip', ...dates });
+  await owner.post(`/leave/${leave.id}/approve`);
+  await owner.patch(`/employees/${employeeId}`, { baseSalary: '900' });
+  const run = await owner.post('/payroll/calculate', { orgId, month: '2026-03' });
+  await owner.post(`/payroll/${run.id}/process`);
   const invoice = await owner.post('/invoices', dinarInvoice(orgId));
   await owner.post(`/invoices/${invoice.id}/send`);
   const payment = { amount: '1000', date: '2027-01-02', rateToBase: '0.00076' };

@@ -34,7 +34,14 @@ async function releaseLocalCurrency({ db, actor }: WriteContext): Promise<void> 
     .where('salaryCurrency', '=', localCurrency)
     .where('baseSalary', 'is not', null)
     .executeTakeFirst();
-  if (salary || (await booksUseLocalCurrency(db, orgId))) {
+  const payslip = await db
+    .selectFrom('payslips')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('currency', '=', localCurrency)
+    .limit(1)
+    .executeTakeFirst();
+  if (salary || payslip || (await booksUseLocalCurrency(db, orgId))) {
     throw new Refusal('currency_in_use', `Records in ${localCurrency} exist, so it is fixed.`, {
       currency: localCurrency,
     });

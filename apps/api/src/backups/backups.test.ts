@@ -4,10 +4,14 @@ import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { dayMs } from '@ttpm/domain/calendar';
 import { expect, test } from 'vitest';
+import { onPostgres } from '../../testing/database';
+import { makeWorld } from '../../testing/everyRoute/world';
 import { makeInstallation } from '../../testing/installation';
+import { startServer } from '../../testing/server';
 import { readTables } from '../../testing/tables';
 import { ensureUser } from '../accounts/users';
 import { appliedMigrations, applyMigrations } from '../database/migrate';
+import { runDueJobs } from '../jobs/schedule';
 import { prepareServices } from '../services';
 import { backUp } from './folder';
 import { restore } from './restore';
@@ -21,6 +25,33 @@ async function openInUse(options?) {
   await services.database.write(addUser);
   return services;
 }
+
+test('every table is the same after a trip to SQLite and back', async () => {
+  const source = await openEmpty();
+  const server = await startServer({ database: source.database });
+  const { members, ids } = await makeWorld(server);
+  const roster = { orgId: ids.org, employeeIds: [ids.employee], shiftId: ids.shift };
+  await members.owner.post('/roster', roster, { 'idempotency-key': 'kept' });
+  await server.nobody.post('/auth/otp/request', { email: 'waiting@example.com' });
+  await server.nobody.post('/auth/passkey/assert/options');
+  await runDueJobs(server.services, [{ name: 'idle', everyMs: dayMs, run: async () => undefined }]);
+  const before = await readTables(source.database);
+  const empty = Object.keys(before).filter((table) => before[table].length === 0);
+  expect(empty, 'tables that the trip would not try').toEqual([]);
+
+  let from = source;
+  for (const postgres of [false, onPostgres]) {
+    const to = await openEmpty({ postgres });
+    await restore(to, await backUp(from, 'manual'));
+    expect(await readTables(to.database)).toEqual(before);
+    from = to;
+  }
+  // Foreign keys are in force again: a workspace still takes its records with it.
+  await from.database.db.deleteFrom('workspaces').execute();
+  expect((await readTables(from.database)).payslips).toEqual([]);
+  await restore(source, await backUp(source, 'manual'), { force: true });
+  expect(await readTables(source.database)).toEqual(before);
+});
 
 test('a backup taken during writes holds each of them whole or not at all', async () => {
   const source = await openInUse();

@@ -18,10 +18,11 @@ export function BellScreen() {
   const unread = useUnreadCount();
   const { list, isUnread, markRead } = useNotices();
 
-  /** A detail whose name ends in `At` is an instant, and one that ends in `date` a calendar date. */
+  /** A detail whose name ends in `At` is an instant, and one that ends in `date` or is `month` says so. */
   function sentence({ kind, details }: Notice) {
     const inWords = Object.entries(details).map(([name, value]) => {
       if (value && name.endsWith('At')) return [name, format.dateTime(value)];
+      if (name === 'month') return [name, format.month(value)];
       return [name, value && /date$/i.test(name) ? format.date(value) : value];
     });
     return lookUp(`notices.${kind}`, t('bell.update'), Object.fromEntries(inWords));

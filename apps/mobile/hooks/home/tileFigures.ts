@@ -1,6 +1,8 @@
 import type { Destination } from '@/constants/destinations';
 import { useNetFigure, useOverdueFigure, useSpentFigure } from '@/hooks/books/useBooksAtHand';
 import { useAttentionFigure, useClockFigure } from '@/hooks/attendance/useTileFigures';
+import { useApprovalsFigure, useLeaveFigure } from '@/hooks/leave/useLeave';
+import { usePayrollFigure } from '@/hooks/payroll/usePayroll';
 import { useHeadcount } from '@/hooks/people/useHeadcount';
 import { useMyTasksFigure, useProjectsFigure, useTeamTasksFigure } from '@/hooks/tasks/tileFigures';
 
@@ -22,6 +24,9 @@ export const tileFigures: Partial<Record<Destination['page'], () => TileFigure>>
   'team-attendance': useAttentionFigure,
 
   // Leave and payroll
+  leave: useLeaveFigure,
+  'leave-approvals': useApprovalsFigure,
+  payroll: usePayrollFigure,
 
   // People
   directory: useHeadcount,

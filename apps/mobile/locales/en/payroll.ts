@@ -1,1 +1,61 @@
-export const payroll = {} as const;
+export const payroll = {
+  calculate: 'Calculate',
+  process: 'Process',
+  notCalculated: 'This month has not been calculated yet.',
+  noPayslips: 'A payslip appears here once its month is processed.',
+  needsConnection: 'Calculate and Process need a connection.',
+  waitsForEdits: 'Calculate and Process wait until your pay changes have synced.',
+  processTitle: 'Process {{month}}?',
+  processMessage:
+    'This cannot be undone. The month becomes read-only, and everyone sees their payslip.',
+  processedAt: 'Processed {{time}}',
+  withoutSalary: 'People with no salary on record: {{people}}',
+  total: 'Net in {{currency}} · payslips: {{people}}',
+  net: 'Net pay',
+  editLine: 'Edit pay: {{name}}',
+  ownLine: 'Somebody else edits your own line.',
+  noSalary: 'No salary on record',
+  absences: 'Absences: {{days}}',
+  missingCheckOuts: 'Missing check-outs: {{days}}',
+  unpaidCost: 'Less unpaid days ({{days}})',
+  paidBack: 'Plus days paid back ({{days}})',
+  unpaidHint: 'Each costs a thirtieth of the base pay.',
+  status: {
+    draft: 'Draft',
+    processed: 'Processed',
+  },
+  why: {
+    leave: 'Days of unpaid leave: {{days}} ({{dates}})',
+    notEmployed: 'Days before the hire date or after the last day: {{days}}',
+    noPayableDay: 'No working day is payable, so all 30 count.',
+    carried: 'Unpaid days carried from {{month}}: {{days}}',
+    paidBack: 'Days paid back for {{month}}: {{days}}',
+    edited: 'Edited by HR. Unpaid days on record: {{days}}',
+  },
+  leftOut: {
+    title: 'Left out',
+    hired_later: '{{name}}: hired on {{date}}.',
+    left_earlier: '{{name}}: left on {{date}}.',
+    invite_withdrawn: '{{name}}: the invite was withdrawn.',
+    owes: 'Unpaid days not yet deducted: {{days}}.',
+    isOwed: 'Days not yet paid back: {{days}}.',
+  },
+  fields: {
+    base: 'Base pay',
+    allowances: 'Allowances',
+    deductions: 'Deductions',
+    unpaidDays: 'Unpaid days',
+  },
+  invalid: {
+    not_whole_days: 'Enter a whole number of days.',
+  },
+  errors: {
+    payroll_processed: 'This month is already processed, and cannot be changed.',
+    payroll_outdated: 'People, salaries or unpaid leave have changed. Calculate the draft again.',
+    payroll_empty: 'Nobody was employed in this month.',
+    too_few_unpaid_days: 'Unpaid days cannot be below {{fewest}}.',
+  },
+  notices: {
+    payslip_ready: 'Your payslip for {{month}} is ready',
+  },
+} as const;

@@ -35,6 +35,7 @@ export const leaveForm = z
     const problem = spanProblem(startDate, endDate);
     if (problem) context.addIssue({ code: 'custom', path: ['endDate'], message: problem });
   });
+export type LeaveForm = z.infer<typeof leaveForm>;
 
 export const newLeaveRequest = leaveForm.safeExtend({ orgId: id, id: id.optional() });
 export type NewLeaveRequest = z.infer<typeof newLeaveRequest>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id, month, pageQuery, version } from '../fields';
 import { nonNegativeAmount } from '../money/schemas';
+import { toAsciiDigits } from '../text';
 import { daysInPayMonth } from './pay';
 
 const runStatus = z.enum(['draft', 'processed']);
@@ -84,7 +85,7 @@ export type RunQuery = z.infer<typeof runQuery>;
 
 export const runSeen = z.object({ version: version.optional() });
 
-export const payslipFigures = (currency?: string) =>
+const payslipFigures = (currency?: string) =>
   z.object({
     base: nonNegativeAmount(currency),
     allowances: nonNegativeAmount(currency),
@@ -92,6 +93,16 @@ export const payslipFigures = (currency?: string) =>
     unpaidDays: z.int().min(-daysInPayMonth).max(daysInPayMonth),
   });
 export type PayslipFigures = z.infer<ReturnType<typeof payslipFigures>>;
+
+/** The figures as a person types them. */
+export const payslipForm = (currency: string) => {
+  const figures = payslipFigures(currency);
+  const typedDays = z
+    .string()
+    .overwrite((typed) => toAsciiDigits(typed).trim())
+    .regex(/^-?\d+$/, 'not_whole_days');
+  return figures.extend({ unpaidDays: typedDays.transform(Number).pipe(figures.shape.unpaidDays) });
+};
 
 export const payslipEdit = payslipFigures().partial().extend({ version: version.optional() });
 export type PayslipEdit = z.infer<typeof payslipEdit>;

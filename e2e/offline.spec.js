@@ -19,7 +19,7 @@ const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 /** A manager with Team Tasks open and live, and an owner who acts from elsewhere. */
 async function teamTasks(server, open, ...tasks) {
-  const { orgId, owner, manager, hire } = await server.company(['manager']);
+  const { orgId, owner, manager } = await server.company(['manager']);
   const made = [];
   for (const task of tasks) made.push(await owner.post('/tasks', { workspaceId: orgId, ...task }));
   const page = await open(manager, `/w/${orgId}/team-tasks`);
@@ -27,7 +27,7 @@ async function teamTasks(server, open, ...tasks) {
   for (const { title } of tasks) await expect(card(page, title)).toBeVisible();
   await isKeptOffline(page);
   const onServer = () => owner.list(`/tasks?workspaceId=${orgId}`);
-  return { page, orgId, owner, manager, hire, made, onServer };
+  return { page, orgId, owner, manager, made, onServer };
 }
 
 async function editTask(page, title, name, value) {
@@ -72,7 +72,7 @@ test('with no network the app reloads, opens pages never visited, and keeps its 
   open,
   server,
 }) => {
-  const { page, onServer } = await teamTasks(server, open, { title: 'Count shelf A' });
+  const { page, orgId, onServer } = await teamTasks(server, open, { title: 'Count shelf A' });
   await setOffline(page, true);
   await addTask(page, 'Made offline');
   await page.reload();
@@ -82,6 +82,8 @@ test('with no network the app reloads, opens pages never visited, and keeps its 
 
   await goTo(page, 'Attendance');
   await expect(button(page, 'Check in')).toBeVisible();
+  await page.goto(`/w/${orgId}/team-attendance`);
+  await expect(text(page, 'Test owner')).toBeVisible();
   await setOffline(page, false);
   await expect.poll(onServer).toHaveLength(2);
 

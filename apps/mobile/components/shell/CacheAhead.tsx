@@ -1,5 +1,6 @@
 import { useBooksAhead } from '@/hooks/books/useBooksAtHand';
 import { useOwnAttendance } from '@/hooks/attendance/useClock';
+import { useGridAhead } from '@/hooks/attendance/useDays';
 import { usePeople } from '@/hooks/people/usePeople';
 import { useTasksAhead } from '@/hooks/tasks/useTasksAhead';
 
@@ -8,6 +9,7 @@ export function CacheAhead() {
   usePeople();
   useBooksAhead();
   useOwnAttendance();
+  useGridAhead();
   useTasksAhead();
   return null;
 }

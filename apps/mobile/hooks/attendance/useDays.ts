@@ -13,7 +13,7 @@ import { dateIn } from '@ttpm/domain/zones';
 import { useEffect, useMemo } from 'react';
 import { useOnlineAction } from '@/hooks/data/useOnline';
 import { useServer } from '@/hooks/data/useServer';
-import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { useCan, useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { refresh } from '@/services/cache/refresh';
 import { currentLanguage } from '@/services/language/i18n';
 import { dayAreas } from './paths';
@@ -27,6 +27,14 @@ export function useSheet<Data>(name: string, params: object = {}, follows: Area[
 }
 
 export const useToday = () => dateIn(useServerNow(), useWorkspace().timeZone);
+
+/** Keeps today's grid ready for going offline, for those who may open it. */
+export function useGridAhead(): void {
+  const { id: orgId } = useWorkspace();
+  const params = { date: useToday(), orgId };
+  const enabled = useCan('manageAttendance');
+  useServer({ workspaceId: orgId, path: '/attendance/grid', params, follows: dayAreas, enabled });
+}
 
 export function useGrid(date: string) {
   const { data, ...query } = useSheet<Grid>('grid', { date });

@@ -1,4 +1,5 @@
 import { addDays, firstDayOf } from '@ttpm/domain/calendar';
+import { toAsciiDigits } from '@ttpm/domain/text';
 import { dateIn, wallTime, type Instant } from '@ttpm/domain/zones';
 import { use, useMemo } from 'react';
 import { WorkspaceContext } from '@/hooks/workspaces/useWorkspace';
@@ -18,7 +19,8 @@ function createFormat(locale: string, timeZone: string) {
     const format =
       formats.get(key) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
     formats.set(key, format);
-    return format.format(new Date(date));
+    // Hermes on iOS may ignore the locale's request for Latin digits.
+    return toAsciiDigits(format.format(new Date(date)));
   }
   const today = () => dateIn(Date.now(), timeZone);
   const yearOf = (date: string) =>

@@ -5,6 +5,7 @@ import { initReactI18next } from 'react-i18next';
 import { en } from '@/locales/en';
 import { problemOf, type Problem } from '@/services/api/ApiError';
 import { deviceLanguage } from '@/services/device/about';
+import '@/services/device/plurals';
 import { usePreferences } from '@/stores/preferences';
 
 declare module 'i18next' {

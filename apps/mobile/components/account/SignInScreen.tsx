@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PasskeySignIn } from '@/components/settings/Passkeys';
 import { Logo } from '@/components/shell/Logo';
 import { Button } from '@/components/ui/Button';
+import { FieldScroll } from '@/components/ui/FieldScroll';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { brand, palettes, radius, space } from '@/constants/theme';
@@ -29,7 +30,7 @@ export function SignInScreen() {
     >
       <View style={[styles.disc, { width: 260, top: -80, end: -80 }]} />
       <View style={[styles.disc, { width: 170, bottom: -40, start: -40 }]} />
-      <ScrollView
+      <FieldScroll
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
@@ -71,7 +72,7 @@ export function SignInScreen() {
             onPress={() => usePreferences.setState({ language: otherLanguage })}
           />
         </ColorsContext>
-      </ScrollView>
+      </FieldScroll>
     </KeyboardAvoidingView>
   );
 }

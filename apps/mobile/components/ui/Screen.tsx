@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Capability } from '@ttpm/domain/permissions';
 import { size, space } from '@/constants/theme';
@@ -8,6 +8,7 @@ import { useColors } from '@/hooks/ui/useColors';
 import { useCan, usePages } from '@/hooks/workspaces/useWorkspace';
 import { refreshAll } from '@/services/cache/refresh';
 import { IconButton } from './Button';
+import { FieldScroll } from './FieldScroll';
 import { Column, Row } from './Layout';
 import { NoAccess } from './States';
 import { Text } from './Text';
@@ -77,12 +78,12 @@ export function usePageScroll() {
 /** A page that scrolls as one. For a long list, use `RecordList`. */
 export function Screen({ children, ...title }: TitleProps & { children?: ReactNode }) {
   return (
-    <ScrollView {...usePageScroll()}>
+    <FieldScroll {...usePageScroll()}>
       <Column style={pageWidth}>
         <PageTitle {...title} />
         {children}
       </Column>
-    </ScrollView>
+    </FieldScroll>
   );
 }
 

@@ -2,9 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   Platform,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -14,27 +12,16 @@ import { brand, radius, size, space } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
 import { SlideIn } from './SlideIn';
 import { Button, IconButton } from './Button';
+import { FieldScroll } from './FieldScroll';
+import { Layer, type LayerProps } from './Layer';
 import { Column, Directed, Row } from './Layout';
 import { ErrorNote } from './States';
 import { Text } from './Text';
 
-interface OverlayProps {
-  label: string;
-  onClose: () => void;
-  children: ReactNode;
-}
-
 /** Covers the screen. Escape, Android's back button and a tap outside all close it. */
-export function Overlay({ label, onClose, children }: OverlayProps) {
+export function Overlay({ label, onClose, children }: LayerProps) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <Layer label={label} onClose={onClose}>
       <Directed style={{ backgroundColor: brand.scrim }}>
         <View
           aria-hidden
@@ -44,7 +31,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
         />
         {children}
       </Directed>
-    </Modal>
+    </Layer>
   );
 }
 
@@ -80,13 +67,13 @@ export function Sheet({ title, onClose, children, footer }: Props) {
             </Text>
             <IconButton icon="x" label={t('close')} onPress={onClose} />
           </Row>
-          <ScrollView
+          <FieldScroll
             keyboardShouldPersistTaps="handled"
             style={styles.scroller}
             contentContainerStyle={styles.body}
           >
             {children}
-          </ScrollView>
+          </FieldScroll>
           {footer && (
             <Column gap="sm" style={styles.footer}>
               {footer}

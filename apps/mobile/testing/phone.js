@@ -24,7 +24,7 @@ async function loadApp(url, { storage, keychain }) {
     '@react-native-async-storage/async-storage': { default: storage },
     '@/services/device/about': { deviceName: () => 'Test phone' },
     '@/services/device/ids': { newId: randomUUID },
-    '@/services/device/server': { defaultServerUrl: () => url },
+    '@/services/device/server': { canChooseServer: false, defaultServerUrl: () => url },
     '@/services/device/vault': {
       usesCookie: false,
       vault: {

@@ -1,14 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { SignInOptions, Tokens, User } from '@ttpm/domain/accounts/schemas';
-import { api } from '@/services/api/api';
+import { api, serverUrl } from '@/services/api/api';
 import { problemOf } from '@/services/api/ApiError';
 import { closeCache, openCache } from '@/services/cache/persistence';
 import { deviceName } from '@/services/device/about';
+import { canChooseServer } from '@/services/device/server';
 import { readStoredJson } from '@/services/device/storedJson';
 import { usesCookie, vault } from '@/services/device/vault';
 import { closeHub, openHub } from '@/services/hub/hub';
 import { closeQueue, flushQueue, openQueue } from '@/services/queue/queue';
 import { eraseReminders } from '@/services/reminders/scheduler';
+import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
 
 export const sessionKey = 'session';
@@ -68,6 +70,8 @@ export const beginSession = ({ user, accessToken, refreshToken }: Tokens) =>
   inTurn(async () => {
     useSession.setState({ user: undefined });
     await closing;
+    // A later build may name another server, which must never be sent this one's tokens.
+    if (canChooseServer) usePreferences.setState({ serverUrl: serverUrl() });
     await vault.write(refreshToken);
     await AsyncStorage.removeItem(signOutOwedKey);
     await AsyncStorage.setItem(sessionKey, JSON.stringify(user));

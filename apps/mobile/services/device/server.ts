@@ -6,7 +6,6 @@ export const canChooseServer = true;
 export function defaultServerUrl(): string {
   const devHost = Constants.expoConfig?.hostUri?.split(':')[0];
   const devPort = process.env.EXPO_PUBLIC_DEV_API_PORT;
-  return (
-    process.env.EXPO_PUBLIC_SERVER_URL ?? (devHost && devPort ? `http://${devHost}:${devPort}` : '')
-  );
+  const builtIn = process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '');
+  return builtIn || (devHost && devPort ? `http://${devHost}:${devPort}` : '');
 }

@@ -6,29 +6,35 @@ import { expoEnv, install, root } from './lib/prepare.js';
 
 await install();
 
-const { PORT = '3000', EXPO_PORT = '8081' } = process.env;
+const { HOST = '0.0.0.0', PORT = '3000', EXPO_PORT = '8081' } = process.env;
+const isLocalOnly = ['127.0.0.1', 'localhost'].includes(HOST);
 const lanAddresses = Object.values(networkInterfaces())
   .flat()
-  .filter(({ family, internal }) => family === 'IPv4' && !internal)
+  .filter(({ family, internal }) => family === 'IPv4' && !internal && !isLocalOnly)
   .map(({ address }) => address);
 const webOrigins = ['localhost', ...lanAddresses].map((host) => `http://${host}:${EXPO_PORT}`);
 
-const api = spawn('npx tsx watch --clear-screen=false apps/api/src/main.ts', {
+/** With no shell or npx in between, so that a signal reaches the tool itself. */
+const start = (tool, args, options) =>
+  spawn(process.execPath, [join(root, 'node_modules', tool), ...args], options);
+
+const api = start('tsx/dist/cli.mjs', ['watch', '--clear-screen=false', 'apps/api/src/main.ts'], {
   cwd: root,
-  shell: true,
   stdio: ['ignore', 'inherit', 'inherit'],
-  env: {
-    HOST: '0.0.0.0',
-    PUBLIC_URL: webOrigins[0],
-    CORS_ORIGINS: webOrigins.join(),
-    ...process.env,
-    PORT,
-  },
+  env: { PUBLIC_URL: webOrigins[0], CORS_ORIGINS: webOrigins.join(), ...process.env, HOST, PORT },
 });
-const expo = spawn(`npx expo start --lan --port ${EXPO_PORT}`, {
+const reach = isLocalOnly ? '--localhost' : '--lan';
+const expo = start('expo/bin/cli', ['start', reach, '--port', EXPO_PORT], {
   cwd: join(root, 'apps/mobile'),
-  shell: true,
   stdio: 'inherit',
   env: { ...expoEnv, ...process.env, EXPO_PUBLIC_DEV_API_PORT: PORT },
 });
-expo.once('exit', () => api.kill());
+
+const stopBoth = () => [api, expo].forEach((child) => child.kill());
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stopBoth);
+for (const child of [api, expo]) {
+  child.once('exit', (code) => {
+    if (!child.killed) process.exitCode = code ?? 1;
+    stopBoth();
+  });
+}

@@ -11,6 +11,7 @@ const checks = [
   'test:postgres',
   'test:sync',
   'test:app',
+  'export:phones',
   'test:browser',
 ];
 

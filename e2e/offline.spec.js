@@ -102,10 +102,8 @@ test('a browser with no service worker still reaches unvisited pages offline', a
   const { orgId, owner } = await server.company([]);
   const page = await open(owner, '/health');
   await page.addInitScript(() => delete Navigator.prototype.serviceWorker);
-  const files = await (await page.request.get('/app-files.json')).json();
-  const lastFile = page.waitForResponse((reply) => reply.url().endsWith(files.at(-1)));
   await page.goto(`/w/${orgId}`);
-  await lastFile;
+  await expect(text(page, /^Live$/)).toBeVisible();
   await setOffline(page, true);
   await goTo(page, 'Attendance');
   await expect(button(page, 'Check in')).toBeVisible();

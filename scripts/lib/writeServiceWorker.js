@@ -6,7 +6,7 @@ import { join, sep } from 'node:path';
 const isNeeded = (file) =>
   /^\/(_expo\/static|assets)\/.*\.(js|css|ttf|png)$/.test(file) && !file.includes('/expo-router/');
 
-/** Writes the worker that keeps one web build available offline, and the list of its files. */
+/** Writes the worker that keeps one web build available offline. */
 export function writeServiceWorker(webRoot) {
   const files = readdirSync(webRoot, { recursive: true })
     .map((file) => `/${file.replaceAll(sep, '/')}`)
@@ -15,7 +15,6 @@ export function writeServiceWorker(webRoot) {
   const page = readFileSync(join(webRoot, 'index.html'), 'utf8');
   const name = createHash('sha256').update(files.join()).update(page).digest('hex').slice(0, 16);
   const worker = readFileSync(join(import.meta.dirname, 'serviceWorker.js'), 'utf8');
-  writeFileSync(join(webRoot, 'app-files.json'), JSON.stringify(files));
   writeFileSync(
     join(webRoot, 'service-worker.js'),
     `const release = ${JSON.stringify({ name, files, page })};\n${worker}`,

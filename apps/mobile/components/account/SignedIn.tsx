@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { KeepReminders } from '@/components/reminders/KeepReminders';
 import { useKeepTimeZone, UserContext } from '@/hooks/account/useAccount';
 import { useSession } from '@/stores/session';
@@ -12,11 +12,12 @@ function Background() {
 
 export function SignedIn({ children }: { children: ReactNode }) {
   const user = useSession((session) => session.user);
+  const isDrawn = useDeferredValue(true, false);
   if (!user) return <Redirect href="/sign-in" />;
   return (
     <UserContext key={user.id} value={user}>
       {children}
-      <Background />
+      {isDrawn && <Background />}
     </UserContext>
   );
 }

@@ -6,6 +6,7 @@ const checks = [
   'format:check',
   'lint',
   'types',
+  'unused',
   'test:domain',
   'test:api',
   'test:postgres',

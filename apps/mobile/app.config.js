@@ -35,7 +35,7 @@ module.exports = ({ config }) => {
   const links = server.startsWith('https://') ? linksTo(new URL(server).hostname) : {};
   const allowsPlainHttp = server.startsWith('http://') || process.env.ALLOW_PLAIN_HTTP === '1';
   const infoPlist = {
-    ...config.ios.infoPlist,
+    ...config.ios?.infoPlist,
     NSAppTransportSecurity: {
       NSAllowsArbitraryLoads: false,
       NSAllowsLocalNetworking: allowsPlainHttp,

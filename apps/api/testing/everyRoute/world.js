@@ -1,7 +1,7 @@
 import { makePasskey, registerPasskey } from '../authenticator';
 
 /** Monday morning in Baghdad. The records below lie around it. */
-export const now = '2027-03-15T06:00:00Z';
+const now = '2027-03-15T06:00:00Z';
 
 export const onePixelPng =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';

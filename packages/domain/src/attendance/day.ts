@@ -37,7 +37,7 @@ export function timeOffOn(
 }
 
 /** Nothing for a voided record, whose day reads as if it had none. */
-export function stateOfRecord(record: Figures, now: string): DayState | undefined {
+function stateOfRecord(record: Figures, now: string): DayState | undefined {
   if (record.minutes !== null) return 'checked_out';
   if (record.openUntil === null) return undefined;
   return isRunning(record, now) ? 'working' : 'missing_check_out';

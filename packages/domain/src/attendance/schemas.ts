@@ -58,7 +58,7 @@ export type CorrectionRequest = z.infer<typeof requestSchema>;
 export const tapAnswer = z.union([recordSchema, z.object({ request: requestSchema })]);
 export type TapAnswer = z.infer<typeof tapAnswer>;
 
-export const historyEntrySchema = z.object({
+const historyEntrySchema = z.object({
   id: z.string(),
   kind: z.enum(['corrected', 'approved', 'confirmed']),
   byName: z.string(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, pageOf } from '../fields';
 
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
   id: z.string(),
   /** Names the sentence that the app shows, such as `task_assigned`. */
   kind: z.string(),

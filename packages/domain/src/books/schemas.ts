@@ -17,7 +17,7 @@ import { decimalField, positiveAmount } from '../money/schemas';
 import { mostCashFlowMonths } from './cashFlow';
 import { readRate } from './rates';
 
-export const kind = z.enum(['income', 'expense']);
+const kind = z.enum(['income', 'expense']);
 export type Kind = z.infer<typeof kind>;
 
 const rate = decimalField(readRate);

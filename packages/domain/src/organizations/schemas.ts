@@ -61,7 +61,7 @@ export const workspaceSchema = z.object({
 });
 export type Workspace = z.infer<typeof workspaceSchema>;
 
-export const grantableRole = z.enum(roles).exclude(['owner']);
+const grantableRole = z.enum(roles).exclude(['owner']);
 
 export const newInvite = z.object({
   orgId: id,

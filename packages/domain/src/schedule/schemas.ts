@@ -4,7 +4,7 @@ import { date, id, requiredText, version, weekdays } from '../fields';
 import { toAsciiDigits } from '../text';
 
 /** A shift's times are `HH:MM` in the organization's zone. An end before the start is next day's. */
-export const shiftHoursSchema = z.object({
+const shiftHoursSchema = z.object({
   start: z.string(),
   end: z.string(),
   graceMinutes: z.number(),
@@ -33,7 +33,7 @@ export const workCalendarQuery = z
     error: 'range_too_long:1100',
   });
 
-export const timeOfDay = z
+const timeOfDay = z
   .string()
   .max(20)
   .overwrite((typed) => toAsciiDigits(typed).trim().replace(/^\d:/, '0$&'))

@@ -1,0 +1,16 @@
+// Finds unused files, exports and dependencies. Listed here is what no import leads to.
+export default {
+  // The fault checks call it on Linux.
+  ignoreBinaries: ['prlimit'],
+  workspaces: {
+    '.': {
+      entry: ['scripts/*.js', 'bench/*.js'],
+      // The server's bundle leaves this native module out, so the package has to install it.
+      ignoreDependencies: ['better-sqlite3'],
+    },
+    'apps/api': { entry: ['src/main.ts', 'demo/page/page.js'] },
+    // Metro picks a twin by its platform's name.
+    'apps/mobile': { entry: ['app/**/*.tsx', '**/*.{web,ios}.{ts,tsx}'] },
+    'packages/domain': { includeEntryExports: true },
+  },
+};

@@ -6,6 +6,7 @@ import { startJobs } from '../jobs/schedule';
 import { createMailer } from '../mail/mailer';
 import { prepareServices } from '../services';
 import { blameSetting, type Settings } from '../settings';
+import { keepHeapSmall } from './heap';
 
 /** How long a shutdown waits for requests in flight. */
 const graceMs = 25_000;
@@ -18,6 +19,7 @@ async function checkBackupFolder(folder: string) {
 
 /** Serves until the process is told to stop. */
 export async function serve(settings: Settings, database: Database, webRoot?: string) {
+  keepHeapSmall();
   await checkBackupFolder(settings.backupDir).catch(blameSetting('BACKUP_DIR'));
   const mailer = await createMailer(settings);
   const services = await prepareServices({ settings, database, mailer, clock: Date.now });

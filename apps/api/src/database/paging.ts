@@ -2,6 +2,8 @@ import { text, type Page, type PageQuery } from '@ttpm/domain/fields';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { malformed } from '../http/errors';
+import { compiled } from './compiled';
+import type { Sql } from './database';
 
 const cursorValues = z.array(z.string().refine((value) => text(1000).safeParse(value).success));
 
@@ -20,25 +22,30 @@ type TextField<Row> = { [Key in keyof Row]: Row[Key] extends string ? Key : neve
 /** Text columns that together are unique. Each is selected, as `name` or as `table.name`. */
 type Order<Row> = (`${string}.${TextField<Row> & string}` | (TextField<Row> & string))[];
 
-/** One page by keyset, so that a deep page costs what the first does. */
-export async function readPage<Schema, From extends keyof Schema, Row>(
+type Direction = 'asc' | 'desc';
+
+/** One row more than the page holds shows whether another page follows. */
+const boundsOf = ({ limit, cursor }: PageQuery, order: string[]) => ({
+  most: limit + 1,
+  after: cursor ? readCursor(cursor, order.length) : undefined,
+});
+type Bounds = ReturnType<typeof boundsOf>;
+
+function within<Schema, From extends keyof Schema, Row>(
   rows: SelectQueryBuilder<Schema, From, Row>,
-  { limit, cursor }: PageQuery,
-  order: NoInfer<Order<Row>>,
-  direction: 'asc' | 'desc' = 'asc',
-): Promise<Page<Row>> {
+  { most, after }: Bounds,
+  order: string[],
+  direction: Direction,
+) {
   const columns = order.map((column) => sql.ref(column));
-  let query = rows.limit(limit + 1);
+  let query = rows.limit(most);
   for (const column of columns) query = query.orderBy(column, direction);
-  if (cursor) {
-    const values = sql.join(readCursor(cursor, order.length));
-    query = query.where(
-      sql`(${sql.join(columns)})`,
-      direction === 'asc' ? '>' : '<',
-      sql`(${values})`,
-    );
-  }
-  const found = (await query.execute()) as Row[];
+  if (!after) return query;
+  const beyond = direction === 'asc' ? '>' : '<';
+  return query.where(sql`(${sql.join(columns)})`, beyond, sql`(${sql.join(after)})`);
+}
+
+function toPage<Row>(found: Row[], limit: number, order: string[]): Page<Row> {
   const last = found.length > limit ? found[limit - 1] : undefined;
   if (!last) return { items: found, nextCursor: null };
   const position = order.map((column) => last[column.replace(/.*\./, '') as keyof Row]);
@@ -46,6 +53,29 @@ export async function readPage<Schema, From extends keyof Schema, Row>(
     items: found.slice(0, limit),
     nextCursor: Buffer.from(JSON.stringify(position)).toString('base64url'),
   };
+}
+
+/** One page by keyset, so that a deep page costs what the first does. */
+export async function readPage<Schema, From extends keyof Schema, Row>(
+  rows: SelectQueryBuilder<Schema, From, Row>,
+  paging: PageQuery,
+  order: NoInfer<Order<Row>>,
+  direction: Direction = 'asc',
+): Promise<Page<Row>> {
+  const found = await within(rows, boundsOf(paging, order), order, direction).execute();
+  return toPage(found as Row[], paging.limit, order);
+}
+
+/** `readPage` for the busiest lists. `select` keeps to the rules of `compiled`. */
+export function compiledPage<Values, Schema, From extends keyof Schema, Row>(
+  select: (db: Sql, values: Values) => SelectQueryBuilder<Schema, From, Row>,
+  order: NoInfer<Order<Row>>,
+) {
+  const find = compiled((db, [values, bounds]: [Values, Bounds]) =>
+    within(select(db, values), bounds, order, 'asc'),
+  );
+  return async (db: Sql, values: Values, paging: PageQuery): Promise<Page<Row>> =>
+    toPage((await find(db, [values, boundsOf(paging, order)])) as Row[], paging.limit, order);
 }
 
 export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> {

@@ -1,9 +1,9 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import type { Signal } from '../hub/signals';
 import type { Database, Sql, Write } from './database';
 import { backupParts } from './sqliteBackups';
+import { statementCache } from './sqliteStatements';
 import type { Tables } from './tables';
 
 /** Bounds how long one commit holds the event loop. */
@@ -21,12 +21,10 @@ export function openSqlite(file: string): Database {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Otherwise each savepoint copies the pages that it changes to a temporary file.
+  connection.pragma('temp_store = MEMORY');
 
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 500,
-    memoMethod: (sql) => connection.prepare(sql),
-  });
-  const prepare = (sql: string) => statements.memo(sql);
+  const prepare = statementCache(connection);
   const db = new Kysely<Tables>({
     dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }),
   });
@@ -35,7 +33,7 @@ export function openSqlite(file: string): Database {
 
   async function runInSavepoint(held: Sql, write: WaitingWrite, committed: Signal[]) {
     const signals: Signal[] = [];
-    prepare('savepoint write').run();
+    prepare('savepoint write').run([]);
     try {
       const confirm = await write.run(held, signals);
       for (const signal of signals) committed.push(signal);
@@ -43,10 +41,10 @@ export function openSqlite(file: string): Database {
     } catch (error) {
       // A full disk rolls the whole transaction back, and with it the other writes.
       if (!connection.inTransaction) throw error;
-      prepare('rollback to write').run();
+      prepare('rollback to write').run([]);
       return () => write.fail(error);
     } finally {
-      if (connection.inTransaction) prepare('release write').run();
+      if (connection.inTransaction) prepare('release write').run([]);
     }
   }
 
@@ -54,11 +52,11 @@ export function openSqlite(file: string): Database {
     const signals: Signal[] = [];
     const answers: (() => void)[] = [];
     try {
-      prepare('begin immediate').run();
+      prepare('begin immediate').run([]);
       for (const write of writes) answers.push(await runInSavepoint(held, write, signals));
-      prepare('commit').run();
+      prepare('commit').run([]);
     } catch (error) {
-      if (connection.inTransaction) prepare('rollback').run();
+      if (connection.inTransaction) prepare('rollback').run([]);
       for (const write of writes) write.fail(error);
       return;
     }

@@ -1,6 +1,7 @@
 import type { Workspace } from '@ttpm/domain/organizations/schemas';
 import { can, type Capability } from '@ttpm/domain/permissions';
 import type { Caller } from '../accounts/signer';
+import { compiled } from '../database/compiled';
 import type { Sql } from '../database/database';
 import { forbidden, notSignedIn } from './errors';
 
@@ -14,6 +15,23 @@ export interface Actor
   name: string;
 }
 
+const findStanding = compiled(
+  (db, { sessionId, workspaceId }: { sessionId: string; workspaceId: string }) =>
+    db
+      .selectFrom('sessions')
+      .leftJoin('workspaces', (join) => join.on('workspaces.id', '=', workspaceId))
+      .leftJoin('memberships', (join) =>
+        join
+          .onRef('memberships.userId', '=', 'sessions.userId')
+          .on('memberships.orgId', '=', workspaceId)
+          .on('memberships.status', '=', 'active'),
+      )
+      .leftJoin('employees', 'employees.membershipId', 'memberships.id')
+      .select(['role', 'timeZone', 'localCurrency', 'weekend'])
+      .select(['employees.id as employeeId', 'employees.name'])
+      .where('sessions.id', '=', sessionId),
+);
+
 /** Reads the session and the membership afresh, so revoking either takes effect at once. */
 export async function admit(
   db: Sql,
@@ -21,20 +39,7 @@ export async function admit(
   workspaceId: string,
   capability: Capability,
 ): Promise<Actor> {
-  const found = await db
-    .selectFrom('sessions')
-    .leftJoin('workspaces', (join) => join.on('workspaces.id', '=', workspaceId))
-    .leftJoin('memberships', (join) =>
-      join
-        .onRef('memberships.userId', '=', 'sessions.userId')
-        .on('memberships.orgId', '=', workspaceId)
-        .on('memberships.status', '=', 'active'),
-    )
-    .leftJoin('employees', 'employees.membershipId', 'memberships.id')
-    .select(['role', 'timeZone', 'localCurrency', 'weekend'])
-    .select(['employees.id as employeeId', 'employees.name'])
-    .where('sessions.id', '=', caller.sessionId)
-    .executeTakeFirst();
+  const [found] = await findStanding(db, { sessionId: caller.sessionId, workspaceId });
   if (!found) throw notSignedIn();
 
   const { employeeId, name, timeZone, localCurrency, weekend } = found;

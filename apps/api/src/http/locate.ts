@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Caller } from '../accounts/signer';
+import { compiled } from '../database/compiled';
 import type { Sql } from '../database/database';
 import type { Tables } from '../database/tables';
 
@@ -22,10 +23,11 @@ export function byRecord(
   table: keyof Tables,
   column: 'orgId' | 'workspaceId' = 'orgId',
 ): Locate<{ id: string }> {
-  return async ({ id }, db) => {
-    const { rows } = await sql<{ workspaceId: string }>`
-      select ${sql.ref(column)} as "workspaceId" from ${sql.table(table)} where id = ${id}
-    `.execute(db);
-    return rows[0]?.workspaceId;
-  };
+  const findWorkspace = compiled((db, id: string) =>
+    db
+      .selectFrom(sql.table(table).as('record'))
+      .select(sql.ref<string>(column).as('workspaceId'))
+      .where(sql.ref('id'), '=', id),
+  );
+  return async ({ id }, db) => (await findWorkspace(db, id))[0]?.workspaceId;
 }

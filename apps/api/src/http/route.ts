@@ -47,7 +47,11 @@ function inputOf<Input>({ method, params, query, body }: FastifyRequest): Input 
   return { ...((takesBody(method) ? body : query) as object), ...(params as object) } as Input;
 }
 
-const toJson = (schema: z.ZodType, answer: unknown) => JSON.stringify(schema.parse(answer));
+/** Compiles the schema when its route first answers, which keeps the start quick. */
+function jsonWriter(schema: z.ZodType) {
+  let filter: z.ZodType | undefined;
+  return (answer: unknown) => JSON.stringify((filter ??= z.compile(schema)).parse(answer));
+}
 
 function callerOf({ caller }: FastifyRequest): Caller {
   if (!caller) throw notSignedIn();
@@ -69,6 +73,7 @@ function repeatableOf({ headers, method, routeOptions, params }: FastifyRequest)
 export function query<Params, Input, Reply>(
   route: Guarded<Params, Input, Reply, ReadContext>,
 ): Route {
+  const toJson = jsonWriter(route.reply);
   return {
     ...route,
     method: 'GET',
@@ -79,7 +84,7 @@ export function query<Params, Input, Reply>(
       if (!workspaceId) throw notFound();
       const actor = await admit(db, caller, workspaceId, route.needs);
       const now = new Date(clock()).toISOString();
-      return toJson(route.reply, await route.run({ db, actor, now }, input, settings));
+      return toJson(await route.run({ db, actor, now }, input, settings));
     },
   };
 }
@@ -94,6 +99,7 @@ export function command<Params, Input, Reply>(
     endsWorkspace?: true;
   },
 ): Route {
+  const toJson = jsonWriter(route.reply);
   return {
     ...route,
     handle(services, request) {
@@ -105,8 +111,7 @@ export function command<Params, Input, Reply>(
         repeatable: route.endsWorkspace ? undefined : repeatableOf(request),
         locate: (db) => route.workspace(input, db, caller),
         recheck: async (context) => route.recheck?.(context, input),
-        run: async (context) =>
-          toJson(route.reply, await route.run(context, input, services.settings)),
+        run: async (context) => toJson(await route.run(context, input, services.settings)),
       });
     },
   };
@@ -124,12 +129,13 @@ export function publicRoute<Params, Input, Reply>(
     run(context: PublicContext, input: NoInfer<Params & Input>): Promise<NoInfer<Reply>>;
   },
 ): Route {
+  const toJson = jsonWriter(route.reply);
   return {
     ...route,
     needs: 'public',
     async handle(services, request, reply) {
       const answer = await route.run({ ...services, request, reply }, inputOf(request));
-      return toJson(route.reply, answer);
+      return toJson(answer);
     },
   };
 }

@@ -2,7 +2,9 @@ import type { Capability } from '@ttpm/domain/permissions';
 import { Refusal } from '@ttpm/domain/refusal';
 import { sql } from 'kysely';
 import type { Caller } from '../accounts/signer';
+import { compiled } from '../database/compiled';
 import type { Sql } from '../database/database';
+import type { Tables } from '../database/tables';
 import type { Services } from '../services';
 import { admit } from './actor';
 import type { ReadContext, WriteContext } from './context';
@@ -20,23 +22,31 @@ export interface WriteRequest {
 }
 
 /** Lines up a workspace's writes: on PostgreSQL the next one waits here until this one ends. */
-export async function lockWorkspace(db: Sql, workspaceId: string): Promise<void> {
-  await db
+export const lockWorkspace = compiled((db, workspaceId: string) =>
+  db
     .updateTable('workspaces')
     .set({ revision: sql`revision + 1` })
-    .where('id', '=', workspaceId)
-    .execute();
-}
+    .where('id', '=', workspaceId),
+);
+
+type StoredReply = Tables['storedReplies'];
+
+const storeReply = compiled((db, reply: StoredReply) =>
+  db.insertInto('storedReplies').values(reply),
+);
+
+const findReplies = compiled(
+  (db, { userId, key, route }: Pick<StoredReply, 'userId' | 'key' | 'route'>) =>
+    db
+      .selectFrom('storedReplies')
+      .select(['workspaceId', 'body'])
+      .where('userId', '=', userId)
+      .where('key', '=', key)
+      .where('route', '=', route),
+);
 
 async function findStoredReply(db: Sql, { caller, repeatable }: WriteRequest) {
-  if (!repeatable) return undefined;
-  return db
-    .selectFrom('storedReplies')
-    .select(['workspaceId', 'body'])
-    .where('userId', '=', caller.userId)
-    .where('key', '=', repeatable.key)
-    .where('route', '=', repeatable.route)
-    .executeTakeFirst();
+  return repeatable && (await findReplies(db, { ...repeatable, userId: caller.userId }))[0];
 }
 
 /** The one way in which a signed-in caller changes anything. Returns the answer as JSON. */
@@ -65,10 +75,13 @@ export async function runWrite(services: Services, request: WriteRequest): Promi
 
     const body = await request.run({ db, actor, now, signals, afterCommit });
     if (repeatable) {
-      await db
-        .insertInto('storedReplies')
-        .values({ ...repeatable, userId: caller.userId, workspaceId, body, createdAt: now })
-        .execute();
+      await storeReply(db, {
+        ...repeatable,
+        userId: caller.userId,
+        workspaceId,
+        body,
+        createdAt: now,
+      });
     }
     return body;
   });

@@ -1,6 +1,8 @@
 import { countShifts } from '@ttpm/domain/projects/progress';
 import type { Task } from '@ttpm/domain/tasks/schemas';
 import { dateIn } from '@ttpm/domain/zones';
+import { compiled } from '../database/compiled';
+import type { Tables } from '../database/tables';
 import type { WriteContext } from '../http/context';
 
 // A project's counts are kept as its tasks change, so that listing projects reads no tasks for them.
@@ -26,6 +28,29 @@ export async function recountPeople({ db, actor }: WriteContext, projectId: stri
     .execute();
 }
 
+type Shift = { projectId: string } & Pick<Tables['projects'], 'total' | 'done' | 'inProgress'>;
+
+const shiftCounts = compiled((db, shift: Shift) =>
+  db
+    .updateTable('projects')
+    .set((column) => ({
+      total: column('total', '+', shift.total),
+      done: column('done', '+', shift.done),
+      inProgress: column('inProgress', '+', shift.inProgress),
+    }))
+    .where('id', '=', shift.projectId)
+    .returning(['total', 'done']),
+);
+
+const recordDay = compiled((db, day: Tables['projectDays']) =>
+  db
+    .insertInto('projectDays')
+    .values(day)
+    .onConflict((known) =>
+      known.columns(['projectId', 'date']).doUpdateSet({ total: day.total, done: day.done }),
+    ),
+);
+
 /** Call once the task's row is written. Creation has no before, and deletion no after. */
 export async function countTaskChange(
   context: WriteContext,
@@ -39,21 +64,8 @@ export async function countTaskChange(
       await recountPeople(context, projectId);
     }
     if (Object.values(shift).every((step) => step === 0)) continue;
-    const counts = await db
-      .updateTable('projects')
-      .set((column) => ({
-        total: column('total', '+', shift.total),
-        done: column('done', '+', shift.done),
-        inProgress: column('inProgress', '+', shift.inProgress),
-      }))
-      .where('id', '=', projectId)
-      .returning(['total', 'done'])
-      .executeTakeFirstOrThrow();
-    if (shift.total === 0 && shift.done === 0) continue;
-    await db
-      .insertInto('projectDays')
-      .values({ ...counts, projectId, date: dateIn(now, actor.timeZone) })
-      .onConflict((day) => day.columns(['projectId', 'date']).doUpdateSet(counts))
-      .execute();
+    const [counts] = await shiftCounts(db, { projectId, ...shift });
+    if (!counts || (shift.total === 0 && shift.done === 0)) continue;
+    await recordDay(db, { ...counts, projectId, date: dateIn(now, actor.timeZone) });
   }
 }

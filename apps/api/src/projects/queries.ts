@@ -5,7 +5,8 @@ import type { Project, ProjectDay } from '@ttpm/domain/projects/schemas';
 import { firstUndatedUrgency, urgencyDueAt } from '@ttpm/domain/tasks/listing';
 import { dateIn } from '@ttpm/domain/zones';
 import type { ExpressionBuilder } from 'kysely';
-import { mapPage, readPage } from '../database/paging';
+import type { Sql } from '../database/database';
+import { compiledPage, mapPage } from '../database/paging';
 import type { Tables } from '../database/tables';
 import type { ReadContext } from '../http/context';
 import { notFound } from '../http/errors';
@@ -17,27 +18,33 @@ const countedTasks = (project: ExpressionBuilder<Tables, 'projects'>) =>
     .whereRef('tasks.workspaceId', '=', 'projects.orgId')
     .where('tasks.archived', '=', 0);
 
+const scopeOf = ({ actor, now }: ReadContext) => ({
+  orgId: actor.workspaceId,
+  urgencyNow: urgencyDueAt(now),
+});
+type Scope = ReturnType<typeof scopeOf>;
+
 /** What depends on the clock can't be kept, and comes from two short ranges of an index. */
-function selectProjects({ db, actor, now }: ReadContext) {
+function selectProjects(db: Sql, { orgId, urgencyNow }: Scope) {
   return db
     .selectFrom('projects')
     .selectAll()
     .select((project) => [
       countedTasks(project)
-        .where('urgency', '<', urgencyDueAt(now))
+        .where('urgency', '<', urgencyNow)
         .select(({ fn }) => fn.countAll<number>().as('count'))
         .$asScalar()
         .$notNull()
         .as('overdue'),
       countedTasks(project)
-        .where('urgency', '>=', urgencyDueAt(now))
+        .where('urgency', '>=', urgencyNow)
         .where('urgency', '<', firstUndatedUrgency)
         .orderBy('urgency')
         .limit(1)
         .select('dueAt')
         .as('nextDueAt'),
     ])
-    .where('orgId', '=', actor.workspaceId);
+    .where('orgId', '=', orgId);
 }
 
 function toProject(row: Tables['projects'] & Pick<Project, 'overdue' | 'nextDueAt'>): Project {
@@ -51,17 +58,26 @@ function toProject(row: Tables['projects'] & Pick<Project, 'overdue' | 'nextDueA
 
 export async function readProject(context: ReadContext, { id }: { id: string }): Promise<Project> {
   return toProject(
-    await selectProjects(context).where('id', '=', id).executeTakeFirstOrThrow(notFound),
+    await selectProjects(context.db, scopeOf(context))
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(notFound),
   );
 }
+
+const readListed = compiledPage(
+  (db: Sql, { archived, ...scope }: Scope & { archived?: boolean }) => {
+    const rows = selectProjects(db, scope);
+    return archived === undefined ? rows : rows.where('archived', '=', Number(archived));
+  },
+  ['name', 'id'],
+);
 
 export async function listProjects(
   context: ReadContext,
   { archived, ...paging }: PageQuery & { archived?: boolean },
 ): Promise<Page<Project>> {
-  let rows = selectProjects(context);
-  if (archived !== undefined) rows = rows.where('archived', '=', Number(archived));
-  return mapPage(await readPage(rows, paging, ['name', 'id']), toProject);
+  const page = await readListed(context.db, { ...scopeOf(context), archived }, paging);
+  return mapPage(page, toProject);
 }
 
 /** Daily counts up to today, from no earlier than the day before the project began. */

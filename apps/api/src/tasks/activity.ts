@@ -1,14 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@ttpm/domain/fields';
 import type { Activity, Task } from '@ttpm/domain/tasks/schemas';
+import { compiled } from '../database/compiled';
 import { mapPage, readPage } from '../database/paging';
 import type { ReadContext, WriteContext } from '../http/context';
+import type { TaskTables } from './tables';
 
 type Entry = { task: Task } & Pick<Activity, 'kind'> &
   Partial<Pick<Activity, 'id' | 'text' | 'changes'>>;
 
 /** Keeps one statement under both databases' limits on parameters. */
 const mostRowsPerInsert = 1000;
+
+const insertOne = compiled((db, row: TaskTables['taskActivity']) =>
+  db.insertInto('taskActivity').values(row),
+);
 
 /** Adds to the feeds of team tasks. Personal tasks have none. */
 export async function recordActivity(
@@ -29,6 +35,7 @@ export async function recordActivity(
     position: `${now}${String(task.version).padStart(10, '0')}${Number(kind === 'comment')}`,
     createdAt: now,
   }));
+  if (rows.length === 1 && rows[0]) return void (await insertOne(db, rows[0]));
   while (rows.length > 0) {
     await db.insertInto('taskActivity').values(rows.splice(0, mostRowsPerInsert)).execute();
   }

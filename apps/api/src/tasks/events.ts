@@ -1,6 +1,7 @@
 import { can } from '@ttpm/domain/permissions';
 import { taskSchema, type Task } from '@ttpm/domain/tasks/schemas';
 import { notify } from '../bell/notify';
+import { compiled } from '../database/compiled';
 import { publish, type WriteContext } from '../http/context';
 import type { Audience } from '../hub/signals';
 import type { StoredTask } from './queries';
@@ -20,6 +21,15 @@ export function publishTask(context: WriteContext, before: Task | undefined, tas
 
 type TaskNotice = 'task_assigned' | 'task_deadline_moved' | 'task_commented' | 'task_finished';
 
+const findRoles = compiled((db, employeeIds: string[]) =>
+  db
+    .selectFrom('employees')
+    .innerJoin('memberships', 'memberships.id', 'employees.membershipId')
+    .select(['employees.id', 'role'])
+    .where('employees.id', 'in', employeeIds)
+    .where('status', '!=', 'removed'),
+);
+
 /** Rings the bells of those who may still read the task, since a notice shows its title. */
 export async function notifyReaders(
   context: WriteContext,
@@ -29,13 +39,7 @@ export async function notifyReaders(
 ): Promise<void> {
   const others = employeeIds.flatMap((id) => (id && id !== context.actor.employeeId ? [id] : []));
   if (others.length === 0) return;
-  const people = await context.db
-    .selectFrom('employees')
-    .innerJoin('memberships', 'memberships.id', 'employees.membershipId')
-    .select(['employees.id', 'role'])
-    .where('employees.id', 'in', others)
-    .where('status', '!=', 'removed')
-    .execute();
+  const people = await findRoles(context.db, others);
   const readers = people.filter(
     ({ id, role }) => id === task.assigneeId || can(role, 'manageTasks'),
   );

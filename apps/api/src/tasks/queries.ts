@@ -4,7 +4,9 @@ import { firstDoneUrgency, urgencyDueAt } from '@ttpm/domain/tasks/listing';
 import type { Task, TaskFilter } from '@ttpm/domain/tasks/schemas';
 import { foldForSearch } from '@ttpm/domain/text';
 import { sql } from 'kysely';
-import { mapPage, readPage } from '../database/paging';
+import { compiled } from '../database/compiled';
+import type { Sql } from '../database/database';
+import { compiledPage, mapPage } from '../database/paging';
 import { ownEmployeeId } from '../http/actor';
 import type { ReadContext } from '../http/context';
 import { forbidden, notFound } from '../http/errors';
@@ -37,21 +39,28 @@ const storedColumns = [
   'successorId',
 ] as const;
 
-export function selectTasks({ db, actor }: ReadContext) {
+export function selectTasks(db: Sql, workspaceId: string) {
   return db
     .selectFrom('tasks')
     .leftJoin('projects', 'projects.id', 'tasks.projectId')
     .leftJoin('employees', 'employees.id', 'tasks.assigneeId')
     .select(storedColumns)
-    .where('workspaceId', '=', actor.workspaceId);
+    .where('workspaceId', '=', workspaceId);
 }
 
 export function toTask(row: Omit<StoredTask, 'archived'> & { archived: number }): StoredTask {
   return { ...row, archived: row.archived === 1 };
 }
 
-export async function findTask(context: ReadContext, id: string): Promise<StoredTask | undefined> {
-  const row = await selectTasks(context).where('tasks.id', '=', id).executeTakeFirst();
+const findRows = compiled((db, { workspaceId, id }: Pick<Task, 'workspaceId' | 'id'>) =>
+  selectTasks(db, workspaceId).where('tasks.id', '=', id),
+);
+
+export async function findTask(
+  { db, actor }: ReadContext,
+  id: string,
+): Promise<StoredTask | undefined> {
+  const [row] = await findRows(db, { workspaceId: actor.workspaceId, id });
   return row && toTask(row);
 }
 
@@ -69,27 +78,51 @@ export async function recheckTask(context: ReadContext, input: { id: string }): 
   if (!can(context.actor.role, 'manageTasks')) await readTask(context, input);
 }
 
-export async function listTasks(
-  context: ReadContext,
-  filter: TaskFilter & PageQuery,
-): Promise<Page<Task>> {
-  const { actor, now } = context;
-  const { projectId, assigneeId, status, priority, overdue, unassigned, search } = filter;
-  let rows = selectTasks(context).where('tasks.archived', '=', Number(filter.archived ?? false));
+interface Listing extends Omit<TaskFilter, 'search'> {
+  workspaceId: string;
+  /** Set for a caller who sees only their own tasks. */
+  holderId?: string;
+  urgencyNow: string;
+  patterns: string[];
+}
 
-  if (!can(actor.role, 'manageTasks')) rows = rows.where('assigneeId', '=', ownEmployeeId(actor));
+function selectListed(db: Sql, listing: Listing) {
+  const { holderId, projectId, assigneeId, status, priority, open, overdue, unassigned } = listing;
+  let rows = selectTasks(db, listing.workspaceId).where(
+    'tasks.archived',
+    '=',
+    Number(listing.archived ?? false),
+  );
+
+  if (holderId) rows = rows.where('assigneeId', '=', holderId);
   if (projectId) rows = rows.where('projectId', '=', projectId);
   if (assigneeId) rows = rows.where('assigneeId', '=', assigneeId);
   if (status) rows = rows.where('status', '=', status);
   if (priority) rows = rows.where('priority', '=', priority);
   if (unassigned !== undefined) rows = rows.where('assigneeId', unassigned ? 'is' : 'is not', null);
-  if (overdue !== undefined) rows = rows.where('urgency', overdue ? '<' : '>=', urgencyDueAt(now));
-  // A status also names a range of the index, so finished tasks are never read to find open ones.
-  const open = filter.open ?? (status && status !== 'done');
+  if (overdue !== undefined) rows = rows.where('urgency', overdue ? '<' : '>=', listing.urgencyNow);
   if (open !== undefined) rows = rows.where('urgency', open ? '<' : '>=', firstDoneUrgency);
-  for (const word of search ? foldForSearch(search).split(' ') : []) {
-    const pattern = `%${word.replace(/[%_!]/g, '!$&')}%`;
+  for (const pattern of listing.patterns) {
     rows = rows.where(sql<boolean>`"searchedText" like ${pattern} escape '!'`);
   }
-  return mapPage(await readPage(rows, filter, ['urgency', 'tasks.id']), toTask);
+  return rows;
+}
+
+const readListed = compiledPage(selectListed, ['urgency', 'tasks.id']);
+
+export async function listTasks(
+  { db, actor, now }: ReadContext,
+  { limit, cursor, search, ...filter }: TaskFilter & PageQuery,
+): Promise<Page<Task>> {
+  const words = search ? foldForSearch(search).split(' ') : [];
+  const listing: Listing = {
+    ...filter,
+    workspaceId: actor.workspaceId,
+    holderId: can(actor.role, 'manageTasks') ? undefined : ownEmployeeId(actor),
+    // A status also names a range of the index, so finished tasks are never read to find open ones.
+    open: filter.open ?? (filter.status && filter.status !== 'done'),
+    urgencyNow: urgencyDueAt(now),
+    patterns: words.map((word) => `%${word.replace(/[%_!]/g, '!$&')}%`),
+  };
+  return mapPage(await readListed(db, listing, { limit, cursor }), toTask);
 }

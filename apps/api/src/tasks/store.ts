@@ -3,6 +3,7 @@ import { searchedTextOf, urgencyOf } from '@ttpm/domain/tasks/listing';
 import type { Task } from '@ttpm/domain/tasks/schemas';
 import { foldForSearch } from '@ttpm/domain/text';
 import type { Updateable } from 'kysely';
+import { compiled } from '../database/compiled';
 import { publish, type WriteContext } from '../http/context';
 import { countTaskChange } from '../projects/counts';
 import { recordActivity } from './activity';
@@ -13,7 +14,7 @@ import type { TaskTables } from './tables';
 // Every write of a task comes through here, so that its row, its project's counts, the feed and
 // the hub's event always agree.
 
-function toRow(task: StoredTask): TaskTables['tasks'] {
+export function toTaskRow(task: StoredTask): TaskTables['tasks'] {
   const { projectName, assigneeName, ...columns } = task;
   return {
     ...columns,
@@ -25,18 +26,23 @@ function toRow(task: StoredTask): TaskTables['tasks'] {
 
 /** Only what differs is written, which spares the indexes and foreign keys of the rest. */
 function changedColumns(before: StoredTask, after: StoredTask): Updateable<TaskTables['tasks']> {
-  const old = new Map(Object.entries(toRow(before)));
+  const old = new Map(Object.entries(toTaskRow(before)));
   return Object.fromEntries(
-    Object.entries(toRow(after)).filter(([column, value]) => old.get(column) !== value),
+    Object.entries(toTaskRow(after)).filter(([column, value]) => old.get(column) !== value),
   );
 }
+
+const updateRow = compiled(
+  (db, { id, columns }: { id: string; columns: Updateable<TaskTables['tasks']> }) =>
+    db.updateTable('tasks').set(columns).where('id', '=', id),
+);
 
 export async function insertTask(
   context: WriteContext,
   task: StoredTask,
   kind: 'created' | 'repeated',
 ): Promise<void> {
-  await context.db.insertInto('tasks').values(toRow(task)).execute();
+  await context.db.insertInto('tasks').values(toTaskRow(task)).execute();
   await countTaskChange(context, undefined, task);
   await recordActivity(context, [{ task, kind }]);
   publishTask(context, undefined, task);
@@ -47,11 +53,7 @@ export async function replaceTask(
   before: StoredTask,
   after: StoredTask,
 ): Promise<void> {
-  await context.db
-    .updateTable('tasks')
-    .set(changedColumns(before, after))
-    .where('id', '=', before.id)
-    .execute();
+  await updateRow(context.db, { id: before.id, columns: changedColumns(before, after) });
   await countTaskChange(context, before, after);
   const changes = describeChanges(before, after);
   if (Object.keys(changes).length > 0) {

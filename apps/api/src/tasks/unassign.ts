@@ -20,7 +20,7 @@ async function unlink(context: WriteContext, link: keyof typeof nameOf, id: stri
       ...(link === 'assigneeId' ? [task('status', '!=', 'done')] : []),
     ]);
 
-  const rows = await selectTasks(context).where(affected).execute();
+  const rows = await selectTasks(context.db, context.actor.workspaceId).where(affected).execute();
   await db
     .updateTable('tasks')
     .set((column) => ({ [link]: null, updatedAt: now, version: column('version', '+', 1) }))

@@ -45,6 +45,11 @@ export interface ClockFace {
   nextTap: Tap['kind'] | undefined;
 }
 
+/** A request can hold a check-out from before the day's check-in, which closes nothing. */
+function asksToClose(request: ClockFace['request'], checkIn: string): boolean {
+  return (request?.checkOut ?? '') > (request?.checkIn ?? checkIn);
+}
+
 export function clockFace(person: TapCircumstances, now: string): ClockFace {
   const { calendar, timeZone, records, requests } = person;
   const requestOn = (date: string) => requests.find((request) => request.date === date);
@@ -58,7 +63,9 @@ export function clockFace(person: TapCircumstances, now: string): ClockFace {
 
   const workDate = workDateOf(now, calendar, timeZone);
   const started = records.filter(hasStarted).sort((a, b) => compareText(b.checkIn, a.checkIn));
-  const open = started.filter(({ date, checkOut }) => !checkOut && !requestOn(date)?.checkOut);
+  const open = started.filter(
+    ({ date, checkIn, checkOut }) => !checkOut && !asksToClose(requestOn(date), checkIn),
+  );
   const running = open.find((record) => isRunning(record, now));
   const [last] = started;
   const justEnded = last?.checkOut && now < later(last.checkOut, lingerMs) ? last : undefined;

@@ -41,6 +41,13 @@ describe('the clock on a device', () => {
     });
   });
 
+  test('offers a check-out although a request holds one from before the check-in', () => {
+    const stray = { kind: 'checkOut', at: march('01 15:00') };
+    const request = { date: '2027-03-01', checkIn: null, checkOut: stray.at, taps: [stray] };
+    const person = withUnsentTaps({ ...guard, requests: [request] }, [checkIn]);
+    expect(clockFace(person, march('02 03:00')).nextTap).toBe('checkOut');
+  });
+
   test('does not count twice a tap whose reply was lost', () => {
     const confirmed = withUnsentTaps(guard, [checkIn, checkOut]);
     expect(withUnsentTaps(confirmed, [checkIn, checkOut])).toEqual(confirmed);

@@ -12,7 +12,7 @@ import {
   type Circumstances,
 } from './record';
 import type { AttendanceRecord, CorrectionRequest, Tap, Times } from './schemas';
-import { workDateOf } from './workDate';
+import { leavingDateOf, workDateOf } from './workDate';
 
 const offlineAfterMs = 2 * minuteMs;
 const unconfirmedAfterMs = 15 * minuteMs;
@@ -91,7 +91,7 @@ function checkOut(tap: ReceivedTap, person: TapCircumstances): TapOutcome {
     return { records: settle(closed, records) };
   }
 
-  const date = workDateOf(tap.at, calendar, timeZone);
+  const date = leavingDateOf(tap.at, calendar, timeZone);
   const sameDay = records.find((other) => other.date === date);
   if (sameDay?.checkIn && sameDay.checkIn >= tap.at) {
     if (tooOld || sameDay.correctedAt) return { requestFor: date };

@@ -1,10 +1,12 @@
-import { addDays } from '../calendar';
+import { addDays, hourMs } from '../calendar';
 import type { ShiftHours, WorkCalendar } from '../schedule/schemas';
 import { minuteOfDay, minutesInDay, shiftMinutes } from '../schedule/shiftTimes';
 import { shiftOn } from '../schedule/workCalendar';
-import { wallTime, type Instant } from '../zones';
+import { dateIn, wallTime, type Instant } from '../zones';
+import { later } from './record';
 
 const earliestArrivalMinutes = 4 * 60;
+const latestLeavingMs = 4 * hourMs;
 
 /** Whether a time, some days after the date on which a shift starts, is an arrival for that shift. */
 export function arrivesFor(shift: ShiftHours, time: string, daysLater: number): boolean {
@@ -13,14 +15,25 @@ export function arrivesFor(shift: ShiftHours, time: string, daysLater: number): 
 }
 
 /**
- * The date that a check-in counts for. A shift claims its hours on days off too, or an extra night
- * that starts after midnight would use up the next night's check-in.
+ * The date of the shift that an instant is an arrival for. A shift claims its hours on days off
+ * too, or an extra night that starts after midnight would use up the next night's check-in.
  */
-export function workDateOf(instant: Instant, calendar: WorkCalendar, timeZone: string): string {
+function shiftDateOf(instant: Instant, calendar: WorkCalendar, timeZone: string) {
   const { date, time } = wallTime(instant, timeZone);
   const daysLater = [1, 0, -1].find((days) => {
     const shift = shiftOn(calendar, addDays(date, -days));
     return shift && arrivesFor(shift, time, days);
   });
-  return addDays(date, -(daysLater ?? 0));
+  return daysLater === undefined ? undefined : addDays(date, -daysLater);
+}
+
+/** The date that a check-in counts for. */
+export function workDateOf(instant: Instant, calendar: WorkCalendar, timeZone: string): string {
+  return shiftDateOf(instant, calendar, timeZone) ?? dateIn(instant, timeZone);
+}
+
+/** The date that a check-out with no check-in counts for: a shift keeps it a while past its end. */
+export function leavingDateOf(instant: string, calendar: WorkCalendar, timeZone: string): string {
+  const shiftJustEnded = shiftDateOf(later(instant, -latestLeavingMs), calendar, timeZone);
+  return shiftJustEnded ?? workDateOf(instant, calendar, timeZone);
 }

@@ -40,6 +40,14 @@ export async function attendanceCompany(server, roles = ['manager', 'employee'],
     day: (date, person = employee) =>
       person.get(`/attendance/day?orgId=${orgId}&date=2027-${date}`),
     attention: (person = manager) => person.get(`/attendance/attention?orgId=${orgId}`),
+    async leaveAndReturn(leaves, returns, meanwhile) {
+      at(leaves);
+      await owner.delete(`/memberships/${employee.membershipId}`);
+      await meanwhile?.();
+      at(returns);
+      const again = { orgId, email: employee.email, name: 'Again', role: 'employee' };
+      await employee.post(`/invites/${(await owner.post('/invites', again)).id}/accept`);
+    },
     async putOnShift(hours, people = [employee]) {
       const shift = await owner.post('/shifts', { orgId, workingDays: [0, 1, 2, 3, 4], ...hours });
       const employeeIds = people.map(({ employeeId }) => employeeId);

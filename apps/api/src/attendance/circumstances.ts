@@ -1,6 +1,7 @@
 import type { Attendee } from '@ttpm/domain/attendance/day';
 import type { Circumstances } from '@ttpm/domain/attendance/record';
 import { addDays } from '@ttpm/domain/calendar';
+import type { Gap } from '@ttpm/domain/people/gaps';
 import { groupsBy } from '../database/groups';
 import type { ReadContext } from '../http/context';
 import { selectPeople } from '../organizations/members';
@@ -61,17 +62,17 @@ export async function loadPeople(context: ReadContext, range: Range): Promise<Pe
   const { from, to, employeeId: only } = range;
   const expectationsOf = await loadExpectations(context, range);
   const rows = await selectPeople(context.db, context.actor.workspaceId)
-    .select(['hireDate', 'joinedOn', 'lastDay'])
+    .select(['hireDate', 'joinedOn', 'lastDay', 'gaps'])
     .where((where) => where.and(only ? { 'employees.id': only } : {}))
     .orderBy('name')
     .orderBy('employees.id')
     .execute();
-  return rows.map(({ id, name, jobTitle, status, hireDate, joinedOn, lastDay }) => {
+  return rows.map(({ id, name, jobTitle, status, hireDate, joinedOn, lastDay, gaps }) => {
     const firstDay = joinedOn && hireDate && hireDate > joinedOn ? hireDate : joinedOn;
     // Those still here are listed before they joined too, so that earlier days can be entered.
     const wasHere = firstDay !== null && firstDay <= to && from <= (lastDay ?? from);
     const listed = status === 'removed' ? wasHere : (hireDate ?? to) <= to;
-    const { calendar, leaveDates } = expectationsOf(id);
-    return { employeeId: id, name, jobTitle, calendar, leaveDates, firstDay, lastDay, listed };
+    const employment = { firstDay, lastDay, gaps: JSON.parse(gaps) as Gap[] };
+    return { employeeId: id, name, jobTitle, listed, ...employment, ...expectationsOf(id) };
   });
 }

@@ -8,7 +8,7 @@ import type {
   Tap,
 } from '@ttpm/domain/attendance/schemas';
 import { joinTap } from '@ttpm/domain/attendance/taps';
-import { can, mayActOn } from '@ttpm/domain/permissions';
+import { mayActOn } from '@ttpm/domain/permissions';
 import { Refusal } from '@ttpm/domain/refusal';
 import { notify } from '../bell/notify';
 import type { Sql } from '../database/database';
@@ -17,7 +17,7 @@ import { mapPage, readPage } from '../database/paging';
 import { ownEmployeeId } from '../http/actor';
 import { announce, type ReadContext, type WriteContext } from '../http/context';
 import { checkVersion, forbidden, notFound } from '../http/errors';
-import { selectPeople } from '../organizations/members';
+import { membersWhoCan } from '../organizations/members';
 import { narrowedTo } from '../schedule/access';
 import { loadCircumstances, rangeAround } from './circumstances';
 import { applyCorrection, dayLink } from './corrections';
@@ -85,13 +85,8 @@ type Asked = Pick<
 >;
 
 async function openRequest(context: WriteContext, asked: Asked) {
-  const { db, actor, now } = context;
-  const members = await selectPeople(db, actor.workspaceId)
-    .select('role')
-    .where('status', '=', 'active')
-    .execute();
-  const deciders = members.filter(({ role }) => can(role, 'manageAttendance')).map(({ id }) => id);
-  await notify(context, deciders, {
+  const { actor, now } = context;
+  await notify(context, await membersWhoCan(context, 'manageAttendance'), {
     kind: 'correction_requested',
     details: { date: asked.date },
     link: 'team-attendance/attention',

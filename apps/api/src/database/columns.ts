@@ -6,6 +6,9 @@ export const primary = (column: Column) => column.primaryKey().notNull();
 
 export const required = (column: Column) => column.notNull();
 
+/** A JSON array that starts with nothing in it. */
+export const emptyList = (column: Column) => column.notNull().defaultTo('[]');
+
 /** A reference whose row may be deleted while this one stays. */
 export const pointsTo = (table: string) => (column: Column) =>
   column.references(`${table}.id`).onDelete('set null');

@@ -1,4 +1,5 @@
 import type { Membership, NewInvite } from '@ttpm/domain/organizations/schemas';
+import type { Gap } from '@ttpm/domain/people/gaps';
 import { mayGrant } from '@ttpm/domain/people/membership';
 import { Refusal } from '@ttpm/domain/refusal';
 import { dateIn } from '@ttpm/domain/zones';
@@ -56,12 +57,34 @@ export async function listOwnInvites({ db, actor }: ReadContext): Promise<Member
     .execute();
 }
 
+/** Someone who comes back keeps their first day, and the time away is noted. */
+async function startEmployment({ db, actor, now }: WriteContext, employeeId: string) {
+  const today = dateIn(now, actor.timeZone);
+  const before = await db
+    .selectFrom('employees')
+    .select(['joinedOn', 'lastDay', 'gaps', 'version'])
+    .where('id', '=', employeeId)
+    .executeTakeFirstOrThrow();
+  const gaps = JSON.parse(before.gaps) as Gap[];
+  if (before.lastDay) gaps.push({ leftOn: before.lastDay, returnedOn: today });
+  await db
+    .updateTable('employees')
+    .set({
+      joinedOn: before.joinedOn ?? today,
+      lastDay: null,
+      gaps: JSON.stringify(gaps),
+      version: before.version + 1,
+    })
+    .where('id', '=', employeeId)
+    .execute();
+}
+
 /** Runs in the caller's personal workspace, since they are no member of the other yet. */
 export async function acceptInvite(
   context: WriteContext,
   { id }: { id: string },
 ): Promise<Membership> {
-  const { db, actor, now } = context;
+  const { db, actor } = context;
   const user = await readUser(db, actor.userId);
   const entered = await enterOrganization(context, await readMembership(db, id));
   if (entered?.member.inviteEmail !== user.email) throw notFound();
@@ -69,17 +92,8 @@ export async function acceptInvite(
   if (invited.status === 'removed') throw notFound();
   if (invited.status === 'active') return invited;
 
-  const today = dateIn(now, inside.actor.timeZone);
   await changeMembership(inside, invited, { userId: user.id, status: 'active' });
-  await db
-    .updateTable('employees')
-    .set((column) => ({
-      joinedOn: column.fn.coalesce('joinedOn', column.val(today)),
-      lastDay: null,
-      version: column('version', '+', 1),
-    }))
-    .where('id', '=', invited.employeeId)
-    .execute();
+  await startEmployment(inside, invited.employeeId);
   if (!user.name) {
     await db.updateTable('users').set({ name: invited.name }).where('id', '=', user.id).execute();
   }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Membership } from '@ttpm/domain/organizations/schemas';
+import { can, type Capability } from '@ttpm/domain/permissions';
 import type { Sql } from '../database/database';
+import type { ReadContext } from '../http/context';
 import { notFound } from '../http/errors';
 
 export function selectMemberships(db: Sql) {
@@ -56,4 +58,13 @@ export function selectPeople(db: Sql, orgId: string) {
     .innerJoin('memberships', 'memberships.id', 'employees.membershipId')
     .select(['employees.id', 'name', 'jobTitle', 'status'])
     .where('employees.orgId', '=', orgId);
+}
+
+/** The Employee ids of the active members whose role gives them a capability. */
+export async function membersWhoCan({ db, actor }: ReadContext, capability: Capability) {
+  const members = await selectPeople(db, actor.workspaceId)
+    .select('role')
+    .where('status', '=', 'active')
+    .execute();
+  return members.filter(({ role }) => can(role, capability)).map(({ id }) => id);
 }

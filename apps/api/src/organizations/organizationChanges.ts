@@ -5,6 +5,7 @@ import type { Deleted } from '@ttpm/domain/fields';
 import { booksUseLocalCurrency } from '../books/currencyInUse';
 import type { WriteContext } from '../http/context';
 import { checkVersion, forbidden, notFound } from '../http/errors';
+import { changeWeekend } from '../schedule/weekends';
 import { changeMembership } from './memberChanges';
 import { selectMemberships } from './members';
 import { readOrganization } from './workspaces';
@@ -64,9 +65,10 @@ export async function updateOrganization(
   if (changes.localCurrency && changes.localCurrency !== current.localCurrency) {
     await releaseLocalCurrency(context);
   }
+  if (weekend) await changeWeekend(context, weekend);
   await db
     .updateTable('workspaces')
-    .set({ ...changes, weekend: weekend && JSON.stringify(weekend), version: current.version + 1 })
+    .set({ ...changes, version: current.version + 1 })
     .where('id', '=', id)
     .execute();
   await tellEveryone(context);

@@ -1,4 +1,5 @@
 import type { Membership, Workspace } from '@ttpm/domain/organizations/schemas';
+import type { Generated } from 'kysely';
 
 export interface OrganizationTables {
   /** An organization, or a user's personal workspace under the user's own id. */
@@ -11,6 +12,8 @@ export interface OrganizationTables {
     localCurrency: string;
     /** A JSON array of weekdays. */
     weekend: string;
+    /** A JSON array of `PastWeekend`, in date order. */
+    pastWeekends: Generated<string>;
     invoicePrefix: string;
     createdAt: string;
     version: number;
@@ -28,6 +31,8 @@ export interface OrganizationTables {
     /** The day they accepted their invite. Nobody is absent before it. */
     joinedOn: string | null;
     lastDay: string | null;
+    /** A JSON array of `Gap`: each time that they left and came back. */
+    gaps: Generated<string>;
     baseSalary: string | null;
     salaryCurrency: string;
     vacationDays: number;

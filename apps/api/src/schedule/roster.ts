@@ -5,10 +5,10 @@ import { notFound } from '../http/errors';
 import { peopleToChange } from './access';
 import { announceSchedule } from './announce';
 
-/** Who works which shift today and later, for everyone who has not left or for one person. */
+/** Who works which shift today and later, for everyone or for one person. */
 export async function listRoster(
   { db, actor, now }: ReadContext,
-  employeeId?: string,
+  { employeeId, withFormer = false }: { employeeId?: string; withFormer?: boolean } = {},
 ): Promise<RosterEntry[]> {
   const today = dateIn(now, actor.timeZone);
   const rows = await db
@@ -17,7 +17,7 @@ export async function listRoster(
     .leftJoin('shiftAssignments', 'shiftAssignments.employeeId', 'employees.id')
     .select(['employees.id', 'name', 'startsOn', 'shiftId'])
     .where('employees.orgId', '=', actor.workspaceId)
-    .where('status', '!=', 'removed')
+    .$if(!withFormer, (people) => people.where('status', '!=', 'removed'))
     .where((where) => where.and(employeeId ? { 'employees.id': employeeId } : {}))
     .orderBy('name')
     .orderBy('startsOn')

@@ -65,7 +65,7 @@ async function saveHours({ db }: WriteContext, shift: Shift, startsOn: string) {
 /** Changing the shift that one works, or is about to, is changing one's own shift. */
 async function checkNotOwn(context: WriteContext, shiftId: string) {
   if (can(context.actor.role, 'ownOrganization')) return;
-  const [own] = await listRoster(context, ownEmployeeId(context.actor));
+  const [own] = await listRoster(context, { employeeId: ownEmployeeId(context.actor) });
   if (own && [own, ...own.planned].some((entry) => entry.shiftId === shiftId)) {
     throw new Refusal('own_shift', 'You work this shift, so someone else must change it.');
   }
@@ -112,13 +112,14 @@ export async function editShift(
   return shift;
 }
 
-/** Its people have no shift from today on. */
+/** Its people have no shift from today on, those who have left and may come back included. */
 export async function deleteShift(context: WriteContext, { id }: { id: string }): Promise<Deleted> {
   const { db, actor, now } = context;
   findShift(await listShifts(context), id);
   await checkNotOwn(context, id);
   const today = dateIn(now, actor.timeZone);
-  const working = (await listRoster(context)).filter(({ shiftId }) => shiftId === id);
+  const roster = await listRoster(context, { withFormer: true });
+  const working = roster.filter(({ shiftId }) => shiftId === id);
   await assignShift(
     context,
     working.map((person) => person.id),

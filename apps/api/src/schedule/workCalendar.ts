@@ -2,6 +2,7 @@ import type { ShiftInForce, WorkCalendar } from '@ttpm/domain/schedule/schemas';
 import type { Sql } from '../database/database';
 import { groupsBy } from '../database/groups';
 import type { ReadContext } from '../http/context';
+import { readWeekendHistory } from './weekends';
 
 interface Dated {
   startsOn: string;
@@ -33,7 +34,7 @@ async function loadShiftPeriods(db: Sql, orgId: string, to: string) {
 }
 
 /**
- * Loads the work calendars of a whole organization, or of the one person named, in three queries at
+ * Loads the work calendars of a whole organization, or of the one person named, in four queries at
  * most. The result gives a person's calendar by Employee id.
  */
 export async function loadWorkCalendars(
@@ -41,6 +42,7 @@ export async function loadWorkCalendars(
   { from, to, employeeId }: { from: string; to: string; employeeId?: string },
 ): Promise<(employeeId: string) => WorkCalendar> {
   const { workspaceId: orgId, weekend } = actor;
+  const { pastWeekends } = await readWeekendHistory(db, orgId);
   const holidayRows = await db
     .selectFrom('holidays')
     .select(['date', 'name'])
@@ -66,7 +68,7 @@ export async function loadWorkCalendars(
       if (!shiftId) return [{ startsOn, shift: null }];
       return inForce(periodsOf?.(shiftId) ?? [], startsOn, own[index + 1]?.startsOn);
     });
-    return { weekend, holidays, periods };
+    return { weekend, pastWeekends, holidays, periods };
   };
 }
 

@@ -11,7 +11,7 @@ export const settings = {
     edit: 'Edit organization',
     none: 'None',
     currencyHint: 'Fixed once a salary, transaction or invoice uses it.',
-    weekendHint: 'Days off for everyone without a shift.',
+    weekendHint: 'Days off for everyone without a shift. A change holds from today.',
     prefixHint: 'Goes before the number of each new invoice.',
   },
   members: {

@@ -1,4 +1,5 @@
 import { addDays } from '../calendar';
+import { gapOn, type Gap } from '../people/gaps';
 import type { ShiftHours, WorkCalendar } from '../schedule/schemas';
 import { endsNextDay } from '../schedule/shiftTimes';
 import { isWorkingDay, shiftOn } from '../schedule/workCalendar';
@@ -25,6 +26,11 @@ export interface Attendee {
   /** The first date on which they can be absent. Null until they accept their invite. */
   firstDay: string | null;
   lastDay: string | null;
+  gaps?: Gap[];
+}
+
+function isEmployedOn({ firstDay, lastDay, gaps = [] }: Attendee, date: string): boolean {
+  return firstDay !== null && firstDay <= date && date <= (lastDay ?? date) && !gapOn(gaps, date);
 }
 
 export function timeOffOn(
@@ -56,10 +62,9 @@ export function dayOf<Recorded extends Figures>(
   record: Recorded | undefined,
   moment: Moment,
 ): Omit<Day, 'record'> & { record: Recorded | null } {
-  const { calendar, firstDay, lastDay } = person;
-  const shift = shiftOn(calendar, date);
+  const shift = shiftOn(person.calendar, date);
   const timeOff = timeOffOn(person, date);
-  const employed = firstDay !== null && firstDay <= date && (!lastDay || date <= lastDay);
+  const employed = isEmployedOn(person, date);
   const state =
     (record && stateOfRecord(record, moment.now)) ??
     (employed ? (timeOff ?? stateWhenExpected(date, shift, moment)) : 'not_employed');

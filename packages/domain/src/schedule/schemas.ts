@@ -15,9 +15,15 @@ export type ShiftHours = z.infer<typeof shiftHoursSchema>;
 export const shiftInForceSchema = shiftHoursSchema.extend({ id: z.string(), name: z.string() });
 export type ShiftInForce = z.infer<typeof shiftInForceSchema>;
 
+/** The organization's weekend as it was before a date. */
+const pastWeekendSchema = z.object({ before: z.string(), weekend: z.array(z.number()) });
+export type PastWeekend = z.infer<typeof pastWeekendSchema>;
+
 /** One person's working days and shifts. It is right only for the dates it was loaded for. */
 export const workCalendarSchema = z.object({
   weekend: z.array(z.number()),
+  /** In date order. */
+  pastWeekends: z.array(pastWeekendSchema).optional(),
   /** Holiday names by date. */
   holidays: z.record(z.string(), z.string()),
   /** In date order. Each lasts until the next one starts. */

@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import { belongsTo, pointsTo, primary, required } from '../columns';
+import { belongsTo, emptyList, pointsTo, primary, required } from '../columns';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema
@@ -11,6 +11,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('timeZone', 'text', required)
     .addColumn('localCurrency', 'text', required)
     .addColumn('weekend', 'text', required)
+    .addColumn('pastWeekends', 'text', emptyList)
     .addColumn('invoicePrefix', 'text', required)
     .addColumn('createdAt', 'text', required)
     .addColumn('version', 'integer', required)
@@ -42,6 +43,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('hireDate', 'text')
     .addColumn('joinedOn', 'text')
     .addColumn('lastDay', 'text')
+    .addColumn('gaps', 'text', emptyList)
     .addColumn('baseSalary', 'text')
     .addColumn('salaryCurrency', 'text', required)
     .addColumn('vacationDays', 'integer', required)

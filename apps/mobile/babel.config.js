@@ -1,5 +1,8 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Bundles only the Paper components in use.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Bundles only the Paper components in use.
+    production: { plugins: ['react-native-paper/babel'] },
+    test: { plugins: ['./testing/importByRequire.js'] },
+  },
 };

@@ -1,0 +1,150 @@
+import { serveDemo } from './wholeApp';
+import { addDays } from '@ttpm/domain/calendar';
+import { dateIn } from '@ttpm/domain/zones';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { Dimensions } from 'react-native';
+import { Directed } from '@/components/ui/Layout';
+import { Skeleton } from '@/components/ui/States';
+import { en } from '@/locales/en';
+import { beginSession, signOut } from '@/services/account/session';
+import { api } from '@/services/api/api';
+import { queryClient } from '@/services/cache/queryClient';
+import { i18n } from '@/services/language/i18n';
+import { useConnection } from '@/stores/connection';
+import { usePreferences } from '@/stores/preferences';
+import { useSession } from '@/stores/session';
+
+const folder = join(__dirname, '../app');
+const files = readdirSync(folder, { recursive: true }).filter((file) => file.endsWith('.tsx'));
+const context = Object.assign((file) => require(join(folder, file)), {
+  keys: () => files.map((file) => `./${file}`),
+});
+const routes = files
+  .filter((file) => !file.endsWith('_layout.tsx'))
+  .map((file) => `/${file}`.replace(/\/\(.+?\)|(\/index)?\.tsx$/g, '') || '/');
+
+/** Where to find a record for a route's parameter, and the field of it that the page must show. */
+const lists = {
+  employeeId: ['/employees', 'name'],
+  invoiceId: ['/invoices', 'number'],
+  projectId: ['/projects', 'name'],
+  taskId: ['/tasks', 'title'],
+};
+
+let demo;
+const until = (check) => waitFor(check, { timeout: 20_000, interval: 100 });
+const open = (location) => render(<ExpoRoot context={context} location={location} />);
+const shows = (text) => screen.getAllByText(text, { exact: false });
+const textsLike = (text) => screen.queryAllByText(text).map(({ props }) => String(props.children));
+
+async function fillIn(route) {
+  const values = { workspaceId: demo.orgId, date: addDays(dateIn(Date.now(), 'UTC'), -3) };
+  const content = [];
+  for (const [, name] of route.matchAll(/\[(\w+)\]/g)) {
+    if (values[name]) continue;
+    if (!lists[name]) throw new Error(`Say in \`lists\` where to find a ${name}.`);
+    const [path, field] = lists[name];
+    const params = { [path === '/tasks' ? 'workspaceId' : 'orgId']: demo.orgId };
+    const record = (await api.call({ path, params })).items.find((item) => item[field]);
+    values[name] = record.id;
+    content.push(record[field]);
+  }
+  return { path: route.replace(/\[(\w+)\]/g, (_all, name) => values[name]), content };
+}
+
+async function expectWholePage(content) {
+  await until(() => {
+    expect(queryClient.isFetching()).toBe(0);
+    // A list with more pages to come ends in a one-row skeleton.
+    const waiting = screen.UNSAFE_queryAllByType(Skeleton).filter(({ props }) => props.rows !== 1);
+    expect(waiting.length).toBe(0);
+    screen.getAllByRole('heading');
+    content.forEach(shows);
+  });
+  const failed = queryClient.getQueryCache().findAll({ predicate: ({ state }) => state.error });
+  expect(failed.map(({ queryKey }) => queryKey)).toEqual([]);
+  for (const code of ['crashed', 'forbidden', 'not_found', 'offline', 'unexpected']) {
+    expect(textsLike(i18n.t(`errors.${code}`))).toEqual([]);
+  }
+  expect(textsLike(/undefined|NaN|\{\{/)).toEqual([]);
+  expect(console.error.mock.calls).toEqual([]);
+}
+
+beforeAll(async () => {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  const starting = serveDemo();
+  files.forEach(context);
+  demo = await starting;
+}, 300_000);
+
+beforeEach(() => {
+  // Answers from a real server arrive when they will, outside any `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.spyOn(console, 'error').mockClear();
+});
+
+afterAll(async () => {
+  await signOut();
+  demo.stop();
+});
+
+test('an invite link on a phone with no server asks for the address', async () => {
+  open(`/invite/${demo.inviteId}`);
+  await until(() => shows(en.common.account.serverHint));
+});
+
+test('/sign-in shows the server that the build names', async () => {
+  process.env.EXPO_PUBLIC_SERVER_URL = demo.url;
+  open('/sign-in');
+  await expectWholePage([en.common.account.welcome, demo.url]);
+});
+
+test('a session stays with its server when a later build names another', async () => {
+  await beginSession(demo.invited);
+  process.env.EXPO_PUBLIC_SERVER_URL = 'http://127.0.0.1:0';
+  expect(await api.call({ path: '/account' })).toMatchObject({ id: demo.invited.user.id });
+});
+
+test('/invite/[inviteId] offers the invite', async () => {
+  open(`/invite/${demo.inviteId}`);
+  await expectWholePage([demo.name]);
+});
+
+describe('signed in as the owner', () => {
+  beforeAll(() => beginSession(demo.owner));
+
+  test('the hub goes live', async () => {
+    await until(() => expect(useConnection.getState().hub).toBe('live'));
+    expect(useSession.getState().user.id).toBe(demo.owner.user.id);
+  });
+
+  const testedApart = ['/sign-in', '/invite/[inviteId]', '/+not-found'];
+  test.each(routes.filter((route) => !testedApart.includes(route)))('%s', async (route) => {
+    const { path, content } = await fillIn(route);
+    open(path);
+    await expectWholePage([demo.name, ...content]);
+  });
+
+  test('/+not-found says so', async () => {
+    open('/no/such/page');
+    await until(() => shows(en.common.noSuchPage));
+  });
+
+  test('Arabic turns the layout with no restart, and has all its plural forms', async () => {
+    open(`/w/${demo.orgId}`);
+    await expectWholePage([demo.name]);
+    usePreferences.setState({ language: 'ar' });
+    await until(() =>
+      expect(screen.UNSAFE_getByType(Directed).findByType('View')).toHaveStyle({
+        direction: 'rtl',
+      }),
+    );
+    await expectWholePage([demo.name]);
+    const formFor = (count) =>
+      i18n.t('account.unsentTitle', { count, returnDetails: true }).exactUsedKey.split('_')[1];
+    expect([1, 2, 3, 11, 100].map(formFor)).toEqual(['one', 'two', 'few', 'many', 'other']);
+  });
+});

@@ -1,0 +1,59 @@
+// What the whole app needs around it to run under Jest against a real server.
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+// Jest has no native networking, so Node's stands in.
+jest.mock('axios', () => {
+  const axios = jest.requireActual('../../../node_modules/axios/dist/node/axios.cjs');
+  return axios.create({ adapter: 'http', proxy: false });
+});
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+jest.mock('expo-notifications', () => ({
+  PermissionStatus: { UNDETERMINED: 'undetermined' },
+  AndroidImportance: {},
+  setNotificationHandler() {},
+  getPermissionsAsync: async () => ({ granted: false, status: 'denied' }),
+  setNotificationChannelAsync: async () => undefined,
+  getAllScheduledNotificationsAsync: async () => [],
+  cancelAllScheduledNotificationsAsync: async () => undefined,
+  dismissAllNotificationsAsync: async () => undefined,
+  getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+}));
+// With no layout to measure, FlashList would draw no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(844),
+    measureFirstChildLayout: sized(844),
+    measureItemLayout: sized(100),
+  };
+});
+
+// SignalR then takes its React Native path, which sends the token as a header.
+Object.defineProperty(process, 'release', { value: undefined });
+globalThis.WebSocket = require('ws');
+
+// Hermes lacks these.
+delete Intl.PluralRules;
+delete Intl.RelativeTimeFormat;
+delete Intl.ListFormat;
+delete Intl.DisplayNames;
+delete Intl.Segmenter;
+delete Intl.supportedValuesOf;
+
+export async function serveDemo() {
+  const child = fork(join(__dirname, 'serveDemo.mjs'), { execArgv: ['--import', 'tsx'] });
+  const [demo] = await Promise.race([once(child, 'message'), once(child, 'exit')]);
+  if (!demo?.url) throw new Error('The demo server did not start.');
+  return { ...demo, stop: () => child.kill() };
+}

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { calculateFigures } from '@ttpm/domain/payroll/pay';
+import { amountsOf, calculateFigures, type Amounts } from '@ttpm/domain/payroll/pay';
 import type { PayrollMonth, PayrollRun, Payslip } from '@ttpm/domain/payroll/schemas';
 import { loadMonthTotals } from '../attendance/timesheet';
 import { announce, type WriteContext } from '../http/context';
@@ -9,11 +9,6 @@ import { readPayRecords } from './records';
 
 /** Keeps a statement within both databases' limits on bound values. */
 const linesPerInsert = 500;
-
-type Amounts = Pick<Payslip, 'base' | 'allowances' | 'deductions' | 'unpaidDays' | 'currency'>;
-
-const amountsOf = (line: Amounts) =>
-  [line.base, line.allowances, line.deductions, line.unpaidDays, line.currency].join();
 
 /** A line keeps its id, and its version while its amounts stay, so edits on their way still fit. */
 function identityOf(line: Amounts, earlier?: Payslip) {

@@ -1,4 +1,3 @@
-import { roundMoney } from '@ttpm/domain/money/amounts';
 import { unpaidAmount } from '@ttpm/domain/payroll/pay';
 import type { Payslip } from '@ttpm/domain/payroll/schemas';
 import { useTranslation } from 'react-i18next';
@@ -57,7 +56,7 @@ export function Breakdown({ line }: { line: Payslip }) {
   const { t } = useTranslation('payroll');
   const money = useMoney();
   const { currency, unpaidDays } = line;
-  const unpaid = roundMoney(unpaidAmount(line).abs(), currency);
+  const unpaid = unpaidAmount(line, currency);
   return (
     <Column gap="xs">
       {(['base', 'allowances', 'deductions'] as const).map((figure) => (

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { netPay } from '@ttpm/domain/payroll/pay';
+import { fewestUnpaidDays, netPay } from '@ttpm/domain/payroll/pay';
 import { payslipForm, type Payslip } from '@ttpm/domain/payroll/schemas';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -45,7 +45,8 @@ export function LineSheet({ line, onClose }: { line: Payslip; onClose: () => voi
         name="unpaidDays"
         label={t('fields.unpaidDays')}
         hint={t('unpaidHint')}
-        inputMode="numeric"
+        // A number pad has no minus sign.
+        inputMode={fewestUnpaidDays(line) < 0 ? 'text' : 'numeric'}
       />
       <UnpaidReasons line={line} />
       <Card>

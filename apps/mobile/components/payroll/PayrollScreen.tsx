@@ -50,7 +50,7 @@ function RunActions({ month, run }: { month: string; run: PayrollRun | null | un
   const { t } = useTranslation('payroll');
   const calculate = useCalculate();
   const hasUnsentPay = useHasUnsentPay();
-  const [processing, setProcessing] = useState<PayrollRun>();
+  const [isProcessing, setProcessing] = useState(false);
   const isBlocked = !calculate.isOnline || hasUnsentPay;
   // A refusal shows below the buttons.
   const onCalculate = () => calculate.run(month).catch(() => undefined);
@@ -72,7 +72,7 @@ function RunActions({ month, run }: { month: string; run: PayrollRun | null | un
             icon="check"
             label={t('process')}
             disabled={isBlocked || run.outdated}
-            onPress={() => setProcessing(run)}
+            onPress={() => setProcessing(true)}
           />
         )}
       </Row>
@@ -81,7 +81,7 @@ function RunActions({ month, run }: { month: string; run: PayrollRun | null | un
         <Note tone="warning" label={t(calculate.isOnline ? 'waitsForEdits' : 'needsConnection')} />
       )}
       {run?.outdated && <Note tone="warning" label={t('errors.payroll_outdated')} />}
-      {processing && <ProcessSheet run={processing} onClose={() => setProcessing(undefined)} />}
+      {run && isProcessing && <ProcessSheet run={run} onClose={() => setProcessing(false)} />}
     </>
   );
 }

@@ -1,10 +1,12 @@
+import { amountsOf } from '@ttpm/domain/payroll/pay';
 import type { PayrollRun } from '@ttpm/domain/payroll/schemas';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Note } from '@/components/ui/Badge';
-import { Card, Figure } from '@/components/ui/Card';
+import { Card, Figure, Line } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { ConfirmSheet } from '@/components/ui/Sheet';
-import { SectionLabel, Text } from '@/components/ui/Text';
+import { SectionLabel } from '@/components/ui/Text';
 import { useMoney } from '@/hooks/money/useMoney';
 import { useProcess } from '@/hooks/payroll/usePayroll';
 import { useFormat } from '@/hooks/ui/useFormat';
@@ -33,33 +35,39 @@ export function LeftOut({ run }: { run: PayrollRun }) {
   return (
     <Card>
       <SectionLabel>{t('leftOut.title')}</SectionLabel>
-      {run.leftOut.map(({ employeeId, employeeName: name, reason, date, unsettledDays: days }) => (
-        <Text key={employeeId}>
-          {t(`leftOut.${reason}`, { name, date: date ? format.date(date) : '' })}
-          {days !== 0 &&
-            ` ${t(days > 0 ? 'leftOut.owes' : 'leftOut.isOwed', { days: Math.abs(days) })}`}
-        </Text>
-      ))}
+      {run.leftOut.map(({ employeeId, employeeName, reason, date, unsettledDays: days }) => {
+        const why: string[] = [t(`leftOut.${reason}`, { date: date ? format.date(date) : '' })];
+        if (days !== 0) {
+          why.push(t(days > 0 ? 'leftOut.owes' : 'leftOut.isOwed', { days: Math.abs(days) }));
+        }
+        return <Line key={employeeId} title={employeeName} caption={why.join(' ')} />;
+      })}
     </Card>
   );
 }
 
-/** `run` is the draft as it stood when the sheet opened. The server refuses it if that has changed. */
+const linesOf = ({ payslips }: PayrollRun) =>
+  payslips.map((line) => line.id + amountsOf(line)).join();
+
+/** Processes the lines as they stood when the sheet opened, and no others. */
 export function ProcessSheet({ run, onClose }: { run: PayrollRun; onClose: () => void }) {
   const { t } = useTranslation('payroll');
   const month = useFormat().month(run.month);
   const process = useProcess(run);
+  const [seen] = useState(run);
+  const hasChanged = run.outdated || linesOf(run) !== linesOf(seen);
   const people = run.payslips.filter(({ salary }) => salary === null).length;
   return (
     <ConfirmSheet
       title={t('processTitle', { month })}
       message={t('processMessage')}
       confirmLabel={t('process')}
-      disabled={!process.isOnline}
+      disabled={!process.isOnline || hasChanged}
       onConfirm={() => process.run()}
       onClose={onClose}
     >
-      <Totals run={run} />
+      <Totals run={seen} />
+      {hasChanged && <Note tone="danger" label={t('draftChanged')} />}
       {people > 0 && <Note tone="warning" label={t('withoutSalary', { people })} />}
     </ConfirmSheet>
   );

@@ -8,6 +8,7 @@ export const payroll = {
   processTitle: 'Process {{month}}?',
   processMessage:
     'This cannot be undone. The month becomes read-only, and everyone sees their payslip.',
+  draftChanged: 'The draft has changed since these totals were shown. Go back and check it.',
   processedAt: 'Processed {{time}}',
   withoutSalary: 'People with no salary on record: {{people}}',
   total: 'Net in {{currency}} · payslips: {{people}}',
@@ -34,9 +35,9 @@ export const payroll = {
   },
   leftOut: {
     title: 'Left out',
-    hired_later: '{{name}}: hired on {{date}}.',
-    left_earlier: '{{name}}: left on {{date}}.',
-    invite_withdrawn: '{{name}}: the invite was withdrawn.',
+    hired_later: 'Hired on {{date}}.',
+    left_earlier: 'Left on {{date}}.',
+    invite_withdrawn: 'The invite was withdrawn.',
     owes: 'Unpaid days not yet deducted: {{days}}.',
     isOwed: 'Days not yet paid back: {{days}}.',
   },

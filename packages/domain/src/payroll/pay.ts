@@ -11,14 +11,19 @@ type Records = Pick<Payslip, 'salary' | 'currency'> & { unpaid: { total: number 
 
 type Line = PayslipFigures & Records;
 
-/** What the unpaid days cost, not yet rounded. */
-export function unpaidAmount({ base, unpaidDays }: PayslipFigures): Big {
-  return new Big(base).times(unpaidDays).div(daysInPayMonth);
+/** The base less its unpaid days, not yet rounded. */
+function baseEarned({ base, unpaidDays }: PayslipFigures): Big {
+  return new Big(base).times(daysInPayMonth - unpaidDays).div(daysInPayMonth);
+}
+
+/** What the unpaid days take or pay back, rounded so that a payslip's rows add up to its net. */
+export function unpaidAmount(figures: PayslipFigures, currency: string): string {
+  const earned = roundMoney(baseEarned(figures), currency);
+  return roundMoney(new Big(figures.base).minus(earned).abs(), currency);
 }
 
 export function netPay(figures: PayslipFigures, currency: string): string {
-  const { base, allowances, deductions } = figures;
-  const net = new Big(base).plus(allowances).minus(deductions).minus(unpaidAmount(figures));
+  const net = baseEarned(figures).plus(figures.allowances).minus(figures.deductions);
   return roundMoney(net.lt(0) ? '0' : net, currency);
 }
 
@@ -53,6 +58,8 @@ export function editsOf(line: Line): Partial<PayslipFigures> {
 export function calculateFigures(records: Records, earlier?: Line) {
   const edits = earlier?.currency === records.currency ? editsOf(earlier) : {};
   const figures = { ...figuresOnRecord(records), ...edits };
+  // An edit may pay back days that another month has paid back since.
+  figures.unpaidDays = Math.max(figures.unpaidDays, fewestUnpaidDays(records));
   return { ...figures, net: netPay(figures, records.currency) };
 }
 
@@ -75,6 +82,12 @@ export function editFigures(line: Line, edit: Partial<PayslipFigures>) {
   };
   return { ...figures, net: netPay(figures, currency) };
 }
+
+export type Amounts = PayslipFigures & Pick<Payslip, 'currency'>;
+
+/** The same text for two lines that pay alike. */
+export const amountsOf = (line: Amounts) =>
+  [line.base, line.allowances, line.deductions, line.unpaidDays, line.currency].join();
 
 export function totalsOf(payslips: Pick<Payslip, 'currency' | 'net'>[]): PayrollRun['totals'] {
   const currencies = [...new Set(payslips.map(({ currency }) => currency))].sort();

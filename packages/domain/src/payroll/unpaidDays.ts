@@ -60,21 +60,18 @@ function countMonth({ from, to, workingDates }: PayPeriod, unpaidLeave: string[]
   return { leaveDates, notEmployedDays, noPayableDay, monthDays };
 }
 
-/** The days of a month that processed lines dealt with, and how many of them really cost pay. */
-function settledFor(month: string, lines: ProcessedLine[]) {
-  let counted = 0;
-  let deducted = 0;
-  for (const { unpaid, unpaidDays, month: lineMonth } of lines) {
-    const waived = Math.max(0, unpaid.total - unpaidDays);
-    const added = lineMonth === month ? Math.max(0, unpaidDays - unpaid.total) : 0;
-    const share =
-      lineMonth === month
-        ? unpaid.monthDays
-        : sumDays(unpaid.carried.filter((part) => part.month === month));
-    counted += share;
-    deducted += share + added - clamp(share, 0, waived);
-  }
-  return { counted, deducted: clamp(deducted, 0, daysInPayMonth) };
+/**
+ * A line's unpaid days by the month they belong to, with how many of them really cost pay. Days
+ * that HR waived come off the carried ones first, and days that HR added are the month's own.
+ */
+function sharesOf({ month, unpaid, unpaidDays }: ProcessedLine) {
+  let waived = Math.max(0, unpaid.total - unpaidDays);
+  const added = Math.max(0, unpaidDays - unpaid.total);
+  return [...unpaid.carried, { month, days: unpaid.monthDays }].map((part) => {
+    const spared = clamp(part.days, 0, waived);
+    waived -= spared;
+    return { ...part, deducted: part.days - spared + (part.month === month ? added : 0) };
+  });
 }
 
 /**
@@ -83,10 +80,13 @@ function settledFor(month: string, lines: ProcessedLine[]) {
  * are never paid back.
  */
 export function unsettledDays(lines: ProcessedLine[], unpaidLeave: string[]): Carried[] {
+  const shares = lines.flatMap(sharesOf);
   return lines.flatMap(({ month, base, period }) => {
     if (new Big(base).eq(0)) return [];
-    const { counted, deducted } = settledFor(month, lines);
-    const change = countMonth(period, unpaidLeave).monthDays - counted;
+    const settled = shares.filter((share) => share.month === month);
+    const cost = settled.reduce((sum, share) => sum + share.deducted, 0);
+    const deducted = clamp(cost, 0, daysInPayMonth);
+    const change = countMonth(period, unpaidLeave).monthDays - sumDays(settled);
     const days = clamp(change, -deducted, daysInPayMonth - deducted);
     return days === 0 ? [] : [{ month, days }];
   });

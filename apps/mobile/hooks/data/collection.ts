@@ -24,32 +24,74 @@ export interface Collection<Item extends Stored, Filter extends object = object>
 }
 
 /** The usual edits to a collection's records, ready for `useEdits`. */
-export function editsTo<Item extends Stored, Filter extends object>(collection: Collection<Item, Filter>) {
+export function editsTo<Item extends Stored, Filter extends object>(
+  collection: Collection<Item, Filter>,
+) {
   const { path, areas, compares } = collection;
-  const about = (seen: Item, label: string) => ({ label, areas, compares, collection: path, recordId: seen.id, seen });
+  const about = (seen: Item, label: string) => ({
+    label,
+    areas,
+    compares,
+    collection: path,
+    recordId: seen.id,
+    seen,
+  });
 
   return {
     /** `draft` is how the record shows until the server has it. */
-    create(label: string, body: Fields, draft: Omit<Item, 'id' | 'version'>): Edit & { recordId: string } {
+    create(
+      label: string,
+      body: Fields,
+      draft: Omit<Item, 'id' | 'version'>,
+    ): Edit & { recordId: string } {
       const id = newId();
-      return { ...about({ ...draft, id, version: 1 } as Item, label), method: 'POST', path, body: { ...body, id } };
+      return {
+        ...about({ ...draft, id, version: 1 } as Item, label),
+        method: 'POST',
+        path,
+        body: { ...body, id },
+      };
     },
 
     /** Sends only the fields that differ from `seen`. `shown` adds fields that the server derives. */
     update(label: string, seen: Item, values: Partial<Item>, shown: Partial<Item> = {}): Edit {
       const changed = Object.entries(values).filter(
-        ([field, value]) => value !== undefined && JSON.stringify(value) !== JSON.stringify(seen[field as keyof Item]),
+        ([field, value]) =>
+          value !== undefined &&
+          JSON.stringify(value) !== JSON.stringify(seen[field as keyof Item]),
       );
       const changes = Object.fromEntries(changed);
       const body = { ...changes, version: seen.version };
-      return { ...about(seen, label), method: 'PATCH', path: `${path}/${seen.id}`, body, changes: { ...changes, ...shown } };
+      return {
+        ...about(seen, label),
+        method: 'PATCH',
+        path: `${path}/${seen.id}`,
+        body,
+        changes: { ...changes, ...shown },
+      };
     },
 
     /** A named action, such as `POST /invoices/<id>/send`. */
-    act(label: string, seen: Item, action: string, changes: Partial<Item>, body: Fields = {}): Edit {
-      return { ...about(seen, label), method: 'POST', path: `${path}/${seen.id}/${action}`, body, changes };
+    act(
+      label: string,
+      seen: Item,
+      action: string,
+      changes: Partial<Item>,
+      body: Fields = {},
+    ): Edit {
+      return {
+        ...about(seen, label),
+        method: 'POST',
+        path: `${path}/${seen.id}/${action}`,
+        body,
+        changes,
+      };
     },
 
-    remove: (label: string, seen: Item): Edit => ({ ...about(seen, label), method: 'DELETE', path: `${path}/${seen.id}` }),
+    remove: (label: string, seen: Item): Edit => ({
+      ...about(seen, label),
+      method: 'DELETE',
+      path: `${path}/${seen.id}`,
+    }),
   };
 }

@@ -30,7 +30,13 @@ interface ServerQuery {
 }
 
 /** Something that the server works out, such as a total. Cached, and fetched again as its areas change. */
-export function useServer<Data>({ workspaceId, path, params = {}, follows, enabled }: ServerQuery): Loaded<Data> {
+export function useServer<Data>({
+  workspaceId,
+  path,
+  params = {},
+  follows,
+  enabled,
+}: ServerQuery): Loaded<Data> {
   const queryKey: Key = [workspaceId, path, params, follows];
   return toLoaded(useQuery({ queryKey, queryFn: () => api.call<Data>({ path, params }), enabled }));
 }

@@ -20,6 +20,10 @@
       #root {
         display: flex;
       }
+      /* Drawn inside the control, where no scroller or rounded group can clip it. */
+      :focus-visible {
+        outline-offset: -2px;
+      }
     </style>
   </head>
   <body>

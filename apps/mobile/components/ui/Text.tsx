@@ -2,6 +2,7 @@ import { Platform, Text as NativeText, type TextProps, type TextStyle } from 're
 import { typography, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
 import { useIsRtl } from '@/hooks/ui/useIsRtl';
+import { inArabicOrder } from '@/services/language/direction';
 
 type Variant = keyof typeof typography;
 
@@ -31,8 +32,10 @@ export function Text({
   center,
   grow,
   style,
+  children,
   ...props
 }: Props) {
+  const isRtl = useIsRtl();
   const colors = useColors();
   const own: TextStyle = {
     ...useFont(variant),
@@ -42,7 +45,8 @@ export function Text({
     ...(center && { textAlign: 'center' }),
     ...(grow && { flex: 1 }),
   };
-  return <NativeText {...props} style={[own, style]} />;
+  return (
+<NativeText {...props} style={[own, style]}>{isRtl && typeof children === 'string' ? inArabicOrder(children) : children}</NativeText>);
 }
 
 export function SectionLabel({ children, tone = 'secondary' }: Pick<Props, 'children' | 'tone'>) {

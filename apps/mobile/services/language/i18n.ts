@@ -7,6 +7,7 @@ import { problemOf, type Problem } from '@/services/api/ApiError';
 import { deviceLanguage } from '@/services/device/about';
 import '@/services/device/plurals';
 import { usePreferences } from '@/stores/preferences';
+import { isolate } from './direction';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -23,7 +24,8 @@ void i18n.use(initReactI18next).init({
   resources: { en },
   defaultNS: 'common',
   initAsync: false,
-  interpolation: { escapeValue: false },
+  // React does the escaping, which leaves this hook free to see every value put into a sentence.
+  interpolation: { escape: (value) => (currentLanguage() === 'ar' ? isolate(value) : value) },
 });
 
 export const currentLanguage = (): Language => (i18n.language === 'ar' ? 'ar' : 'en');

@@ -1,0 +1,108 @@
+import { expect } from '@playwright/test';
+
+/** Signs a role of the demo in. The theme follows the browser's, so a test can change it in place. */
+export async function enterDemo(page, demo, role, preferences = { theme: 'system' }) {
+  const stored = JSON.stringify({ version: 1, state: preferences });
+  await page.addInitScript((value) => (localStorage.preferences ??= value), stored);
+  await page.goto(`${demo.pageUrl}/demo/?as=${role}`);
+  await page.getByRole('heading', { level: 1 }).waitFor();
+}
+
+/** Moves within the app, as the browser's Back and Forward do, which is far quicker than a load. */
+export async function moveTo(page, path) {
+  await page.evaluate((address) => {
+    history.pushState(null, '', address);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+  await settle(page);
+}
+
+/** How many elements the page has, or 0 while it has no heading or has a skeleton in view. */
+function sizeOnceLoaded() {
+  const isInView = (element) =>
+    element.checkVisibility() && element.getBoundingClientRect().top < innerHeight;
+  const all = (selector) => [...document.querySelectorAll(selector)];
+  const isLoading = all('[role=progressbar]:not([aria-valuenow])').some(isInView);
+  return isLoading || !all('h1, h2').some(isInView) ? 0 : all('*').length;
+}
+
+/** Waits until the page has loaded and stopped changing. */
+export async function settle(page) {
+  let size;
+  async function isStill() {
+    const before = size;
+    size = await page.evaluate(sizeOnceLoaded);
+    return size > 0 && size === before;
+  }
+  await expect.poll(isStill, { intervals: [150], timeout: 20_000 }).toBe(true);
+}
+
+/** Every page of a company, each with the buttons that open its main sheets. */
+async function stopsOf({ as, orgId }) {
+  const first = async (path) => (await as.owner.list(path))[0];
+  const task = await first(`/tasks?workspaceId=${orgId}`);
+  const project = await first(`/projects?orgId=${orgId}`);
+  const invoice = await first(`/invoices?orgId=${orgId}`);
+  const { employeeId, date } = await first(`/attendance?orgId=${orgId}`);
+  return [
+    ['', 'Menu'],
+    ['bell'],
+    ['my-tasks'],
+    ['team-tasks', 'New task'],
+    [`tasks/${task.id}`],
+    ['projects', 'New project'],
+    [`projects/${project.id}`],
+    ['workload'],
+    ['attendance'],
+    [`attendance/day/${date}`],
+    ['team-attendance'],
+    ['team-attendance/attention'],
+    ['team-attendance/timesheet'],
+    ['team-attendance/shifts', 'Add shift'],
+    ['team-attendance/holidays', 'Add holiday'],
+    [`team-attendance/${employeeId}`],
+    [`team-attendance/${employeeId}/${date}`, 'Correct this day'],
+    ['leave', 'Request leave'],
+    ['leave-approvals'],
+    ['directory'],
+    [`directory/${employeeId}`, 'Edit'],
+    ['payroll'],
+    ['payslips'],
+    ['transactions', 'Add'],
+    ['categories'],
+    ['invoices', 'Add'],
+    [`invoices/${invoice.id}`],
+    ['cash-flow'],
+    ['profile', 'Edit'],
+    ['settings', 'Edit organization'],
+    ['settings/members', 'Invite'],
+  ];
+}
+
+/** Calls `visit(name)` on every screen and main sheet, as the owner, who may open them all. */
+export async function tour(page, demo, visit, { preferences, label = (words) => words } = {}) {
+  await enterDemo(page, demo, 'owner', preferences);
+  for (const [path, ...sheets] of await stopsOf(demo)) {
+    await moveTo(page, `/w/${demo.orgId}/${path}`);
+    await visit(path || 'home');
+    for (const sheet of sheets) {
+      await page.getByRole('button', { name: label(sheet), exact: true }).first().click();
+      await page.getByRole('dialog').waitFor();
+      await settle(page);
+      await visit(`${path || 'home'}, ${sheet}`);
+      await page.keyboard.press('Escape');
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+    }
+  }
+  await moveTo(page, '/choose');
+  await visit('switcher');
+  const personal = (await demo.as.owner.list('/workspaces')).find(({ id }) => id !== demo.orgId);
+  await moveTo(page, `/w/${personal.id}`);
+  await visit('personal');
+
+  await page.context().clearCookies();
+  await page.evaluate(() => localStorage.removeItem('session'));
+  await page.goto(`${demo.pageUrl}/sign-in`);
+  await page.getByRole('textbox').first().waitFor();
+  await visit('sign-in');
+}

@@ -23,6 +23,8 @@ export function openSqlite(file: string): Database {
   connection.pragma('foreign_keys = ON');
   // Otherwise each savepoint copies the pages that it changes to a temporary file.
   connection.pragma('temp_store = MEMORY');
+  // A longer log copies a page that changes again and again into the database less often.
+  connection.pragma('wal_autocheckpoint = 4000');
 
   const prepare = statementCache(connection);
   const db = new Kysely<Tables>({

@@ -1,6 +1,5 @@
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -9,6 +8,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { registerHub } from '../hub/routes';
 import { logOptions } from '../log';
 import { routes } from '../routes';
@@ -49,12 +49,16 @@ export async function buildServer(services: Services, options: ServerOptions = {
     request.caller = token ? await signer.readAccessToken(token) : undefined;
   });
 
-  await app.register(helmet, {
+  // Fastify's own plugin for Helmet would work the headers out again for every request.
+  const addSecurityHeaders = helmet({
     contentSecurityPolicy: {
       // Upgrading requests would break plain HTTP on a local network.
       directives: { upgradeInsecureRequests: null, imgSrc: ["'self'", 'data:', 'blob:'] },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    addSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   if (settings.corsOrigins.length > 0) {
     const methods = ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'];
     await app.register(cors, { origin: settings.corsOrigins, credentials: true, methods });

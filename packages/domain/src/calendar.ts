@@ -40,3 +40,7 @@ export function firstDayOf(month: string): string {
 export function lastDayOf(month: string): string {
   return addDays(firstDayOf(addMonths(month, 1)), -1);
 }
+
+export function rangeOfMonth(month: string): { from: string; to: string } {
+  return { from: firstDayOf(month), to: lastDayOf(month) };
+}

@@ -2,11 +2,11 @@ import { toCsv, type Cell } from '@ttpm/domain/attendance/csv';
 import { totalsOf } from '@ttpm/domain/attendance/day';
 import { marksOf } from '@ttpm/domain/attendance/marks';
 import type { Day, ExportQuery, TimesheetExport } from '@ttpm/domain/attendance/schemas';
+import { rangeOfMonth } from '@ttpm/domain/calendar';
 import { wallTime } from '@ttpm/domain/zones';
 import type { ReadContext } from '../http/context';
 import { loadDays } from './days';
 import { exportWords } from './exportWords';
-import { rangeOfMonth } from './timesheet';
 
 const toHours = (minutes: number) => Math.round((minutes * 100) / 60) / 100;
 

@@ -1,12 +1,10 @@
 import { totalsOf } from '@ttpm/domain/attendance/day';
 import type { PersonMonth, Timesheet, Totals } from '@ttpm/domain/attendance/schemas';
-import { firstDayOf, lastDayOf } from '@ttpm/domain/calendar';
+import { rangeOfMonth } from '@ttpm/domain/calendar';
 import type { ReadContext } from '../http/context';
 import { personToRead } from '../schedule/access';
 import { layOutDays, loadDays } from './days';
 import { fromRow, recordsIn } from './records';
-
-export const rangeOfMonth = (month: string) => ({ from: firstDayOf(month), to: lastDayOf(month) });
 
 export async function readPersonMonth(
   context: ReadContext,

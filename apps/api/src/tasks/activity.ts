@@ -2,15 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@ttpm/domain/fields';
 import type { Activity, Task } from '@ttpm/domain/tasks/schemas';
 import { compiled } from '../database/compiled';
+import { insertAll } from '../database/insertAll';
 import { mapPage, readPage } from '../database/paging';
 import type { ReadContext, WriteContext } from '../http/context';
 import type { TaskTables } from './tables';
 
 type Entry = { task: Task } & Pick<Activity, 'kind'> &
   Partial<Pick<Activity, 'id' | 'text' | 'changes'>>;
-
-/** Keeps one statement under both databases' limits on parameters. */
-const mostRowsPerInsert = 1000;
 
 const insertOne = compiled((db, row: TaskTables['taskActivity']) =>
   db.insertInto('taskActivity').values(row),
@@ -36,9 +34,7 @@ export async function recordActivity(
     createdAt: now,
   }));
   if (rows.length === 1 && rows[0]) return void (await insertOne(db, rows[0]));
-  while (rows.length > 0) {
-    await db.insertInto('taskActivity').values(rows.splice(0, mostRowsPerInsert)).execute();
-  }
+  await insertAll(db, 'taskActivity', rows);
 }
 
 /** The feed of one task or one project, newest first. */

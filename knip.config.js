@@ -5,8 +5,15 @@ export default {
   workspaces: {
     '.': {
       entry: ['scripts/*.js', 'bench/*.js'],
-      // The server's bundle leaves this native module out, so the package has to install it.
-      ignoreDependencies: ['better-sqlite3'],
+      ignoreDependencies: [
+        // The server's bundle leaves this native module out, so the package has to install it.
+        'better-sqlite3',
+        // The benchmarks use the API's own copies, and install Parse Server apart when they need it.
+        '@ttpm/domain',
+        'kysely',
+        'ws',
+        'parse-server',
+      ],
     },
     'apps/api': { entry: ['src/main.ts', 'demo/page/page.js'] },
     // Metro picks a twin by its platform's name.

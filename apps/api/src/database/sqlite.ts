@@ -6,8 +6,9 @@ import { backupParts } from './sqliteBackups';
 import { statementCache } from './sqliteStatements';
 import type { Tables } from './tables';
 
-/** Bounds how long one commit holds the event loop. */
+// These two bound how long one commit holds the event loop.
 const mostWritesPerCommit = 64;
+const mostMsPerCommit = 40;
 
 interface WaitingWrite {
   /** Does the work and returns what to call once it is on disk. */
@@ -50,12 +51,21 @@ export function openSqlite(file: string): Database {
     }
   }
 
+  function putBack(writes: WaitingWrite[]) {
+    if (waiting.length === 0 && writes.length > 0) setImmediate(commitWaiting);
+    waiting.unshift(...writes);
+  }
+
   async function commitTogether(held: Sql, writes: WaitingWrite[]) {
     const signals: Signal[] = [];
     const answers: (() => void)[] = [];
+    const deadline = performance.now() + mostMsPerCommit;
     try {
       prepare('begin immediate').run([]);
-      for (const write of writes) answers.push(await runInSavepoint(held, write, signals));
+      for (const write of writes) {
+        answers.push(await runInSavepoint(held, write, signals));
+        if (performance.now() > deadline) putBack(writes.splice(answers.length));
+      }
       prepare('commit').run([]);
     } catch (error) {
       if (connection.inTransaction) prepare('rollback').run([]);

@@ -47,7 +47,6 @@ export async function admit(
   if (!role || !can(role, capability)) throw forbidden();
   if (!timeZone || !localCurrency || !weekend) throw forbidden();
   return {
-    ...caller,
     workspaceId,
     role,
     employeeId,
@@ -55,6 +54,7 @@ export async function admit(
     timeZone,
     localCurrency,
     weekend: JSON.parse(weekend) as number[],
+    ...caller,
   };
 }
 

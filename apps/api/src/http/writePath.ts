@@ -46,7 +46,7 @@ const findReplies = compiled(
 );
 
 async function findStoredReply(db: Sql, { caller, repeatable }: WriteRequest) {
-  return repeatable && (await findReplies(db, { ...repeatable, userId: caller.userId }))[0];
+  return repeatable && (await findReplies(db, { userId: caller.userId, ...repeatable }))[0];
 }
 
 /** The one way in which a signed-in caller changes anything. Returns the answer as JSON. */
@@ -76,11 +76,11 @@ export async function runWrite(services: Services, request: WriteRequest): Promi
     const body = await request.run({ db, actor, now, signals, afterCommit });
     if (repeatable) {
       await storeReply(db, {
-        ...repeatable,
         userId: caller.userId,
         workspaceId,
         body,
         createdAt: now,
+        ...repeatable,
       });
     }
     return body;

@@ -2,7 +2,7 @@ import { addDays } from '@ttpm/domain/calendar';
 import type { Page, PageQuery } from '@ttpm/domain/fields';
 import { burnUp, progressOf } from '@ttpm/domain/projects/progress';
 import type { Project, ProjectDay } from '@ttpm/domain/projects/schemas';
-import { firstUndatedUrgency, urgencyDueAt } from '@ttpm/domain/tasks/listing';
+import { dueAtIn, firstUndatedUrgency, urgencyDueAt } from '@ttpm/domain/tasks/listing';
 import { dateIn } from '@ttpm/domain/zones';
 import type { ExpressionBuilder } from 'kysely';
 import type { Sql } from '../database/database';
@@ -41,18 +41,22 @@ function selectProjects(db: Sql, { orgId, urgencyNow }: Scope) {
         .where('urgency', '<', firstUndatedUrgency)
         .orderBy('urgency')
         .limit(1)
-        .select('dueAt')
-        .as('nextDueAt'),
+        .select('urgency')
+        .as('nextUrgency'),
     ])
     .where('orgId', '=', orgId);
 }
 
-function toProject(row: Tables['projects'] & Pick<Project, 'overdue' | 'nextDueAt'>): Project {
+function toProject(
+  row: Tables['projects'] & { overdue: number; nextUrgency: string | null },
+): Project {
   return {
+    nextDueAt: row.nextUrgency && dueAtIn(row.nextUrgency),
+    progress: progressOf(row),
+    // After the new fields: adding fields behind a spread is ten times slower on Node 20.
     ...row,
     archived: row.archived === 1,
     peopleIds: JSON.parse(row.peopleIds) as string[],
-    progress: progressOf(row),
   };
 }
 

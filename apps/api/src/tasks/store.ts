@@ -16,12 +16,11 @@ import type { TaskTables } from './tables';
 
 export function toTaskRow(task: StoredTask): TaskTables['tasks'] {
   const { projectName, assigneeName, ...columns } = task;
-  return {
-    ...columns,
+  return Object.assign(columns, {
     archived: Number(task.archived),
     urgency: urgencyOf(task),
     searchedText: foldForSearch(searchedTextOf(task)),
-  };
+  });
 }
 
 /** Only what differs is written, which spares the indexes and foreign keys of the rest. */

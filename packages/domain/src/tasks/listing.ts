@@ -12,6 +12,9 @@ const priorityRank = { high: 0, normal: 1, low: 2 };
 
 /** Open tasks due before the instant sort before this, and all others after it. */
 export const urgencyDueAt = (instant: string) => `0${digitsOf(instant)}`;
+/** The deadline that the urgency of an open, dated task holds. */
+export const dueAtIn = (urgency: string) =>
+  urgency.replace(/^0(....)(..)(..)(..)(..)(..)(...).*/, '$1-$2-$3T$4:$5:$6.$7Z');
 export const firstUndatedUrgency = '09';
 export const firstDoneUrgency = '1';
 export const urgencyDoneAt = (instant: string) =>

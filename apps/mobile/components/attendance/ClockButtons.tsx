@@ -23,10 +23,11 @@ export function ClockButtons({ clock, onlyNext, onForgot }: Props) {
   const { t } = useTranslation('attendance');
   const format = useFormat();
   const { tap, send, error, question, dismiss } = useTaps(clock);
-  const { leftOpen, nextTap } = clock;
+  const { leftOpen, isOvertime, nextTap } = clock;
   const isStillRunning = leftOpen?.state === 'working';
   const openSince = leftOpen?.record?.checkIn;
   const openNote = openSince && t('clock.leftOpen', { time: format.dateTime(openSince) });
+  const doubted = question === 'justLeft' ? 'checkIn' : 'checkOut';
 
   const tapButton = (kind: Tap['kind']) => (
     <Button
@@ -36,7 +37,11 @@ export function ClockButtons({ clock, onlyNext, onForgot }: Props) {
       kind={kind === nextTap ? 'gold' : 'outlined'}
       tone="text"
       icon={icons[kind]}
-      label={t(kind === 'checkOut' && isStillRunning ? 'clock.checkOutNow' : `clock.${kind}`)}
+      label={t(
+        kind === 'checkOut' && isStillRunning && !isOvertime
+          ? 'clock.checkOutNow'
+          : `clock.${kind}`,
+      )}
       onPress={() => tap(kind)}
     />
   );
@@ -49,7 +54,7 @@ export function ClockButtons({ clock, onlyNext, onForgot }: Props) {
         <Row gap="md">{[tapButton('checkIn'), tapButton('checkOut')]}</Row>
       )}
       <ErrorNote error={error} />
-      {leftOpen && openNote && (
+      {leftOpen && openNote && !isOvertime && (
         <>
           <Note tone="warning" icon="alert-triangle" label={openNote} />
           <Button kind="tinted" label={t('clock.forgot')} onPress={() => onForgot(leftOpen)} />
@@ -81,8 +86,8 @@ export function ClockButtons({ clock, onlyNext, onForgot }: Props) {
         <ConfirmSheet
           title={t(`ask.${question}.title`)}
           message={t(`ask.${question}.message`)}
-          confirmLabel={t('clock.checkOut')}
-          onConfirm={() => send('checkOut')}
+          confirmLabel={t(`clock.${doubted}`)}
+          onConfirm={() => send(doubted)}
           onClose={dismiss}
         />
       )}

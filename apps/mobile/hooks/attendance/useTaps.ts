@@ -14,7 +14,7 @@ import { useServerClock, type OwnClock } from './useClock';
 const tooSoonMinutes = 10;
 const doubleTapMs = 600;
 
-export type Question = 'forgot' | 'tooSoon' | 'noCheckIn';
+export type Question = 'forgot' | 'justLeft' | 'tooSoon' | 'noCheckIn';
 
 /** Takes a tap: explains a blocked one, asks about a doubtful one, and queues the rest. */
 export function useTaps({ person }: OwnClock) {
@@ -55,6 +55,7 @@ export function useTaps({ person }: OwnClock) {
     if (refusal?.code === 'not_checked_in' && !isOnline && !checkIn) setQuestion('noCheckIn');
     else if (refusal) setError(refusal);
     else if (kind === 'checkIn' && leftOpen) setQuestion('forgot');
+    else if (kind === 'checkIn' && day.record?.checkOut) setQuestion('justLeft');
     else if (kind === 'checkOut' && checkIn && minutesBetween(checkIn, at) < tooSoonMinutes) {
       setQuestion('tooSoon');
     } else send(kind);

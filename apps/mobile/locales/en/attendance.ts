@@ -61,6 +61,10 @@ export const attendance = {
         'You can start today now. That day counts no hours until you send the time you left and a manager approves it.',
       checkIn: 'Yes, check in for today',
     },
+    justLeft: {
+      title: 'Start another day already?',
+      message: 'You have only just finished. This uses up your check-in for the next work day.',
+    },
     tooSoon: {
       title: 'Check out already?',
       message: 'You checked in moments ago, and cannot check in again today.',

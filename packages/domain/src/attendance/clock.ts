@@ -9,6 +9,8 @@ import { workDateOf } from './workDate';
 
 /** How long the clock keeps showing a night that ended this morning. */
 const lingerMs = 4 * hourMs;
+/** How long work may run past its work date before the check-out looks forgotten. */
+const overtimeMs = 2 * hourMs;
 
 /** What the server would make of a tap that reached it at once. */
 export function judgeOnDevice(tap: Tap, person: TapCircumstances) {
@@ -40,6 +42,8 @@ export interface ClockFace {
   day: Day;
   /** An earlier work date that was never checked out of, and that no request closes. */
   leftOpen: Day | undefined;
+  /** The day left open has only just run over, as every night shift does. */
+  isOvertime: boolean;
   /** The shown day's request, while it waits for a manager. */
   request: TapCircumstances['requests'][number] | undefined;
   nextTap: Tap['kind'] | undefined;
@@ -79,7 +83,12 @@ export function clockFace(person: TapCircumstances, now: string): ClockFace {
     // An early arrival for tomorrow's shift is expected now.
     day: day.state === 'upcoming' ? { ...day, state: 'not_in_yet' } : day,
     leftOpen: earlier && dayOn(earlier.date),
+    isOvertime:
+      earlier !== undefined &&
+      earlier === running &&
+      workDateOf(later(now, -overtimeMs), calendar, timeZone) <= earlier.date,
     request,
-    nextTap: isAtWork ? 'checkOut' : hasBegun ? undefined : 'checkIn',
+    // Checking in on the way home from a night would use up the next night's check-in.
+    nextTap: isAtWork ? 'checkOut' : hasBegun || justEnded ? undefined : 'checkIn',
   };
 }

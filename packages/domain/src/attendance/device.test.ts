@@ -48,6 +48,17 @@ describe('the clock on a device', () => {
     expect(clockFace(person, march('02 03:00')).nextTap).toBe('checkOut');
   });
 
+  test('suggests no check-in on the way home from a night', () => {
+    const person = withUnsentTaps(guard, [checkIn, checkOut]);
+    expect(clockFace(person, march('02 06:06')).nextTap).toBeUndefined();
+  });
+
+  test('takes a night that runs up to two hours over as overtime', () => {
+    const person = withUnsentTaps(guard, [checkIn]);
+    expect(clockFace(person, march('02 06:02')).isOvertime).toBe(true);
+    expect(clockFace(person, march('02 08:02')).isOvertime).toBe(false);
+  });
+
   test('does not count twice a tap whose reply was lost', () => {
     const confirmed = withUnsentTaps(guard, [checkIn, checkOut]);
     expect(withUnsentTaps(confirmed, [checkIn, checkOut])).toEqual(confirmed);

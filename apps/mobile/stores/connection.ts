@@ -3,6 +3,8 @@ import { create } from 'zustand';
 interface Connection {
   /** Whether the server answered the last call, and the device has not lost its network since. */
   isOnline: boolean;
+  /** The last answer was that the server has lost its database. */
+  isDatabaseAway?: boolean;
   hub: 'starting' | 'live' | 'down';
   /** When the hub was last connected, once it has dropped. */
   lastLiveAt?: number;

@@ -12,10 +12,16 @@ import { QueueSheet } from './QueueSheet';
 export function SyncBanner() {
   const { t } = useTranslation();
   const colors = useColors();
-  const isOffline = useConnection(({ isOnline, hub }) => !isOnline || hub === 'down');
+  const isDatabaseAway = useConnection((state) => state.isOnline && state.isDatabaseAway);
+  // The hub goes down with the database, and the phone's own connection is then not to blame.
+  const isOffline =
+    useConnection(({ isOnline, hub }) => !isOnline || hub === 'down') && !isDatabaseAway;
   const { commands, holdUp, isReviewing } = useQueue();
   const refused = commands.filter(({ problem }) => problem).length;
-  const isHeldUp = holdUp !== undefined && commands.length > refused;
+  const isHeldUp = isDatabaseAway || (holdUp !== undefined && commands.length > refused);
+  const cause = isDatabaseAway
+    ? 'database_unavailable'
+    : holdUp?.code === 'disk_full' && 'disk_full';
   const tone = refused > 0 ? 'danger' : 'warning';
 
   return (
@@ -37,6 +43,11 @@ export function SyncBanner() {
               {!isOffline && isHeldUp && (
                 <Text variant="strong" tone={tone}>
                   {t('sync.heldUp')}
+                </Text>
+              )}
+              {!isOffline && isHeldUp && cause && (
+                <Text variant="caption" tone={tone}>
+                  {t(`errors.${cause}`)}
                 </Text>
               )}
               {refused > 0 && (

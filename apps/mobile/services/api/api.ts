@@ -13,5 +13,6 @@ export const api = createClient({
   vault,
   onSignedOut: () => useSession.setState({ user: undefined }),
   exclusively: (work) => inOneTab('refresh', work),
-  onReach: (isOnline) => useConnection.setState({ isOnline }),
+  onReach: (isOnline, code) =>
+    useConnection.setState({ isOnline, isDatabaseAway: code === 'database_unavailable' }),
 });

@@ -23,7 +23,7 @@ interface ClientParts {
   onSignedOut: () => void;
   /** Lets one browser tab refresh at a time. They share a cookie, and an old one ends the session. */
   exclusively?: <Result>(work: () => Promise<Result>) => Promise<Result>;
-  onReach?: (answered: boolean) => void;
+  onReach?: (answered: boolean, code?: string) => void;
 }
 
 const offline: Problem = { status: 0, code: 'offline', message: 'No connection.' };
@@ -57,7 +57,7 @@ export function createClient(parts: ClientParts) {
     // A proxy's error page or a Wi-Fi portal is no answer from the API, whatever its status.
     const answered =
       reply?.data && typeof reply.data === 'object' && (reply.status < 300 || reply.data.code);
-    onReach?.(Boolean(answered));
+    onReach?.(Boolean(answered), reply?.data?.code);
     if (!reply || !answered) throw new ApiError(offline);
     if (reply.status >= 300)
       throw new ApiError({ ...offline, ...reply.data, status: reply.status });

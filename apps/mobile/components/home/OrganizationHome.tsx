@@ -9,6 +9,7 @@ import { destinations } from '@/constants/destinations';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { FirstStep } from './FirstStep';
 import { Tile } from './Tile';
 
 export function OrganizationHome() {
@@ -22,6 +23,7 @@ export function OrganizationHome() {
       subtitle={format.day(format.today())}
       action={<LiveMark />}
     >
+      <FirstStep />
       <HomeClock />
       <TeamPulse />
       <Row wrap gap="md">

@@ -18,6 +18,8 @@ export const people = {
     open: 'Invite',
     title: 'Invite someone',
     hint: 'They sign in with this address and tap Accept.',
+    first: 'Start by inviting your people',
+    firstHint: 'Then give them tasks, shifts and salaries.',
     send: 'Send invite',
     resend: 'Resend invite',
     sent: 'Invite sent to {{email}}',

@@ -3,6 +3,7 @@ import { matchesSearch } from '@ttpm/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LiveMark } from '@/components/sync/LiveMark';
+import { TaskEditor } from '@/components/tasks/TaskEditor';
 import { TeamPageSwitch } from '@/components/tasks/TeamPageSwitch';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Choices';
@@ -16,15 +17,16 @@ import { ProjectEditor } from './ProjectEditor';
 const renderItem = (project: Project) => <ProjectCard project={project} />;
 
 export function ProjectsScreen() {
-  const { t } = useTranslation(['projects', 'common']);
+  const { t } = useTranslation(['projects', 'tasks', 'common']);
   const projects = useProjects();
   const [search, setSearch] = useState('');
   const [showsArchived, setShowsArchived] = useState(false);
-  const [isAdding, setAdding] = useState(false);
+  const [adding, setAdding] = useState<'project' | 'task'>();
   const data = projects.data?.filter(
     ({ name, archived }) => archived === showsArchived && matchesSearch(name, search),
   );
-  const add = () => setAdding(true);
+  const add = () => setAdding('project');
+  const close = () => setAdding(undefined);
   const empty =
     search || showsArchived
       ? { message: t('common:nothingFound') }
@@ -34,7 +36,17 @@ export function ProjectsScreen() {
     <>
       <RecordList
         title={t('common:destinations.projects')}
-        action={<Button icon="plus" label={t('newProject')} onPress={add} />}
+        action={
+          <Row wrap>
+            <Button
+              kind="tinted"
+              icon="plus"
+              label={t('tasks:newTask')}
+              onPress={() => setAdding('task')}
+            />
+            <Button icon="plus" label={t('newProject')} onPress={add} />
+          </Row>
+        }
         list={{ ...projects, data }}
         renderItem={renderItem}
         empty={{ icon: 'folder', ...empty }}
@@ -56,7 +68,8 @@ export function ProjectsScreen() {
           <LiveMark />
         </Row>
       </RecordList>
-      {isAdding && <ProjectEditor onClose={() => setAdding(false)} />}
+      {adding === 'project' && <ProjectEditor onClose={close} />}
+      {adding === 'task' && <TaskEditor onClose={close} />}
     </>
   );
 }

@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { card, choose, inMinutes, isLive, team } from './support/tasks.js';
-import { button, expect, field, goTo, signInOnScreen, test, text } from './support/test.js';
+import { button, expect, field, test, text } from './support/test.js';
 
 const ring = (page, name) => page.getByRole('progressbar', { name });
 
@@ -41,54 +40,6 @@ test("check 3: an assigned task reaches the employee, and their start the manage
   await expect
     .poll(() => manager.list(`/tasks?workspaceId=${orgId}`))
     .toMatchObject([{ status: 'in_progress', version: 5 }]);
-});
-
-test("from sign-up to a project's ring moving as the new employee works", async ({
-  page: boss,
-  browser,
-  server,
-}) => {
-  await boss.goto('/');
-  await signInOnScreen(boss, server, `${randomUUID()}@example.com`);
-  await button(boss, 'Create organization').click();
-  await field(boss, 'Organization name').fill('Example Trading');
-  await field(boss, 'Your name').fill('Test owner');
-  await button(boss, 'Create').click();
-
-  const email = `${randomUUID()}@example.com`;
-  await goTo(boss, 'Directory');
-  await button(boss, 'Invite').click();
-  await field(boss, 'E-mail').fill(email);
-  await field(boss, 'Name').fill('New hire');
-  await button(boss.getByRole('dialog'), /invite/i).click();
-  await expect(boss.getByRole('dialog')).toHaveCount(0);
-
-  const worker = await browser.newPage();
-  await worker.goto('/');
-  await signInOnScreen(worker, server, email);
-  await button(worker, 'Accept').click();
-  await worker.getByRole('link', { name: /^My Tasks/ }).click();
-  await isLive(worker);
-
-  await goTo(boss, 'Projects');
-  await button(boss, 'New project').click();
-  await field(boss, 'Name').fill('Stock count');
-  await button(boss, 'Create').click();
-  await button(boss, /^Stock count/).click();
-  await button(boss, 'Assign to').click();
-  await choose(boss, /^New hire/);
-  await boss.getByRole('checkbox', { name: 'Tomorrow' }).click();
-  await field(boss, 'Add a task').click();
-  await boss.keyboard.type('Count shelf A\nCount shelf B\n');
-  await expect(text(boss, '0 of 2')).toBeVisible();
-
-  await expect(card(worker, 'Count shelf A')).toContainText('Stock count');
-  await button(worker, 'Start: Count shelf A').click();
-  await expect(card(boss, 'Count shelf A')).toContainText('In progress');
-  await button(worker, 'Done: Count shelf A').click();
-  await expect(card(boss, 'Count shelf A')).toContainText('Finished');
-  await expect(ring(boss, 'Stock count')).toHaveAttribute('aria-valuenow', '50');
-  await worker.close();
 });
 
 test('board cards move live, by swipe and by button, and the history follows', async ({

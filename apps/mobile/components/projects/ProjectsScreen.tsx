@@ -36,23 +36,23 @@ export function ProjectsScreen() {
     <>
       <RecordList
         title={t('common:destinations.projects')}
-        action={
-          <Row wrap>
-            <Button
-              kind="tinted"
-              icon="plus"
-              label={t('tasks:newTask')}
-              onPress={() => setAdding('task')}
-            />
-            <Button icon="plus" label={t('newProject')} onPress={add} />
-          </Row>
-        }
+        action={<Button icon="plus" label={t('newProject')} onPress={add} />}
         list={{ ...projects, data }}
         renderItem={renderItem}
         empty={{ icon: 'folder', ...empty }}
       >
         <TeamPageSwitch current="projects" />
-        <SearchInput label={t('search')} value={search} onChange={setSearch} />
+        <Row wrap>
+          <Column style={{ flexGrow: 1, flexBasis: 210 }}>
+            <SearchInput label={t('search')} value={search} onChange={setSearch} />
+          </Column>
+          <Button
+            kind="tinted"
+            icon="plus"
+            label={t('tasks:newTask')}
+            onPress={() => setAdding('task')}
+          />
+        </Row>
         <Row gap="lg">
           <Column grow>
             <Chips

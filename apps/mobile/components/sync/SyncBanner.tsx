@@ -32,7 +32,13 @@ export function SyncBanner() {
           aria-live="polite"
           style={{ backgroundColor: tint(colors[tone]) }}
         >
-          <Row style={{ minHeight: size.target, paddingHorizontal: space.lg }}>
+          <Row
+            style={{
+              minHeight: size.target,
+              paddingHorizontal: space.lg,
+              paddingVertical: space.xs,
+            }}
+          >
             <Icon name={isOffline ? 'wifi-off' : 'alert-circle'} tone={tone} />
             <Column gap="none" grow>
               {isOffline && (

@@ -28,9 +28,10 @@ let doubtTimer: ReturnType<typeof setTimeout> | undefined;
 
 // A call can fail while the socket looks well. Nothing polls, so the hub must find out which is true,
 // and its return fetches whatever failed.
-useConnection.subscribe(({ isOnline, hub: state }) => {
+useConnection.subscribe(({ isOnline, isDatabaseAway, hub: state }) => {
   clearTimeout(doubtTimer);
-  if (!isOnline && state === 'live') doubtTimer = setTimeout(reconnectHub, doubtMs);
+  if ((!isOnline || isDatabaseAway) && state === 'live')
+    doubtTimer = setTimeout(reconnectHub, doubtMs);
 });
 
 export function openHub(userId: string): void {

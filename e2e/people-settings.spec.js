@@ -40,6 +40,8 @@ test('a role change and a removal reach the open screen of their person', async 
   await text(page, 'Accountant').click();
   await button(page, 'Save').click();
   await expect(theirs.getByRole('link', { name: /^Invoices/ })).toBeVisible();
+  await button(theirs, 'Notifications, 1 unread').click();
+  await expect(text(theirs, /changed your role to .?Accountant/)).toBeVisible();
 
   await page.context().setOffline(true);
   await expect(button(page, 'Remove member')).toBeDisabled();

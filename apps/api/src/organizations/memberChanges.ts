@@ -2,6 +2,7 @@ import type { Membership, RoleChange } from '@ttpm/domain/organizations/schemas'
 import { mayChangeRole, mayGrant, mayRemove } from '@ttpm/domain/people/membership';
 import { Refusal } from '@ttpm/domain/refusal';
 import { dateIn } from '@ttpm/domain/zones';
+import { notify } from '../bell/notify';
 import { announce, type WriteContext } from '../http/context';
 import { checkVersion, forbidden } from '../http/errors';
 import { unassignOpenTasks } from '../tasks/unassign';
@@ -45,6 +46,13 @@ export async function changeRole(
     throw new Refusal('not_a_member', 'That person is not an active member.');
   }
   await changeMembership(context, member, { role });
+  if (member.status === 'active' && role !== member.role) {
+    await notify(context, [member.employeeId], {
+      kind: 'role_changed',
+      details: { role },
+      link: 'profile',
+    });
+  }
   return readMembership(db, id);
 }
 

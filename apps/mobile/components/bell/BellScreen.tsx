@@ -18,10 +18,11 @@ export function BellScreen() {
   const unread = useUnreadCount();
   const { list, isUnread, markRead } = useNotices();
 
-  /** A detail whose name ends in `At` is an instant, and one that ends in `date` or is `month` says so. */
+  /** A detail whose name ends in `At` is an instant, and one that ends in `date` or is `month` or `role` says so. */
   function sentence({ kind, details }: Notice) {
     const inWords = Object.entries(details).map(([name, value]) => {
       if (value && name.endsWith('At')) return [name, format.dateTime(value)];
+      if (name === 'role') return [name, lookUp(`values.role.${value}`, value)];
       if (name === 'month') return [name, format.month(value)];
       return [name, value && /date$/i.test(name) ? format.date(value) : value];
     });

@@ -67,6 +67,7 @@ export const people = {
     salaryCurrency: 'عملة الراتب',
     leaveBalances: 'أيام الاعتيادية · المرضية',
   },
+  notices: { role_changed: 'غيّر {{by}} دورك إلى {{role}}.' },
   invalid: {
     not_a_phone: 'أدخل رقماً مثل 07700000000',
     not_whole_days: 'أدخل أياماً كاملة من 0 إلى 999.',

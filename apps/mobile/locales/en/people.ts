@@ -67,6 +67,7 @@ export const people = {
     salaryCurrency: 'Salary currency',
     leaveBalances: 'Vacation · sick days',
   },
+  notices: { role_changed: '{{by}} changed your role to {{role}}.' },
   invalid: {
     not_a_phone: 'Enter a number such as 0770 000 0000.',
     not_whole_days: 'Enter whole days, from 0 to 999.',

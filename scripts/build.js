@@ -20,7 +20,8 @@ async function buildWeb() {
   const output = join(root, 'dist/web');
   run('npx expo export --platform web --output-dir ../../dist/web', {
     cwd: join(root, 'apps/mobile'),
-    env: { ...expoEnv, CI: '1' },
+    // With live bindings, Metro runs every default import and re-export at start-up.
+    env: { ...expoEnv, CI: '1', EXPO_UNSTABLE_LIVE_BINDINGS: 'false' },
   });
   const files = readdirSync(output, { recursive: true }).filter((file) =>
     /\.(js|css|ttf)$/.test(file),

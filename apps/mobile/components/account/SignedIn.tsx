@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { KeepReminders } from '@/components/reminders/KeepReminders';
+import { AfterFirstDraw } from '@/components/ui/AfterFirstDraw';
 import { useKeepTimeZone, UserContext } from '@/hooks/account/useAccount';
 import { useSession } from '@/stores/session';
 
@@ -12,12 +13,13 @@ function Background() {
 
 export function SignedIn({ children }: { children: ReactNode }) {
   const user = useSession((session) => session.user);
-  const isDrawn = useDeferredValue(true, false);
   if (!user) return <Redirect href="/sign-in" />;
   return (
     <UserContext key={user.id} value={user}>
       {children}
-      {isDrawn && <Background />}
+      <AfterFirstDraw>
+        <Background />
+      </AfterFirstDraw>
     </UserContext>
   );
 }

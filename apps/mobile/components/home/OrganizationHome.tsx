@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { HomeClock } from '@/components/attendance/HomeClock';
 import { LiveMark } from '@/components/sync/LiveMark';
 import { HomeTasks, TeamPulse } from '@/components/tasks/HomeTasks';
+import { AfterFirstDraw } from '@/components/ui/AfterFirstDraw';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { destinations } from '@/constants/destinations';
@@ -33,7 +34,9 @@ export function OrganizationHome() {
             <Tile key={destination.page} destination={destination} />
           ))}
       </Row>
-      <HomeTasks />
+      <AfterFirstDraw>
+        <HomeTasks />
+      </AfterFirstDraw>
     </Screen>
   );
 }

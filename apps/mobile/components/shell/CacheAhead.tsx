@@ -1,20 +1,26 @@
-import { useDeferredValue } from 'react';
+import { memo } from 'react';
+import { AfterFirstDraw } from '@/components/ui/AfterFirstDraw';
 import { useBooksAhead } from '@/hooks/books/useBooksAtHand';
 import { useOwnAttendance } from '@/hooks/attendance/useClock';
 import { useGridAhead } from '@/hooks/attendance/useDays';
 import { usePeople } from '@/hooks/people/usePeople';
 import { useTasksAhead } from '@/hooks/tasks/useTasksAhead';
 
-function KeepFetched() {
-  usePeople();
-  useBooksAhead();
-  useOwnAttendance();
-  useGridAhead();
-  useTasksAhead();
-  return null;
-}
+const keptAhead = [usePeople, useBooksAhead, useOwnAttendance, useGridAhead, useTasksAhead];
 
-/** Keeps what must work offline fetched and current, starting once the first page is drawn. */
+/** One component to a hook, so that a change in one area reruns no other's. */
+const KeepFetched = memo(function KeepFetched({ useArea }: { useArea: () => unknown }) {
+  useArea();
+  return null;
+});
+
+/** Keeps what must work offline fetched and current, whichever page is open. */
 export function CacheAhead() {
-  return useDeferredValue(true, false) && <KeepFetched />;
+  return (
+    <AfterFirstDraw>
+      {keptAhead.map((useArea, index) => (
+        <KeepFetched key={index} useArea={useArea} />
+      ))}
+    </AfterFirstDraw>
+  );
 }

@@ -8,7 +8,6 @@ import {
   mayDecide,
 } from '@ttpm/domain/leave/rules';
 import type { LeaveDecision, LeaveRequest, NewLeaveRequest } from '@ttpm/domain/leave/schemas';
-import { can } from '@ttpm/domain/permissions';
 import { Refusal } from '@ttpm/domain/refusal';
 import { dateIn } from '@ttpm/domain/zones';
 import { notify } from '../bell/notify';
@@ -16,6 +15,7 @@ import { claimId } from '../database/ids';
 import { ownEmployeeId } from '../http/actor';
 import { announce, type WriteContext } from '../http/context';
 import { checkVersion, forbidden } from '../http/errors';
+import { membersWhoCan } from '../organizations/members';
 import { loadWorkCalendar } from '../schedule/workCalendar';
 import { readBalances, readRequest } from './queries';
 import type { LeaveTables } from './tables';
@@ -33,21 +33,14 @@ async function countDays(
 
 /** One's own step rings the bells of those who decide, and anyone else's the requester's. */
 async function spreadNews(context: WriteContext, request: LeaveRequest): Promise<void> {
-  const { db, actor } = context;
+  const { actor } = context;
   const { employeeId, status, type, startDate, endDate } = request;
   announce(context, 'leave', { holding: 'seeLeave', employeeIds: [employeeId] });
   const notice = { kind: `leave_${status}`, details: { type, startDate, endDate } };
   if (employeeId !== actor.employeeId) {
     return notify(context, [employeeId], { ...notice, link: 'leave' });
   }
-  const members = await db
-    .selectFrom('memberships')
-    .innerJoin('employees', 'employees.membershipId', 'memberships.id')
-    .select(['employees.id', 'role'])
-    .where('memberships.orgId', '=', actor.workspaceId)
-    .where('status', '=', 'active')
-    .execute();
-  const deciders = members.filter(({ role }) => can(role, 'decideLeave')).map(({ id }) => id);
+  const deciders = await membersWhoCan(context, 'decideLeave');
   return notify(context, deciders, { ...notice, link: 'leave-approvals' });
 }
 

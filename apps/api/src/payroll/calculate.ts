@@ -2,13 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { amountsOf, calculateFigures, type Amounts } from '@ttpm/domain/payroll/pay';
 import type { PayrollMonth, PayrollRun, Payslip } from '@ttpm/domain/payroll/schemas';
 import { loadMonthTotals } from '../attendance/timesheet';
+import { insertAll } from '../database/insertAll';
 import { announce, type WriteContext } from '../http/context';
 import { checkDraft } from './commands';
 import { readLines, readRun } from './queries';
 import { readPayRecords } from './records';
-
-/** Keeps a statement within both databases' limits on bound values. */
-const linesPerInsert = 500;
 
 /** A line keeps its id, and its version while its amounts stay, so edits on their way still fit. */
 function identityOf(line: Amounts, earlier?: Payslip) {
@@ -54,10 +52,7 @@ export async function calculatePayroll(
     };
   });
   await db.deleteFrom('payslips').where('runId', '=', runId).execute();
-  for (let first = 0; first < lines.length; first += linesPerInsert) {
-    const batch = lines.slice(first, first + linesPerInsert);
-    await db.insertInto('payslips').values(batch).execute();
-  }
+  await insertAll(db, 'payslips', lines);
 
   announce(context, 'payroll', { holding: 'managePay' });
   return readRun(context, { id: runId });

@@ -1,4 +1,4 @@
-import { firstDayOf, lastDayOf } from '@ttpm/domain/calendar';
+import { firstDayOf, rangeOfMonth } from '@ttpm/domain/calendar';
 import type { LeftOut, Payslip, Unpaid } from '@ttpm/domain/payroll/schemas';
 import {
   countUnpaid,
@@ -9,6 +9,7 @@ import {
   type PayPeriod,
   type ProcessedLine,
 } from '@ttpm/domain/payroll/unpaidDays';
+import type { Gap } from '@ttpm/domain/people/gaps';
 import { workingDates } from '@ttpm/domain/schedule/workCalendar';
 import type { ReadContext } from '../http/context';
 import { readLeaveDays } from '../leave/approvedLeave';
@@ -36,11 +37,11 @@ async function readProcessedLines({ db, actor }: ReadContext) {
 export async function readPayRecords(context: ReadContext, month: string) {
   const { db, actor } = context;
   const orgId = actor.workspaceId;
-  const [from, to] = [firstDayOf(month), lastDayOf(month)];
+  const { from, to } = rangeOfMonth(month);
   const people = await db
     .selectFrom('employees')
     .innerJoin('memberships', 'memberships.id', 'employees.membershipId')
-    .select(['employees.id', 'name', 'hireDate', 'joinedOn', 'lastDay', 'status'])
+    .select(['employees.id', 'name', 'hireDate', 'joinedOn', 'lastDay', 'gaps', 'status'])
     .select(['baseSalary as salary', 'salaryCurrency as currency'])
     .where('employees.orgId', '=', orgId)
     .orderBy('name')
@@ -63,12 +64,13 @@ export async function readPayRecords(context: ReadContext, month: string) {
     ).filter((part) => part.month < month);
 
     const inviteWithdrawn = person.status === 'removed' && !person.joinedOn;
-    const why = whyLeftOut({ ...person, inviteWithdrawn }, month);
+    const employment = { ...person, gaps: JSON.parse(person.gaps) as Gap[] };
+    const why = whyLeftOut({ ...employment, inviteWithdrawn }, month);
     if (why) {
       leftOut.push({ ...why, employeeId, employeeName, unsettledDays: sumDays(unsettled) });
       continue;
     }
-    const part = employedPart(person, month);
+    const part = employedPart(employment, month);
     const period = {
       ...part,
       workingDates: workingDates(calendarOf(employeeId), part.from, part.to),

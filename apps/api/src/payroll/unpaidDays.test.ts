@@ -38,6 +38,23 @@ test('a leaver is paid to their last day, and a withdrawn invite never', async (
   ]);
 });
 
+test('someone invited back is not paid for the time away', async () => {
+  const { orgId, owner, employee, at, grant, calculate, lineOf } = await wagesCompany(server);
+  await grant('unpaid', '03-10', '03-11');
+  at('03-10');
+  await owner.delete(`/memberships/${employee.membershipId}`);
+  at('05-20');
+  const again = { orgId, email: employee.email, name: 'Again', role: 'employee' };
+  await employee.post(`/invites/${(await owner.post('/invites', again)).id}/accept`);
+
+  expect(lineOf(await calculate('03'))).toMatchObject({ unpaidDays: 21, net: '270.00' });
+  expect((await calculate('04')).leftOut).toMatchObject([
+    { reason: 'left_earlier', date: '2027-03-10' },
+  ]);
+  expect(lineOf(await calculate('05'))).toMatchObject({ unpaidDays: 18, net: '360.00' });
+  expect(lineOf(await calculate('06')).net).toBe('900.00');
+});
+
 test('a whole month of unpaid leave pays nothing for its weekends', async () => {
   const { grant, calculate, lineOf } = await wagesCompany(server);
   await grant('unpaid', '02-01', '02-28');

@@ -26,7 +26,7 @@ export const payroll = {
   },
   why: {
     leave: 'أيام إجازة بلا راتب: {{days}} ({{dates}})',
-    notEmployed: 'أيام قبل التعيين أو بعد آخر يوم عمل: {{days}}',
+    notEmployed: 'أيام قبل التعيين أو بعد آخر يوم عمل أو قبل العودة: {{days}}',
     noPayableDay: 'لا يوجد يوم عمل مستحق الأجر، فتُحتسب الأيام الثلاثون كلها.',
     carried: 'أيام بلا راتب مرحّلة من {{month}}: {{days}}',
     paidBack: 'أيام مستردّة عن {{month}}: {{days}}',

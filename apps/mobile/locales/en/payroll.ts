@@ -27,7 +27,7 @@ export const payroll = {
   },
   why: {
     leave: 'Days of unpaid leave: {{days}} ({{dates}})',
-    notEmployed: 'Days before the hire date or after the last day: {{days}}',
+    notEmployed: 'Days before the hire date, after the last day or before returning: {{days}}',
     noPayableDay: 'No working day is payable, so all 30 count.',
     carried: 'Unpaid days carried from {{month}}: {{days}}',
     paidBack: 'Days paid back for {{month}}: {{days}}',

@@ -1,5 +1,6 @@
 import Big from 'big.js';
-import { daysBetween, firstDayOf, lastDayOf, monthOf } from '../calendar';
+import { datesFrom, lastDayOf, monthOf, rangeOfMonth } from '../calendar';
+import { gapOn, type Gap } from '../people/gaps';
 import { compareText } from '../text';
 import { daysInPayMonth } from './pay';
 import type { Carried, LeftOut, Payslip, Unpaid } from './schemas';
@@ -7,12 +8,15 @@ import type { Carried, LeftOut, Payslip, Unpaid } from './schemas';
 interface Employment {
   hireDate: string | null;
   lastDay: string | null;
+  gaps?: Gap[];
 }
 
 /** The part of one month in which someone was employed, and their working days in it. */
 export interface PayPeriod {
   from: string;
   to: string;
+  /** Times between leaving and returning that reach into it. */
+  gaps?: Gap[];
   workingDates: string[];
 }
 
@@ -25,12 +29,11 @@ const clamp = (value: number, least: number, most: number) =>
 
 export const sumDays = (parts: Carried[]) => parts.reduce((sum, { days }) => sum + days, 0);
 
-export function employedPart({ hireDate, lastDay }: Employment, month: string) {
-  const [first, last] = [firstDayOf(month), lastDayOf(month)];
-  return {
-    from: hireDate && hireDate > first ? hireDate : first,
-    to: lastDay && lastDay < last ? lastDay : last,
-  };
+export function employedPart({ hireDate, lastDay, gaps = [] }: Employment, month: string) {
+  const whole = rangeOfMonth(month);
+  const from = hireDate && hireDate > whole.from ? hireDate : whole.from;
+  const to = lastDay && lastDay < whole.to ? lastDay : whole.to;
+  return { from, to, gaps: gaps.filter((gap) => gap.leftOn < to && from < gap.returnedOn) };
 }
 
 /** Why someone has no line in a month; nothing, if they have one. */
@@ -39,21 +42,27 @@ export function whyLeftOut(
   month: string,
 ): Pick<LeftOut, 'reason' | 'date'> | undefined {
   if (person.inviteWithdrawn) return { reason: 'invite_withdrawn', date: null };
-  const { from, to } = employedPart(person, month);
+  const { from, to, gaps } = employedPart(person, month);
+  const gap = gapOn(gaps, from);
+  if (gap && to < gap.returnedOn) return { reason: 'left_earlier', date: gap.leftOn };
   if (from <= to) return undefined;
   return from > lastDayOf(month)
     ? { reason: 'hired_later', date: from }
     : { reason: 'left_earlier', date: to };
 }
 
-function countMonth({ from, to, workingDates }: PayPeriod, unpaidLeave: string[]) {
-  const month = monthOf(from);
-  const cutShort = from !== firstDayOf(month) || to !== lastDayOf(month);
-  const notEmployedDays = cutShort ? daysInPayMonth - (daysBetween(from, to) + 1) : 0;
-  const leaveDates = unpaidLeave.filter((date) => date >= from && date <= to);
+function countMonth({ from, to, gaps = [], workingDates }: PayPeriod, unpaidLeave: string[]) {
+  const whole = rangeOfMonth(monthOf(from));
+  const isEmployed = (date: string) => from <= date && date <= to && !gapOn(gaps, date);
+  const dates = datesFrom(whole.from, whole.to);
+  const daysEmployed = dates.filter(isEmployed).length;
+  const cutShort = daysEmployed < dates.length;
+  const notEmployedDays = cutShort ? daysInPayMonth - daysEmployed : 0;
+  const leaveDates = unpaidLeave.filter(isEmployed);
   // Otherwise a whole month of unpaid leave would still pay for its weekends.
   const noPayableDay =
-    (cutShort || leaveDates.length > 0) && workingDates.every((date) => leaveDates.includes(date));
+    (cutShort || leaveDates.length > 0) &&
+    workingDates.filter(isEmployed).every((date) => leaveDates.includes(date));
   const monthDays = noPayableDay
     ? daysInPayMonth
     : Math.min(daysInPayMonth, leaveDates.length + notEmployedDays);

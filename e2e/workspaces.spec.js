@@ -44,7 +44,7 @@ test("another organization's address is refused, and signing out erases the cach
   const page = await open(own.owner, `/w/${other.orgId}`);
   await expect(text(page, "You don't have access")).toBeVisible();
 
-  await button(page, 'Switch workspace').click();
+  await button(page, /Switch workspace/).click();
   const stored = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(stored).toContain('Example Trading');
   await button(page, 'Sign out').click();

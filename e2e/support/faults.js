@@ -53,12 +53,17 @@ export function overflowingText(page) {
 }
 
 /**
- * Stands in for a phone's text size setting, which a browser lacks. Icons, initials, the bell's
- * count and the figure inside a ring keep their size, as they do on a phone.
+ * Stands in for a phone's text size setting, which a browser lacks: the app is told the scale, and
+ * its text is zoomed. Icons, initials and the figures in the bell and in rings keep their size.
  */
-export function scaleText(page, scale) {
-  return page.evaluate((zoom) => {
-    const fixed = '[aria-hidden], [aria-hidden] *, [role=progressbar] *, [role=banner] button *';
+export async function scaleText(page, scale) {
+  await page.route('**/_expo/**/*.js', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('fontScale:1', `fontScale:${scale}`);
+    await route.fulfill({ contentType: 'text/javascript', body });
+  });
+  await page.addInitScript((zoom) => {
+    const fixed = ':is([aria-hidden], [role=progressbar], [role=banner] button) *, [aria-hidden]';
     const sheet = new CSSStyleSheet();
     sheet.replaceSync(`[dir=auto]:not(input, textarea, ${fixed}) { zoom: ${zoom} }`);
     document.adoptedStyleSheets = [sheet];

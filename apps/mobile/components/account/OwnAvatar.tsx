@@ -3,7 +3,7 @@ import { brand } from '@/constants/theme';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useOwnPhoto } from '@/hooks/people/usePhotos';
 
-export function OwnAvatar() {
+export function OwnAvatar({ label }: { label?: string }) {
   const { name, email } = useAccount();
-  return <Avatar name={name || email} photo={useOwnPhoto()} ring={brand.white} />;
+  return <Avatar name={name || email} photo={useOwnPhoto()} label={label} ring={brand.white} />;
 }

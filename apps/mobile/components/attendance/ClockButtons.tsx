@@ -51,7 +51,9 @@ export function ClockButtons({ clock, onlyNext, onForgot }: Props) {
       {onlyNext ? (
         nextTap && <Row>{tapButton(nextTap)}</Row>
       ) : (
-        <Row gap="md">{[tapButton('checkIn'), tapButton('checkOut')]}</Row>
+        <Row wrap gap="md">
+          {[tapButton('checkIn'), tapButton('checkOut')]}
+        </Row>
       )}
       <ErrorNote error={error} />
       {leftOpen && openNote && !isOvertime && (

@@ -94,7 +94,7 @@ export function ClockScreen() {
                 <ClockStatus clock={clock} />
                 <DayBadges day={day} />
               </Card>
-              <Row>
+              <Row wrap>
                 <Figure label={t('clock.in')} value={words.time(day.date, tapped?.checkIn)} />
                 <Figure label={t('clock.out')} value={words.time(day.date, tapped?.checkOut)} />
                 <Figure

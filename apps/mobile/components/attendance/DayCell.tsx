@@ -1,6 +1,6 @@
 import type { DayState } from '@ttpm/domain/attendance/schemas';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -51,7 +51,6 @@ export function DayCell({ date, state, lateMinutes, minutes, isToday, name, onPr
   ];
   return (
     <Touchable
-      aria-label={`${name}: ${described.filter(Boolean).join(', ')}`}
       onPress={onPress}
       style={[
         styles.cell,
@@ -59,12 +58,14 @@ export function DayCell({ date, state, lateMinutes, minutes, isToday, name, onPr
         isToday && { borderWidth: 1, borderColor: colors.gold },
       ]}
     >
-      <Text center variant="caption" tone={key === 'day_off' ? 'secondary' : 'text'}>
-        {Number(date.slice(8))}
-      </Text>
-      <Text center variant="label" tone={tone}>
-        {key ? t(`letters.${key}`) : '\u00a0'}
-      </Text>
+      <View role="img" aria-label={`${name}: ${described.filter(Boolean).join(', ')}`}>
+        <Text center variant="caption" tone={key === 'day_off' ? 'secondary' : 'text'}>
+          {Number(date.slice(8))}
+        </Text>
+        <Text center variant="label" tone={tone}>
+          {key ? t(`letters.${key}`) : '\u00a0'}
+        </Text>
+      </View>
     </Touchable>
   );
 }

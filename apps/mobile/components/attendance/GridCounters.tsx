@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { withText } from '@/components/ui/textScale';
 import { tones } from '@/constants/attendance';
 import { radius, space, tint } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
@@ -58,7 +59,7 @@ export function GridCounters({ rows, isPast, chosen, onChoose }: Props) {
 const styles = StyleSheet.create({
   counter: {
     flexGrow: 1,
-    flexBasis: 88,
+    flexBasis: withText(88),
     alignSelf: 'stretch',
     borderRadius: radius.card,
     borderWidth: 1,

@@ -98,7 +98,7 @@ export function TimesSheet({ day, mayReopen, forSeveral, onSubmit, children, ...
         />
       )}
       {!values.voids && (
-        <Row gap="md">
+        <Row wrap gap="md">
           <TimeField grow control={control} name="checkIn" label={t('fields.checkIn')} />
           <TimeField
             grow

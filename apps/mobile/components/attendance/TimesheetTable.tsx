@@ -14,6 +14,7 @@ import { useFormat } from '@/hooks/ui/useFormat';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
 import { DayCell } from './DayCell';
 import { totalColumns } from './totalColumns';
+import { withText } from '@/components/ui/textScale';
 
 interface DaysProps {
   row: TimesheetRow;
@@ -72,9 +73,9 @@ export function TimesheetTable({ rows, shows, month, today }: Props) {
   const { t } = useTranslation('attendance');
   const format = useFormat();
   const pages = usePages();
-  const { fontScale, width } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const line = {
-    height: 50 * Math.max(1, fontScale),
+    height: withText(50),
     borderBottomWidth: 1,
     borderColor: useColors().border,
   };
@@ -135,6 +136,6 @@ const styles = StyleSheet.create({
   table: { alignItems: 'flex-start' },
   name: { justifyContent: 'center', paddingEnd: space.sm },
   day: { width: size.target + 2, paddingHorizontal: 1 },
-  count: { width: 76 },
-  time: { width: 104 },
+  count: { width: withText(76) },
+  time: { width: withText(104) },
 });

@@ -85,7 +85,12 @@ export function CashFlowChart({ months, chosen, onChoose }: Props) {
                   />
                 )}
               </Svg>
-              <Text center variant="label" tone={isChosen ? 'text' : 'secondary'}>
+              <Text
+                center
+                variant="label"
+                maxFontSizeMultiplier={1.4}
+                tone={isChosen ? 'text' : 'secondary'}
+              >
                 {format.month(month.month, 'short')}
               </Text>
             </Touchable>

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Empty, QueryView } from '@/components/ui/States';
 import { MonthStepper } from '@/components/ui/Stepper';
 import { SectionLabel } from '@/components/ui/Text';
+import { withText } from '@/components/ui/textScale';
 import { useCashFlow } from '@/hooks/books/useCashFlow';
 import { invoices } from '@/hooks/books/useInvoices';
 import { transactions } from '@/hooks/books/useTransactions';
@@ -23,7 +24,7 @@ import { CashFlowChart } from './CashFlowChart';
 import { kindTones } from './tones';
 
 const kinds = ['income', 'expense'] as const;
-const figureWidth = { minWidth: 136 };
+const figureWidth = { flexBasis: withText(136) };
 
 function Breakdown({ month, kind }: { month: CashFlowMonth; kind: Kind }) {
   const { t } = useTranslation('books');

@@ -66,7 +66,7 @@ export function InvoiceActions({ invoice, onOpen }: Props) {
       {isUnsettled(status) && (
         <Button icon="plus" label={t('invoices.pay')} onPress={() => onOpen('pay')} />
       )}
-      <Row>
+      <Row wrap>
         <ShareButton invoice={invoice} />
         {status !== 'void' && (
           <Button
@@ -91,7 +91,7 @@ export function InvoiceEndings({ invoice: { status, payments }, onOpen }: Props)
   if (status === 'void' || payments.length > 0) return null;
   const endings = status === 'draft' ? (['void', 'delete'] as const) : (['void'] as const);
   return (
-    <Row>
+    <Row wrap>
       {endings.map((action) => (
         <Button
           key={action}

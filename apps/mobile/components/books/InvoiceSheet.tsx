@@ -73,7 +73,7 @@ export function InvoiceSheet({ seen, onCreated, onClose }: Props) {
         label={t('fields.clientPhone')}
         inputMode="tel"
       />
-      <Row>
+      <Row wrap>
         <DateField grow control={control} name="issueDate" label={t('fields.issueDate')} />
         <DateField
           grow

@@ -26,8 +26,8 @@ const InvoiceRow = memo(function InvoiceRow({ invoice }: { invoice: Invoice }) {
   const due = t('invoices.due', { date: format.date(dueDate) });
   return (
     <Card onPress={() => pages.open(`invoices/${id}`)}>
-      <Row>
-        <Text grow variant="cardTitle" numberOfLines={2}>
+      <Row wrap spread>
+        <Text variant="cardTitle" numberOfLines={2}>
           {clientName}
         </Text>
         <Badge tone={statusTones[status]} label={t(`invoices.status.${status}`)} />

@@ -57,7 +57,7 @@ export function LineFields() {
               name={`lines.${index}.description`}
               label={t('fields.description')}
             />
-            <Row>
+            <Row wrap>
               <TextField
                 grow
                 control={control}

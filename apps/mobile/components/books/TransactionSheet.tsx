@@ -89,7 +89,7 @@ export function TransactionSheet({ seen, onClose }: Props) {
     >
       <FormProvider {...form}>
         <SegmentsField control={control} name="type" label={t('fields.type')} options={kinds} />
-        <Row>
+        <Row wrap>
           <AmountField
             grow
             control={control}

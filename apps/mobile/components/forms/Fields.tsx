@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { DateSheet, PickerSheet, TimeSheet } from '@/components/ui/Pickers';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { shareOfRow } from '@/components/ui/textScale';
 import type { IconName } from '@/constants/destinations';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { describeFault } from '@/services/language/i18n';
@@ -34,7 +35,7 @@ export function Labelled({
   children,
 }: LabelProps & { fault?: string; children: ReactNode }) {
   return (
-    <Column gap="xs" grow={grow} style={grow && { alignSelf: 'flex-start' }}>
+    <Column gap="xs" style={grow && { ...shareOfRow(88), alignSelf: 'flex-start' }}>
       <Text variant="label" tone="secondary">
         {label}
       </Text>

@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Layout';
 export function LeaveBalances({ leaveBalances }: Pick<Employee, 'leaveBalances'>) {
   const { t } = useTranslation('people');
   return (
-    <Row gap="md">
+    <Row wrap gap="md">
       <Figure label={t('vacationDays')} value={leaveBalances.vacation} />
       <Figure label={t('sickDays')} value={leaveBalances.sick} />
     </Row>

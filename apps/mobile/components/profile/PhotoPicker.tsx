@@ -23,8 +23,14 @@ export function PhotoPicker({ name }: { name: string }) {
   return (
     <>
       <Column gap="xs" style={styles.centred}>
-        <Touchable aria-label={t('profile.choosePhoto')} onPress={attempt(choosePhoto)}>
-          <Avatar name={name} photo={photo} size={96} ring={brand.gold} />
+        <Touchable onPress={attempt(choosePhoto)}>
+          <Avatar
+            label={t('profile.choosePhoto')}
+            name={name}
+            photo={photo}
+            size={96}
+            ring={brand.gold}
+          />
           <View style={styles.badge}>
             <Icon name="camera" size={16} color={brand.onGold} />
           </View>

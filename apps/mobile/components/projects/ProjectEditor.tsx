@@ -53,7 +53,7 @@ export function ProjectEditor({ project, onClose }: Props) {
         autoFocus={!project}
       />
       {project && (
-        <Row>
+        <Row wrap>
           <Button
             grow
             kind="outlined"

@@ -50,7 +50,7 @@ export function ShiftSheet({ shift, onClose }: { shift?: Shift; onClose: () => v
       onClose={onClose}
     >
       <TextField control={control} name="name" label={t('shifts.name')} autoFocus={!shift} />
-      <Row gap="md">
+      <Row wrap gap="md">
         <TimeField grow control={control} name="start" label={t('fields.start')} />
         <TimeField grow control={control} name="end" label={t('fields.end')} />
       </Row>

@@ -70,7 +70,6 @@ export function Drawer({ onLeave }: { onLeave?: () => void }) {
         </Text>
       </Row>
       <Touchable
-        aria-label={t('workspaces.switch')}
         onPress={() => {
           onLeave?.();
           router.replace('/choose');
@@ -86,7 +85,9 @@ export function Drawer({ onLeave }: { onLeave?: () => void }) {
             {t(`values.role.${role}`)}
           </Text>
         </Column>
-        <Icon name="repeat" color={brand.caption} />
+        <Column role="img" aria-label={t('workspaces.switch')}>
+          <Icon name="repeat" color={brand.caption} />
+        </Column>
       </Touchable>
       <ScrollView role="menu">
         <DrawerRow

@@ -37,12 +37,8 @@ export function Shell({ children }: { children: ReactNode }) {
           }
         >
           {kind === 'organization' && <Bell />}
-          <Touchable
-            aria-label={t('account.yourProfile')}
-            onPress={() => pages.open('profile')}
-            style={headerTarget}
-          >
-            <OwnAvatar />
+          <Touchable onPress={() => pages.open('profile')} style={headerTarget}>
+            <OwnAvatar label={t('account.yourProfile')} />
           </Touchable>
         </Header>
         <SyncBanner />

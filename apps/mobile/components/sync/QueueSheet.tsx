@@ -43,7 +43,7 @@ function UnsentEdit({ command, isHeld }: { command: Command; isHeld: boolean }) 
       </Row>
       {problem && <Text tone="danger">{describeProblem(problem)}</Text>}
       {current && <BothVersions command={command} current={current} />}
-      <Row>
+      <Row wrap>
         <Button grow kind="tinted" label={t(current ? 'sync.keepMine' : 'retry')} onPress={retry} />
         <Button
           grow

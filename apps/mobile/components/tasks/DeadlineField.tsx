@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choices';
 import { Column, Row } from '@/components/ui/Layout';
 import { DateSheet, TimeSheet } from '@/components/ui/Pickers';
+import { shareOfRow } from '@/components/ui/textScale';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormat } from '@/hooks/ui/useFormat';
 
@@ -54,8 +55,8 @@ export function DeadlineField({
     onChange(instantAt(date, time, format.timeZone));
   return (
     <Column gap="xs">
-      <Row>
-        <Column style={{ flex: 3, alignSelf: 'flex-start' }}>
+      <Row wrap>
+        <Column style={{ ...shareOfRow(150), alignSelf: 'flex-start' }}>
           <Picked
             label={label}
             fault={fault}
@@ -72,7 +73,7 @@ export function DeadlineField({
             )}
           />
         </Column>
-        <Column style={{ flex: 2, alignSelf: 'flex-start' }}>
+        <Column style={{ ...shareOfRow(100), alignSelf: 'flex-start' }}>
           <Picked
             label={t('time')}
             icon="clock"

@@ -30,7 +30,7 @@ export function LoadFigures({ load, name, filter: whose }: Props) {
   const { t } = useTranslation('tasks');
   const pages = usePages();
   return (
-    <Row>
+    <Row wrap>
       {counts.map(({ count, filter, label, tone }) => (
         <Figure
           key={count}

@@ -69,7 +69,7 @@ function Summary({ task, assignee, project, selected, ...touch }: SummaryProps) 
         </Row>
       )}
       <Hairline />
-      <Row spread>
+      <Row spread wrap>
         <Deadline task={task} />
         <StatusBadge task={task} />
       </Row>

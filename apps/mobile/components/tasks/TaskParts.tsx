@@ -58,7 +58,7 @@ export function MoveButtons({ task }: Props) {
   const { move } = useTaskEdits();
   if (task.archived) return null;
   return (
-    <Row>
+    <Row wrap>
       {movesFrom[task.status].map((status) => (
         <Button
           key={status}

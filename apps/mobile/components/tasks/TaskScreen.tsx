@@ -25,7 +25,7 @@ function TaskFacts({ task, isTeam }: { task: Task; isTeam: boolean }) {
   const { notes, assigneeName, projectName, priority, repeat, reminderMinutes } = task;
   return (
     <LiveCard task={task} style={{ gap: space.md }}>
-      <Row spread>
+      <Row spread wrap>
         <Deadline task={task} />
         <StatusBadge task={task} />
       </Row>
@@ -66,7 +66,7 @@ export function TaskScreen({ id }: { id: string }) {
         {(task) => (
           <>
             <Row wrap>
-              <Row grow>
+              <Row style={{ flexGrow: 1 }}>
                 <LiveMark />
               </Row>
               {mayEdit && (isTeam || task.archived) && (

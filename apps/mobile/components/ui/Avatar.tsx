@@ -9,6 +9,8 @@ interface Props {
   size?: number;
   /** The colour of a ring around it. */
   ring?: string;
+  /** Names the picture, and so the button around it. Without one it is decoration. */
+  label?: string;
 }
 
 function initialsOf(name: string): string {
@@ -17,10 +19,10 @@ function initialsOf(name: string): string {
   return words.map((word) => [...word][0]?.toUpperCase()).join('\u200c');
 }
 
-function Disc({ name, photo, size = 40, ring }: Props) {
+function Disc({ name, photo, size = 40, ring, label }: Props) {
   return (
     <View
-      aria-hidden
+      {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
       style={{
         width: size,
         height: size,

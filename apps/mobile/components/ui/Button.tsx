@@ -7,6 +7,7 @@ import { tapFeedback } from '@/services/device/haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { shareOfRow } from './textScale';
 
 interface Props {
   label: string;
@@ -123,7 +124,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   large: { minHeight: 56, borderRadius: radius.card },
-  grow: { flex: 1 },
+  grow: shareOfRow(80),
   faded: { opacity: 0.45 },
   square: { ...centred, width: size.target, height: size.target },
 });

@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { shareOfRow } from './textScale';
 
 interface Props {
   children: ReactNode;
@@ -99,5 +100,5 @@ export function Fact({ label, value, tone }: { label: string; value: string; ton
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, borderWidth: 1, padding: space.lg, gap: space.sm },
   line: { minHeight: size.target },
-  figure: { flex: 1, alignSelf: 'stretch', padding: space.md, gap: 0 },
+  figure: { ...shareOfRow(64), alignSelf: 'stretch', padding: space.md, gap: 0 },
 });

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Modal, Platform } from 'react-native';
 
 export interface LayerProps {
   label: string;
@@ -9,6 +9,9 @@ export interface LayerProps {
 
 /** Draws over the whole screen, and over any layer that it is rendered in. */
 export function Layer({ label, onClose, children }: LayerProps) {
+  // Noted while rendering: by the time the modal looks, a field inside it may have taken the focus.
+  const [opener] = useState(() => (Platform.OS === 'web' ? document.activeElement : null));
+  useEffect(() => () => (opener as HTMLElement | null)?.focus({ preventScroll: true }), [opener]);
   return (
     <Modal
       transparent

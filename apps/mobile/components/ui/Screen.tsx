@@ -12,6 +12,7 @@ import { FieldScroll } from './FieldScroll';
 import { Column, Row } from './Layout';
 import { NoAccess } from './States';
 import { Text } from './Text';
+import { withText } from './textScale';
 
 export interface TitleProps {
   title: string;
@@ -42,7 +43,12 @@ export function PageTitle({ title, subtitle, action, backTo }: TitleProps) {
       <Row gap="none" style={styles.titles}>
         {backTo !== undefined && <BackButton to={backTo} />}
         <Column gap="none" grow>
-          <Text role="heading" aria-level={1} variant={title.length > 40 ? 'heading' : 'title'}>
+          <Text
+            role="heading"
+            aria-level={1}
+            maxFontSizeMultiplier={1.6}
+            variant={title.length > 40 ? 'heading' : 'title'}
+          >
             {title}
           </Text>
           {subtitle ? <Text tone="secondary">{subtitle}</Text> : null}
@@ -95,6 +101,6 @@ export function Guard({ needs, children }: { needs: Capability; children: ReactN
 export const pageWidth = { width: '100%', maxWidth: size.content, alignSelf: 'center' } as const;
 
 const styles = StyleSheet.create({
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: withText(150) },
   back: { marginStart: -space.md, alignSelf: 'flex-start' },
 });

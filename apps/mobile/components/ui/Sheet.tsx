@@ -123,7 +123,7 @@ export function ConfirmSheet(props: ConfirmProps) {
   const footer = (
     <>
       <ErrorNote error={attempt.error} />
-      <Row>
+      <Row wrap>
         <Button
           grow
           kind="outlined"

@@ -42,11 +42,16 @@ export function Text({
     color: color ?? colors[tone],
     fontVariant: ['tabular-nums'],
     flexShrink: 1,
+    // Without it, a browser lets one long word, such as an address, push out of its row.
+    minWidth: 0,
     ...(center && { textAlign: 'center' }),
     ...(grow && { flex: 1 }),
   };
   return (
-<NativeText {...props} style={[own, style]}>{isRtl && typeof children === 'string' ? inArabicOrder(children) : children}</NativeText>);
+    <NativeText {...props} style={[own, style]}>
+      {isRtl && typeof children === 'string' ? inArabicOrder(children) : children}
+    </NativeText>
+  );
 }
 
 export function SectionLabel({ children, tone = 'secondary' }: Pick<Props, 'children' | 'tone'>) {

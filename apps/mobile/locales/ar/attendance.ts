@@ -2,7 +2,11 @@ export const attendance = {
   onlyIn: 'الحضور {{time}}',
   onlyOut: 'الانصراف {{time}}',
   noTimes: 'لا أوقات',
-  duration: { hours: '{{hours}} س', minutes: '{{minutes}} د', both: '{{hours}} س {{minutes}} د' },
+  duration: {
+    hours: '{{hours}}\u00a0س',
+    minutes: '{{minutes}}\u00a0د',
+    both: '{{hours}}\u00a0س {{minutes}}\u00a0د',
+  },
   states: {
     working: 'في العمل',
     checked_out: 'انصرف',

@@ -11,6 +11,7 @@ import {
 } from '@ttpm/domain/payroll/unpaidDays';
 import type { Gap } from '@ttpm/domain/people/gaps';
 import { workingDates } from '@ttpm/domain/schedule/workCalendar';
+import { groupsBy } from '../database/groups';
 import type { ReadContext } from '../http/context';
 import { readLeaveDays } from '../leave/approvedLeave';
 import { loadWorkCalendars } from '../schedule/workCalendar';
@@ -50,18 +51,18 @@ export async function readPayRecords(context: ReadContext, month: string) {
   const processed = await readProcessedLines(context);
   const earliest = processed.find((line) => line.month < month)?.month ?? month;
   const leave = await readLeaveDays(db, { orgId, from: firstDayOf(earliest), to });
+  const [leaveOf, processedOf] = [groupsBy(leave, 'employeeId'), groupsBy(processed, 'employeeId')];
 
   const records: (PayRecord & { period: PayPeriod })[] = [];
   const leftOut: LeftOut[] = [];
   for (const person of people) {
     const { id: employeeId, name: employeeName, salary, currency } = person;
-    const unpaidLeave = leave
-      .filter((day) => day.employeeId === employeeId && day.type === 'unpaid')
+    const unpaidLeave = leaveOf(employeeId)
+      .filter((day) => day.type === 'unpaid')
       .map(({ date }) => date);
-    const unsettled = unsettledDays(
-      processed.filter((line) => line.employeeId === employeeId),
-      unpaidLeave,
-    ).filter((part) => part.month < month);
+    const unsettled = unsettledDays(processedOf(employeeId), unpaidLeave).filter(
+      (part) => part.month < month,
+    );
 
     const inviteWithdrawn = person.status === 'removed' && !person.joinedOn;
     const employment = { ...person, gaps: JSON.parse(person.gaps) as Gap[] };

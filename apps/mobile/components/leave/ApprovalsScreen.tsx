@@ -66,7 +66,7 @@ export function ApprovalsScreen() {
       onPress: () => setDeciding({ request, verdict }),
     });
     return (
-      <Row>
+      <Row wrap>
         <Button grow kind="tinted" tone="danger" {...decide('reject')} />
         <Button grow {...decide('approve')} />
       </Row>

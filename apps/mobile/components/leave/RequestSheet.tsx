@@ -60,7 +60,7 @@ export function RequestSheet({ others, onClose }: { others: LeaveRequest[]; onCl
       onClose={onClose}
     >
       <SegmentsField control={control} name="type" label={t('fields.type')} options={types} />
-      <Row gap="md">
+      <Row wrap gap="md">
         <DateField grow control={control} name="startDate" label={t('fields.startDate')} />
         <DateField
           grow

@@ -56,7 +56,7 @@ function RunActions({ month, run }: { month: string; run: PayrollRun | null | un
   const onCalculate = () => calculate.run(month).catch(() => undefined);
   return (
     <>
-      <Row>
+      <Row wrap>
         <Button
           grow
           kind={run && !run.outdated ? 'tinted' : 'filled'}

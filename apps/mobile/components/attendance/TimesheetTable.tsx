@@ -1,8 +1,8 @@
 import type { TimesheetRow } from '@ttpm/domain/attendance/schemas';
 import { datesFrom, firstDayOf, lastDayOf, weekdayOf } from '@ttpm/domain/calendar';
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,6 +11,7 @@ import { dayPage } from '@/hooks/attendance/paths';
 import { useTimeWords } from '@/hooks/attendance/useTimeWords';
 import { useColors } from '@/hooks/ui/useColors';
 import { useFormat } from '@/hooks/ui/useFormat';
+import { useIsRtl } from '@/hooks/ui/useIsRtl';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
 import { DayCell } from './DayCell';
 import { totalColumns } from './totalColumns';
@@ -21,6 +22,8 @@ interface DaysProps {
   month: string;
   today: string;
 }
+
+const dayWidth = size.target + 2;
 
 const datesOf = (month: string) => datesFrom(firstDayOf(month), lastDayOf(month));
 
@@ -63,6 +66,19 @@ function TotalCells({ name: person, totals }: TimesheetRow) {
   });
 }
 
+/** Opens the days a little before today, which late in a month lies far to the side. */
+function useScrollToToday({ shows, month, today }: Omit<Props, 'rows'>) {
+  const scroller = useRef<ScrollView>(null);
+  const isRtl = useIsRtl();
+  useEffect(() => {
+    // Right to left, browsers count the offset down from 0, and the two phone systems disagree.
+    if (shows !== 'days' || (isRtl && Platform.OS !== 'web')) return;
+    const offset = Math.max(0, datesOf(month).indexOf(today) - 3) * dayWidth;
+    scroller.current?.scrollTo({ x: isRtl ? -offset : offset, animated: false });
+  }, [shows, month, today, isRtl]);
+  return scroller;
+}
+
 interface Props extends Omit<DaysProps, 'row'> {
   rows: TimesheetRow[];
   shows: 'days' | 'totals';
@@ -73,6 +89,7 @@ export function TimesheetTable({ rows, shows, month, today }: Props) {
   const { t } = useTranslation('attendance');
   const format = useFormat();
   const pages = usePages();
+  const scroller = useScrollToToday({ shows, month, today });
   const { width } = useWindowDimensions();
   const line = {
     height: withText(50),
@@ -108,7 +125,7 @@ export function TimesheetTable({ rows, shows, month, today }: Props) {
           </Touchable>
         ))}
       </View>
-      <ScrollView horizontal key={shows} tabIndex={0}>
+      <ScrollView ref={scroller} horizontal key={shows} tabIndex={0}>
         <View>
           <Row aria-hidden gap="none" style={heading}>
             {headings.map(({ label, style }, index) => (
@@ -135,7 +152,7 @@ export function TimesheetTable({ rows, shows, month, today }: Props) {
 const styles = StyleSheet.create({
   table: { alignItems: 'flex-start' },
   name: { justifyContent: 'center', paddingEnd: space.sm },
-  day: { width: size.target + 2, paddingHorizontal: 1 },
+  day: { width: dayWidth, paddingHorizontal: 1 },
   count: { width: withText(76) },
   time: { width: withText(104) },
 });

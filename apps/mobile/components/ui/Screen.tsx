@@ -95,7 +95,10 @@ export function Screen({ children, ...title }: TitleProps & { children?: ReactNo
 
 /** Wraps a route. For other roles the page is never mounted, so it fetches nothing. */
 export function Guard({ needs, children }: { needs: Capability; children: ReactNode }) {
-  return useCan(needs) ? children : <NoAccess />;
+  const { t } = useTranslation();
+  const pages = usePages();
+  const goHome = { label: t('home.title'), onPress: () => pages.replace('') };
+  return useCan(needs) ? children : <NoAccess action={goHome} />;
 }
 
 export const pageWidth = { width: '100%', maxWidth: size.content, alignSelf: 'center' } as const;

@@ -34,8 +34,8 @@ export function Empty({ icon, message, action }: EmptyProps) {
   );
 }
 
-export function NoAccess() {
-  return <Empty icon="lock" message={useTranslation().t('errors.forbidden')} />;
+export function NoAccess({ action }: Pick<EmptyProps, 'action'>) {
+  return <Empty icon="lock" message={useTranslation().t('errors.forbidden')} action={action} />;
 }
 
 export function Skeleton({ rows = 3 }: { rows?: number }) {

@@ -27,7 +27,7 @@ function sizeOnceLoaded() {
 }
 
 /** Waits until the page has loaded and stopped changing. */
-export async function settle(page) {
+async function settle(page) {
   let size;
   async function isStill() {
     const before = size;
@@ -86,7 +86,10 @@ export async function tour(page, demo, visit, { preferences, label = (words) => 
     await moveTo(page, `/w/${demo.orgId}/${path}`);
     await visit(path || 'home');
     for (const sheet of sheets) {
-      await page.getByRole('button', { name: label(sheet), exact: true }).first().click();
+      await page
+        .getByRole('button', { name: label(sheet), exact: true })
+        .first()
+        .click();
       await page.getByRole('dialog').waitFor();
       await settle(page);
       await visit(`${path || 'home'}, ${sheet}`);

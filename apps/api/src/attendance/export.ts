@@ -17,10 +17,17 @@ export async function exportTimesheet(
   const words = exportWords[language];
   const sheet = await loadDays(context, rangeOfMonth(month));
 
+  // Reading a zone's clock is slow, and colleagues come and go in the same few minutes.
+  const wallTimes = new Map<string, string>();
   function wall(instant: string | null | undefined): Cell {
     if (!instant) return null;
-    const { date, time } = wallTime(instant, context.actor.timeZone);
-    return `${date} ${time}`;
+    const minute = instant.slice(0, 'YYYY-MM-DDTHH:MM'.length);
+    let shown = wallTimes.get(minute);
+    if (!shown) {
+      const { date, time } = wallTime(instant, context.actor.timeZone);
+      wallTimes.set(minute, (shown = `${date} ${time}`));
+    }
+    return shown;
   }
 
   function dayCells(day: Day): Cell[] {

@@ -30,7 +30,7 @@ async function pageHeaders() {
   return [...reply.headers].filter((header) => !isAboutBody(header));
 }
 
-/** The release before stays, since a tab that still runs it may yet ask for one of its pages. */
+/** The release before stays, since a tab that still runs it may yet ask for one of its files. */
 async function dropOldReleases() {
   const others = (await caches.keys()).filter(
     (name) => name.startsWith(cachePrefix) && name !== ownCache,

@@ -1,5 +1,6 @@
 import type { Mark } from '@ttpm/domain/attendance/marks';
 import type { DayState, ExportQuery } from '@ttpm/domain/attendance/schemas';
+import { stateNames } from '@ttpm/domain/attendance/stateNames';
 
 /** Each layout's column headings, and the words for states and marks. */
 type Words = Record<ExportQuery['layout'], string[]> & {
@@ -33,18 +34,7 @@ export const exportWords: Record<ExportQuery['language'], Words> = {
       'Leave days',
       'Unresolved days',
     ],
-    states: {
-      working: 'Working',
-      checked_out: 'Checked out',
-      missing_check_out: 'Missing check-out',
-      not_in_yet: 'Not in yet',
-      absent: 'Absent',
-      on_leave: 'On leave',
-      holiday: 'Holiday',
-      day_off: 'Day off',
-      upcoming: 'Upcoming',
-      not_employed: 'Not tracked',
-    },
+    states: stateNames.en,
     marks: {
       late: 'Late',
       left_early: 'Left early',
@@ -81,18 +71,7 @@ export const exportWords: Record<ExportQuery['language'], Words> = {
       'أيام الإجازة',
       'أيام معلّقة',
     ],
-    states: {
-      working: 'في العمل',
-      checked_out: 'انصرف',
-      missing_check_out: 'انصراف غير مسجّل',
-      not_in_yet: 'لم يحضر بعد',
-      absent: 'غائب',
-      on_leave: 'في إجازة',
-      holiday: 'عطلة رسمية',
-      day_off: 'يوم راحة',
-      upcoming: 'قادم',
-      not_employed: 'غير محتسب',
-    },
+    states: stateNames.ar,
     marks: {
       late: 'متأخر',
       left_early: 'انصراف مبكر',

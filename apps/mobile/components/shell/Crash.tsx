@@ -7,7 +7,7 @@ import { useColors } from '@/hooks/ui/useColors';
 
 export function Crash({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
-  // A page's script that failed to load stays failed until the browser reloads.
+  // In a browser, a reload also fetches a newer release, which may hold the fix.
   const onPress = Platform.OS === 'web' ? () => location.reload() : retry;
   return (
     <Column grow style={{ justifyContent: 'center', backgroundColor: useColors().page }}>

@@ -1,3 +1,5 @@
+import { stateNames } from '@ttpm/domain/attendance/stateNames';
+
 export const attendance = {
   onlyIn: 'الحضور {{time}}',
   onlyOut: 'الانصراف {{time}}',
@@ -7,19 +9,7 @@ export const attendance = {
     minutes: '{{minutes}}\u00a0د',
     both: '{{hours}}\u00a0س {{minutes}}\u00a0د',
   },
-  states: {
-    working: 'في العمل',
-    checked_out: 'انصرف',
-    missing_check_out: 'انصراف غير مسجّل',
-    not_in_yet: 'لم يحضر بعد',
-    absent: 'غائب',
-    on_leave: 'في إجازة',
-    holiday: 'عطلة رسمية',
-    day_off: 'يوم راحة',
-    upcoming: 'قادم',
-    not_employed: 'غير محتسب',
-    late: 'متأخر',
-  },
+  states: { ...stateNames.ar, late: 'متأخر' },
   letters: {
     checked_out: 'ح',
     working: 'د',

@@ -1,3 +1,5 @@
+import { stateNames } from '@ttpm/domain/attendance/stateNames';
+
 export const attendance = {
   onlyIn: 'In at {{time}}',
   onlyOut: 'Out at {{time}}',
@@ -7,19 +9,7 @@ export const attendance = {
     minutes: '{{minutes}} min',
     both: '{{hours}} h {{minutes}} min',
   },
-  states: {
-    working: 'Working',
-    checked_out: 'Checked out',
-    missing_check_out: 'Missing check-out',
-    not_in_yet: 'Not in yet',
-    absent: 'Absent',
-    on_leave: 'On leave',
-    holiday: 'Holiday',
-    day_off: 'Day off',
-    upcoming: 'Upcoming',
-    not_employed: 'Not tracked',
-    late: 'Late',
-  },
+  states: { ...stateNames.en, late: 'Late' },
   letters: {
     checked_out: 'P',
     working: 'W',

@@ -23,14 +23,14 @@ export const id = z.uuid().toLowerCase();
 export const version = z.int32().min(1);
 
 /** Free text, which may be empty. PostgreSQL stores neither NUL nor half a surrogate pair. */
-export const text = (most: number) =>
+export const text = (max: number) =>
   z
     .string()
     .trim()
-    .max(most)
+    .max(max)
     .refine((value) => !value.includes('\0') && !/\p{Cs}/u.test(value), 'bad_character');
 
-export const requiredText = (most: number) => text(most).min(1);
+export const requiredText = (max: number) => text(max).min(1);
 
 export const email = z
   .string()

@@ -7,7 +7,7 @@ import { fromRow } from './records';
 import { selectRequests, toRequest } from './requests';
 
 /** Of each kind, the oldest this many are listed. The count covers them all. */
-const mostListed = 200;
+const maxListed = 200;
 
 /** What waits for the caller. Their own days wait for somebody else, unless they are the owner. */
 function selectWaiting({ db, actor, now }: ReadContext) {
@@ -65,10 +65,10 @@ export async function readAttention(context: ReadContext): Promise<Attention> {
     .select(['record.checkIn as currentIn', 'record.checkOut as currentOut'])
     .orderBy('correctionRequests.date')
     .orderBy('correctionRequests.id')
-    .limit(mostListed)
+    .limit(maxListed)
     .execute();
-  const missing = await waiting.missingCheckOuts.orderBy('openUntil').limit(mostListed).execute();
-  const unconfirmed = await waiting.unconfirmed.orderBy('record.date').limit(mostListed).execute();
+  const missing = await waiting.missingCheckOuts.orderBy('openUntil').limit(maxListed).execute();
+  const unconfirmed = await waiting.unconfirmed.orderBy('record.date').limit(maxListed).execute();
   return {
     ...(await countAttention(context)),
     requests: requests.map((row) => ({

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { checkTimes, correct, noTimes, timesAfter } from '@ttpm/domain/attendance/corrections';
-import type { Circumstances } from '@ttpm/domain/attendance/record';
+import type { DayFacts } from '@ttpm/domain/attendance/record';
 import type {
   AttendanceRecord,
   BulkCorrection,
@@ -14,13 +14,13 @@ import { ownEmployeeId } from '../http/actor';
 import type { WriteContext } from '../http/context';
 import { checkVersion, forbidden, notFound } from '../http/errors';
 import { peopleToChange } from '../schedule/access';
-import { loadCircumstances, rangeAround } from './circumstances';
+import { loadDayFacts, rangeAround } from './dayFacts';
 import { appendHistory, fromRow, saveRecords } from './records';
 
 /** The app's page for one's own day. */
 export const dayLink = (date: string) => `attendance/day/${date}`;
 
-function planCorrection({ actor, now }: WriteContext, change: Change, person: Circumstances) {
+function planCorrection({ actor, now }: WriteContext, change: Change, person: DayFacts) {
   const before = person.records.find(({ date }) => date === change.date);
   const records = correct(change, person, { by: ownEmployeeId(actor), now, newId: randomUUID() });
   return { before: before ?? noTimes, after: records[0], records };
@@ -32,8 +32,8 @@ export async function applyCorrection(
   { employeeId, version, ...change }: NewCorrection,
   kind: 'corrected' | 'approved',
 ): Promise<AttendanceRecord> {
-  const circumstancesOf = await loadCircumstances(context, rangeAround(change.date, employeeId));
-  const person = circumstancesOf(employeeId);
+  const factsOf = await loadDayFacts(context, rangeAround(change.date, employeeId));
+  const person = factsOf(employeeId);
   const current = person.records.find(({ date }) => date === change.date);
   if (current) checkVersion(current, version);
   const plan = planCorrection(context, change, person);
@@ -66,10 +66,10 @@ export async function correctSeveral(
   const seen = new Map(people.map(({ employeeId, version }) => [employeeId, version]));
   const names = await peopleToChange(context, [...seen.keys()]);
   checkTimes(timesAfter(noTimes, change), context.now);
-  const circumstancesOf = await loadCircumstances(context, rangeAround(change.date));
+  const factsOf = await loadDayFacts(context, rangeAround(change.date));
 
   const plans = [...names].map(([employeeId, name]) => {
-    const person = circumstancesOf(employeeId);
+    const person = factsOf(employeeId);
     const version = person.records.find(({ date }) => date === change.date)?.version ?? 0;
     if ((seen.get(employeeId) ?? version) !== version) {
       throw new Refusal('day_changed', `${name}: that day changed since you opened it.`, { name });

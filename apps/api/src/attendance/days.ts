@@ -5,7 +5,7 @@ import { groupsBy } from '../database/groups';
 import type { ReadContext } from '../http/context';
 import { notFound } from '../http/errors';
 import { personToRead } from '../schedule/access';
-import { loadPeople } from './circumstances';
+import { loadPeople } from './dayFacts';
 import { fromRow, loadRecords, readHistory, type Range } from './records';
 import { selectRequests, toRequest } from './requests';
 

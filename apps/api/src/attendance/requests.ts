@@ -19,12 +19,12 @@ import { announce, type ReadContext, type WriteContext } from '../http/context';
 import { checkVersion, forbidden, notFound } from '../http/errors';
 import { membersWhoCan } from '../organizations/members';
 import { narrowedTo } from '../schedule/access';
-import { loadCircumstances, rangeAround } from './circumstances';
+import { loadDayFacts, rangeAround } from './dayFacts';
 import { applyCorrection, dayLink } from './corrections';
 import type { Range } from './records';
 
 /** Keeps one request's row small, whatever a faulty client sends. */
-const mostTapsPerRequest = 50;
+const maxTapsPerRequest = 50;
 
 export function selectRequests(db: Sql) {
   return db
@@ -113,8 +113,8 @@ export async function requestCorrection(context: WriteContext, input: NewRequest
     throw new Refusal('request_pending', 'That day already has a request. Withdraw it first.');
   }
   const asked = { checkIn: checkIn ?? null, checkOut, voidsDay: checkIn === null };
-  const circumstancesOf = await loadCircumstances(context, rangeAround(date, employeeId));
-  checkChange({ ...changeAskedBy(asked), date, reason }, circumstancesOf(employeeId), now);
+  const factsOf = await loadDayFacts(context, rangeAround(date, employeeId));
+  checkChange({ ...changeAskedBy(asked), date, reason }, factsOf(employeeId), now);
   return openRequest(context, { ...asked, id, date, reason, taps: [] });
 }
 
@@ -126,7 +126,7 @@ export function addTapToRequest(
 ): Promise<CorrectionRequest> {
   const joined = joinTap(pending, tap);
   if (!pending) return openRequest(context, { ...joined, id: randomUUID(), date, voidsDay: false });
-  if (pending.taps.length >= mostTapsPerRequest) {
+  if (pending.taps.length >= maxTapsPerRequest) {
     throw new Refusal('request_pending', 'That day already has a request. Withdraw it first.');
   }
   return saveRequest(context, { ...pending, ...joined, version: pending.version + 1 });

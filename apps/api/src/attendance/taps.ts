@@ -6,7 +6,7 @@ import { addDays } from '@ttpm/domain/calendar';
 import { dateIn } from '@ttpm/domain/zones';
 import { ownEmployeeId } from '../http/actor';
 import type { ReadContext, WriteContext } from '../http/context';
-import { loadCircumstances, rangeAround } from './circumstances';
+import { loadDayFacts, rangeAround } from './dayFacts';
 import { saveRecords } from './records';
 import { addTapToRequest, loadPendingRequests } from './requests';
 
@@ -18,7 +18,7 @@ export async function readClock(context: ReadContext): Promise<Clock> {
   const today = dateIn(now, actor.timeZone);
   const employeeId = ownEmployeeId(actor);
   const range = { ...rangeAround(today, employeeId), to: addDays(today, daysAhead) };
-  return { ...(await loadCircumstances(context, range))(employeeId), now };
+  return { ...(await loadDayFacts(context, range))(employeeId), now };
 }
 
 /** The server's clock decides: the app only says how long ago the tap was. */
@@ -31,9 +31,9 @@ export async function recordTap(
   const at = later(now, -Math.round(waitedMs));
   const employeeId = ownEmployeeId(actor);
   const range = { ...rangeAround(dateIn(at, actor.timeZone)), employeeId };
-  const circumstancesOf = await loadCircumstances(context, range);
+  const factsOf = await loadDayFacts(context, range);
   const requests = await loadPendingRequests(context, range);
-  const person = { ...circumstancesOf(employeeId), requests };
+  const person = { ...factsOf(employeeId), requests };
   const outcome = judgeTap({ kind, at, receivedAt: now, newId: randomUUID() }, person);
   if ('records' in outcome) {
     await saveRecords(context, outcome.records);

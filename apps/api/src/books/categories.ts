@@ -8,7 +8,7 @@ import { checkVersion } from '../http/errors';
 import type { BooksTables } from './tables';
 
 /** They all fit on one page, so the app can offer every one of them offline. */
-const mostCategories = 200;
+const maxCategories = 200;
 
 const ownCategories = ({ db, actor }: ReadContext) =>
   db.selectFrom('categories').where('orgId', '=', actor.workspaceId);
@@ -38,9 +38,9 @@ export function readPaymentCategory(context: ReadContext): Promise<{ id: string 
 
 export async function createCategory(context: WriteContext, input: NewCategory): Promise<Category> {
   const existing = await ownCategories(context).select('id').execute();
-  if (existing.length >= mostCategories) {
-    throw new Refusal('too_many_categories', `There can be at most ${mostCategories} categories.`, {
-      most: mostCategories,
+  if (existing.length >= maxCategories) {
+    throw new Refusal('too_many_categories', `There can be at most ${maxCategories} categories.`, {
+      most: maxCategories,
     });
   }
   const id = await claimId(context.db, 'categories', input.id);

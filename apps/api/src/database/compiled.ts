@@ -5,7 +5,7 @@ import type { Sql } from './database';
 // Building and compiling a query costs more than SQLite takes to run it. The busiest queries are
 // therefore compiled once for each shape of their values, with slots that every call fills in.
 
-const mostShapesPerQuery = 100;
+const maxShapesPerQuery = 100;
 
 /** Whatever is falsy or boolean belongs to the shape, so a builder may branch on it. */
 const takesSlot = (value: unknown) => Boolean(value) && value !== true;
@@ -49,7 +49,7 @@ export function compiled<Values, Row>(build: (db: Sql, values: Values) => Compil
     const executor = db.getExecutor();
     let shapes = byDialect.get(executor.adapter);
     if (!shapes)
-      byDialect.set(executor.adapter, (shapes = new LRUCache({ max: mostShapesPerQuery })));
+      byDialect.set(executor.adapter, (shapes = new LRUCache({ max: maxShapesPerQuery })));
     const fillings: unknown[] = [];
     const shape = shapeOf(values, fillings);
     let known = shapes.get(shape);

@@ -26,19 +26,19 @@ type Direction = 'asc' | 'desc';
 
 /** One row more than the page holds shows whether another page follows. */
 const boundsOf = ({ limit, cursor }: PageQuery, order: string[]) => ({
-  most: limit + 1,
+  maxRows: limit + 1,
   after: cursor ? readCursor(cursor, order.length) : undefined,
 });
 type Bounds = ReturnType<typeof boundsOf>;
 
 function within<Schema, From extends keyof Schema, Row>(
   rows: SelectQueryBuilder<Schema, From, Row>,
-  { most, after }: Bounds,
+  { maxRows, after }: Bounds,
   order: string[],
   direction: Direction,
 ) {
   const columns = order.map((column) => sql.ref(column));
-  let query = rows.limit(most);
+  let query = rows.limit(maxRows);
   for (const column of columns) query = query.orderBy(column, direction);
   if (!after) return query;
   const beyond = direction === 'asc' ? '>' : '<';

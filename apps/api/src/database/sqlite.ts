@@ -7,8 +7,8 @@ import { statementCache } from './sqliteStatements';
 import type { Tables } from './tables';
 
 // These two bound how long one commit holds the event loop.
-const mostWritesPerCommit = 64;
-const mostMsPerCommit = 40;
+const maxWritesPerCommit = 64;
+const maxMsPerCommit = 40;
 
 interface WaitingWrite {
   /** Does the work and returns what to call once it is on disk. */
@@ -59,7 +59,7 @@ export function openSqlite(file: string): Database {
   async function commitTogether(held: Sql, writes: WaitingWrite[]) {
     const signals: Signal[] = [];
     const answers: (() => void)[] = [];
-    const deadline = performance.now() + mostMsPerCommit;
+    const deadline = performance.now() + maxMsPerCommit;
     try {
       prepare('begin immediate').run([]);
       for (const write of writes) {
@@ -77,7 +77,7 @@ export function openSqlite(file: string): Database {
   }
 
   function commitWaiting() {
-    const writes = waiting.splice(0, mostWritesPerCommit);
+    const writes = waiting.splice(0, maxWritesPerCommit);
     if (waiting.length > 0) setImmediate(commitWaiting);
     // Holding the connection keeps reads from seeing what is not yet committed.
     void db.connection().execute((held) => commitTogether(held, writes));

@@ -5,12 +5,12 @@ const protocol = new JsonHubProtocol();
 const separator = '\x1e';
 const pingEveryMs = 15_000;
 const silenceLimitMs = 60_000;
-export const longestMessage = 4096;
+export const maxMessageBytes = 4096;
 /** A client this far behind is dropped; it fetches afresh when it reconnects. */
-const mostUnsentBytes = 4 * 1024 * 1024;
+const maxUnsentBytes = 4 * 1024 * 1024;
 
 /** Each call holds memory until the database has answered it. */
-const mostCallsInHand = 200;
+const maxCallsInHand = 200;
 
 export const eventFrame = (target: string, payload: object) =>
   protocol.writeMessage({ type: MessageType.Invocation, target, arguments: [payload] });
@@ -32,7 +32,7 @@ export function speakSignalR(
   let heardAt = performance.now();
 
   function send(frame: string) {
-    if (socket.bufferedAmount > mostUnsentBytes) socket.terminate();
+    if (socket.bufferedAmount > maxUnsentBytes) socket.terminate();
     else socket.send(frame);
   }
 
@@ -51,7 +51,7 @@ export function speakSignalR(
   async function answer(message: HubMessage) {
     if (message.type !== MessageType.Invocation) return;
     const { invocationId, target, arguments: args } = message;
-    if (callsInHand >= mostCallsInHand) return socket.terminate();
+    if (callsInHand >= maxCallsInHand) return socket.terminate();
     callsInHand += 1;
     const error = await invoke(target, args).then(
       () => undefined,
@@ -67,7 +67,7 @@ export function speakSignalR(
     heardAt = performance.now();
     const messages = (unread + frame.toString()).split(separator);
     unread = messages.pop() ?? '';
-    if (unread.length > longestMessage) return socket.terminate();
+    if (unread.length > maxMessageBytes) return socket.terminate();
     try {
       for (const text of messages) {
         if (!greeted) greet(text);
@@ -79,7 +79,7 @@ export function speakSignalR(
   });
 
   // The library answers each ping, whether or not the client reads the answers.
-  socket.on('ping', () => socket.bufferedAmount > mostUnsentBytes && socket.terminate());
+  socket.on('ping', () => socket.bufferedAmount > maxUnsentBytes && socket.terminate());
 
   const pings = setInterval(() => {
     if (!greeted || performance.now() - heardAt > silenceLimitMs) socket.terminate();

@@ -7,14 +7,14 @@ import type { Caller } from '../accounts/signer';
 import { admit } from '../http/actor';
 import { notFound, notSignedIn } from '../http/errors';
 import type { Services } from '../services';
-import { longestMessage, speakSignalR } from './connection';
+import { maxMessageBytes, speakSignalR } from './connection';
 import { createHub, type Listener } from './hub';
 
 export async function registerHub(app: FastifyInstance, services: Services): Promise<void> {
   const { database, signer, clock } = services;
   const hub = createHub(database);
   await app.register(websocket, {
-    options: { maxPayload: longestMessage },
+    options: { maxPayload: maxMessageBytes },
     // A broken frame or a lost connection is no failure of the server's, so it is not logged.
     errorHandler: (_error, socket) => socket.terminate(),
   });

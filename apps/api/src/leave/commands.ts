@@ -32,7 +32,7 @@ async function countDays(
 }
 
 /** One's own step rings the bells of those who decide, and anyone else's the requester's. */
-async function spreadNews(context: WriteContext, request: LeaveRequest): Promise<void> {
+async function announceLeave(context: WriteContext, request: LeaveRequest): Promise<void> {
   const { actor } = context;
   const { employeeId, status, type, startDate, endDate } = request;
   announce(context, 'leave', { holding: 'seeLeave', employeeIds: [employeeId] });
@@ -66,7 +66,7 @@ export async function requestLeave(
     .values({ ...wanted, ...counted, status: 'pending', createdAt: now, version: 1 })
     .execute();
   const request = await readRequest(context, { id });
-  await spreadNews(context, request);
+  await announceLeave(context, request);
   return request;
 }
 
@@ -98,7 +98,7 @@ async function conclude(
     .where('id', '=', id)
     .execute();
   const request = await readRequest(context, { id });
-  await spreadNews(context, request);
+  await announceLeave(context, request);
   return request;
 }
 

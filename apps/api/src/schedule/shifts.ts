@@ -12,7 +12,7 @@ import { checkVersion, notFound } from '../http/errors';
 import { announceSchedule } from './announce';
 import { assignShift, listRoster } from './roster';
 
-const mostShifts = 100;
+const maxShifts = 100;
 
 /** A shift's first hours hold for any date that it is assigned from. */
 const sinceAlways = '1900-01-01';
@@ -74,9 +74,9 @@ async function checkNotOwn(context: WriteContext, shiftId: string) {
 export async function createShift(context: WriteContext, input: NewShift): Promise<Shift> {
   const { db } = context;
   const shifts = await listShifts(context);
-  if (shifts.length >= mostShifts) {
-    throw new Refusal('too_many_shifts', `An organization has at most ${mostShifts} shifts.`, {
-      most: mostShifts,
+  if (shifts.length >= maxShifts) {
+    throw new Refusal('too_many_shifts', `An organization has at most ${maxShifts} shifts.`, {
+      most: maxShifts,
     });
   }
   const shift = { ...input, id: await claimId(db, 'shifts', input.id), version: 1 };

@@ -7,7 +7,7 @@ import { Note } from '@/components/ui/Badge';
 import { useCorrections, type PersonDay } from '@/hooks/attendance/useCorrections';
 import { useRequestEdits } from '@/hooks/attendance/useRequests';
 import { useTimeWords } from '@/hooks/attendance/useTimeWords';
-import { TimesSheet } from './TimesSheet';
+import { DayEditor } from './DayEditor';
 
 interface Closable {
   onClose: () => void;
@@ -17,7 +17,7 @@ export function RequestSheet(sheet: Closable & { day: Day }) {
   const { t } = useTranslation('attendance');
   const { request } = useRequestEdits();
   return (
-    <TimesSheet
+    <DayEditor
       {...sheet}
       title={t('request.open')}
       submitLabel={t('request.send')}
@@ -30,7 +30,7 @@ export function CorrectionSheet({ day, onClose }: Closable & { day: PersonDay })
   const { t } = useTranslation('attendance');
   const { correct } = useCorrections();
   return (
-    <TimesSheet
+    <DayEditor
       mayReopen
       day={day}
       title={t('correct.title', { name: day.name })}
@@ -55,7 +55,7 @@ export function SeveralSheet({
   const replaced = chosen.filter(({ record }) => record?.checkIn);
   const shift = chosen[0]?.shift ?? null;
   return (
-    <TimesSheet
+    <DayEditor
       forSeveral
       day={{ date, shift, state: 'absent', timeOff: null, record: null }}
       title={t('correct.several')}
@@ -78,6 +78,6 @@ export function SeveralSheet({
       {replaced.length > 0 && (
         <Note tone="warning" label={t('correct.replaces', { number: replaced.length })} />
       )}
-    </TimesSheet>
+    </DayEditor>
   );
 }

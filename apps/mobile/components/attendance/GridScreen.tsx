@@ -10,7 +10,7 @@ import { Note } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { SearchInput } from '@/components/ui/Input';
 import { Column, Row } from '@/components/ui/Layout';
-import { DateSheet } from '@/components/ui/Pickers';
+import { DatePicker } from '@/components/ui/Pickers';
 import { RecordList } from '@/components/ui/RecordList';
 import { Stepper } from '@/components/ui/Stepper';
 import { useAttentionCount } from '@/hooks/attendance/useAttention';
@@ -69,7 +69,7 @@ function DayStepper({ date, onChange }: { date: string; onChange: (date?: string
         <Button kind="tinted" label={t('common:today')} onPress={() => onChange()} />
       )}
       {isPicking && (
-        <DateSheet
+        <DatePicker
           title={t('grid.pickDay')}
           value={date}
           onPick={pick}

@@ -23,7 +23,7 @@ export function TimesheetScreen() {
   const [month, setMonth] = useState(monthOf(today));
   const [layout, setLayout] = useState<ExportQuery['layout']>('days');
   const [search, setSearch] = useState('');
-  const [mostShown, setMostShown] = useState(peoplePerPage);
+  const [maxShown, setMostShown] = useState(peoplePerPage);
   const [exportError, setExportError] = useState<unknown>();
   const { run, isRunning, isOnline } = useTimesheetExport(month);
 
@@ -68,16 +68,16 @@ export function TimesheetScreen() {
           return (
             <>
               <TimesheetTable
-                rows={found.slice(0, mostShown)}
+                rows={found.slice(0, maxShown)}
                 shows={layout}
                 month={month}
                 today={today}
               />
-              {found.length > mostShown && (
+              {found.length > maxShown && (
                 <Button
                   kind="outlined"
-                  label={t('timesheet.more', { number: found.length - mostShown })}
-                  onPress={() => setMostShown(mostShown + peoplePerPage)}
+                  label={t('timesheet.more', { number: found.length - maxShown })}
+                  onPress={() => setMostShown(maxShown + peoplePerPage)}
                 />
               )}
             </>

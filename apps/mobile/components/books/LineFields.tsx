@@ -1,6 +1,6 @@
 import type { InvoiceForm } from '@ttpm/domain/books/formSchemas';
 import { totalOf } from '@ttpm/domain/books/invoices';
-import { mostInvoiceLines, quantity } from '@ttpm/domain/books/schemas';
+import { maxInvoiceLines, quantity } from '@ttpm/domain/books/schemas';
 import { readAmount } from '@ttpm/domain/money/reading';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -76,7 +76,7 @@ export function LineFields() {
           </Column>
         );
       })}
-      {fields.length < mostInvoiceLines && (
+      {fields.length < maxInvoiceLines && (
         <Button
           kind="outlined"
           icon="plus"

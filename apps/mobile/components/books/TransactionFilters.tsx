@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, Chips } from '@/components/ui/Choices';
 import { Column } from '@/components/ui/Layout';
-import { DateSheet, PickerSheet } from '@/components/ui/Pickers';
+import { DatePicker, PickerSheet } from '@/components/ui/Pickers';
 import { useCategories } from '@/hooks/books/useCategories';
 import type { TransactionFilter } from '@/hooks/books/useTransactions';
 import { useMoney } from '@/hooks/money/useMoney';
@@ -70,8 +70,8 @@ export function TransactionFilters({ filter, onChange }: Props) {
       </ChipRow>
       {picking === 'categoryId' && <PickerSheet {...sheet(picking)} options={categoryOptions} />}
       {picking === 'currency' && <PickerSheet {...sheet(picking)} options={currencies} />}
-      {picking === 'from' && <DateSheet {...sheet(picking)} max={to} />}
-      {picking === 'to' && <DateSheet {...sheet(picking)} min={from} />}
+      {picking === 'from' && <DatePicker {...sheet(picking)} max={to} />}
+      {picking === 'to' && <DatePicker {...sheet(picking)} min={from} />}
     </Column>
   );
 }

@@ -6,7 +6,7 @@ import { Segments, type Option } from '@/components/ui/Choices';
 import { Icon } from '@/components/ui/Icon';
 import { Input, useWell, type InputProps } from '@/components/ui/Input';
 import { Column, Row } from '@/components/ui/Layout';
-import { DateSheet, PickerSheet, TimeSheet } from '@/components/ui/Pickers';
+import { DatePicker, PickerSheet, TimePicker } from '@/components/ui/Pickers';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { shareOfRow } from '@/components/ui/textScale';
@@ -186,7 +186,7 @@ export function DateField<Values extends FieldValues, Output>(
       icon="calendar"
       shown={sheet.value ? format.day(sheet.value) : undefined}
       renderSheet={(close) => (
-        <DateSheet {...sheet} min={props.min} max={props.max} onClose={close} />
+        <DatePicker {...sheet} min={props.min} max={props.max} onClose={close} />
       )}
     />
   );
@@ -202,7 +202,7 @@ export function TimeField<Values extends FieldValues, Output>(
       {...picked}
       icon="clock"
       shown={sheet.value || undefined}
-      renderSheet={(close) => <TimeSheet {...sheet} onClose={close} />}
+      renderSheet={(close) => <TimePicker {...sheet} onClose={close} />}
     />
   );
 }

@@ -32,8 +32,8 @@ export function ProjectEditor({ project, onClose }: Props) {
     else if (name !== project.name) await edits.rename(project, name);
   }
 
-  async function deleteProject(doomed: Project) {
-    await edits.remove(doomed);
+  async function deleteProject(deleted: Project) {
+    await edits.remove(deleted);
     onClose();
     pages.back('projects');
   }

@@ -9,7 +9,7 @@ import { useProjects } from '@/hooks/projects/useProjects';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
 import { ProjectRing } from './ProjectCard';
 
-const mostShown = 8;
+const maxShown = 8;
 
 /** Home's row of rings. Unfinished projects come first. */
 export function ProjectRings() {
@@ -23,7 +23,7 @@ export function ProjectRings() {
     <Column gap="sm">
       <SectionLabel>{t('progress')}</SectionLabel>
       <ChipRow>
-        {projects.slice(0, mostShown).map((project) => (
+        {projects.slice(0, maxShown).map((project) => (
           <Card
             key={project.id}
             onPress={() => pages.open(`projects/${project.id}`)}

@@ -19,8 +19,8 @@ interface Props {
   fault?: string;
 }
 
-const mostShown = 100;
-const mostNamed = 3;
+const maxShown = 100;
+const maxNamed = 3;
 
 function PeopleSheet({ options, value, onChange, onClose }: Props & { onClose: () => void }) {
   const { t } = useTranslation(['schedule', 'common']);
@@ -40,7 +40,7 @@ function PeopleSheet({ options, value, onChange, onClose }: Props & { onClose: (
         <Button kind="plain" label={t('people.chooseAll')} onPress={chooseAll} />
         <Button kind="plain" label={t('common:clear')} onPress={() => onChange([])} />
       </Row>
-      {found.slice(0, mostShown).map(({ value: id, label, caption }) => {
+      {found.slice(0, maxShown).map(({ value: id, label, caption }) => {
         const isChosen = value.includes(id);
         const box = isChosen ? 'check-square' : 'square';
         return (
@@ -61,7 +61,7 @@ function PeopleSheet({ options, value, onChange, onClose }: Props & { onClose: (
         );
       })}
       {found.length === 0 && <Text tone="secondary">{t('common:nothingFound')}</Text>}
-      {found.length > mostShown && <Text tone="secondary">{t('common:searchForMore')}</Text>}
+      {found.length > maxShown && <Text tone="secondary">{t('common:searchForMore')}</Text>}
     </Sheet>
   );
 }
@@ -72,7 +72,7 @@ export function PeopleField(props: Props) {
   const { options, value, fault } = props;
   const names = options.filter((option) => value.includes(option.value)).map(({ label }) => label);
   const shown =
-    names.length > mostNamed ? t('people.count', { count: names.length }) : names.join(' · ');
+    names.length > maxNamed ? t('people.count', { count: names.length }) : names.join(' · ');
   return (
     <Picked
       icon="users"

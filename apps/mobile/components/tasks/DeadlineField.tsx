@@ -11,7 +11,7 @@ import { Picked } from '@/components/forms/Fields';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choices';
 import { Column, Row } from '@/components/ui/Layout';
-import { DateSheet, TimeSheet } from '@/components/ui/Pickers';
+import { DatePicker, TimePicker } from '@/components/ui/Pickers';
 import { shareOfRow } from '@/components/ui/textScale';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormat } from '@/hooks/ui/useFormat';
@@ -64,7 +64,7 @@ export function DeadlineField({
             shown={wall && format.day(wall.date)}
             onClear={() => onChange(null)}
             renderSheet={(close) => (
-              <DateSheet
+              <DatePicker
                 title={label}
                 value={wall?.date}
                 onPick={(date) => set(date, wall?.time)}
@@ -79,7 +79,7 @@ export function DeadlineField({
             icon="clock"
             shown={wall?.time}
             renderSheet={(close) => (
-              <TimeSheet
+              <TimePicker
                 title={t('time')}
                 value={wall?.time}
                 onPick={(time) => set(wall?.date, time)}

@@ -1,5 +1,5 @@
 import type { TaskChanges } from '@ttpm/domain/tasks/schemas';
-import { mostTitleLength } from '@ttpm/domain/tasks/task';
+import { maxTitleLength } from '@ttpm/domain/tasks/task';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -23,7 +23,7 @@ export function QuickAdd({ label, fields, ref }: Props) {
   const { add } = useTaskEdits();
   const [typed, setTyped] = useState('');
   const title = typed.trim();
-  const isTooLong = title.length > mostTitleLength;
+  const isTooLong = title.length > maxTitleLength;
 
   async function submit() {
     if (!title || isTooLong) return;
@@ -52,7 +52,7 @@ export function QuickAdd({ label, fields, ref }: Props) {
       </Row>
       {isTooLong && (
         <Text role="alert" variant="caption" tone="danger">
-          {describeFault(`too_long:${mostTitleLength}`)}
+          {describeFault(`too_long:${maxTitleLength}`)}
         </Text>
       )}
     </Column>

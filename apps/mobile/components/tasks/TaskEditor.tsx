@@ -43,8 +43,8 @@ export function TaskEditor({ task, initial, onClose, onDeleted }: Props) {
   const reminders = [...new Set([...usualReminders, task?.reminderMinutes ?? null])];
   const needsDate = !due.field.value && form.watch('reminderMinutes') !== null;
 
-  async function deleteTask(doomed: Task) {
-    await remove(doomed);
+  async function deleteTask(deleted: Task) {
+    await remove(deleted);
     onClose();
     onDeleted?.();
   }

@@ -10,7 +10,7 @@ import { TeamTaskCard } from './TaskCard';
 import { TaskList, type TaskListProps } from './TaskList';
 
 /** Each selected task becomes an edit of its own, to be stored and sent. */
-const mostAtOnce = 200;
+const maxAtOnce = 200;
 
 /** A manager's list, in which several tasks can be selected and changed together. */
 export function TeamTaskList({
@@ -38,7 +38,7 @@ export function TeamTaskList({
     ),
     [selectedIds, showsProject, toggle],
   );
-  const selectAll = () => setSelectedIds(listed.slice(0, mostAtOnce).map(({ id }) => id));
+  const selectAll = () => setSelectedIds(listed.slice(0, maxAtOnce).map(({ id }) => id));
 
   return (
     <Column gap="none" grow>

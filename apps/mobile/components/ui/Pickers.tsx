@@ -29,7 +29,7 @@ interface PickerProps<Value> {
 }
 
 const searchFrom = 8;
-const mostShown = 100;
+const maxShown = 100;
 
 export function PickerSheet<Value>({
   title,
@@ -48,7 +48,7 @@ export function PickerSheet<Value>({
         <SearchInput label={t('search')} value={search} onChange={setSearch} />
       )}
       <Column gap="xs" role="radiogroup" aria-label={title}>
-        {found.slice(0, mostShown).map((option) => (
+        {found.slice(0, maxShown).map((option) => (
           <Touchable
             key={String(option.value)}
             role="radio"
@@ -73,7 +73,7 @@ export function PickerSheet<Value>({
         ))}
       </Column>
       {found.length === 0 && <Text tone="secondary">{t('nothingFound')}</Text>}
-      {found.length > mostShown && <Text tone="secondary">{t('searchForMore')}</Text>}
+      {found.length > maxShown && <Text tone="secondary">{t('searchForMore')}</Text>}
     </Sheet>
   );
 }
@@ -103,7 +103,7 @@ function Cell({ text, name, selected, marked, ...touch }: CellProps) {
   );
 }
 
-export function DateSheet({
+export function DatePicker({
   title,
   value,
   min,
@@ -148,7 +148,7 @@ const twoDigitSteps = (count: number, step: number) =>
   Array.from({ length: count }, (_, index) => String(index * step).padStart(2, '0'));
 
 /** Picks `HH:MM` from a grid, or takes any minute as typed. */
-export function TimeSheet({ title, value, onPick, onClose }: PickerProps<string>) {
+export function TimePicker({ title, value, onPick, onClose }: PickerProps<string>) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(value || '09:00');
   const time = readTime(typed);

@@ -7,7 +7,7 @@ import { useRecord, useRecords, type LoadedList } from '@/hooks/data/useRecords'
 import { useNow } from '@/hooks/ui/useNow';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 
-const mostUrgent = { filter: { open: true }, pageSize: 600 };
+const urgentTasks = { filter: { open: true }, pageSize: 600 };
 
 export const tasks: Collection<Task, TaskFilter> = {
   path: '/tasks',
@@ -30,7 +30,7 @@ export const tasks: Collection<Task, TaskFilter> = {
     'priority',
     'archived',
   ],
-  offlineSource: mostUrgent,
+  offlineSource: urgentTasks,
 };
 
 /** The time as tasks hold it, renewed each minute. */
@@ -51,13 +51,13 @@ export function useTasks({ overdue, ...filter }: TaskFilter, pageSize?: number):
 
 /** The open tasks that the user may read. Every other filter works from these while offline. */
 export const useOpenTasks = () =>
-  useRecords(tasks, mostUrgent.filter, { pageSize: mostUrgent.pageSize });
+  useRecords(tasks, urgentTasks.filter, { pageSize: urgentTasks.pageSize });
 
 /** The user's own tasks, which in a personal workspace is all of them. Open ones, unless told. */
 export function useOwnTasks(status?: Status, search?: string) {
   const assigneeId = useWorkspace().employeeId ?? undefined;
   const filter = { assigneeId, search, ...(status ? { status } : { open: true }) };
-  const pageSize = status === 'done' ? undefined : mostUrgent.pageSize;
+  const pageSize = status === 'done' ? undefined : urgentTasks.pageSize;
   return useRecords(tasks, filter, { pageSize });
 }
 

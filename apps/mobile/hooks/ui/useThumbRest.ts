@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 /** Long enough for a second tap to land where it was aimed. */
 const settleMs = 350;
 /** A browser reports no end for a touch whose element has gone, and the list must not freeze. */
-const longestRestMs = 10_000;
+const maxRestMs = 10_000;
 
 /** Says whether a finger is on the view that gets `handlers`, or has only just left it. */
 export function useThumbRest() {
@@ -17,7 +17,7 @@ export function useThumbRest() {
       clearTimeout(timer.current);
       timer.current = setTimeout(() => setResting(false), ms);
     };
-    const [rest, lift] = [holdFor(longestRestMs), holdFor(settleMs)];
+    const [rest, lift] = [holdFor(maxRestMs), holdFor(settleMs)];
     return {
       touch: { onTouchStart: rest, onTouchEnd: lift, onTouchCancel: lift },
       // On a phone, a scroll view cancels the touch as it starts to drag.

@@ -26,5 +26,5 @@ export function problemOf(error: unknown): Problem {
 }
 
 /** Whether the same call may yet succeed unchanged. */
-export const isPassing = ({ status }: Problem) =>
+export const isRetryable = ({ status }: Problem) =>
   [0, 401, 408, 429].includes(status) || status >= 500;

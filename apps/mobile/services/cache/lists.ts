@@ -6,7 +6,7 @@ import { nextMoment } from './moments';
 import type { FetchedPage } from './overlay';
 import type { Key } from './queryClient';
 
-const mostPerCall = 200;
+const maxPerCall = 200;
 
 export function listQuery<Item>(
   { path, scope, follows }: { path: string; scope: string; follows: Area[] },
@@ -21,7 +21,7 @@ export function listQuery<Item>(
     getNextPageParam: (page: FetchedPage<Item>) => page.nextCursor,
     async queryFn({ pageParam }) {
       const page: FetchedPage<Item> = { items: [], nextCursor: pageParam, fetchedAt: nextMoment() };
-      const limit = Math.min(pageSize, mostPerCall);
+      const limit = Math.min(pageSize, maxPerCall);
       do {
         const params = { ...filter, [scope]: workspaceId, limit, cursor: page.nextCursor };
         const { items, nextCursor } = await api.call<Page<Item>>({ path, params });

@@ -6,9 +6,9 @@ import { keyOf, queryClient, type Key } from './queryClient';
 
 // In characters. Android reads no row over 2 MB, and browsers keep about 5 million in all, of which
 // the rest is the queue's.
-const mostPerQuery = 900_000;
-const mostInAll = 3_000_000;
-const mostQueries = 300;
+const maxPerQuery = 900_000;
+const maxInAll = 3_000_000;
+const maxQueries = 300;
 const storeDelayMs = 500;
 
 const root = 'cache/';
@@ -44,7 +44,7 @@ function serialize(query: Query): string | undefined {
     const text = toText(
       page ? { pages: [{ ...page, items: page.items.slice(0, count) }], pageParams: [null] } : data,
     );
-    if (text.length <= mostPerQuery) return text;
+    if (text.length <= maxPerQuery) return text;
     if (count === 0) return undefined;
   }
 }
@@ -58,7 +58,7 @@ async function forget(hash: string) {
 async function makeRoom() {
   let total = [...sizes.values()].reduce((sum, size) => sum + size, 0);
   for (const [hash, size] of sizes) {
-    if (total <= mostInAll && sizes.size <= mostQueries) return;
+    if (total <= maxInAll && sizes.size <= maxQueries) return;
     const query = queryClient.getQueryCache().get(hash);
     if (query?.getObserversCount()) continue;
     if (query) queryClient.getQueryCache().remove(query);

@@ -4,7 +4,7 @@ import type { Recent } from './overlay';
 import { queryClient, type Key } from './queryClient';
 import { refresh } from './refresh';
 
-const mostKept = 400;
+const maxKept = 400;
 
 /** Records that the server has sent since the lists were fetched: as events, or as replies. */
 export const recentKey = (workspaceId: string, collection: string): Key => [
@@ -23,9 +23,9 @@ export function rememberChange(collection: string, change: RecordChange): void {
   if (kept.some((entry) => entry.id === id && entry.version > version)) return;
   const entry: Recent = { id, version, record: gone ? undefined : record, at: nextMoment() };
   const entries = [...kept.filter((other) => other.id !== id), entry];
-  if (entries.length > mostKept) {
+  if (entries.length > maxKept) {
     // The lists take over what is about to be forgotten.
-    entries.splice(0, mostKept / 4);
+    entries.splice(0, maxKept / 4);
     refresh(workspaceId, collection);
   }
   queryClient.setQueryData(key, entries);

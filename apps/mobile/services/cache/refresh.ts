@@ -2,7 +2,7 @@ import type { Query } from '@tanstack/react-query';
 import { keyOf, queryClient } from './queryClient';
 
 const firstPauseMs = 250;
-const longestPauseMs = 4000;
+const maxPauseMs = 4000;
 
 /** The refreshes under way, and whether each has been asked for again since it began. */
 const askedAgain = new Map<string, boolean>();
@@ -18,7 +18,7 @@ async function refetchUntilQuiet(name: string, predicate: (query: Query) => bool
   for (let pauseMs = firstPauseMs; askedAgain.get(name); pauseMs *= 2) {
     askedAgain.set(name, false);
     await refetch(predicate);
-    await new Promise((resolve) => setTimeout(resolve, Math.min(pauseMs, longestPauseMs)));
+    await new Promise((resolve) => setTimeout(resolve, Math.min(pauseMs, maxPauseMs)));
   }
   askedAgain.delete(name);
 }

@@ -1,4 +1,4 @@
-import { isPassing, problemOf, type Problem } from '../api/ApiError';
+import { isRetryable, problemOf, type Problem } from '../api/ApiError';
 import type { Call } from '../api/createClient';
 import { readStoredJson } from '../device/storedJson';
 import {
@@ -123,7 +123,7 @@ export function createQueue(parts: QueueParts) {
       (error) => ({ reply: undefined, problem: problemOf(error) }),
     );
     const { reply, problem } = outcome;
-    if (problem && isPassing(problem)) return problem;
+    if (problem && isRetryable(problem)) return problem;
 
     const current = problem?.current;
     if (!problem || problem.code === 'already_applied') await confirm(command, reply);

@@ -8,12 +8,12 @@ import { useReminders } from '@/stores/reminders';
 import type { Reminder } from './reminder';
 
 /** iOS keeps the 64 soonest and silently drops the rest. Later ones get their turn at a later sync. */
-const mostPending = 60;
-const mostDismissed = 200;
+const maxPending = 60;
+const maxDismissed = 200;
 /** Lets a burst of changes end before the phone is asked to do anything. */
 const settleMs = 300;
 /** Timers stand still while a device sleeps, so the clock is never left unread for long. */
-const longestWaitMs = 60_000;
+const maxWaitMs = 60_000;
 
 export const dismissedKey = 'reminders/dismissed';
 
@@ -37,9 +37,9 @@ const readDismissed = async () =>
 async function reschedule() {
   const now = Date.now();
   const all = [...bySource.values()].flat().sort((a, b) => compareText(a.at, b.at));
-  const coming = all.filter(({ at }) => Date.parse(at) > now).slice(0, mostPending);
+  const coming = all.filter(({ at }) => Date.parse(at) > now).slice(0, maxPending);
   if (all.length > 0) {
-    rescheduleIn(Math.min(longestWaitMs, coming[0] ? Date.parse(coming[0].at) - now : Infinity));
+    rescheduleIn(Math.min(maxWaitMs, coming[0] ? Date.parse(coming[0].at) - now : Infinity));
   }
 
   // The phone asks only once there is something to remind of, when the question makes sense.
@@ -87,7 +87,7 @@ export function dismissReminder(reminder: Reminder): Promise<void> {
   useReminders.setState(({ due }) => ({ due: due.filter(({ id }) => id !== reminder.id) }));
   return inTurn(async () => {
     const dismissed = [...(await readDismissed()), occasionOf(reminder)];
-    await AsyncStorage.setItem(dismissedKey, JSON.stringify(dismissed.slice(-mostDismissed)));
+    await AsyncStorage.setItem(dismissedKey, JSON.stringify(dismissed.slice(-maxDismissed)));
   });
 }
 

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { requiredText } from '../fields';
 import { signInOptions } from './schemas';
 
-const encoded = (most: number) =>
+const encoded = (max: number) =>
   z
     .string()
-    .max(most)
+    .max(max)
     .regex(/^[\w-]+$/);
 
 const credential = z.object({

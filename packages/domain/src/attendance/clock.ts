@@ -4,7 +4,7 @@ import { compareText } from '../text';
 import { dayOf, momentOf } from './day';
 import { hasStarted, isRunning, later, replaceRecords } from './record';
 import type { Day, Tap } from './schemas';
-import { joinTap, judgeTap, type TapCircumstances } from './taps';
+import { joinTap, judgeTap, type TapFacts } from './taps';
 import { workDateOf } from './workDate';
 
 /** How long the clock keeps showing a night that ended this morning. */
@@ -13,7 +13,7 @@ const lingerMs = 4 * hourMs;
 const overtimeMs = 2 * hourMs;
 
 /** What the server would make of a tap that reached it at once. */
-export function judgeOnDevice(tap: Tap, person: TapCircumstances) {
+export function judgeOnDevice(tap: Tap, person: TapFacts) {
   try {
     return judgeTap({ ...tap, receivedAt: tap.at, newId: tap.at }, person);
   } catch (error) {
@@ -23,7 +23,7 @@ export function judgeOnDevice(tap: Tap, person: TapCircumstances) {
 }
 
 /** Plays the taps that still wait on the device. One that the server already has changes nothing. */
-export function withUnsentTaps(known: TapCircumstances, taps: Tap[]): TapCircumstances {
+export function withUnsentTaps(known: TapFacts, taps: Tap[]): TapFacts {
   return taps.reduce((person, tap) => {
     const outcome = judgeOnDevice(tap, person);
     if ('refusal' in outcome) return person;
@@ -45,7 +45,7 @@ export interface ClockFace {
   /** The day left open has only just run over, as every night shift does. */
   isOvertime: boolean;
   /** The shown day's request, while it waits for a manager. */
-  request: TapCircumstances['requests'][number] | undefined;
+  request: TapFacts['requests'][number] | undefined;
   nextTap: Tap['kind'] | undefined;
 }
 
@@ -54,7 +54,7 @@ function asksToClose(request: ClockFace['request'], checkIn: string): boolean {
   return (request?.checkOut ?? '') > (request?.checkIn ?? checkIn);
 }
 
-export function clockFace(person: TapCircumstances, now: string): ClockFace {
+export function clockFace(person: TapFacts, now: string): ClockFace {
   const { calendar, timeZone, records, requests } = person;
   const requestOn = (date: string) => requests.find((request) => request.date === date);
   const dayOn = (date: string) =>

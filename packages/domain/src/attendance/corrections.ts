@@ -1,7 +1,7 @@
 import { dayMs } from '../calendar';
 import { Refusal } from '../refusal';
 import { dateIn } from '../zones';
-import { blankRecord, later, overlaps, settle, withTimes, type Circumstances } from './record';
+import { blankRecord, later, overlaps, settle, withTimes, type DayFacts } from './record';
 import type { AttendanceRecord, Change, CorrectionRequest, Times } from './schemas';
 import { workDateOf } from './workDate';
 
@@ -37,7 +37,7 @@ export function checkTimes({ checkIn, checkOut }: Times, now: string): void {
 }
 
 /** The times that a change leads to. Throws when a rule forbids them. */
-export function checkChange(change: Change, person: Circumstances, now: string): Times {
+export function checkChange(change: Change, person: DayFacts, now: string): Times {
   const { date } = change;
   const { calendar, timeZone, records } = person;
   const before = records.find((record) => record.date === date) ?? noTimes;
@@ -70,7 +70,7 @@ export function checkChange(change: Change, person: Circumstances, now: string):
 /** The records to store for a correction, the corrected one first. */
 export function correct(
   change: Change,
-  person: Circumstances,
+  person: DayFacts,
   { by, now, newId }: { by: string; now: string; newId: string },
 ): [AttendanceRecord, ...AttendanceRecord[]] {
   const after = checkChange(change, person, now);

@@ -1,5 +1,5 @@
 import { addDays } from '../calendar';
-import { longestShiftHours, shiftMinutes } from '../schedule/shiftTimes';
+import { maxShiftHours, shiftMinutes } from '../schedule/shiftTimes';
 import { instantAt, wallTime } from '../zones';
 import { correct } from './corrections';
 import { dayOf, momentOf } from './day';
@@ -17,7 +17,7 @@ export interface PickedTimes {
 /** 22:00 to 06:00 is plainly a night, but 09:00 to 08:00 is more likely a mistake. */
 export function looksLikeSlip({ checkIn, checkOut }: Omit<PickedTimes, 'longDay'>): boolean {
   if (!checkIn || !checkOut || checkOut > checkIn) return false;
-  return shiftMinutes({ start: checkIn, end: checkOut }) > longestShiftHours * 60;
+  return shiftMinutes({ start: checkIn, end: checkOut }) > maxShiftHours * 60;
 }
 
 /** The instants that differ from the day's record. A time left alone keeps its seconds and marks. */

@@ -1,11 +1,11 @@
 import { hourMs, minuteMs } from '../calendar';
 import type { WorkCalendar } from '../schedule/schemas';
-import { longestShiftHours, shiftInstants } from '../schedule/shiftTimes';
+import { maxShiftHours, shiftInstants } from '../schedule/shiftTimes';
 import { isWorkingDay, shiftOn } from '../schedule/workCalendar';
 import type { AttendanceRecord, Times } from './schemas';
 
 /** What the rules know of one person around a date. */
-export interface Circumstances {
+export interface DayFacts {
   employeeId: string;
   timeZone: string;
   calendar: WorkCalendar;
@@ -31,7 +31,7 @@ export function isRunning({ openUntil }: Pick<AttendanceRecord, 'openUntil'>, no
 }
 
 /** A day before anything is recorded on it. It takes the shift along for good, if one is due. */
-export function blankRecord(person: Circumstances, date: string, id: string): AttendanceRecord {
+export function blankRecord(person: DayFacts, date: string, id: string): AttendanceRecord {
   const { employeeId, calendar, leaveDates, timeZone } = person;
   const due = isWorkingDay(calendar, date) && !leaveDates.includes(date);
   const shift = due ? shiftOn(calendar, date) : null;
@@ -79,7 +79,7 @@ function openUntilOf({ checkIn, checkOut }: Times, all: AttendanceRecord[]): str
   const nextCheckIns = all.flatMap((other) =>
     other.checkIn && other.checkIn > checkIn ? [other.checkIn] : [],
   );
-  return [later(checkIn, longestShiftHours * hourMs), ...nextCheckIns].sort()[0] ?? null;
+  return [later(checkIn, maxShiftHours * hourMs), ...nextCheckIns].sort()[0] ?? null;
 }
 
 /**

@@ -3,7 +3,7 @@ import { shiftInstants } from '../schedule/shiftTimes';
 import { shiftOn } from '../schedule/workCalendar';
 import { dateIn } from '../zones';
 import { timeOffOn } from './day';
-import { later, type Circumstances } from './record';
+import { later, type DayFacts } from './record';
 import type { Tap } from './schemas';
 
 /** A phone holds only so many scheduled notifications, and tasks need their share. */
@@ -15,7 +15,7 @@ interface ShiftReminder extends Tap {
 }
 
 /** The coming starts and ends of shifts, and the last hour's, less days off and what is tapped. */
-export function shiftReminders(person: Circumstances, now: string): ShiftReminder[] {
+export function shiftReminders(person: DayFacts, now: string): ShiftReminder[] {
   const { calendar, timeZone, records } = person;
   const today = dateIn(now, timeZone);
   return datesFrom(addDays(today, -1), addDays(today, daysAhead)).flatMap((date) => {

@@ -175,11 +175,11 @@ export const attentionSchema = attentionCountSchema.extend({
 export type Attention = z.infer<typeof attentionSchema>;
 
 /** Wide enough for a phone whose clock was reset to 1970 while the tap waited. */
-const longestWaitMs = 100 * 365 * dayMs;
+const maxWaitMs = 100 * 365 * dayMs;
 
 export const tapInput = z.object({
   orgId: id,
-  waitedMs: z.number().min(0).max(longestWaitMs).default(0),
+  waitedMs: z.number().min(0).max(maxWaitMs).default(0),
 });
 export type TapInput = z.infer<typeof tapInput>;
 

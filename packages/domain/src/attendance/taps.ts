@@ -9,7 +9,7 @@ import {
   overlaps,
   settle,
   withTimes,
-  type Circumstances,
+  type DayFacts,
 } from './record';
 import type { AttendanceRecord, CorrectionRequest, Tap, Times } from './schemas';
 import { leavingDateOf, workDateOf } from './workDate';
@@ -24,8 +24,8 @@ export interface ReceivedTap extends Tap {
   newId: string;
 }
 
-/** A person's circumstances with their pending requests. */
-export interface TapCircumstances extends Circumstances {
+/** A person's facts with their pending requests. */
+export interface TapFacts extends DayFacts {
   requests: Pick<CorrectionRequest, 'date' | 'checkIn' | 'checkOut' | 'reason' | 'taps'>[];
 }
 
@@ -41,7 +41,7 @@ const wasOffline = (tap: ReceivedTap) => waitOf(tap) > offlineAfterMs;
 const tappedBlind = (tap: ReceivedTap, { correctedAt }: AttendanceRecord) =>
   wasOffline(tap) || (correctedAt !== null && tap.at < correctedAt);
 
-function checkIn(tap: ReceivedTap, person: TapCircumstances): TapOutcome {
+function checkIn(tap: ReceivedTap, person: TapFacts): TapOutcome {
   const { calendar, timeZone, records } = person;
   const date = workDateOf(tap.at, calendar, timeZone);
   const existing = records.find((record) => record.date === date);
@@ -73,7 +73,7 @@ function lastBegun<Day extends Pick<Times, 'checkIn'>>(days: Day[], at: string):
     .at(-1);
 }
 
-function checkOut(tap: ReceivedTap, person: TapCircumstances): TapOutcome {
+function checkOut(tap: ReceivedTap, person: TapFacts): TapOutcome {
   const { calendar, timeZone, records } = person;
   const record = lastBegun(records.filter(hasStarted), tap.at);
   // A check-in that still waits in a request has no record to close.
@@ -112,7 +112,7 @@ function checkOut(tap: ReceivedTap, person: TapCircumstances): TapOutcome {
 }
 
 /** Judges a tap by when it was made, not by when it arrived. Throws when a rule blocks it. */
-export function judgeTap(tap: ReceivedTap, person: TapCircumstances): TapOutcome {
+export function judgeTap(tap: ReceivedTap, person: TapFacts): TapOutcome {
   return tap.kind === 'checkIn' ? checkIn(tap, person) : checkOut(tap, person);
 }
 

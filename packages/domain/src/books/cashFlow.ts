@@ -3,7 +3,7 @@ import { addMonths } from '../calendar';
 import { baseCurrency, roundMoney, sumMoney } from '../money/amounts';
 import type { CashFlowMonth, CategoryTotal, Kind } from './schemas';
 
-export const mostCashFlowMonths = 120;
+export const maxCashFlowMonths = 120;
 
 /** Every month from the first to the last, both included. */
 export function monthsFrom(first: string, last: string): string[] {

@@ -7,7 +7,7 @@ import {
   categoryFields,
   invoiceFields,
   lineInput,
-  mostInvoiceLines,
+  maxInvoiceLines,
   transactionFields,
   type Category,
 } from './schemas';
@@ -39,7 +39,7 @@ export const invoiceForm = (currency: string, issueDate: string) =>
     lines: z
       .array(lineInput.extend({ unitPrice: positiveAmount(currency) }))
       .min(1)
-      .max(mostInvoiceLines),
+      .max(maxInvoiceLines),
   });
 export type InvoiceForm = ReturnType<typeof invoiceForm>;
 

@@ -5,7 +5,7 @@ import { positive, readAmount } from '../money/reading';
 import { Refusal } from '../refusal';
 import type { Invoice, InvoiceStatus, LineInput, Payment } from './schemas';
 
-const mostPayments = 200;
+const maxPayments = 200;
 
 /** An invoice's status with the calendar left out, which is what is stored. */
 export type Stage = Exclude<InvoiceStatus, 'overdue'>;
@@ -95,9 +95,9 @@ export function checkPayment(invoice: Invoice, amount: string): void {
     const balance = formatMoney(balanceOf(invoice), invoice.currency);
     throw new Refusal('more_than_balance', `Only ${balance} is left to pay.`, { balance });
   }
-  if (invoice.payments.length >= mostPayments) {
-    throw new Refusal('too_many_payments', `An invoice takes at most ${mostPayments} payments.`, {
-      most: mostPayments,
+  if (invoice.payments.length >= maxPayments) {
+    throw new Refusal('too_many_payments', `An invoice takes at most ${maxPayments} payments.`, {
+      most: maxPayments,
     });
   }
 }

@@ -14,7 +14,7 @@ import {
 } from '../fields';
 import { positive, readDecimal } from '../money/reading';
 import { decimalField, positiveAmount } from '../money/schemas';
-import { mostCashFlowMonths } from './cashFlow';
+import { maxCashFlowMonths } from './cashFlow';
 import { readRate } from './rates';
 
 const kind = z.enum(['income', 'expense']);
@@ -157,7 +157,7 @@ const contact = (filled: z.ZodString) =>
     .pipe(filled.nullable())
     .optional();
 
-export const mostInvoiceLines = 100;
+export const maxInvoiceLines = 100;
 
 export const invoiceFields = z.object({
   clientName: requiredText(200),
@@ -166,7 +166,7 @@ export const invoiceFields = z.object({
   currency: currencyCode,
   issueDate: date,
   dueDate: date,
-  lines: z.array(lineInput).min(1).max(mostInvoiceLines),
+  lines: z.array(lineInput).min(1).max(maxInvoiceLines),
 });
 export const newInvoice = invoiceFields.extend(created);
 export type NewInvoice = z.infer<typeof newInvoice>;
@@ -210,6 +210,6 @@ export const cashFlowQuery = z
     if (context.issues.length > 0) return;
     const blame = (message: string) => context.addIssue({ code: 'custom', message, path: ['to'] });
     if (to < from) blame('before_start');
-    else if (to >= addMonths(from, mostCashFlowMonths)) blame(`too_many:${mostCashFlowMonths}`);
+    else if (to >= addMonths(from, maxCashFlowMonths)) blame(`too_many:${maxCashFlowMonths}`);
   });
 export type CashFlowQuery = z.infer<typeof cashFlowQuery>;

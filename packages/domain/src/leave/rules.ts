@@ -12,13 +12,13 @@ interface Member {
   employeeId: string | null;
 }
 
-const longestLeave = 366;
+const maxLeaveDays = 366;
 
 /** What is wrong with a request's dates, as a field's message. */
 export function spanProblem(startDate: string, endDate: string): string | undefined {
   const span = daysBetween(startDate, endDate);
   if (span < 0) return 'ends_before_start';
-  return span >= longestLeave ? `range_too_long:${longestLeave}` : undefined;
+  return span >= maxLeaveDays ? `range_too_long:${maxLeaveDays}` : undefined;
 }
 
 /** The working days that a request takes, of which there must be one at least. */

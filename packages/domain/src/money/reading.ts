@@ -5,7 +5,7 @@ import { decimalsOf } from './amounts';
 /** A plain decimal string, or the code of what is wrong with the text, as in `fields.ts`. */
 export type Reading = { value: string; problem?: never } | { value?: never; problem: string };
 
-const mostWholeDigits = 15;
+const maxWholeDigits = 15;
 
 /** The ways to write a number, tried in order. Each captures the whole part and the fraction. */
 const notations = [
@@ -22,7 +22,7 @@ function tidy(typed: string): string {
 }
 
 /** Reads a typed number that is not negative, in any of the usual digits and separators. */
-export function readDecimal(typed: string, mostDecimals: number): Reading {
+export function readDecimal(typed: string, maxDecimals: number): Reading {
   const text = tidy(typed);
   if (text === '') return { problem: 'required' };
   if (/^[-−]/.test(text)) return { problem: 'negative' };
@@ -32,9 +32,9 @@ export function readDecimal(typed: string, mostDecimals: number): Reading {
 
   const [, grouped = '', fraction = ''] = match;
   const whole = grouped.replace(/\D/g, '').replace(/^0+/, '');
-  if (whole.length > mostWholeDigits) return { problem: `too_many_digits:${mostWholeDigits}` };
-  if (/[1-9]/.test(fraction.slice(mostDecimals))) {
-    return { problem: mostDecimals === 0 ? 'whole_units' : `too_many_decimals:${mostDecimals}` };
+  if (whole.length > maxWholeDigits) return { problem: `too_many_digits:${maxWholeDigits}` };
+  if (/[1-9]/.test(fraction.slice(maxDecimals))) {
+    return { problem: maxDecimals === 0 ? 'whole_units' : `too_many_decimals:${maxDecimals}` };
   }
   return { value: new Big(`0${whole}.${fraction}0`).toFixed() };
 }

@@ -24,8 +24,7 @@ export type ProcessedLine = Pick<Payslip, 'month' | 'base' | 'unpaidDays' | 'unp
   period: PayPeriod;
 };
 
-const clamp = (value: number, least: number, most: number) =>
-  Math.max(least, Math.min(most, value));
+const clamp = (value: number, min: number, max: number) => Math.max(min, Math.min(max, value));
 
 export const sumDays = (parts: Carried[]) => parts.reduce((sum, { days }) => sum + days, 0);
 

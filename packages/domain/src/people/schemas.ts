@@ -68,11 +68,11 @@ export const employeeForm = employeeChanges
   }));
 
 /** About 150 kB of picture. The app scales a photo down far below that. */
-export const longestPhoto = 200_000;
+export const maxPhotoLength = 200_000;
 
 export const newPhoto = z.object({
   /** A JPEG, PNG or WebP file in base64. */
-  base64: z.base64().min(1).max(longestPhoto),
+  base64: z.base64().min(1).max(maxPhotoLength),
 });
 
 export const photoSchema = z.object({ id: z.string(), uri: z.string() });

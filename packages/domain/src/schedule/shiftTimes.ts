@@ -8,7 +8,7 @@ type Times = Pick<ShiftHours, 'start' | 'end'>;
 export const minutesInDay = 24 * 60;
 
 /** Also how long a check-in stays open, so a longer shift could never be checked out of. */
-export const longestShiftHours = 16;
+export const maxShiftHours = 16;
 
 export function minuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
@@ -25,9 +25,9 @@ export function shiftMinutes(times: Times): number {
 }
 
 export function checkShiftLength(times: Times): void {
-  if (shiftMinutes(times) <= longestShiftHours * 60) return;
-  throw new Refusal('shift_too_long', `A shift lasts at most ${longestShiftHours} hours.`, {
-    hours: longestShiftHours,
+  if (shiftMinutes(times) <= maxShiftHours * 60) return;
+  throw new Refusal('shift_too_long', `A shift lasts at most ${maxShiftHours} hours.`, {
+    hours: maxShiftHours,
   });
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, instant, requiredText, text, version } from '../fields';
-import { mostTitleLength, priorities, repeats, statuses } from './task';
+import { maxTitleLength, priorities, repeats, statuses } from './task';
 
 export const taskSchema = z.object({
   id: z.string(),
@@ -29,7 +29,7 @@ const minutesIn30Days = 43_200;
 
 /** What a person may set on a task. */
 export const taskFields = z.object({
-  title: requiredText(mostTitleLength),
+  title: requiredText(maxTitleLength),
   notes: text(5000),
   dueAt: instant.nullable(),
   reminderMinutes: z.int().min(0).max(minutesIn30Days).nullable(),

@@ -5,7 +5,7 @@ export const statuses = ['todo', 'in_progress', 'done'] as const;
 export const priorities = ['low', 'normal', 'high'] as const;
 export const repeats = ['none', 'daily', 'weekly', 'monthly'] as const;
 
-export const mostTitleLength = 200;
+export const maxTitleLength = 200;
 
 export type Status = (typeof statuses)[number];
 

@@ -16,7 +16,7 @@ import {
   refusePasskey,
 } from './webAuthn';
 
-const mostPasskeys = 20;
+const maxPasskeys = 20;
 
 export function listPasskeys({ db, actor }: ReadContext) {
   return db
@@ -28,9 +28,9 @@ export function listPasskeys({ db, actor }: ReadContext) {
 }
 
 function checkRoom(passkeys: unknown[]): void {
-  if (passkeys.length < mostPasskeys) return;
-  const message = `An account holds ${mostPasskeys} passkeys. Remove one first.`;
-  throw new Refusal('too_many_passkeys', message, { most: mostPasskeys });
+  if (passkeys.length < maxPasskeys) return;
+  const message = `An account holds ${maxPasskeys} passkeys. Remove one first.`;
+  throw new Refusal('too_many_passkeys', message, { most: maxPasskeys });
 }
 
 export async function offerRegistration(context: WriteContext, settings: Settings) {

@@ -46,7 +46,7 @@ interface Props {
 }
 
 /** The form behind every correction and request: times, what they lead to, and why. */
-export function TimesSheet({ day, mayReopen, forSeveral, onSubmit, children, ...sheet }: Props) {
+export function DayEditor({ day, mayReopen, forSeveral, onSubmit, children, ...sheet }: Props) {
   const { t } = useTranslation('attendance');
   const { timeZone, day: dayName, time } = useFormat();
   const { span } = useTimeWords();

@@ -1,5 +1,5 @@
 import type { Attendee } from '@ttpm/domain/attendance/day';
-import type { Circumstances } from '@ttpm/domain/attendance/record';
+import type { DayFacts } from '@ttpm/domain/attendance/record';
 import { addDays } from '@ttpm/domain/calendar';
 import type { Gap } from '@ttpm/domain/people/gaps';
 import { groupsBy } from '../database/groups';
@@ -38,10 +38,10 @@ export function rangeAround(date: string, employeeId?: string): Range {
 }
 
 /** What the rules need to judge a tap or a correction inside the range, by Employee id. */
-export async function loadCircumstances(context: ReadContext, range: Range) {
+export async function loadDayFacts(context: ReadContext, range: Range) {
   const expectationsOf = await loadExpectations(context, range);
   const recordsOf = groupsBy(await loadRecords(context, range), 'employeeId');
-  return (employeeId: string): Circumstances => ({
+  return (employeeId: string): DayFacts => ({
     ...expectationsOf(employeeId),
     employeeId,
     timeZone: context.actor.timeZone,

@@ -5,6 +5,8 @@ export type Area =
   | 'people'
   | 'tasks'
   | 'projects'
+  | 'routines'
+  | 'kiosks'
   | 'comments'
   | 'bell'
   | 'attendance'

@@ -8,7 +8,9 @@ const leaders = ['owner', 'admin'] as const;
 
 /** Who may do what. The server's guards, the hub's recipients and the app's menus all read this. */
 const holders = {
-  /** Own tasks and the bell, in either kind of workspace. */
+  /** Anyone with an account: its own settings, sessions, workspaces and invites. */
+  signedIn: [...roles, 'personal'],
+  /** One's own tasks, in either kind of workspace. */
   ownTasks: [...roles, 'personal'],
   manageTasks: [...leaders, 'manager', 'personal'],
   manageProjects: [...leaders, 'manager'],
@@ -16,6 +18,7 @@ const holders = {
   ownRecords: roles,
   seeColleagues: [...leaders, 'manager', 'hr'],
   manageAttendance: [...leaders, 'manager', 'hr'],
+  closeAttendanceMonth: [...leaders, 'hr'],
   seeLeave: [...leaders, 'manager', 'hr'],
   decideLeave: [...leaders, 'manager'],
   managePay: [...leaders, 'hr'],

@@ -12,6 +12,16 @@ import * as payroll from './migrations/0007-payroll';
 import * as books from './migrations/0008-books';
 import * as profiles from './migrations/0009-profiles';
 import * as jobs from './migrations/0010-jobs';
+import * as signIn from './migrations/0011-sign-in';
+import * as backups from './migrations/0012-backups';
+import * as staffList from './migrations/0013-staff-list';
+import * as rota from './migrations/0014-rota';
+import * as workingDay from './migrations/0015-attendance';
+import * as latePay from './migrations/0016-pay';
+import * as taskReports from './migrations/0017-tasks';
+import * as routines from './migrations/0018-routines';
+import * as kiosks from './migrations/0019-kiosks';
+import * as monthEnd from './migrations/0020-books';
 
 /** Applied in this order. A released migration never changes. */
 const migrations: Record<string, Migration> = {
@@ -25,6 +35,16 @@ const migrations: Record<string, Migration> = {
   '0008-books': books,
   '0009-profiles': profiles,
   '0010-jobs': jobs,
+  '0011-sign-in': signIn,
+  '0012-backups': backups,
+  '0013-staff-list': staffList,
+  '0014-rota': rota,
+  '0015-attendance': workingDay,
+  '0016-pay': latePay,
+  '0017-tasks': taskReports,
+  '0018-routines': routines,
+  '0019-kiosks': kiosks,
+  '0020-books': monthEnd,
 };
 
 /** Lists the migrations that a database has had. */

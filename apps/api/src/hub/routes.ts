@@ -24,7 +24,7 @@ export async function registerHub(app: FastifyInstance, services: Services): Pro
     const { access_token: token } = request.query as Record<string, unknown>;
     if (typeof token === 'string') request.caller ??= await signer.readAccessToken(token);
     if (!request.caller) throw notSignedIn();
-    await admit(database.db, request.caller, request.caller.userId, 'ownTasks');
+    await admit(database.db, request.caller, request.caller.userId, 'signedIn');
   }
 
   function accept(socket: WebSocket, caller: Caller) {

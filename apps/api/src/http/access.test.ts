@@ -1,5 +1,10 @@
 import { expect, test } from 'vitest';
-import { expectations, ownRecordChanges, readers } from '../../testing/everyRoute/expectations';
+import {
+  expectations,
+  markedRecords,
+  ownRecordChanges,
+  readers,
+} from '../../testing/everyRoute/expectations';
 import { startWalker, valueAt, withValue } from '../../testing/everyRoute/walker';
 import { makeWorld } from '../../testing/everyRoute/world';
 import { waitFor } from '../../testing/process';
@@ -65,11 +70,7 @@ test('marked records reach their readers in replies and events, and nobody else'
     const everything = sent[name] + events();
     expect(marksIn(everything, home.marks), name).toEqual(readable);
     expect(marksIn(everything, other.marks), name).toEqual([]);
-    const records = {
-      personalTask: home.ids.personalTask,
-      teamTask: home.ids.task,
-      correction: home.ids.record,
-    };
+    const records = markedRecords(home.ids);
     expect(readable, name).toEqual(expect.arrayContaining(marksIn(events(), records)));
   }
 });

@@ -1,0 +1,38 @@
+import { hr, managersAndHr, self, signedIn } from '../callers';
+
+export const marks = {
+  salary: { text: (world) => `${world}7654321`, readers: [...hr, ...self] },
+};
+
+const onePixelPng =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+
+export async function addRows({ members, marks, ids }) {
+  await members.hr.patch(`/employees/${ids.employee}`, {
+    baseSalary: marks.salary,
+    salaryCurrency: 'IQD',
+    leaveBalances: { vacation: 20 },
+  });
+  return { photo: (await members.employee.put('/account/photo', { base64: onePixelPng })).photoId };
+}
+
+// prettier-ignore
+export function expectations(id) {
+  const org = { orgId: id.org };
+  return [
+    ['PUT /account/photo', signedIn, { base64: onePixelPng }],
+    ['DELETE /account/photo', signedIn],
+    ['GET /people', managersAndHr, org],
+    ['GET /photos', managersAndHr, org],
+    ['GET /photos/{id}', [...managersAndHr, ...self], { id: id.photo, workspaceId: id.org }],
+    ['GET /employees', hr, org],
+    ['GET /employees/{id}', [...managersAndHr, ...self], { id: id.employee }],
+    ['PATCH /employees/{id}', hr, { id: id.employee, jobTitle: 'Clerk', leaveBalances: { sick: 3 } }],
+  ];
+}
+
+export const ownRecordChanges = (id, { employeeId }) => [
+  ['PATCH /employees/{id}', { id: employeeId, baseSalary: '9000' }],
+  ['PATCH /employees/{id}', { id: employeeId, hireDate: '2020-01-01' }],
+  ['PATCH /employees/{id}', { id: employeeId, leaveBalances: { vacation: 99 } }],
+];

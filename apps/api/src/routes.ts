@@ -1,31 +1,25 @@
-import { okSchema } from '@ttpm/domain/fields';
+import type { Contract } from '@ttpm/domain/contract';
 import { sql } from 'kysely';
 import { accountRoutes } from './accounts/routes';
+import { attendanceRoutes } from './attendance/routes';
 import { bellRoutes } from './bell/routes';
-import { taskRoutes } from './tasks/routes';
+import { booksRoutes } from './books/routes';
+import type { Handlers } from './http/route';
+import { leaveRoutes } from './leave/routes';
+import { organizationRoutes } from './organizations/routes';
+import { payrollRoutes } from './payroll/routes';
+import { peopleRoutes } from './people/routes';
 import { projectRoutes } from './projects/routes';
 import { scheduleRoutes } from './schedule/routes';
-import { attendanceRoutes } from './attendance/routes';
-import { leaveRoutes } from './leave/routes';
-import { payrollRoutes } from './payroll/routes';
-import { booksRoutes } from './books/routes';
-import { peopleRoutes } from './people/routes';
-import { publicRoute, type Route } from './http/route';
-import { organizationRoutes } from './organizations/routes';
+import { taskRoutes } from './tasks/routes';
 
-const health = publicRoute({
-  method: 'GET',
-  url: '/health',
-  summary: 'Answers once the server and its database are ready',
-  reply: okSchema,
-  async run({ database }) {
-    await sql`select 1`.execute(database.db);
-    return { ok: true } as const;
+export const routes: Handlers<Contract> = {
+  'GET /health': {
+    async run({ database }) {
+      await sql`select 1`.execute(database.db);
+      return { ok: true };
+    },
   },
-});
-
-export const routes: Route[] = [
-  health,
   ...accountRoutes,
   ...organizationRoutes,
   ...bellRoutes,
@@ -37,4 +31,4 @@ export const routes: Route[] = [
   ...payrollRoutes,
   ...booksRoutes,
   ...peopleRoutes,
-];
+};

@@ -1,11 +1,10 @@
-import { noticePage, noticesRead, unreadSchema, type Notice } from '@ttpm/domain/bell/schemas';
-import { id, pageQuery } from '@ttpm/domain/fields';
-import { z } from 'zod';
+import type { bellContract } from '@ttpm/domain/bell/contract';
+import { type Notice } from '@ttpm/domain/bell/schemas';
 import { mapPage, readPage } from '../database/paging';
 import { ownEmployeeId } from '../http/actor';
 import { announce, type ReadContext } from '../http/context';
 import { byWorkspaceId } from '../http/locate';
-import { command, query } from '../http/route';
+import type { Handlers } from '../http/route';
 
 const ownNotices = ({ db, actor }: ReadContext) =>
   db.selectFrom('notices').where('employeeId', '=', ownEmployeeId(actor));
@@ -16,14 +15,9 @@ const countUnread = (context: ReadContext) =>
     .select(({ fn }) => fn.countAll<number>().as('unread'))
     .executeTakeFirstOrThrow();
 
-export const bellRoutes = [
-  query({
-    url: '/notices',
-    summary: "The caller's bell, newest first",
-    needs: 'ownRecords',
+export const bellRoutes: Handlers<typeof bellContract> = {
+  'GET /notices': {
     workspace: byWorkspaceId,
-    input: pageQuery.extend({ workspaceId: id }),
-    reply: noticePage,
     async run(context, input) {
       const page = await readPage(
         ownNotices(context).selectAll(),
@@ -36,24 +30,10 @@ export const bellRoutes = [
         details: JSON.parse(row.details) as Notice['details'],
       }));
     },
-  }),
-  query({
-    url: '/notices/unread',
-    summary: 'How many notices the caller has not read',
-    needs: 'ownRecords',
+  },
+  'GET /notices/unread': { workspace: byWorkspaceId, run: countUnread },
+  'POST /notices/read': {
     workspace: byWorkspaceId,
-    input: z.object({ workspaceId: id }),
-    reply: unreadSchema,
-    run: countUnread,
-  }),
-  command({
-    method: 'POST',
-    url: '/notices/read',
-    summary: 'Mark notices as read',
-    needs: 'ownRecords',
-    workspace: byWorkspaceId,
-    input: noticesRead,
-    reply: unreadSchema,
     async run(context, { ids }) {
       const employeeId = ownEmployeeId(context.actor);
       const unread = context.db
@@ -65,5 +45,5 @@ export const bellRoutes = [
       announce(context, 'bell', { employeeIds: [employeeId] });
       return countUnread(context);
     },
-  }),
-];
+  },
+};

@@ -1,22 +1,30 @@
+import { contract, type Contract, type RouteName } from '@ttpm/domain/contract';
+import { id } from '@ttpm/domain/fields';
+import { readRouteName, takesBody, type RouteDeclaration } from '@ttpm/domain/routes';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Caller } from '../accounts/signer';
 import type { Services } from '../services';
+import { answerWith } from './answer';
 import { notSignedIn } from './errors';
-import { takesBody, type Route } from './route';
+import type { Handlers } from './route';
 
 declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller | undefined;
   }
   interface FastifyContextConfig {
-    needs?: Route['needs'];
+    needs?: RouteDeclaration['needs'];
   }
 }
 
 const errorSchema = z.looseObject({ code: z.string(), message: z.string() });
 
-export function registerRoutes(app: FastifyInstance, services: Services, routes: Route[]): void {
+export function registerRoutes(
+  app: FastifyInstance,
+  services: Services,
+  handlers: Handlers<Contract>,
+): void {
   app.addHook('onRoute', ({ method, url, config }) => {
     if (!config?.needs) throw new Error(`${String(method)} ${url} declares no capability`);
   });
@@ -26,8 +34,12 @@ export function registerRoutes(app: FastifyInstance, services: Services, routes:
     request.body ??= {};
   });
 
-  for (const route of routes) {
-    const { method, url, needs, summary, params, input, bodyLimit } = route;
+  for (const name of Object.keys(contract) as RouteName[]) {
+    const route: RouteDeclaration = contract[name];
+    const { needs, summary, input, bodyLimit } = route;
+    const { method, address: url, idNames } = readRouteName(name);
+    const params = z.object(Object.fromEntries(idNames.map((idName) => [idName, id])));
+    const answer = answerWith(handlers[name], method, route);
     app.route({
       method,
       url,
@@ -40,12 +52,12 @@ export function registerRoutes(app: FastifyInstance, services: Services, routes:
           description: `Needs \`${needs}\`.`,
           security: [{ bearer: [] }],
         }),
-        ...(params && { params }),
+        ...(idNames.length > 0 && { params }),
         ...(input && { [takesBody(method) ? 'body' : 'querystring']: input }),
         response: { 200: route.reply, '4xx': errorSchema },
       },
       async handler(request, reply) {
-        const body = await route.handle(services, request, reply);
+        const body = await answer(services, request, reply);
         return reply.type('application/json').header('cache-control', 'no-store').send(body);
       },
     });

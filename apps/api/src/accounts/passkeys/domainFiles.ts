@@ -1,14 +1,10 @@
-import { z } from 'zod';
+import type { accountContract } from '@ttpm/domain/accounts/contract';
 import { notFound } from '../../http/errors';
-import { publicRoute } from '../../http/route';
+import type { Handlers } from '../../http/route';
 
 /** A phone reads these before it lets an app use this domain's passkeys or open its links. */
-export const domainFileRoutes = [
-  publicRoute({
-    method: 'GET',
-    url: '/.well-known/apple-app-site-association',
-    summary: 'The iOS apps that APPLE_APP_IDS names',
-    reply: z.looseObject({}),
+export const domainFileRoutes = {
+  'GET /.well-known/apple-app-site-association': {
     async run({ settings: { appleAppIds } }) {
       if (appleAppIds.length === 0) throw notFound();
       return {
@@ -16,12 +12,8 @@ export const domainFileRoutes = [
         applinks: { details: [{ appIDs: appleAppIds, components: [{ '/': '/invite/*' }] }] },
       };
     },
-  }),
-  publicRoute({
-    method: 'GET',
-    url: '/.well-known/assetlinks.json',
-    summary: 'The Android apps that ANDROID_PACKAGES and ANDROID_CERT_FINGERPRINTS name',
-    reply: z.array(z.looseObject({})),
+  },
+  'GET /.well-known/assetlinks.json': {
     async run({ settings: { androidPackages, androidFingerprints } }) {
       if (androidPackages.length === 0 || androidFingerprints.length === 0) throw notFound();
       return androidPackages.map((name) => ({
@@ -36,5 +28,5 @@ export const domainFileRoutes = [
         },
       }));
     },
-  }),
-];
+  },
+} satisfies Partial<Handlers<typeof accountContract>>;

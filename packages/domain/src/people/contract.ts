@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { userSchema } from '../accounts/schemas';
+import { id, pageOf, pageQuery } from '../fields';
+import type { Routes } from '../routes';
+import {
+  directoryEntrySchema,
+  employeeChanges,
+  employeeSchema,
+  maxPhotoLength,
+  newPhoto,
+  photoSchema,
+  portraitSchema,
+} from './schemas';
+
+export const peopleContract = {
+  'GET /employees': {
+    summary: 'The directory, with pay',
+    needs: 'managePay',
+    input: pageQuery.extend({ orgId: id }),
+    reply: pageOf(directoryEntrySchema),
+  },
+  'GET /employees/:id': {
+    summary: 'An employee, with only the fields that the caller may see',
+    needs: 'ownRecords',
+    reply: employeeSchema,
+  },
+  'PATCH /employees/:id': {
+    summary: "Change an employee's job, pay or leave balances",
+    needs: 'managePay',
+    input: employeeChanges,
+    reply: directoryEntrySchema,
+  },
+  'PUT /account/photo': {
+    summary: "Set the caller's photo",
+    needs: 'signedIn',
+    input: newPhoto,
+    bodyLimit: maxPhotoLength + 1000,
+    reply: userSchema,
+  },
+  'DELETE /account/photo': {
+    summary: "Remove the caller's photo",
+    needs: 'signedIn',
+    reply: userSchema,
+  },
+  'GET /photos': {
+    summary: 'Which colleagues have a photo',
+    needs: 'seeColleagues',
+    input: pageQuery.extend({ orgId: id }),
+    reply: pageOf(portraitSchema),
+  },
+  'GET /photos/:id': {
+    summary: "The caller's photo, or that of a colleague in the workspace",
+    needs: 'ownTasks',
+    input: z.object({ workspaceId: id }),
+    reply: photoSchema,
+  },
+} satisfies Routes;

@@ -24,6 +24,10 @@ const environment = z.object({
   DATA_DIR: z.string().default('data'),
   BACKUP_DIR: z.string().optional(),
   BACKUPS_KEPT: wholeNumber(1, 10_000).default(30),
+  BACKUP_PUBLIC_KEYS: listOf(
+    /^age1[02-9ac-hj-np-z]{58,}$/,
+    'must list age public keys, as age1...',
+  ),
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' })
     .optional(),
@@ -69,6 +73,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     dataDir: resolve(env.DATA_DIR),
     backupDir: resolve(env.BACKUP_DIR ?? join(env.DATA_DIR, 'backups')),
     backupsKept: env.BACKUPS_KEPT,
+    backupPublicKeys: env.BACKUP_PUBLIC_KEYS,
     databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,

@@ -47,7 +47,7 @@ function RecordCard({
   );
 }
 
-function Waiting({
+function AttentionLists({
   attention,
   onCorrect,
 }: {
@@ -117,7 +117,7 @@ export function AttentionScreen() {
   return (
     <Screen title={t('attention.title')} backTo="team-attendance" action={<LiveMark />}>
       <QueryView query={useAttention()}>
-        {(attention) => <Waiting attention={attention} onCorrect={setCorrecting} />}
+        {(attention) => <AttentionLists attention={attention} onCorrect={setCorrecting} />}
       </QueryView>
       {correcting && <CorrectionSheet day={correcting} onClose={() => setCorrecting(undefined)} />}
     </Screen>

@@ -14,7 +14,7 @@ const icons = { checkIn: 'log-in', checkOut: 'log-out' } as const;
 
 interface Props {
   clock: OwnClock;
-  /** Shows just the tap that is due. Otherwise both show, and a blocked one says why. */
+  /** Shows only the next action. Otherwise both buttons show, with the reason if one is blocked. */
   onlyNext?: boolean;
   onForgot: (day: Day) => void;
 }
@@ -27,7 +27,7 @@ export function ClockButtons({ clock, onlyNext, onForgot }: Props) {
   const isStillRunning = leftOpen?.state === 'working';
   const openSince = leftOpen?.record?.checkIn;
   const openNote = openSince && t('clock.leftOpen', { time: format.dateTime(openSince) });
-  const doubted = question === 'justLeft' ? 'checkIn' : 'checkOut';
+  const tapToConfirm = question === 'justLeft' ? 'checkIn' : 'checkOut';
 
   const tapButton = (kind: Tap['kind']) => (
     <Button
@@ -88,8 +88,8 @@ export function ClockButtons({ clock, onlyNext, onForgot }: Props) {
         <ConfirmSheet
           title={t(`ask.${question}.title`)}
           message={t(`ask.${question}.message`)}
-          confirmLabel={t(`clock.${doubted}`)}
-          onConfirm={() => send(doubted)}
+          confirmLabel={t(`clock.${tapToConfirm}`)}
+          onConfirm={() => send(tapToConfirm)}
           onClose={dismiss}
         />
       )}

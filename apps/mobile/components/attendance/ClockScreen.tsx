@@ -34,7 +34,7 @@ function WallClock() {
 }
 
 /** Hours and minutes, which tick while the record runs. */
-function Worked({ state, record }: Day) {
+function WorkedTime({ state, record }: Day) {
   const now = useServerNow(secondMs);
   const since = state === 'working' && record?.checkIn;
   const minutes = since ? Math.max(0, minutesBetween(since, now)) : record?.minutes;
@@ -100,7 +100,7 @@ export function ClockScreen() {
                 <Figure
                   label={t('clock.worked')}
                   tone={day.state === 'working' ? 'gold' : undefined}
-                  value={<Worked {...day} />}
+                  value={<WorkedTime {...day} />}
                 />
               </Row>
               <ClockButtons clock={clock} onForgot={setForgotten} />

@@ -6,8 +6,8 @@ import type { OwnClock } from '@/hooks/attendance/useClock';
 import { useTimeWords } from '@/hooks/attendance/useTimeWords';
 import { useFormat } from '@/hooks/ui/useFormat';
 
-/** Says where the last tap is: on this phone only, with a manager, or on the record. */
-function Receipt({ unsent, request, day: { record } }: OwnClock) {
+/** Says whether the last tap is unsent, waiting for a manager, or recorded. */
+function LastTapStatus({ unsent, request, day: { record } }: OwnClock) {
   const { t } = useTranslation('attendance');
   const format = useFormat();
   if (unsent.length > 0) {
@@ -39,7 +39,7 @@ export function ClockStatus({ clock }: { clock: OwnClock }) {
           </Text>
         )}
       </Column>
-      <Receipt {...clock} />
+      <LastTapStatus {...clock} />
     </Row>
   );
 }

@@ -9,11 +9,11 @@ import { useRequestEdits } from '@/hooks/attendance/useRequests';
 import { useTimeWords } from '@/hooks/attendance/useTimeWords';
 import { DayEditor } from './DayEditor';
 
-interface Closable {
+interface SheetProps {
   onClose: () => void;
 }
 
-export function RequestSheet(sheet: Closable & { day: Day }) {
+export function RequestSheet(sheet: SheetProps & { day: Day }) {
   const { t } = useTranslation('attendance');
   const { request } = useRequestEdits();
   return (
@@ -26,7 +26,7 @@ export function RequestSheet(sheet: Closable & { day: Day }) {
   );
 }
 
-export function CorrectionSheet({ day, onClose }: Closable & { day: PersonDay }) {
+export function CorrectionSheet({ day, onClose }: SheetProps & { day: PersonDay }) {
   const { t } = useTranslation('attendance');
   const { correct } = useCorrections();
   return (
@@ -42,11 +42,11 @@ export function CorrectionSheet({ day, onClose }: Closable & { day: PersonDay })
 }
 
 /** `days` are those of the people whom the user may correct, all on one date. */
-export function SeveralSheet({
+export function BulkCorrectionSheet({
   date,
   days,
   onClose,
-}: Closable & { date: string; days: PersonDay[] }) {
+}: SheetProps & { date: string; days: PersonDay[] }) {
   const { t } = useTranslation('attendance');
   const { span } = useTimeWords();
   const { correctSeveral } = useCorrections();

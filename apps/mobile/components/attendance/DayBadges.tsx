@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Layout';
 import { tones } from '@/constants/attendance';
 import { useTimeWords } from '@/hooks/attendance/useTimeWords';
 
-/** A day's marks, after its state if that is asked for. */
+/** A badge for each of a day's marks, optionally after one for its state. */
 export function DayBadges({ day, withState }: { day: Day; withState?: boolean }) {
   const { t } = useTranslation('attendance');
   const { duration } = useTimeWords();

@@ -9,7 +9,7 @@ import { radius, size, space, tint } from '@/constants/theme';
 import { useTimeWords } from '@/hooks/attendance/useTimeWords';
 import { useColors } from '@/hooks/ui/useColors';
 
-const lettered = [
+const statesWithLetter = [
   'checked_out',
   'working',
   'late',
@@ -20,10 +20,10 @@ const lettered = [
   'day_off',
 ] as const;
 
-/** A late day shows as late, unless its missing check-out matters more. */
+/** A late day gets the late letter, unless it also lacks a check-out. */
 function letterKey(state: DayState, lateMinutes: number) {
   const shown = lateMinutes > 0 && state !== 'missing_check_out' ? 'late' : state;
-  return lettered.find((key) => key === shown);
+  return statesWithLetter.find((key) => key === shown);
 }
 
 interface Props {
@@ -32,7 +32,7 @@ interface Props {
   lateMinutes: number;
   minutes: number;
   isToday: boolean;
-  /** Says whose day or which day it is, to a screen reader. */
+  /** The person or date that a screen reader says before the state. */
   name: string;
   onPress: () => void;
 }
@@ -44,7 +44,7 @@ export function DayCell({ date, state, lateMinutes, minutes, isToday, name, onPr
   const { duration } = useTimeWords();
   const key = letterKey(state, lateMinutes);
   const tone = key && tones[key];
-  const described = [
+  const description = [
     t(`states.${state}`),
     minutes > 0 && duration(minutes),
     lateMinutes > 0 && t('states.late'),
@@ -58,7 +58,7 @@ export function DayCell({ date, state, lateMinutes, minutes, isToday, name, onPr
         isToday && { borderWidth: 1, borderColor: colors.gold },
       ]}
     >
-      <View role="img" aria-label={`${name}: ${described.filter(Boolean).join(', ')}`}>
+      <View role="img" aria-label={`${name}: ${description.filter(Boolean).join(', ')}`}>
         <Text center variant="caption" tone={key === 'day_off' ? 'secondary' : 'text'}>
           {Number(date.slice(8))}
         </Text>
@@ -74,7 +74,7 @@ export function Legend() {
   const { t } = useTranslation('attendance');
   return (
     <Row wrap gap="xs">
-      {lettered.map((key) => (
+      {statesWithLetter.map((key) => (
         <Row key={key} gap="xs" style={styles.entry}>
           <Text variant="label" tone={tones[key]}>
             {t(`letters.${key}`)}

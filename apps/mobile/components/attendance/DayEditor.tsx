@@ -36,7 +36,7 @@ interface Props {
   submitLabel: string;
   /** The day as it was when the sheet opened. */
   day: Day;
-  /** Whether a check-out that is on record may be taken off it. */
+  /** Whether the recorded check-out may be cleared. */
   mayReopen?: boolean;
   /** The times are for several people, so there is no one record to compare them with. */
   forSeveral?: boolean;
@@ -45,21 +45,26 @@ interface Props {
   children?: ReactNode;
 }
 
-/** The form behind every correction and request: times, what they lead to, and why. */
+/** The form for corrections and requests: the times, a preview of the day, and the reason. */
 export function DayEditor({ day, mayReopen, forSeveral, onSubmit, children, ...sheet }: Props) {
   const { t } = useTranslation('attendance');
   const { timeZone, day: dayName, time } = useFormat();
   const { span } = useTimeWords();
   const serverNow = useServerClock();
   const { date, record } = day;
-  const held = record ?? noTimes;
-  const heldTimes = {
-    checkIn: held.checkIn && time(held.checkIn),
-    checkOut: held.checkOut && time(held.checkOut),
+  const recorded = record ?? noTimes;
+  const recordedTimes = {
+    checkIn: recorded.checkIn && time(recorded.checkIn),
+    checkOut: recorded.checkOut && time(recorded.checkOut),
   };
   const form = useForm({
     resolver: zodResolver(timesForm),
-    defaultValues: { ...heldTimes, voids: false, longDay: looksLikeSlip(heldTimes), reason: '' },
+    defaultValues: {
+      ...recordedTimes,
+      voids: false,
+      longDay: looksLikeSlip(recordedTimes),
+      reason: '',
+    },
   });
   const { control } = form;
   const values = form.watch();
@@ -86,7 +91,7 @@ export function DayEditor({ day, mayReopen, forSeveral, onSubmit, children, ...s
     <FormSheet {...sheet} form={form} onSubmit={save}>
       <Text tone="secondary">{dayName(date)}</Text>
       {children}
-      {held.checkIn && (
+      {recorded.checkIn && (
         <SegmentsField
           control={control}
           name="voids"
@@ -105,7 +110,7 @@ export function DayEditor({ day, mayReopen, forSeveral, onSubmit, children, ...s
             control={control}
             name="checkOut"
             label={t('fields.checkOut')}
-            clearable={mayReopen || !held.checkOut}
+            clearable={mayReopen || !recorded.checkOut}
           />
         </Row>
       )}

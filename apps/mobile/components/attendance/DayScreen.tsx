@@ -69,16 +69,16 @@ function HistoryCard({ date, entry }: { date: string; entry: HistoryEntry }) {
 
 interface Props {
   date: string;
-  /** The user's own day, when left out. */
+  /** Defaults to the signed-in user. */
   employeeId?: string;
 }
 
-function OneDay({ date, employeeId: named }: Props) {
+function ValidDayScreen({ date, employeeId: givenId }: Props) {
   const { t } = useTranslation('attendance');
   const workspace = useWorkspace();
-  const employeeId = named ?? workspace.employeeId ?? '';
+  const employeeId = givenId ?? workspace.employeeId ?? '';
   const detail = useDayDetail(employeeId, date);
-  // The month and the names are often cached when this day is not, which is enough to correct it offline.
+  // Offline, the cached month and names stand in for this day, so it can still be corrected.
   const month = usePersonMonth(employeeId, monthOf(date));
   const listedName = usePeople().data?.find(({ id }) => id === employeeId)?.name;
   const day = detail.data ?? month.data?.days.find((each) => each.date === date);
@@ -86,15 +86,15 @@ function OneDay({ date, employeeId: named }: Props) {
   const pending = usePendingRequests(employeeId).data?.find((request) => request.date === date);
   const mayCorrect = useCan('manageAttendance') && mayActOn(workspace, employeeId);
   const [editing, setEditing] = useState<Day>();
-  // A shift that starts just after midnight is checked in to on the evening before.
+  // Tomorrow counts once it has a record: a shift just after midnight is checked in to today.
   const hasBegun = date <= addDays(useToday(), day?.record ? 1 : 0);
   const close = () => setEditing(undefined);
 
   return (
     <Screen
       title={useFormat().day(date)}
-      subtitle={named && name}
-      backTo={named ? `team-attendance/${named}` : 'attendance'}
+      subtitle={givenId && name}
+      backTo={givenId ? `team-attendance/${givenId}` : 'attendance'}
     >
       {day && <DayFacts day={day} holidayName={detail.data?.holidayName} />}
       <SyncMark recordId={dayKey(employeeId, date)} />
@@ -137,6 +137,6 @@ function OneDay({ date, employeeId: named }: Props) {
 
 export function DayScreen(props: Props) {
   const { t } = useTranslation();
-  if (dateField.safeParse(props.date).success) return <OneDay {...props} />;
+  if (dateField.safeParse(props.date).success) return <ValidDayScreen {...props} />;
   return <Empty icon="calendar" message={t('noSuchPage')} />;
 }

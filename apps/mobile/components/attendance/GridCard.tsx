@@ -24,7 +24,7 @@ interface Props {
   onCorrect?: (row: GridRow) => void;
 }
 
-function SoFar({ since }: { since: string }) {
+function ElapsedTime({ since }: { since: string }) {
   const minutes = Math.max(0, minutesBetween(since, useServerNow()));
   return ` · ${useTimeWords().duration(minutes)}`;
 }
@@ -57,7 +57,7 @@ export const GridCard = memo(function GridCard({ row, onCorrect }: Props) {
                 {times || expected ? (
                   <Text tone={times ? 'text' : 'secondary'}>
                     {times || expected}
-                    {runningSince && <SoFar since={runningSince} />}
+                    {runningSince && <ElapsedTime since={runningSince} />}
                   </Text>
                 ) : null}
               </Column>

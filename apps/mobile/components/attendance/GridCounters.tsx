@@ -20,14 +20,14 @@ interface Props {
 export function GridCounters({ rows, isPast, chosen, onChoose }: Props) {
   const { t } = useTranslation('attendance');
   const colors = useColors();
-  // Whoever is not in by the end of the day is absent, so a day mostly has only one of the two.
-  const unlikely = isPast ? 'not_in_yet' : 'absent';
+  // "Not in yet" applies to today and "absent" to past days. The other one is hidden at zero.
+  const hiddenAtZero = isPast ? 'not_in_yet' : 'absent';
   return (
     <Row wrap>
       {(Object.keys(counters) as Counter[]).map((counter) => {
         const count = rows.filter(counters[counter]).length;
         const isChosen = counter === chosen;
-        if (counter === unlikely && count === 0 && !isChosen) return null;
+        if (counter === hiddenAtZero && count === 0 && !isChosen) return null;
         const color = colors[tones[counter]];
         const label = t(`states.${counter}`);
         return (

@@ -17,7 +17,7 @@ import { useAttentionCount } from '@/hooks/attendance/useAttention';
 import { useGrid, useToday } from '@/hooks/attendance/useDays';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { usePages, useWorkspace } from '@/hooks/workspaces/useWorkspace';
-import { CorrectionSheet, SeveralSheet } from './CorrectionSheets';
+import { CorrectionSheet, BulkCorrectionSheet } from './CorrectionSheets';
 import { GridCard } from './GridCard';
 import { GridCounters } from './GridCounters';
 
@@ -53,7 +53,7 @@ function DayStepper({ date, onChange }: { date: string; onChange: (date?: string
   const format = useFormat();
   const today = useToday();
   const [isPicking, setPicking] = useState(false);
-  // Today is kept as "no date", so that a grid left open moves on at midnight.
+  // Today is stored as undefined, so that a grid left open changes day at midnight.
   const pick = (picked: string) => onChange(picked === today ? undefined : picked);
   return (
     <Row>
@@ -151,7 +151,9 @@ export function GridScreen() {
         </Row>
       </RecordList>
       {correcting && <CorrectionSheet day={correcting} onClose={() => setCorrecting(undefined)} />}
-      {several && <SeveralSheet date={date} days={several} onClose={() => setSeveral(undefined)} />}
+      {several && (
+        <BulkCorrectionSheet date={date} days={several} onClose={() => setSeveral(undefined)} />
+      )}
     </>
   );
 }

@@ -23,11 +23,11 @@ interface Props {
   request: CorrectionRequest;
   /** The day's times as they stand, to show what approving would change. */
   current?: Times;
-  /** Names the person, on a list of several people's. */
+  /** Shows the person's name, for a list of several people's requests. */
   named?: boolean;
 }
 
-function Asked({ request, current }: Props) {
+function RequestedChange({ request, current }: Props) {
   const { t } = useTranslation('attendance');
   const { span } = useTimeWords();
   const { date, status, voidsDay } = request;
@@ -71,7 +71,7 @@ function Actions({ request, current }: Props) {
         ))}
       {deciding && (
         <DecisionSheet {...deciding} onClose={() => setDeciding(undefined)}>
-          <Asked request={deciding.request} current={current} />
+          <RequestedChange request={deciding.request} current={current} />
         </DecisionSheet>
       )}
     </Row>
@@ -90,7 +90,7 @@ export function RequestCard(props: Props) {
         start={props.named && <Avatar name={employeeName} employeeId={props.request.employeeId} />}
         end={<Badge tone={tones[status]} label={t(`request.status.${status}`)} />}
       />
-      <Asked {...props} />
+      <RequestedChange {...props} />
       {reason ? <Text>{reason}</Text> : null}
       {taps.map(({ kind, at }, index) => (
         <Text key={index} variant="caption" tone="secondary">

@@ -14,7 +14,7 @@ import { saveCsv } from '@/services/device/csvFile';
 import { Legend } from './DayCell';
 import { TimesheetTable } from './TimesheetTable';
 
-/** A person is 31 buttons, so the table grows a screenful at a time. */
+/** Each row draws up to 31 buttons, so rows are added a page at a time. */
 const peoplePerPage = 30;
 
 export function TimesheetScreen() {

@@ -66,12 +66,12 @@ function TotalCells({ name: person, totals }: TimesheetRow) {
   });
 }
 
-/** Opens the days a little before today, which late in a month lies far to the side. */
+/** Scrolls sideways to three days before today, which is off screen late in the month. */
 function useScrollToToday({ shows, month, today }: Omit<Props, 'rows'>) {
   const scroller = useRef<ScrollView>(null);
   const isRtl = useIsRtl();
   useEffect(() => {
-    // Right to left, browsers count the offset down from 0, and the two phone systems disagree.
+    // In Arabic, browsers use negative offsets. iOS and Android differ, so phones skip this.
     if (shows !== 'days' || (isRtl && Platform.OS !== 'web')) return;
     const offset = Math.max(0, datesOf(month).indexOf(today) - 3) * dayWidth;
     scroller.current?.scrollTo({ x: isRtl ? -offset : offset, animated: false });
@@ -84,7 +84,10 @@ interface Props extends Omit<DaysProps, 'row'> {
   shows: 'days' | 'totals';
 }
 
-/** Names stay put while the days or the totals scroll sideways, so both halves fix their heights. */
+/**
+ * Names are a fixed column beside a sideways scroller. Fixed row heights keep the two aligned.
+ * Our own, because Paper's DataTable has no fixed column and disables the buttons inside its cells.
+ */
 export function TimesheetTable({ rows, shows, month, today }: Props) {
   const { t } = useTranslation('attendance');
   const format = useFormat();

@@ -4,7 +4,7 @@ import type { Tone } from '@/constants/theme';
 interface TotalColumn {
   name: Exclude<keyof Totals, 'missingCheckOuts'>;
   isTime?: true;
-  /** Its colour once it is above nought. */
+  /** The colour of a value above zero. */
   warns?: Tone;
 }
 

@@ -18,7 +18,7 @@ export function BellScreen() {
   const unread = useUnreadCount();
   const { list, isUnread, markRead } = useNotices();
 
-  /** A detail whose name ends in `At` is an instant, and one that ends in `date` or is `month` or `role` says so. */
+  /** Formats each detail by its name: `…At` is an instant; `…date`, `month` and `role` as named. */
   function sentence({ kind, details }: Notice) {
     const inWords = Object.entries(details).map(([name, value]) => {
       if (value && name.endsWith('At')) return [name, format.dateTime(value)];

@@ -2,7 +2,7 @@ import { can } from '@ttpm/domain/permissions';
 import { useTranslation } from 'react-i18next';
 import { HomeClock } from '@/components/attendance/HomeClock';
 import { LiveMark } from '@/components/sync/LiveMark';
-import { HomeTasks, TeamPulse } from '@/components/tasks/HomeTasks';
+import { HomeTasks, TeamTaskSummary } from '@/components/tasks/HomeTasks';
 import { AfterFirstDraw } from '@/components/ui/AfterFirstDraw';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
@@ -26,7 +26,7 @@ export function OrganizationHome() {
     >
       <FirstStep />
       <HomeClock />
-      <TeamPulse />
+      <TeamTaskSummary />
       <Row wrap gap="md">
         {destinations
           .filter(({ tile, needs }) => tile && can(role, needs))

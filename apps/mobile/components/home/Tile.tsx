@@ -11,12 +11,12 @@ import { tileFigures } from '@/hooks/home/tileFigures';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
 
 /** With more characters than this, a figure at full size would be cut off on a small phone. */
-const longFigure = 5;
+const maxLargeFigureLength = 5;
 
 export function Tile({ destination: { page, icon, tile = 'blue' } }: { destination: Destination }) {
   const { t } = useTranslation();
   const pages = usePages();
-  // A tile keeps its page for life, so the same hook runs on every render.
+  // A tile's page never changes, so the same hook runs on every render.
   const { figure, caption } = tileFigures[page]?.() ?? {};
   return (
     <Touchable role="link" onPress={() => pages.open(page)} style={styles.slot}>
@@ -41,7 +41,7 @@ export function Tile({ destination: { page, icon, tile = 'blue' } }: { destinati
             <Icon name={icon} color={brand.white} />
           </View>
           <Text
-            variant={String(figure).length > longFigure ? 'strong' : 'title'}
+            variant={String(figure).length > maxLargeFigureLength ? 'strong' : 'title'}
             color={brand.white}
             numberOfLines={1}
           >

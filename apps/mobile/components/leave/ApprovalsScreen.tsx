@@ -19,12 +19,12 @@ import { CancelLeaveSheet, LeaveCard, useLeaveSpan } from './LeaveCard';
 
 const statuses = ['pending', 'approved', 'rejected', 'cancelled'] as const;
 
-interface Deciding {
+interface DecisionDraft {
   request: LeaveRequest;
   verdict: Verdict;
 }
 
-function DecisionSheet({ request, verdict, onClose }: Deciding & { onClose: () => void }) {
+function DecisionSheet({ request, verdict, onClose }: DecisionDraft & { onClose: () => void }) {
   const { t } = useTranslation('leave');
   const { run } = useDecideLeave(request, verdict);
   const form = useForm({ resolver: zodResolver(leaveDecision), defaultValues: { note: '' } });
@@ -54,7 +54,7 @@ export function ApprovalsScreen() {
   const workspace = useWorkspace();
   const isOnline = useIsOnline();
   const [status, setStatus] = useState<LeaveRequest['status']>('pending');
-  const [deciding, setDeciding] = useState<Deciding>();
+  const [deciding, setDeciding] = useState<DecisionDraft>();
   const [cancelling, setCancelling] = useState<LeaveRequest>();
 
   function actionsFor(request: LeaveRequest) {

@@ -43,7 +43,7 @@ export function RequestSheet({ others, onClose }: { others: LeaveRequest[]; onCl
   const days = isSpan ? workingDates(calendar, startDate, endDate).length : 0;
   const available = balances ? daysAvailable(balances, type) : null;
 
-  /** Says no at once where it can, so that a request made offline is not refused hours later. */
+  /** Checks the rules on the device first, so that an offline request is not refused hours later. */
   function save(values: LeaveForm) {
     checkNoOverlap(values, others);
     if (isExact) checkBalance(countLeave(calendar, values).length, available);

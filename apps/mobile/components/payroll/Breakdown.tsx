@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useMoney } from '@/hooks/money/useMoney';
 import { useFormat } from '@/hooks/ui/useFormat';
 
-/** How a line's unpaid days came about. */
+/** Lists the causes of a line's unpaid days. */
 export function UnpaidReasons({ line: { unpaid, unpaidDays } }: { line: Payslip }) {
   const { t } = useTranslation('payroll');
   const format = useFormat();

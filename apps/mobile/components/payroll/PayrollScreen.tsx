@@ -17,7 +17,7 @@ import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { Breakdown, Warnings } from './Breakdown';
 import { LineSheet } from './LineSheet';
-import { LeftOut, ProcessSheet, Totals } from './RunSummary';
+import { ExcludedPeople, ProcessSheet, Totals } from './RunSummary';
 
 function LineCard({ line, onEdit }: { line: Payslip; onEdit: (line: Payslip) => void }) {
   const { t } = useTranslation('payroll');
@@ -120,7 +120,7 @@ export function PayrollScreen() {
         <MonthStepper month={month} onChange={setMonth} />
         <RunActions key={month} month={month} run={run} />
         {run && <Totals run={run} />}
-        {run && <LeftOut run={run} />}
+        {run && <ExcludedPeople run={run} />}
       </RecordList>
       {editing && <LineSheet line={editing} onClose={() => setEditing(undefined)} />}
     </>

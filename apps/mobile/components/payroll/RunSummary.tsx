@@ -28,7 +28,7 @@ export function Totals({ run }: { run: PayrollRun }) {
   );
 }
 
-export function LeftOut({ run }: { run: PayrollRun }) {
+export function ExcludedPeople({ run }: { run: PayrollRun }) {
   const { t } = useTranslation('payroll');
   const format = useFormat();
   if (run.leftOut.length === 0) return null;
@@ -36,11 +36,11 @@ export function LeftOut({ run }: { run: PayrollRun }) {
     <Card>
       <SectionLabel>{t('leftOut.title')}</SectionLabel>
       {run.leftOut.map(({ employeeId, employeeName, reason, date, unsettledDays: days }) => {
-        const why: string[] = [t(`leftOut.${reason}`, { date: date ? format.date(date) : '' })];
+        const reasons: string[] = [t(`leftOut.${reason}`, { date: date ? format.date(date) : '' })];
         if (days !== 0) {
-          why.push(t(days > 0 ? 'leftOut.owes' : 'leftOut.isOwed', { days: Math.abs(days) }));
+          reasons.push(t(days > 0 ? 'leftOut.owes' : 'leftOut.isOwed', { days: Math.abs(days) }));
         }
-        return <Line key={employeeId} title={employeeName} caption={why.join(' ')} />;
+        return <Line key={employeeId} title={employeeName} caption={reasons.join(' ')} />;
       })}
     </Card>
   );
@@ -49,13 +49,13 @@ export function LeftOut({ run }: { run: PayrollRun }) {
 const linesOf = ({ payslips }: PayrollRun) =>
   payslips.map((line) => line.id + amountsOf(line)).join();
 
-/** Processes the lines as they stood when the sheet opened, and no others. */
+/** Refuses to process if the lines have changed since the sheet opened. */
 export function ProcessSheet({ run, onClose }: { run: PayrollRun; onClose: () => void }) {
   const { t } = useTranslation('payroll');
   const month = useFormat().month(run.month);
   const process = useProcess(run);
-  const [seen] = useState(run);
-  const hasChanged = run.outdated || linesOf(run) !== linesOf(seen);
+  const [runAtOpening] = useState(run);
+  const hasChanged = run.outdated || linesOf(run) !== linesOf(runAtOpening);
   const people = run.payslips.filter(({ salary }) => salary === null).length;
   return (
     <ConfirmSheet
@@ -66,7 +66,7 @@ export function ProcessSheet({ run, onClose }: { run: PayrollRun; onClose: () =>
       onConfirm={() => process.run()}
       onClose={onClose}
     >
-      <Totals run={seen} />
+      <Totals run={runAtOpening} />
       {hasChanged && <Note tone="danger" label={t('draftChanged')} />}
       {people > 0 && <Note tone="warning" label={t('withoutSalary', { people })} />}
     </ConfirmSheet>

@@ -19,14 +19,14 @@ interface Props {
   message: string;
   /** Shows only the icon, named by the title, at the end of a line. */
   compact?: boolean;
-  /** Holds the confirmation back, until something in `children` is done. */
-  held?: boolean;
+  /** Disables the confirm button, for example until a name is typed in `children`. */
+  confirmDisabled?: boolean;
   children?: ReactNode;
   onConfirm: () => Promise<unknown>;
 }
 
 /** A button for something that is hard to undo. It asks first, and needs a connection. */
-export function ConfirmedAction({ icon, label, compact, held, ...question }: Props) {
+export function ConfirmedAction({ icon, label, compact, confirmDisabled, ...question }: Props) {
   const isOnline = useIsOnline();
   const [isAsking, setAsking] = useState(false);
   const button = { icon, disabled: !isOnline, onPress: () => setAsking(true) };
@@ -42,7 +42,7 @@ export function ConfirmedAction({ icon, label, compact, held, ...question }: Pro
           {...question}
           danger
           confirmLabel={label}
-          disabled={held || !isOnline}
+          disabled={confirmDisabled || !isOnline}
           onClose={() => setAsking(false)}
         />
       )}

@@ -21,7 +21,7 @@ import { showToast } from '@/stores/toast';
 import { ConfirmedAction, OfflineNote } from './ConfirmedAction';
 import { RoleField } from './RoleField';
 
-/** Anyone but the owner, whom nobody may alter. */
+/** Any member except the owner, whose membership can't be changed. */
 type Member = Pick<Membership, 'id' | 'status'> & Pick<NewInvite, 'name' | 'email' | 'role'>;
 
 function RoleSheet({ member, onClose }: { member: Member; onClose: () => void }) {
@@ -61,7 +61,7 @@ function Resend({ member: { email, name, role } }: { member: Member }) {
   );
 }
 
-/** What the user's role lets them do to a membership, which may be nothing. */
+/** The actions that the user's role allows on a membership. There may be none. */
 export function MemberActions({ member }: { member: Member }) {
   const { t } = useTranslation('people');
   const { role: standing } = useWorkspace();

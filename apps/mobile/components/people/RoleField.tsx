@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SelectField, type FieldProps } from '@/components/forms/Fields';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 
-/** Offers the roles that the user may give, each with what it opens. */
+/** Offers the roles that the user may give, each with a description of its access. */
 export function RoleField<Values extends FieldValues, Output>(
   props: Omit<FieldProps<Values, Output>, 'label'>,
 ) {

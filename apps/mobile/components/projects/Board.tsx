@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Deadline } from '@/components/tasks/Deadline';
-import { moveLooks, statusTones } from '@/components/tasks/status';
+import { moveButtonStyles, statusTones } from '@/components/tasks/status';
 import { SwipeToMove } from '@/components/tasks/SwipeToMove';
-import { LiveCard, PriorityBadge } from '@/components/tasks/TaskParts';
+import { HighlightingCard, PriorityBadge } from '@/components/tasks/TaskParts';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { NotLoaded } from '@/components/ui/States';
@@ -22,28 +22,28 @@ import { usePages } from '@/hooks/workspaces/useWorkspace';
 
 const cardsPerPage = 20;
 
-const BoardCard = memo(function BoardCard({ task, isRoomy }: { task: Task; isRoomy: boolean }) {
+const BoardCard = memo(function BoardCard({ task, isWide }: { task: Task; isWide: boolean }) {
   const { t } = useTranslation('tasks');
   const colors = useColors();
   const pages = usePages();
   const { move } = useTaskEdits();
   const [next] = movesFrom[task.status];
-  const { icon, tone } = moveLooks[next];
+  const { icon, tone } = moveButtonStyles[next];
   const label = t(`moves.${next}`);
   const name = `${label}: ${task.title}`;
   const action = { icon, tone, onPress: () => move(task, next) };
   return (
     <SwipeToMove task={task}>
-      <LiveCard task={task} style={{ padding: isRoomy ? space.md : space.sm }}>
+      <HighlightingCard task={task} style={{ padding: isWide ? space.md : space.sm }}>
         <Touchable role="link" onPress={() => pages.open(`tasks/${task.id}`)} style={styles.words}>
-          <Text variant={isRoomy ? 'strong' : 'label'} numberOfLines={4}>
+          <Text variant={isWide ? 'strong' : 'label'} numberOfLines={4}>
             {task.title}
           </Text>
           <Text variant="caption" tone="secondary" numberOfLines={1}>
             {task.assigneeName ?? t('unassigned')}
           </Text>
           {task.status !== 'done' && task.dueAt !== null && (
-            <Deadline task={task} brief={!isRoomy} />
+            <Deadline task={task} brief={!isWide} />
           )}
           {task.status !== 'done' && task.priority === 'high' && (
             <Row>
@@ -52,7 +52,7 @@ const BoardCard = memo(function BoardCard({ task, isRoomy }: { task: Task; isRoo
           )}
           <SyncMark recordId={task.id} />
         </Touchable>
-        {isRoomy ? (
+        {isWide ? (
           <Button {...action} kind="tinted" label={label} name={name} />
         ) : (
           <IconButton
@@ -61,7 +61,7 @@ const BoardCard = memo(function BoardCard({ task, isRoomy }: { task: Task; isRoo
             style={{ width: '100%', backgroundColor: tint(colors[tone]) }}
           />
         )}
-      </LiveCard>
+      </HighlightingCard>
     </SwipeToMove>
   );
 });
@@ -77,7 +77,7 @@ function BoardColumn({
 }) {
   const { t } = useTranslation(['projects', 'tasks']);
   const colors = useColors();
-  const isRoomy = useWindowDimensions().width >= size.content;
+  const isWide = useWindowDimensions().width >= size.content;
   const list = useTasks({ projectId, status }, cardsPerPage);
   const cards = useHeldRows(list.data, isHeld, ({ id }) => id);
   const name = t(`tasks:values.status.${status}`);
@@ -94,14 +94,14 @@ function BoardColumn({
         </Text>
       )}
       {cards?.map((task) => (
-        <BoardCard key={task.id} task={task} isRoomy={isRoomy} />
+        <BoardCard key={task.id} task={task} isWide={isWide} />
       ))}
       {list.hasMore && <Button kind="plain" label={t('more')} onPress={() => list.loadMore?.()} />}
     </Column>
   );
 }
 
-/** All three columns stay in view, on a phone too, so that a card is seen to cross over. */
+/** All three columns fit the screen, on a phone too, so a card that moves stays visible. */
 export function Board({ projectId }: { projectId: string }) {
   const { isResting, touch } = useThumbRest();
   return (

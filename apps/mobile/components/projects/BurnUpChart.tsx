@@ -13,7 +13,7 @@ import { useFormat } from '@/hooks/ui/useFormat';
 import { useIsRtl } from '@/hooks/ui/useIsRtl';
 
 const height = 160;
-/** Half a caption's line, so that the scale's figures sit on their grid lines. */
+/** Half a caption's line height, which centres the axis labels on their grid lines. */
 const inset = 9;
 
 function Plot({ days, top }: { days: ProjectDay[]; top: number }) {
@@ -69,7 +69,7 @@ export function BurnUpChart({ days }: { days: ProjectDay[] }) {
   const [showsFigures, setShowsFigures] = useState(false);
   const [first, last] = [days[0], days.at(-1)];
   if (!first || !last) return null;
-  // An even top keeps the middle of the scale a whole number.
+  // An even maximum keeps the middle axis label a whole number.
   const top = 2 * Math.ceil(Math.max(1, ...days.map(({ total }) => total)) / 2);
   const counts = ({ done, total }: ProjectDay) => t('doneOf', { done, total });
   const summary = [first, last].map((day) => `${format.date(day.date)}: ${counts(day)}`).join('; ');

@@ -22,7 +22,7 @@ interface Props {
 /** Green only when every task is done, since 199 of 200 also rounds to 100%. */
 export function ProjectRing({ project, size }: Props & { size?: number }) {
   const { id, name, progress, done, total } = project;
-  // The key keeps a recycled row from gliding out of another project's figure.
+  // The key stops a recycled row from animating from another project's percentage.
   return (
     <Ring
       key={id}

@@ -11,7 +11,7 @@ import { radius, space } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
 import { ProjectCounts, ProjectFooter, ProjectRing } from './ProjectCard';
 
-/** Finished work fills the bar from its start. */
+/** The bar shows done tasks first. */
 const barOrder = [...statuses].reverse();
 
 export function ProjectSummary({ project }: { project: Project }) {

@@ -5,7 +5,7 @@ import { ConfirmSheet } from '@/components/ui/Sheet';
 
 interface Props {
   name: string;
-  /** What deleting it does. */
+  /** Explains the effect of deleting, in the confirmation. */
   message: string;
   onDelete: () => Promise<unknown>;
 }

@@ -75,10 +75,10 @@ export function ShiftsScreen() {
   const [editing, setEditing] = useState<{ shift?: Shift }>();
   const [draft, setDraft] = useState<AssignmentDraft>();
 
-  const known = shifts.data ?? [];
+  const loadedShifts = shifts.data ?? [];
   const people = roster.data ?? [];
   const nameOf = (shiftId: string | null) =>
-    known.find(({ id }) => id === shiftId)?.name ?? t('assign.none');
+    loadedShifts.find(({ id }) => id === shiftId)?.name ?? t('assign.none');
   const describe = ({ shiftId, planned }: RosterEntry) =>
     [
       nameOf(shiftId),
@@ -133,8 +133,8 @@ export function ShiftsScreen() {
           <Button
             kind="tinted"
             label={t('assign.title')}
-            disabled={known.length === 0}
-            onPress={() => setDraft({ employeeIds: [], shiftId: known[0]?.id ?? null })}
+            disabled={loadedShifts.length === 0}
+            onPress={() => setDraft({ employeeIds: [], shiftId: loadedShifts[0]?.id ?? null })}
           />
         </Row>
       </RecordList>
@@ -146,7 +146,7 @@ export function ShiftsScreen() {
             .filter(({ id }) => mayActOn(workspace, id))
             .map((person) => ({ value: person.id, label: person.name, caption: describe(person) }))}
           shifts={[
-            ...known.map((shift) => ({
+            ...loadedShifts.map((shift) => ({
               value: shift.id,
               label: shift.name,
               caption: words.shiftHours(shift),

@@ -24,7 +24,7 @@ export function DeleteOrganization() {
       label={t('deleteOrganization.label')}
       title={t('deleteOrganization.title', { name })}
       message={t('deleteOrganization.message')}
-      held={foldForSearch(typed) !== foldForSearch(name)}
+      confirmDisabled={foldForSearch(typed) !== foldForSearch(name)}
       onConfirm={() => deletion.run().then(() => router.replace('/choose'))}
     >
       <Labelled label={prompt}>
@@ -44,7 +44,7 @@ export function DeleteAccount() {
       label={t('deleteAccount.label')}
       title={t('deleteAccount.title')}
       message={t('deleteAccount.message')}
-      held={Boolean(owned)}
+      confirmDisabled={Boolean(owned)}
       onConfirm={() => deleteAccount(userId)}
     >
       {owned && (

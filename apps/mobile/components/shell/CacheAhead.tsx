@@ -6,9 +6,9 @@ import { useGridAhead } from '@/hooks/attendance/useDays';
 import { usePeople } from '@/hooks/people/usePeople';
 import { useTasksAhead } from '@/hooks/tasks/useTasksAhead';
 
-const keptAhead = [usePeople, useBooksAhead, useOwnAttendance, useGridAhead, useTasksAhead];
+const prefetchHooks = [usePeople, useBooksAhead, useOwnAttendance, useGridAhead, useTasksAhead];
 
-/** One component to a hook, so that a change in one area reruns no other's. */
+/** Each hook gets its own component, so that a change in one area does not rerun the others. */
 const KeepFetched = memo(function KeepFetched({ useArea }: { useArea: () => unknown }) {
   useArea();
   return null;
@@ -18,7 +18,7 @@ const KeepFetched = memo(function KeepFetched({ useArea }: { useArea: () => unkn
 export function CacheAhead() {
   return (
     <AfterFirstDraw>
-      {keptAhead.map((useArea, index) => (
+      {prefetchHooks.map((useArea, index) => (
         <KeepFetched key={index} useArea={useArea} />
       ))}
     </AfterFirstDraw>

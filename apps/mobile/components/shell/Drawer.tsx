@@ -48,7 +48,7 @@ export function Drawer({ onLeave }: { onLeave?: () => void }) {
   const pages = usePages();
   const path = usePathname();
 
-  /** The drawer's pages sit side by side, one step from Home, so Back always leads there. */
+  /** Keeps only Home behind a drawer page, so that Back always leads to Home. */
   function go(page: string) {
     onLeave?.();
     if (path === pages.href(page)) return;

@@ -15,7 +15,7 @@ interface Props {
   brief?: boolean;
 }
 
-/** Counts down by itself, so the passing minutes redraw this line and nothing around it. */
+/** Has its own timer, so that only this line redraws each minute. */
 export function Deadline({ task, brief }: Props) {
   const { t } = useTranslation('tasks');
   const format = useFormat();

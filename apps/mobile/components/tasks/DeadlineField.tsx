@@ -21,7 +21,7 @@ interface Props {
   onChange: (dueAt: string | null) => void;
 }
 
-/** Tapping the shortcut that is on takes the deadline off again. */
+/** Tapping the selected shortcut clears the deadline. */
 export function DeadlineChips({ value, onChange }: Props) {
   const { t } = useTranslation('tasks');
   const { timeZone } = useFormat();

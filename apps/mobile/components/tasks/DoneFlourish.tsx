@@ -9,7 +9,7 @@ import { useFinishedCount } from '@/stores/flourish';
 /** A tick inside a widening ring, over whichever page a task was finished on. */
 export function DoneFlourish() {
   const colors = useColors();
-  const [played] = useState(() => new Animated.Value(0));
+  const [progress] = useState(() => new Animated.Value(0));
   const [isPlaying, setPlaying] = useState(false);
 
   useEffect(
@@ -17,30 +17,30 @@ export function DoneFlourish() {
       useFinishedCount.subscribe(() => {
         if (useReducedMotion.getState()) return;
         setPlaying(true);
-        played.setValue(0);
-        Animated.timing(played, {
+        progress.setValue(0);
+        Animated.timing(progress, {
           toValue: 1,
           duration: 700,
           easing: Easing.linear,
           useNativeDriver: Platform.OS !== 'web',
         }).start(({ finished }) => finished && setPlaying(false));
       }),
-    [played],
+    [progress],
   );
   if (!isPlaying) return null;
 
-  const through = (...outputRange: number[]) =>
-    played.interpolate({ inputRange: [0, 0.25, 0.65, 1], outputRange });
+  const keyframes = (...outputRange: number[]) =>
+    progress.interpolate({ inputRange: [0, 0.25, 0.65, 1], outputRange });
   const ring = {
     borderWidth: 3,
     borderColor: colors.good,
-    opacity: through(0.9, 0.7, 0.2, 0),
-    transform: [{ scale: through(0.6, 1.3, 1.9, 2.1) }],
+    opacity: keyframes(0.9, 0.7, 0.2, 0),
+    transform: [{ scale: keyframes(0.6, 1.3, 1.9, 2.1) }],
   };
   const disc = {
     backgroundColor: colors.good,
-    opacity: through(0, 1, 1, 0),
-    transform: [{ scale: through(0.4, 1.1, 1, 1) }],
+    opacity: keyframes(0, 1, 1, 0),
+    transform: [{ scale: keyframes(0.4, 1.1, 1, 1) }],
   };
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.centred]}>

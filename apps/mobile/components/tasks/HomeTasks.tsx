@@ -16,8 +16,8 @@ import { OwnTaskCard } from './TaskCard';
 
 const nextTasksShown = 3;
 
-/** What is moving, what is late and who has the most to do: the first thing that a manager sees. */
-export function TeamPulse() {
+/** A manager's summary on Home: the team's task counts and the busiest person. */
+export function TeamTaskSummary() {
   const { t } = useTranslation('tasks');
   const pages = usePages();
   const isManager = useCan('manageProjects');

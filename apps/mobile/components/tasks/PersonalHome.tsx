@@ -11,7 +11,7 @@ import { PersonalTaskRow } from './PersonalTaskRow';
 import { QuickAdd } from './QuickAdd';
 import { TaskList } from './TaskList';
 
-// The form libraries arrive after the first screen has been drawn.
+// Loaded lazily, to keep the form libraries out of the first download.
 const loadEditor = async () => ({ default: (await import('./TaskEditor')).TaskEditor });
 const TaskEditor = lazy(loadEditor);
 

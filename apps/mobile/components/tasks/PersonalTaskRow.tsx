@@ -12,7 +12,7 @@ import { space } from '@/constants/theme';
 import { useTaskEdits } from '@/hooks/tasks/useTaskEdits';
 import { Deadline } from './Deadline';
 import { SwipeToMove } from './SwipeToMove';
-import { LiveCard, PriorityBadge, StatusBadge } from './TaskParts';
+import { HighlightingCard, PriorityBadge, StatusBadge } from './TaskParts';
 
 interface Props {
   task: Task;
@@ -26,7 +26,7 @@ export const PersonalTaskRow = memo(function PersonalTaskRow({ task, onOpen }: P
   const next = isDone ? 'todo' : 'done';
   return (
     <SwipeToMove task={task} to={next}>
-      <LiveCard task={task} style={styles.card}>
+      <HighlightingCard task={task} style={styles.card}>
         <Touchable
           role="checkbox"
           aria-checked={isDone}
@@ -64,7 +64,7 @@ export const PersonalTaskRow = memo(function PersonalTaskRow({ task, onOpen }: P
             <SyncMark recordId={task.id} />
           </Row>
         </Touchable>
-      </LiveCard>
+      </HighlightingCard>
     </SwipeToMove>
   );
 });

@@ -12,7 +12,7 @@ import { describeFault } from '@/services/language/i18n';
 
 interface Props {
   label: string;
-  /** What each task gets besides its title, asked for as it is added. */
+  /** Returns the fields other than the title. Called each time a task is added. */
   fields: () => TaskChanges;
   ref?: Ref<TextInput>;
 }
@@ -43,7 +43,7 @@ export function QuickAdd({ label, fields, ref }: Props) {
           invalid={isTooLong}
           onChangeText={setTyped}
           onSubmitEditing={submit}
-          // Phones read the first and browsers the second.
+          // Both keep the focus: `submitBehavior` on phones, `blurOnSubmit` in browsers.
           submitBehavior="submit"
           blurOnSubmit={false}
           style={{ flex: 1 }}

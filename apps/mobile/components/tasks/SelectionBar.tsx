@@ -45,7 +45,7 @@ export function SelectionBar({ tasks, onClose }: { tasks: Task[]; onClose: () =>
       </Text>
     </Touchable>
   );
-  const ground = {
+  const background = {
     backgroundColor: colors.card,
     borderColor: colors.border,
     paddingBottom: useSafeAreaInsets().bottom + space.sm,
@@ -53,7 +53,7 @@ export function SelectionBar({ tasks, onClose }: { tasks: Task[]; onClose: () =>
   const stopPicking = () => setPicking(undefined);
 
   return (
-    <View role="toolbar" aria-label={t('selection.start')} style={[styles.bar, ground]}>
+    <View role="toolbar" aria-label={t('selection.start')} style={[styles.bar, background]}>
       <Row spread style={pageWidth}>
         <Text variant="strong" aria-live="polite">
           {t('selection.count', { number: tasks.length })}

@@ -11,9 +11,9 @@ import { radius, space, tint } from '@/constants/theme';
 import { useTaskEdits } from '@/hooks/tasks/useTaskEdits';
 import { useColors } from '@/hooks/ui/useColors';
 import { useIsRtl } from '@/hooks/ui/useIsRtl';
-import { moveLooks } from './status';
+import { moveButtonStyles } from './status';
 
-const farEnough = 56;
+const minSwipeDistance = 56;
 
 interface Props {
   task: Task;
@@ -22,7 +22,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A swipe along the text takes a task one step on. A swipe back reopens a finished one. */
+/** A swipe in the reading direction advances a task. The opposite swipe reopens a done one. */
 export function SwipeToMove({ task, to = movesFrom[task.status][0], children }: Props) {
   const { t } = useTranslation('tasks');
   const colors = useColors();
@@ -47,17 +47,17 @@ export function SwipeToMove({ task, to = movesFrom[task.status][0], children }: 
         useNativeDriver: false,
       });
       home.start(() => setRevealed(false));
-      if (direction * distance >= farEnough) void move(task, to);
+      if (direction * distance >= minSwipeDistance) void move(task, to);
     },
     [direction, translateX, move, task, to],
   );
 
-  const { icon, tone } = moveLooks[to];
-  const ground = { backgroundColor: tint(colors[tone]) };
+  const { icon, tone } = moveButtonStyles[to];
+  const background = { backgroundColor: tint(colors[tone]) };
   return (
     <View style={isRevealed && styles.clipped}>
       {isRevealed && (
-        <Row aria-hidden style={[styles.behind, ground, isBack && styles.atEnd]}>
+        <Row aria-hidden style={[styles.behind, background, isBack && styles.atEnd]}>
           <Icon name={icon} tone={tone} />
           <Text variant="strong" tone={tone} numberOfLines={1}>
             {t(`moves.${to}`)}

@@ -21,7 +21,7 @@ function CommentBox({ onSend }: { onSend: (text: string) => Promise<unknown> }) 
   const { submit, error, busy } = useSubmit(form, async ({ text }) => {
     const sent = form.getValues('text');
     await onSend(text);
-    // What was typed while it was being sent starts the next comment.
+    // Keeps any text that was typed while the comment was being sent.
     const typed = form.getValues('text');
     form.reset({ text: typed.startsWith(sent) ? typed.slice(sent.length) : typed });
   });

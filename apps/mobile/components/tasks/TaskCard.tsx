@@ -11,7 +11,7 @@ import { space } from '@/constants/theme';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
 import { Deadline } from './Deadline';
 import { SwipeToMove } from './SwipeToMove';
-import { LiveCard, MoveButtons, PriorityBadge, StatusBadge } from './TaskParts';
+import { HighlightingCard, MoveButtons, PriorityBadge, StatusBadge } from './TaskParts';
 
 function Detail({ icon, text }: { icon: IconName; text: string }) {
   return (
@@ -83,14 +83,14 @@ export const OwnTaskCard = memo(function OwnTaskCard({ task }: { task: Task }) {
   const pages = usePages();
   return (
     <SwipeToMove task={task}>
-      <LiveCard task={task} style={{ gap: space.md }}>
+      <HighlightingCard task={task} style={{ gap: space.md }}>
         <Summary
           task={task}
           project={task.projectName}
           onPress={() => pages.open(`tasks/${task.id}`)}
         />
         <MoveButtons task={task} />
-      </LiveCard>
+      </HighlightingCard>
     </SwipeToMove>
   );
 });
@@ -110,7 +110,7 @@ export const TeamTaskCard = memo(function TeamTaskCard(props: TeamProps) {
   const pages = usePages();
   const toggle = () => onToggle(task.id);
   return (
-    <LiveCard task={task}>
+    <HighlightingCard task={task}>
       <Summary
         task={task}
         assignee={task.assigneeName ?? t('unassigned')}
@@ -119,6 +119,6 @@ export const TeamTaskCard = memo(function TeamTaskCard(props: TeamProps) {
         onPress={selected === undefined ? () => pages.open(`tasks/${task.id}`) : toggle}
         onLongPress={toggle}
       />
-    </LiveCard>
+    </HighlightingCard>
   );
 });

@@ -16,7 +16,7 @@ import { useAssigneeOptions, useProjectOptions } from './options';
 import { useReminderText } from './useReminderText';
 
 const taskForm = taskFields.omit({ status: true, archived: true });
-const usualReminders = [null, 0, 10, 30, 60, 180, 1440];
+const defaultReminderMinutes = [null, 0, 10, 30, 60, 180, 1440];
 
 interface Props {
   /** The task as it was when the editor opened. Without one, it makes a new task. */
@@ -40,7 +40,7 @@ export function TaskEditor({ task, initial, onClose, onDeleted }: Props) {
   });
   const { control } = form;
   const due = useController({ control, name: 'dueAt' });
-  const reminders = [...new Set([...usualReminders, task?.reminderMinutes ?? null])];
+  const reminders = [...new Set([...defaultReminderMinutes, task?.reminderMinutes ?? null])];
   const needsDate = !due.field.value && form.watch('reminderMinutes') !== null;
 
   async function deleteTask(deleted: Task) {

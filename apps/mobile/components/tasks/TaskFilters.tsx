@@ -41,7 +41,7 @@ export function TaskFilters({ filter, onChange }: Props) {
   const { t } = useTranslation(['tasks', 'common']);
   const assignees = useAssigneeOptions({ assigneeId: filter.assigneeId ?? null });
   const projects = useProjectOptions({ projectId: filter.projectId ?? null });
-  const any = { value: undefined, label: t('common:all') };
+  const allOption = { value: undefined, label: t('common:all') };
   const toggle = (part: 'overdue' | 'archived', label: string) => (
     <Chip
       role="checkbox"
@@ -64,7 +64,7 @@ export function TaskFilters({ filter, onChange }: Props) {
           )
         }
         options={[
-          any,
+          allOption,
           { value: 'open', label: t('open') },
           ...statuses.map((value) => ({ value, label: t(`values.status.${value}`) })),
         ]}
@@ -74,20 +74,20 @@ export function TaskFilters({ filter, onChange }: Props) {
         <PickerChip
           label={t('fields.assigneeId')}
           value={filter.unassigned ? null : filter.assigneeId}
-          options={[any, ...assignees]}
+          options={[allOption, ...assignees]}
           onChange={(id) => onChange({ assigneeId: id ?? undefined, unassigned: id === null })}
         />
         <PickerChip
           label={t('fields.projectId')}
           value={filter.projectId}
-          options={[any, ...projects.filter(({ value }) => value)]}
+          options={[allOption, ...projects.filter(({ value }) => value)]}
           onChange={(id) => onChange({ projectId: id ?? undefined })}
         />
         <PickerChip
           label={t('fields.priority')}
           value={filter.priority}
           options={[
-            any,
+            allOption,
             ...priorities.map((value) => ({ value, label: t(`values.priority.${value}`) })),
           ]}
           onChange={(priority) => onChange({ priority })}

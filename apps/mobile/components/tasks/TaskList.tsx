@@ -14,13 +14,13 @@ export type TaskListProps = Omit<ComponentProps<typeof RecordList<Task>>, 'listP
 
 const sectionTones = { overdue: 'danger', today: 'gold', upcoming: 'secondary' } as const;
 
-/** From here down, the page's own controls are out of sight and the rows in view are what counts. */
-const anchorFrom = 240;
+/** Past this scroll offset the header is hidden, so the visible rows are held in place. */
+const anchorFromOffset = 240;
 
-/** A task that changes place counts as another row, or the list would scroll after it. */
+/** The key changes when a task is re-sorted, so that the list does not scroll to follow it. */
 const keyExtractor = (task: Task) => task.id + urgencyOf(task);
 
-/** The section that begins at each of these tasks. */
+/** Maps the id of the first task of each section to that section. */
 function useSectionStarts(rows: Task[] | undefined) {
   const { timeZone } = useWorkspace();
   const now = useMinute();
@@ -35,7 +35,7 @@ function useSectionStarts(rows: Task[] | undefined) {
   }, [rows, now, timeZone]);
 }
 
-/** A live list that never moves under a thumb, nor when tasks come and go above those in view. */
+/** A live list that keeps its rows still while it is touched, and when rows above them change. */
 export function TaskList({
   list,
   renderItem,
@@ -70,7 +70,7 @@ export function TaskList({
         ...drag,
         keyExtractor,
         maintainVisibleContentPosition: { disabled: !isAnchored },
-        onScroll: ({ nativeEvent }) => setAnchored(nativeEvent.contentOffset.y > anchorFrom),
+        onScroll: ({ nativeEvent }) => setAnchored(nativeEvent.contentOffset.y > anchorFromOffset),
       }}
     />
   );

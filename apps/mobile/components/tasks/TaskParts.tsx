@@ -11,24 +11,24 @@ import { radius, tint } from '@/constants/theme';
 import { useJustChanged } from '@/hooks/tasks/useJustChanged';
 import { useTaskEdits } from '@/hooks/tasks/useTaskEdits';
 import { useColors } from '@/hooks/ui/useColors';
-import { moveLooks, statusTones } from './status';
+import { moveButtonStyles, statusTones } from './status';
 
 interface Props {
   task: Task;
 }
 
 /** A task's card, which lights up for a moment when the task changes. */
-export function LiveCard({
+export function HighlightingCard({
   task,
   style,
   children,
 }: Props & { style?: StyleProp<ViewStyle>; children: ReactNode }) {
   const { gold } = useColors();
-  const isLit = useJustChanged(task);
+  const isHighlighted = useJustChanged(task);
   return (
     <View role="group" aria-label={task.title}>
       <Card style={style}>{children}</Card>
-      {isLit && (
+      {isHighlighted && (
         <View
           testID="just-changed"
           style={[styles.light, { borderColor: gold, backgroundColor: tint(gold) }]}
@@ -44,7 +44,7 @@ export function StatusBadge({ task: { status, archived } }: Props) {
   return <Badge tone={statusTones[status]} label={t(`values.status.${status}`)} />;
 }
 
-/** Most tasks are of normal priority, so only the others say theirs. */
+/** Shows nothing for normal priority, which most tasks have. */
 export function PriorityBadge({ task: { priority } }: Props) {
   const { t } = useTranslation('tasks');
   if (priority === 'normal') return null;
@@ -64,7 +64,7 @@ export function MoveButtons({ task }: Props) {
           key={status}
           grow
           kind="tinted"
-          {...moveLooks[status]}
+          {...moveButtonStyles[status]}
           label={t(`moves.${status}`)}
           name={`${t(`moves.${status}`)}: ${task.title}`}
           onPress={() => move(task, status)}

@@ -16,7 +16,7 @@ import { useCan, usePages } from '@/hooks/workspaces/useWorkspace';
 import { Deadline } from './Deadline';
 import { TaskActivity } from './TaskActivity';
 import { TaskEditor } from './TaskEditor';
-import { LiveCard, MoveButtons, StatusBadge } from './TaskParts';
+import { HighlightingCard, MoveButtons, StatusBadge } from './TaskParts';
 import { useReminderText } from './useReminderText';
 
 function TaskFacts({ task, isTeam }: { task: Task; isTeam: boolean }) {
@@ -24,7 +24,7 @@ function TaskFacts({ task, isTeam }: { task: Task; isTeam: boolean }) {
   const reminderText = useReminderText();
   const { notes, assigneeName, projectName, priority, repeat, reminderMinutes } = task;
   return (
-    <LiveCard task={task} style={{ gap: space.md }}>
+    <HighlightingCard task={task} style={{ gap: space.md }}>
       <Row spread wrap>
         <Deadline task={task} />
         <StatusBadge task={task} />
@@ -46,7 +46,7 @@ function TaskFacts({ task, isTeam }: { task: Task; isTeam: boolean }) {
       {reminderMinutes !== null && (
         <Fact label={t('fields.reminderMinutes')} value={reminderText(reminderMinutes)} />
       )}
-    </LiveCard>
+    </HighlightingCard>
   );
 }
 

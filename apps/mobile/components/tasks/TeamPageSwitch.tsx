@@ -4,7 +4,7 @@ import { usePages } from '@/hooks/workspaces/useWorkspace';
 
 const teamPages = ['projects', 'team-tasks', 'workload'] as const;
 
-/** The three ways of looking at the team's work. */
+/** Switches between Team Tasks, Projects and Workload. */
 export function TeamPageSwitch({ current }: { current: (typeof teamPages)[number] }) {
   const { t } = useTranslation('tasks');
   const pages = usePages();

@@ -9,8 +9,8 @@ import { SelectionBar } from './SelectionBar';
 import { TeamTaskCard } from './TaskCard';
 import { TaskList, type TaskListProps } from './TaskList';
 
-/** Each selected task becomes an edit of its own, to be stored and sent. */
-const maxAtOnce = 200;
+/** Limits "select all", because each selected task is queued and sent as a separate edit. */
+const maxSelected = 200;
 
 /** A manager's list, in which several tasks can be selected and changed together. */
 export function TeamTaskList({
@@ -38,7 +38,7 @@ export function TeamTaskList({
     ),
     [selectedIds, showsProject, toggle],
   );
-  const selectAll = () => setSelectedIds(listed.slice(0, maxAtOnce).map(({ id }) => id));
+  const selectAll = () => setSelectedIds(listed.slice(0, maxSelected).map(({ id }) => id));
 
   return (
     <Column gap="none" grow>

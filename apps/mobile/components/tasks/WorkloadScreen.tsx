@@ -12,7 +12,7 @@ import { useHeldRows, useThumbRest } from '@/hooks/ui/useThumbRest';
 import { filterOfLoad, LoadFigures } from './LoadFigures';
 import { TeamPageSwitch } from './TeamPageSwitch';
 
-function LoadCard({ load, heaviest }: { load: Workload; heaviest: number }) {
+function LoadCard({ load, maxOpen }: { load: Workload; maxOpen: number }) {
   const { t } = useTranslation('tasks');
   const name = load.name ?? t('unassigned');
   return (
@@ -25,7 +25,7 @@ function LoadCard({ load, heaviest }: { load: Workload; heaviest: number }) {
       />
       <Bar
         label={t('shareOfHeaviest', { name })}
-        percent={Math.round((load.open * 100) / heaviest)}
+        percent={Math.round((load.open * 100) / maxOpen)}
       />
       <LoadFigures load={load} name={name} filter={filterOfLoad(load)} />
     </Card>
@@ -37,7 +37,7 @@ export function WorkloadScreen() {
   const workload = useWorkload();
   const { isResting, touch } = useThumbRest();
   const data = useHeldRows(workload.data, isResting, ({ employeeId }) => employeeId);
-  const heaviest = Math.max(1, ...(data ?? []).map(({ open }) => open));
+  const maxOpen = Math.max(1, ...(data ?? []).map(({ open }) => open));
   return (
     <Screen title={t('common:destinations.workload')} action={<LiveMark />}>
       <TeamPageSwitch current="workload" />
@@ -46,9 +46,7 @@ export function WorkloadScreen() {
           {(loads) =>
             loads
               .filter(({ employeeId, open }) => employeeId ?? open > 0)
-              .map((load) => (
-                <LoadCard key={load.employeeId ?? ''} load={load} heaviest={heaviest} />
-              ))
+              .map((load) => <LoadCard key={load.employeeId ?? ''} load={load} maxOpen={maxOpen} />)
           }
         </QueryView>
       </Column>

@@ -10,7 +10,7 @@ import { useProjects } from '@/hooks/projects/useProjects';
 import { useWorkload } from '@/hooks/tasks/useWorkload';
 import { useFormat } from '@/hooks/ui/useFormat';
 
-// Both lists keep the choice that a task already has, though it may since have left or been archived.
+// Both lists include the task's current choice, even a former member or an archived project.
 
 /** The people who can be given a task, each with their load. */
 export function useAssigneeOptions(task?: Pick<Task, 'assigneeId'>): Option<string | null>[] {

@@ -8,8 +8,8 @@ export const statusTones: Record<Status, Tone> = {
   done: 'good',
 };
 
-/** The look of the action that leads to each status. */
-export const moveLooks: Record<Status, { icon: IconName; tone: Tone }> = {
+/** The icon and colour of the button that moves a task to each status. */
+export const moveButtonStyles: Record<Status, { icon: IconName; tone: Tone }> = {
   todo: { icon: 'rotate-ccw', tone: 'text' },
   in_progress: { icon: 'play', tone: 'link' },
   done: { icon: 'check', tone: 'good' },

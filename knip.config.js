@@ -4,7 +4,7 @@ export default {
   ignoreBinaries: ['prlimit'],
   workspaces: {
     '.': {
-      entry: ['scripts/*.js', 'bench/*.js'],
+      entry: ['scripts/*.js', 'bench/*.js', 'e2e/support/stops/*.js'],
       ignoreDependencies: [
         // The server's bundle leaves this native module out, so the package has to install it.
         'better-sqlite3',
@@ -15,7 +15,14 @@ export default {
         'parse-server',
       ],
     },
-    'apps/api': { entry: ['src/main.ts', 'demo/page/page.js'] },
+    'apps/api': {
+      entry: [
+        'src/main.ts',
+        'src/**/*.typetest.ts',
+        'testing/everyRoute/areas/*.js',
+        'demo/page/page.js',
+      ],
+    },
     // Metro picks a twin by its platform's name.
     'apps/mobile': { entry: ['app/**/*.tsx', '**/*.{web,ios}.{ts,tsx}'] },
     'packages/domain': { includeEntryExports: true },

@@ -29,6 +29,6 @@ test('compiles once for each shape, and runs with the values of each call', asyn
 });
 
 test('refuses a builder that would fix a value into the query', async () => {
-  const run = compiled((db, word) => db.selectNoFrom(joined([`%${word}%`]).as('text')));
-  await expect(run(db, 'secret')).rejects.toThrow(TypeError);
+  const run = compiled((db, { word }) => db.selectNoFrom(joined([`%${word}%`]).as('text')));
+  await expect(run(db, { word: 'secret' })).rejects.toThrow('only pass its values on');
 });

@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import { ValueNode, type Compilable, type CompiledQuery, type Expression } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Sql } from './database';
 
@@ -6,6 +6,25 @@ import type { Sql } from './database';
 // therefore compiled once for each shape of their values, with slots that every call fills in.
 
 const maxShapesPerQuery = 100;
+
+declare const slotName: unique symbol;
+
+/** Stands for a text or number. Kysely accepts it, and comparing it with anything fails to compile. */
+interface Slot<Value, Name> extends Expression<Value> {
+  readonly [slotName]: Name;
+}
+
+type SlotFor<Value, Name> = Value extends boolean | null | undefined
+  ? Value
+  : Value extends object
+    ? Slots<Value>
+    : Slot<Value, Name>;
+
+/** What a builder is given in place of `Values`. */
+export type Slots<Values> = { [Name in keyof Values]: SlotFor<Values[Name], Name> };
+
+/** A value, or the slot for one, in a helper that compiled and ordinary queries share. */
+export type Operand<Value> = Value | Expression<Value>;
 
 /** Whatever is falsy or boolean belongs to the shape, so a builder may branch on it. */
 const takesSlot = (value: unknown) => Boolean(value) && value !== true;
@@ -18,31 +37,43 @@ function shapeOf(value: unknown, fillings: unknown[]): string {
   return `${shape}}`;
 }
 
-/** A slot is a symbol, so a builder that calculates with one throws. */
-function withSlots(value: unknown, slots: symbol[]): unknown {
-  if (!takesSlot(value)) return value;
-  if (Array.isArray(value)) return value.map((item) => withSlots(item, slots));
-  if (typeof value === 'object') {
-    const entries = Object.entries(value as object);
-    return Object.fromEntries(entries.map(([name, item]) => [name, withSlots(item, slots)]));
+class Placeholder implements Expression<unknown> {
+  constructor(readonly position: number) {}
+
+  get expressionType() {
+    return undefined;
   }
-  const slot = Symbol('slot');
-  slots.push(slot);
-  return slot;
+
+  toOperationNode() {
+    return ValueNode.create(this);
+  }
+
+  // TypeScript lets any object into a template string, so that misuse is stopped here.
+  [Symbol.toPrimitive]() {
+    throw new TypeError('A compiled query may only pass its values on. Calculate before the call.');
+  }
+}
+
+function withSlots(value: unknown, nextSlot: () => Placeholder): unknown {
+  if (!takesSlot(value)) return value;
+  if (Array.isArray(value)) return value.map((item) => withSlots(item, nextSlot));
+  if (typeof value !== 'object') return nextSlot();
+  const entries = Object.entries(value as object);
+  return Object.fromEntries(entries.map(([name, item]) => [name, withSlots(item, nextSlot)]));
 }
 
 /**
- * Returns a function that runs the query and gives its rows. `build` may pass each text or number
- * on to the query and ask whether it is truthy, but must not compare it or read anything else.
+ * Returns a function that runs the query and gives its rows. `build` may pass each slot on to the
+ * query and ask whether it is truthy. To branch on anything else, pass in a boolean.
  */
-export function compiled<Values, Row>(build: (db: Sql, values: Values) => Compilable<Row>) {
-  type Shapes = LRUCache<string, { query: CompiledQuery<Row>; positions: number[] }>;
-  const byDialect = new WeakMap<object, Shapes>();
+export function compiled<Values extends object, Row>(
+  build: (db: Sql, slots: Slots<Values>) => Compilable<Row>,
+) {
+  const byDialect = new WeakMap<object, LRUCache<string, CompiledQuery<Row>>>();
 
   function compile(db: Sql, values: Values) {
-    const slots: symbol[] = [];
-    const query = build(db, withSlots(values, slots) as Values).compile();
-    return { query, positions: query.parameters.map((each) => slots.indexOf(each as symbol)) };
+    let count = 0;
+    return build(db, withSlots(values, () => new Placeholder(count++)) as Slots<Values>).compile();
   }
 
   return async (db: Sql, values: Values): Promise<Row[]> => {
@@ -52,12 +83,11 @@ export function compiled<Values, Row>(build: (db: Sql, values: Values) => Compil
       byDialect.set(executor.adapter, (shapes = new LRUCache({ max: maxShapesPerQuery })));
     const fillings: unknown[] = [];
     const shape = shapeOf(values, fillings);
-    let known = shapes.get(shape);
-    if (!known) shapes.set(shape, (known = compile(db, values)));
+    let query = shapes.get(shape);
+    if (!query) shapes.set(shape, (query = compile(db, values)));
 
-    const { query, positions } = known;
-    const parameters = positions.map((at, index) =>
-      at < 0 ? query.parameters[index] : fillings[at],
+    const parameters = query.parameters.map((each) =>
+      each instanceof Placeholder ? fillings[each.position] : each,
     );
     return (await executor.executeQuery<Row>({ ...query, parameters })).rows;
   };

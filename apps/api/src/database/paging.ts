@@ -2,7 +2,7 @@ import { text, type Page, type PageQuery } from '@ttpm/domain/fields';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { malformed } from '../http/errors';
-import { compiled } from './compiled';
+import { compiled, type Operand, type Slots } from './compiled';
 import type { Sql } from './database';
 
 const cursorValues = z.array(z.string().refine((value) => text(1000).safeParse(value).success));
@@ -33,7 +33,7 @@ type Bounds = ReturnType<typeof boundsOf>;
 
 function within<Schema, From extends keyof Schema, Row>(
   rows: SelectQueryBuilder<Schema, From, Row>,
-  { maxRows, after }: Bounds,
+  { maxRows, after }: { maxRows: Operand<number>; after?: Operand<string>[] },
   order: string[],
   direction: Direction,
 ) {
@@ -67,15 +67,19 @@ export async function readPage<Schema, From extends keyof Schema, Row>(
 }
 
 /** `readPage` for the busiest lists. `select` keeps to the rules of `compiled`. */
-export function compiledPage<Values, Schema, From extends keyof Schema, Row>(
-  select: (db: Sql, values: Values) => SelectQueryBuilder<Schema, From, Row>,
+export function compiledPage<Values extends object, Schema, From extends keyof Schema, Row>(
+  select: (db: Sql, slots: Slots<Values>) => SelectQueryBuilder<Schema, From, Row>,
   order: NoInfer<Order<Row>>,
 ) {
-  const find = compiled((db, [values, bounds]: [Values, Bounds]) =>
-    within(select(db, values), bounds, order, 'asc'),
+  const find = compiled((db, { values, bounds }: Slots<{ values: Values; bounds: Bounds }>) =>
+    within(select(db, values as Slots<Values>), bounds, order, 'asc'),
   );
   return async (db: Sql, values: Values, paging: PageQuery): Promise<Page<Row>> =>
-    toPage((await find(db, [values, boundsOf(paging, order)])) as Row[], paging.limit, order);
+    toPage(
+      (await find(db, { values, bounds: boundsOf(paging, order) })) as Row[],
+      paging.limit,
+      order,
+    );
 }
 
 export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> {

@@ -1,7 +1,7 @@
 import type { Workspace } from '@ttpm/domain/organizations/schemas';
 import { can, type Capability } from '@ttpm/domain/permissions';
 import type { Caller } from '../accounts/signer';
-import { compiled } from '../database/compiled';
+import { compiled, type Slots } from '../database/compiled';
 import type { Sql } from '../database/database';
 import { forbidden, notSignedIn } from './errors';
 
@@ -16,7 +16,7 @@ export interface Actor
 }
 
 const findStanding = compiled(
-  (db, { sessionId, workspaceId }: { sessionId: string; workspaceId: string }) =>
+  (db, { sessionId, workspaceId }: Slots<{ sessionId: string; workspaceId: string }>) =>
     db
       .selectFrom('sessions')
       .leftJoin('workspaces', (join) => join.on('workspaces.id', '=', workspaceId))

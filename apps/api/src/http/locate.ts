@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Caller } from '../accounts/signer';
-import { compiled } from '../database/compiled';
+import { compiled, type Slots } from '../database/compiled';
 import type { Sql } from '../database/database';
 import type { Tables } from '../database/tables';
 
@@ -23,11 +23,11 @@ export function byRecord(
   table: keyof Tables,
   column: 'orgId' | 'workspaceId' = 'orgId',
 ): Locate<{ id: string }> {
-  const findWorkspace = compiled((db, id: string) =>
+  const findWorkspace = compiled((db, { id }: Slots<{ id: string }>) =>
     db
       .selectFrom(sql.table(table).as('record'))
       .select(sql.ref<string>(column).as('workspaceId'))
       .where(sql.ref('id'), '=', id),
   );
-  return async ({ id }, db) => (await findWorkspace(db, id))[0]?.workspaceId;
+  return async ({ id }, db) => (await findWorkspace(db, { id }))[0]?.workspaceId;
 }

@@ -2,7 +2,7 @@ import type { Capability } from '@ttpm/domain/permissions';
 import { Refusal } from '@ttpm/domain/refusal';
 import { sql } from 'kysely';
 import type { Caller } from '../accounts/signer';
-import { compiled } from '../database/compiled';
+import { compiled, type Slots } from '../database/compiled';
 import type { Sql } from '../database/database';
 import type { Tables } from '../database/tables';
 import type { Services } from '../services';
@@ -21,22 +21,24 @@ export interface WriteRequest {
   run: (context: WriteContext) => Promise<string>;
 }
 
-/** Lines up a workspace's writes: on PostgreSQL the next one waits here until this one ends. */
-export const lockWorkspace = compiled((db, workspaceId: string) =>
+const raiseRevision = compiled((db, { workspaceId }: Slots<{ workspaceId: string }>) =>
   db
     .updateTable('workspaces')
     .set({ revision: sql`revision + 1` })
     .where('id', '=', workspaceId),
 );
 
+/** Lines up a workspace's writes: on PostgreSQL the next one waits here until this one ends. */
+export const lockWorkspace = (db: Sql, workspaceId: string) => raiseRevision(db, { workspaceId });
+
 type StoredReply = Tables['storedReplies'];
 
-const storeReply = compiled((db, reply: StoredReply) =>
+const storeReply = compiled((db, reply: Slots<StoredReply>) =>
   db.insertInto('storedReplies').values(reply),
 );
 
 const findReplies = compiled(
-  (db, { userId, key, route }: Pick<StoredReply, 'userId' | 'key' | 'route'>) =>
+  (db, { userId, key, route }: Slots<Pick<StoredReply, 'userId' | 'key' | 'route'>>) =>
     db
       .selectFrom('storedReplies')
       .select(['workspaceId', 'body'])

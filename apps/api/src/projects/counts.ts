@@ -1,7 +1,7 @@
 import { countShifts } from '@ttpm/domain/projects/progress';
 import type { Task } from '@ttpm/domain/tasks/schemas';
 import { dateIn } from '@ttpm/domain/zones';
-import { compiled } from '../database/compiled';
+import { compiled, type Slots } from '../database/compiled';
 import type { Tables } from '../database/tables';
 import type { WriteContext } from '../http/context';
 
@@ -30,7 +30,7 @@ export async function recountPeople({ db, actor }: WriteContext, projectId: stri
 
 type Shift = { projectId: string } & Pick<Tables['projects'], 'total' | 'done' | 'inProgress'>;
 
-const shiftCounts = compiled((db, shift: Shift) =>
+const shiftCounts = compiled((db, shift: Slots<Shift>) =>
   db
     .updateTable('projects')
     .set((column) => ({
@@ -42,7 +42,7 @@ const shiftCounts = compiled((db, shift: Shift) =>
     .returning(['total', 'done']),
 );
 
-const recordDay = compiled((db, day: Tables['projectDays']) =>
+const recordDay = compiled((db, day: Slots<Tables['projectDays']>) =>
   db
     .insertInto('projectDays')
     .values(day)

@@ -5,6 +5,7 @@ import type { Project, ProjectDay } from '@ttpm/domain/projects/schemas';
 import { dueAtIn, firstUndatedUrgency, urgencyDueAt } from '@ttpm/domain/tasks/listing';
 import { dateIn } from '@ttpm/domain/zones';
 import type { ExpressionBuilder } from 'kysely';
+import type { Operand, Slots } from '../database/compiled';
 import type { Sql } from '../database/database';
 import { compiledPage, mapPage } from '../database/paging';
 import type { Tables } from '../database/tables';
@@ -25,7 +26,7 @@ const scopeOf = ({ actor, now }: ReadContext) => ({
 type Scope = ReturnType<typeof scopeOf>;
 
 /** What depends on the clock can't be kept, and comes from two short ranges of an index. */
-function selectProjects(db: Sql, { orgId, urgencyNow }: Scope) {
+function selectProjects(db: Sql, { orgId, urgencyNow }: Record<keyof Scope, Operand<string>>) {
   return db
     .selectFrom('projects')
     .selectAll()
@@ -69,7 +70,7 @@ export async function readProject(context: ReadContext, { id }: { id: string }):
 }
 
 const readListed = compiledPage(
-  (db: Sql, { archived, ...scope }: Scope & { archived?: boolean }) => {
+  (db: Sql, { archived, ...scope }: Slots<Scope & { archived?: boolean }>) => {
     const rows = selectProjects(db, scope);
     return archived === undefined ? rows : rows.where('archived', '=', Number(archived));
   },

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@ttpm/domain/fields';
 import type { Activity, Task } from '@ttpm/domain/tasks/schemas';
-import { compiled } from '../database/compiled';
+import { compiled, type Slots } from '../database/compiled';
 import { insertAll } from '../database/insertAll';
 import { mapPage, readPage } from '../database/paging';
 import type { ReadContext, WriteContext } from '../http/context';
@@ -10,7 +10,7 @@ import type { TaskTables } from './tables';
 type Entry = { task: Task } & Pick<Activity, 'kind'> &
   Partial<Pick<Activity, 'id' | 'text' | 'changes'>>;
 
-const insertOne = compiled((db, row: TaskTables['taskActivity']) =>
+const insertOne = compiled((db, row: Slots<TaskTables['taskActivity']>) =>
   db.insertInto('taskActivity').values(row),
 );
 

@@ -1,7 +1,7 @@
 import { can } from '@ttpm/domain/permissions';
 import { taskSchema, type Task } from '@ttpm/domain/tasks/schemas';
 import { notify } from '../bell/notify';
-import { compiled } from '../database/compiled';
+import { compiled, type Slots } from '../database/compiled';
 import { publish, type WriteContext } from '../http/context';
 import type { Audience } from '../hub/signals';
 import type { StoredTask } from './queries';
@@ -21,7 +21,7 @@ export function publishTask(context: WriteContext, before: Task | undefined, tas
 
 type TaskNotice = 'task_assigned' | 'task_deadline_moved' | 'task_commented' | 'task_finished';
 
-const findRoles = compiled((db, employeeIds: string[]) =>
+const findRoles = compiled((db, { employeeIds }: Slots<{ employeeIds: string[] }>) =>
   db
     .selectFrom('employees')
     .innerJoin('memberships', 'memberships.id', 'employees.membershipId')
@@ -39,7 +39,7 @@ export async function notifyReaders(
 ): Promise<void> {
   const others = employeeIds.flatMap((id) => (id && id !== context.actor.employeeId ? [id] : []));
   if (others.length === 0) return;
-  const people = await findRoles(context.db, others);
+  const people = await findRoles(context.db, { employeeIds: others });
   const readers = people.filter(
     ({ id, role }) => id === task.assigneeId || can(role, 'manageTasks'),
   );

@@ -4,7 +4,7 @@ import { firstDoneUrgency, urgencyDueAt } from '@ttpm/domain/tasks/listing';
 import type { Task, TaskFilter } from '@ttpm/domain/tasks/schemas';
 import { foldForSearch } from '@ttpm/domain/text';
 import { sql } from 'kysely';
-import { compiled } from '../database/compiled';
+import { compiled, type Operand, type Slots } from '../database/compiled';
 import type { Sql } from '../database/database';
 import { compiledPage, mapPage } from '../database/paging';
 import { ownEmployeeId } from '../http/actor';
@@ -39,7 +39,7 @@ const storedColumns = [
   'successorId',
 ] as const;
 
-export function selectTasks(db: Sql, workspaceId: string) {
+export function selectTasks(db: Sql, workspaceId: Operand<string>) {
   return db
     .selectFrom('tasks')
     .leftJoin('projects', 'projects.id', 'tasks.projectId')
@@ -52,7 +52,7 @@ export function toTask(row: Omit<StoredTask, 'archived'> & { archived: number })
   return { ...row, archived: row.archived === 1 };
 }
 
-const findRows = compiled((db, { workspaceId, id }: Pick<Task, 'workspaceId' | 'id'>) =>
+const findRows = compiled((db, { workspaceId, id }: Slots<Pick<Task, 'workspaceId' | 'id'>>) =>
   selectTasks(db, workspaceId).where('tasks.id', '=', id),
 );
 
@@ -86,7 +86,7 @@ interface Listing extends Omit<TaskFilter, 'search'> {
   patterns: string[];
 }
 
-function selectListed(db: Sql, listing: Listing) {
+function selectListed(db: Sql, listing: Slots<Listing>) {
   const { holderId, projectId, assigneeId, status, priority, open, overdue, unassigned } = listing;
   let rows = selectTasks(db, listing.workspaceId).where(
     'tasks.archived',

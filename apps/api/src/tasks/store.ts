@@ -3,7 +3,7 @@ import { searchedTextOf, urgencyOf } from '@ttpm/domain/tasks/listing';
 import type { Task } from '@ttpm/domain/tasks/schemas';
 import { foldForSearch } from '@ttpm/domain/text';
 import type { Updateable } from 'kysely';
-import { compiled } from '../database/compiled';
+import { compiled, type Slots } from '../database/compiled';
 import { publish, type WriteContext } from '../http/context';
 import { countTaskChange } from '../projects/counts';
 import { recordActivity } from './activity';
@@ -32,7 +32,7 @@ function changedColumns(before: StoredTask, after: StoredTask): Updateable<TaskT
 }
 
 const updateRow = compiled(
-  (db, { id, columns }: { id: string; columns: Updateable<TaskTables['tasks']> }) =>
+  (db, { id, columns }: Slots<{ id: string; columns: Updateable<TaskTables['tasks']> }>) =>
     db.updateTable('tasks').set(columns).where('id', '=', id),
 );
 

@@ -5,12 +5,7 @@ import { useApprovalsFigure, useLeaveFigure } from '@/hooks/leave/useLeave';
 import { usePayrollFigure } from '@/hooks/payroll/usePayroll';
 import { useHeadcount } from '@/hooks/people/useHeadcount';
 import { useMyTasksFigure, useProjectsFigure, useTeamTasksFigure } from '@/hooks/tasks/tileFigures';
-
-export interface TileFigure {
-  figure?: string | number;
-  /** What the figure counts, or what in it needs attention. */
-  caption?: string;
-}
+import type { TileFigure } from './TileFigure';
 
 /** The hook that gives each Home tile its live figure. */
 export const tileFigures: Partial<Record<Destination['page'], () => TileFigure>> = {

@@ -1,6 +1,6 @@
 import { isOverdue } from '@ttpm/domain/tasks/task';
 import { useTranslation } from 'react-i18next';
-import type { TileFigure } from '@/hooks/home/tileFigures';
+import type { TileFigure } from '@/hooks/home/TileFigure';
 import { useProjects } from '@/hooks/projects/useProjects';
 import { useMinute, useOwnTasks } from './useTasks';
 import { totalOf, useWorkload } from './useWorkload';

@@ -3,8 +3,6 @@ import { addMonths } from '../calendar';
 import { baseCurrency, roundMoney, sumMoney } from '../money/amounts';
 import type { CashFlowMonth, CategoryTotal, Kind } from './schemas';
 
-export const maxCashFlowMonths = 120;
-
 /** Every month from the first to the last, both included. */
 export function monthsFrom(first: string, last: string): string[] {
   const months = [];

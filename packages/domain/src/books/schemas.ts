@@ -14,8 +14,9 @@ import {
 } from '../fields';
 import { positive, readDecimal } from '../money/reading';
 import { decimalField, positiveAmount } from '../money/schemas';
-import { maxCashFlowMonths } from './cashFlow';
 import { readRate } from './rates';
+
+const maxCashFlowMonths = 120;
 
 const kind = z.enum(['income', 'expense']);
 export type Kind = z.infer<typeof kind>;

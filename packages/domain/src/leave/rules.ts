@@ -1,24 +1,16 @@
-import { daysBetween } from '../calendar';
 import { can, mayActOn, type Standing } from '../permissions';
 import { Refusal } from '../refusal';
 import type { WorkCalendar } from '../schedule/schemas';
 import { workingDates } from '../schedule/workCalendar';
 import type { LeaveBalances, LeaveRequest, LeaveType } from './schemas';
 
+export { spanProblem } from './schemas';
+
 type Span = Pick<LeaveRequest, 'startDate' | 'endDate'>;
 
 interface Member {
   role: Standing;
   employeeId: string | null;
-}
-
-const maxLeaveDays = 366;
-
-/** What is wrong with a request's dates, as a field's message. */
-export function spanProblem(startDate: string, endDate: string): string | undefined {
-  const span = daysBetween(startDate, endDate);
-  if (span < 0) return 'ends_before_start';
-  return span >= maxLeaveDays ? `range_too_long:${maxLeaveDays}` : undefined;
 }
 
 /** The working days that a request takes, of which there must be one at least. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { daysBetween } from '../calendar';
 import { date, id, pageQuery, text, version } from '../fields';
-import { spanProblem } from './rules';
 
 export const leaveType = z.enum(['vacation', 'sick', 'unpaid']);
 export type LeaveType = z.infer<typeof leaveType>;
@@ -28,6 +28,15 @@ export const leaveRequestSchema = z.object({
   version: z.number(),
 });
 export type LeaveRequest = z.infer<typeof leaveRequestSchema>;
+
+const maxLeaveDays = 366;
+
+/** What is wrong with a request's dates, as a field's message. */
+export function spanProblem(startDate: string, endDate: string): string | undefined {
+  const span = daysBetween(startDate, endDate);
+  if (span < 0) return 'ends_before_start';
+  return span >= maxLeaveDays ? `range_too_long:${maxLeaveDays}` : undefined;
+}
 
 export const leaveForm = z
   .object({ type: leaveType, startDate: date, endDate: date, reason: text(500).default('') })

@@ -1,10 +1,9 @@
 import Big from 'big.js';
 import { amountIn, roundMoney, sumMoney } from '../money/amounts';
 import { Refusal } from '../refusal';
-import type { PayrollRun, Payslip, PayslipFigures } from './schemas';
+import { daysInPayMonth, type PayrollRun, type Payslip, type PayslipFigures } from './schemas';
 
-/** A day's pay is a thirtieth of the base, however long the month. */
-export const daysInPayMonth = 30;
+export { daysInPayMonth };
 
 /** What the records say of one person's month. */
 type Records = Pick<Payslip, 'salary' | 'currency'> & { unpaid: { total: number } };

@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { id, month, pageQuery, version } from '../fields';
 import { nonNegativeAmount } from '../money/schemas';
 import { toAsciiDigits } from '../text';
-import { daysInPayMonth } from './pay';
+
+/** A day's pay is a thirtieth of the base, however long the month. */
+export const daysInPayMonth = 30;
 
 const runStatus = z.enum(['draft', 'processed']);
 

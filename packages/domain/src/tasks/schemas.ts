@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { id, instant, requiredText, text, version } from '../fields';
-import { maxTitleLength, priorities, repeats, statuses } from './task';
+
+export const statuses = ['todo', 'in_progress', 'done'] as const;
+export const priorities = ['low', 'normal', 'high'] as const;
+export const repeats = ['none', 'daily', 'weekly', 'monthly'] as const;
+
+export const maxTitleLength = 200;
 
 export const taskSchema = z.object({
   id: z.string(),

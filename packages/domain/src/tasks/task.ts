@@ -1,13 +1,9 @@
 import { Refusal } from '../refusal';
 import type { NewTask, Task, TaskChanges, TaskFields } from './schemas';
 
-export const statuses = ['todo', 'in_progress', 'done'] as const;
-export const priorities = ['low', 'normal', 'high'] as const;
-export const repeats = ['none', 'daily', 'weekly', 'monthly'] as const;
+export { maxTitleLength, priorities, repeats, statuses } from './schemas';
 
-export const maxTitleLength = 200;
-
-export type Status = (typeof statuses)[number];
+export type Status = Task['status'];
 
 /** Ticking a task that was never started passes through both steps at once. */
 export const movesFrom: Record<Status, [next: Status, ...skipping: Status[]]> = {

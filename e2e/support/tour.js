@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { expect } from '@playwright/test';
 
 /** Signs a role of the demo in. The theme follows the browser's, so a test can change it in place. */
@@ -37,46 +38,20 @@ async function settle(page) {
   await expect.poll(isStill, { intervals: [150], timeout: 20_000 }).toBe(true);
 }
 
-/** Every page of a company, each with the buttons that open its main sheets. */
+/**
+ * Every page of a company. Each file in stops/ lists one area's pages as [path, ...the buttons that
+ * open its main sheets], and may ask `first(list)` for a record to open.
+ */
 async function stopsOf({ as, orgId }) {
-  const first = async (path) => (await as.owner.list(path))[0];
-  const task = await first(`/tasks?workspaceId=${orgId}`);
-  const project = await first(`/projects?orgId=${orgId}`);
-  const invoice = await first(`/invoices?orgId=${orgId}`);
-  const { employeeId, date } = await first(`/attendance?orgId=${orgId}`);
-  return [
-    ['', 'Menu'],
-    ['bell'],
-    ['my-tasks'],
-    ['team-tasks', 'New task'],
-    [`tasks/${task.id}`],
-    ['projects', 'New project'],
-    [`projects/${project.id}`],
-    ['workload'],
-    ['attendance'],
-    [`attendance/day/${date}`],
-    ['team-attendance'],
-    ['team-attendance/attention'],
-    ['team-attendance/timesheet'],
-    ['team-attendance/shifts', 'Add shift'],
-    ['team-attendance/holidays', 'Add holiday'],
-    [`team-attendance/${employeeId}`],
-    [`team-attendance/${employeeId}/${date}`, 'Correct this day'],
-    ['leave', 'Request leave'],
-    ['leave-approvals'],
-    ['directory'],
-    [`directory/${employeeId}`, 'Edit'],
-    ['payroll'],
-    ['payslips'],
-    ['transactions', 'Add'],
-    ['categories'],
-    ['invoices', 'Add'],
-    [`invoices/${invoice.id}`],
-    ['cash-flow'],
-    ['profile', 'Edit'],
-    ['settings', 'Edit organization'],
-    ['settings/members', 'Invite'],
-  ];
+  const first = async (list) =>
+    (await as.owner.list(`${list}?orgId=${orgId}&workspaceId=${orgId}`))[0];
+  const folder = new URL('stops/', import.meta.url);
+  const all = [];
+  for (const file of readdirSync(folder)) {
+    const { stops } = await import(new URL(file, folder).href);
+    all.push(...(await stops(first)));
+  }
+  return all;
 }
 
 /** Calls `visit(name)` on every screen and main sheet, as the owner, who may open them all. */

@@ -1,0 +1,10 @@
+export async function stops(first) {
+  const invoice = await first('/invoices');
+  return [
+    ['transactions', 'Add'],
+    ['categories'],
+    ['invoices', 'Add'],
+    [`invoices/${invoice.id}`],
+    ['cash-flow'],
+  ];
+}

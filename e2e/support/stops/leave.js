@@ -1,0 +1,1 @@
+export const stops = () => [['leave', 'Request leave'], ['leave-approvals']];

@@ -1,0 +1,4 @@
+export const stops = () => [
+  ['team-attendance/shifts', 'Add shift'],
+  ['team-attendance/holidays', 'Add holiday'],
+];

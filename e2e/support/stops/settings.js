@@ -1,0 +1,4 @@
+export const stops = () => [
+  ['settings', 'Edit organization'],
+  ['settings/members', 'Invite'],
+];

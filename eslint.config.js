@@ -3,10 +3,16 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const forbidImports = (files, group, message) => ({
+const testSupport = {
+  group: ['**/testing/**', '**/e2e/**'],
+  message: 'Only tests may import test support.',
+};
+
+/** Keeps test support, and any `patterns`, out of these source files. The last match for a file wins. */
+const forbidImports = (files, ...patterns) => ({
   files,
-  ignores: ['**/*.test.*'],
-  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+  ignores: ['**/*.test.*', '**/testing/**'],
+  rules: { 'no-restricted-imports': ['error', { patterns: [testSupport, ...patterns] }] },
 });
 
 /** The app's layers, outermost first. Each imports only from itself and those after it. */
@@ -43,16 +49,20 @@ export default typescript.config(
     files: ['apps/mobile/**/*.test.*', 'apps/mobile/testing/**'],
     languageOptions: { globals: globals.jest },
   },
-  forbidImports(
-    ['packages/domain/**'],
-    ['node:*', 'react*', 'expo*', 'kysely', 'fastify', '@ttpm/*'],
-    'The domain is pure: no I/O and no platform code.',
-  ),
+  forbidImports(['apps/**', 'scripts/serviceWorker/**']),
+  forbidImports(['packages/domain/**'], {
+    group: ['node:*', 'react*', 'expo*', 'kysely', 'fastify', '@ttpm/*'],
+    message: 'The domain is pure: no I/O and no platform code.',
+  }),
   ...layers.slice(1).map((layer, index) =>
     forbidImports(
       layer.map((folder) => `apps/mobile/${folder}/**`),
-      layers.slice(0, index + 1).flatMap((outer) => outer.map((folder) => `@/${folder}/*`)),
-      'Imports run one way: routes, components, hooks, services, domain.',
+      {
+        group: layers
+          .slice(0, index + 1)
+          .flatMap((outer) => outer.map((folder) => `@/${folder}/*`)),
+        message: 'Imports run one way: routes, components, hooks, services, domain.',
+      },
     ),
   ),
 );

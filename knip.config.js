@@ -4,7 +4,7 @@ export default {
   ignoreBinaries: ['prlimit'],
   workspaces: {
     '.': {
-      entry: ['scripts/*.js', 'bench/*.js', 'e2e/support/stops/*.js'],
+      entry: ['scripts/*.js', 'scripts/serviceWorker/*.ts', 'bench/*.js', 'e2e/support/stops/*.js'],
       ignoreDependencies: [
         // The server's bundle leaves this native module out, so the package has to install it.
         'better-sqlite3',
@@ -20,7 +20,7 @@ export default {
         'src/main.ts',
         'src/**/*.typetest.ts',
         'testing/everyRoute/areas/*.js',
-        'demo/page/page.js',
+        'demo/page/page.ts',
       ],
     },
     // Metro picks a twin by its platform's name.

@@ -5,7 +5,6 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzipSync } from 'node:zlib';
 import { bundleServer } from './lib/bundle.js';
 import { expoEnv, install, root, run, whenStale } from './lib/prepare.js';
-import { writeServiceWorker } from './lib/writeServiceWorker.js';
 
 const shared = ['package-lock.json', 'packages/domain/src', 'scripts/build.js'];
 
@@ -38,6 +37,8 @@ async function buildWeb() {
     ),
   );
   await Promise.all(files.map((file) => compress(join(output, file))));
+  // Imported late, since it needs the packages that `install` brings.
+  const { writeServiceWorker } = await import('./lib/writeServiceWorker.js');
   writeServiceWorker(output);
 }
 
@@ -58,7 +59,7 @@ if (!process.argv.includes('--server-only'))
       sources: [
         ...shared,
         'apps/mobile',
-        'scripts/lib/serviceWorker.js',
+        'scripts/serviceWorker/serviceWorker.ts',
         'scripts/lib/writeServiceWorker.js',
       ],
     },

@@ -2,7 +2,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
-import { startDemo } from '../apps/api/demo/demo.js';
+import { startDemo } from '../apps/api/demo/demo.ts';
 import { enterDemo, moveTo } from '../e2e/support/tour.js';
 import { chromiumPath } from './lib/chromium.js';
 import { root } from './lib/prepare.js';

@@ -6,7 +6,7 @@ export const test = base.extend({
   demo: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      const { startDemo } = await tsImport('../../apps/api/demo/demo.js', import.meta.url);
+      const { startDemo } = await tsImport('../../apps/api/demo/demo.ts', import.meta.url);
       const demo = await startDemo();
       await use(demo);
       await demo.close();

@@ -1,6 +1,8 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { freePort } from '../../../scripts/lib/ports.js';
 import { apiClient } from '../testing/client';
 import { onPostgres } from '../testing/database';
+import { waitFor } from '../testing/process';
 import { startDemo } from './demo';
 
 describe.skipIf(onPostgres)('the demo', { timeout: 180_000 }, () => {
@@ -36,5 +38,15 @@ describe.skipIf(onPostgres)('the demo', { timeout: 180_000 }, () => {
     const cookie = signedIn.headers.get('set-cookie').split(';')[0];
     expect((await browser.post('/auth/refresh', {}, { cookie })).user.email).toBe('hr@example.com');
     expect((await browser.send('POST', '/demo/sign-in/constructor')).status).toBe(404);
+  });
+
+  test('a visitor who arrives while it is filling waits, and is then served', async () => {
+    const port = await freePort();
+    const starting = startDemo({ port });
+    onTestFinished(async () => (await starting).close());
+    const ask = () => fetch(`http://127.0.0.1:${port}/demo/state`).catch(() => undefined);
+    const reply = await waitFor('the demo to listen', ask);
+    expect(reply.status).toBe(200);
+    expect((await reply.json()).people).toHaveLength(7);
   });
 });

@@ -1,5 +1,5 @@
 // Runs the invented company for Jest, whose own process pretends to be a phone. Ends with its parent.
-import { startDemo } from '../../api/demo/demo.js';
+import { startDemo } from '../../api/demo/demo.ts';
 
 const demo = await startDemo();
 const { orgId, as } = demo;

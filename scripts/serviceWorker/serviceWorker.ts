@@ -1,5 +1,7 @@
-// Runs in the browser. The build puts `release` in front: { name, files, page }.
-/* global release */
+// Keeps the web app available offline. Runs in the browser.
+declare const self: ServiceWorkerGlobalScope;
+/** The build puts this in front. */
+declare const release: { name: string; files: string[]; page: string };
 
 const cachePrefix = 'app-';
 const ownCache = cachePrefix + release.name;
@@ -8,7 +10,7 @@ const appPage = /^\/(w\/|invite\/|sign-in$|choose$|$)/;
 const patienceMs = 3000;
 
 /** A file's name holds a hash of its content, so one that any release has kept is never fetched again. */
-async function keep(cache, file) {
+async function keep(cache: Cache, file: string) {
   const kept = await caches.match(file, { ignoreVary: true });
   await (kept ? cache.put(file, kept) : cache.add(file));
 }
@@ -26,7 +28,8 @@ async function keepRelease() {
 async function pageHeaders() {
   const reply = await fetch('/', { method: 'HEAD', cache: 'no-store' });
   if (!reply.ok) throw new Error('The server is not serving the app.');
-  const isAboutBody = ([name]) => ['content-length', 'content-encoding', 'etag'].includes(name);
+  const isAboutBody = ([name]: [string, string]) =>
+    ['content-length', 'content-encoding', 'etag'].includes(name);
   return [...reply.headers].filter((header) => !isAboutBody(header));
 }
 
@@ -35,7 +38,7 @@ async function dropOldReleases() {
   const others = (await caches.keys()).filter(
     (name) => name.startsWith(cachePrefix) && name !== ownCache,
   );
-  const complete = [];
+  const complete: string[] = [];
   for (const cacheName of others) {
     if (await caches.match('/', { cacheName })) complete.push(cacheName);
   }
@@ -45,17 +48,17 @@ async function dropOldReleases() {
 }
 
 /** The server comes first, so that a new release shows at the next load. */
-async function openPage(request) {
+async function openPage(request: Request) {
   const fetching = fetch(request);
   const reply = await Promise.race([
     fetching.catch(() => undefined),
-    new Promise((resolve) => setTimeout(resolve, patienceMs)),
+    new Promise<undefined>((resolve) => setTimeout(resolve, patienceMs)),
   ]);
   if (reply && reply.status < 500) return reply;
   return (await caches.match('/', { cacheName: ownCache })) ?? fetching;
 }
 
-const openFile = async (request) =>
+const openFile = async (request: Request) =>
   (await caches.match(request.url, { ignoreVary: true, ignoreSearch: true })) ?? fetch(request);
 
 self.addEventListener('install', (event) => event.waitUntil(keepRelease()));

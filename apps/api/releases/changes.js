@@ -6,6 +6,8 @@ export const replacedTables = [
   'secrets',
   'signInCodes',
   'passkeyChallenges',
+  // A backup falls due at once.
+  'jobs',
 ];
 
 /**

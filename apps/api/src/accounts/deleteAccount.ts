@@ -1,6 +1,7 @@
 import type { Deleted } from '@ttpm/domain/fields';
 import type { Membership } from '@ttpm/domain/organizations/schemas';
 import { Refusal } from '@ttpm/domain/refusal';
+import { eraseFromFiles } from '../backups/erasure';
 import type { WriteContext } from '../http/context';
 import { endMembership } from '../organizations/memberChanges';
 import { inEachOrganization } from '../organizations/ownMemberships';
@@ -39,5 +40,6 @@ export async function deleteAccount(context: WriteContext): Promise<Deleted> {
   await db.deleteFrom('workspaces').where('id', '=', id).execute();
   // Passkeys, the photo and stored replies go with the user.
   await db.deleteFrom('users').where('id', '=', id).execute();
+  await eraseFromFiles(context);
   return { id, deleted: true };
 }

@@ -1,30 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { dayMs } from '@ttpm/domain/calendar';
 import { expect, test } from 'vitest';
+import { addUser, onDay, openEmpty, openInUse, readBackedUp } from '../../testing/backups';
 import { onPostgres } from '../../testing/database';
 import { makeWorld } from '../../testing/everyRoute/world';
-import { makeInstallation } from '../../testing/installation';
 import { startServer } from '../../testing/server';
 import { readTables } from '../../testing/tables';
-import { ensureUser } from '../accounts/users';
 import { appliedMigrations, applyMigrations } from '../database/migrate';
 import { runDueJobs } from '../jobs/schedule';
 import { prepareServices } from '../services';
 import { backUp } from './folder';
 import { restore } from './restore';
-
-const openEmpty = async (options?) => (await makeInstallation(options)).open();
-
-const addUser = (db) => ensureUser(db, `${randomUUID()}@example.com`, new Date().toISOString());
-
-async function openInUse(options?) {
-  const services = await prepareServices(await openEmpty(options));
-  await services.database.write(addUser);
-  return services;
-}
 
 test('every table is the same after a trip to SQLite and back', async () => {
   const source = await openEmpty();
@@ -32,10 +20,8 @@ test('every table is the same after a trip to SQLite and back', async () => {
   const { members, ids } = await makeWorld(server);
   const roster = { orgId: ids.org, employeeIds: [ids.employee], shiftId: ids.shift };
   await members.owner.post('/roster', roster, { 'idempotency-key': 'kept' });
-  await server.nobody.post('/auth/otp/request', { email: 'waiting@example.com' });
-  await server.nobody.post('/auth/passkey/assert/options');
   await runDueJobs(server.services, [{ name: 'idle', everyMs: dayMs, run: async () => undefined }]);
-  const before = await readTables(source.database);
+  const before = await readBackedUp(source.database);
   const empty = Object.keys(before).filter((table) => before[table].length === 0);
   expect(empty, 'tables that the trip would not try').toEqual([]);
 
@@ -43,14 +29,14 @@ test('every table is the same after a trip to SQLite and back', async () => {
   for (const postgres of [false, onPostgres]) {
     const to = await openEmpty({ postgres });
     await restore(to, await backUp(from, 'manual'));
-    expect(await readTables(to.database)).toEqual(before);
+    expect(await readBackedUp(to.database)).toEqual(before);
     from = to;
   }
   // Foreign keys are in force again: a workspace still takes its records with it.
   await from.database.db.deleteFrom('workspaces').execute();
-  expect((await readTables(from.database)).payslips).toEqual([]);
+  expect((await readBackedUp(from.database)).payslips).toEqual([]);
   await restore(source, await backUp(source, 'manual'), { force: true });
-  expect(await readTables(source.database)).toEqual(before);
+  expect(await readBackedUp(source.database)).toEqual(before);
 });
 
 test('a backup taken during writes holds each of them whole or not at all', async () => {
@@ -66,7 +52,7 @@ test('a backup taken during writes holds each of them whole or not at all', asyn
 
   const target = await openEmpty();
   await restore(target, file);
-  const { users, workspaces } = await readTables(target.database);
+  const { users, workspaces } = await readBackedUp(target.database);
   expect(users.length).toBeGreaterThan(250);
   expect(workspaces).toHaveLength(users.length);
 });
@@ -74,14 +60,14 @@ test('a backup taken during writes holds each of them whole or not at all', asyn
 test('replaces data only when forced, and keeps a backup of what it replaced', async () => {
   const [source, target] = [await openInUse(), await openInUse()];
   const file = await backUp(source, 'manual');
-  const before = await readTables(target.database);
+  const before = await readBackedUp(target.database);
   await expect(restore(target, file)).rejects.toThrow('--force');
-  expect(await readTables(target.database)).toEqual(before);
+  expect(await readBackedUp(target.database)).toEqual(before);
 
   const { replacedCopy } = await restore(target, file, { force: true });
-  expect(await readTables(target.database)).toEqual(await readTables(source.database));
+  expect(await readBackedUp(target.database)).toEqual(await readBackedUp(source.database));
   await restore(target, replacedCopy, { force: true });
-  expect(await readTables(target.database)).toEqual(before);
+  expect(await readBackedUp(target.database)).toEqual(before);
 });
 
 test('refuses a damaged file whole', async () => {
@@ -157,12 +143,22 @@ test('refuses a database or a backup from a newer release, and changes nothing',
 
 test('keeps the newest daily backups, and every other file', async () => {
   const services = await openInUse({ BACKUPS_KEPT: '2' });
-  const onDay = (day) => ({ ...services, clock: () => Date.UTC(2027, 2, 0) + day * dayMs });
-  await backUp(onDay(1), 'manual');
-  for (const day of [2, 3, 4, 5]) await backUp(onDay(day), 'daily');
+  await backUp(onDay(services, 1), 'manual');
+  for (const day of [2, 3, 4, 5]) await backUp(onDay(services, day), 'daily');
   expect(readdirSync(services.settings.backupDir).sort()).toEqual([
     'backup-20270301T000000000Z-manual.jsonl.gz',
     'backup-20270304T000000000Z-daily.jsonl.gz',
     'backup-20270305T000000000Z-daily.jsonl.gz',
   ]);
+});
+
+test.each([
+  ['ahead', 365],
+  ['behind', -365],
+])('a backup made with the clock a year %s does not crowd out later ones', async (_way, jump) => {
+  const services = await openInUse({ BACKUPS_KEPT: '1' });
+  for (const day of [1, jump, 2]) {
+    const file = await backUp(onDay(services, day), 'daily');
+    expect(readdirSync(services.settings.backupDir)).toEqual([basename(file)]);
+  }
 });

@@ -3,6 +3,7 @@ import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
+import { generateIdentity, identityToRecipient } from 'age-encryption';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { version } from '../../../../package.json';
 import { freePort } from '../../../../scripts/lib/ports';
@@ -25,11 +26,43 @@ test('backs up while serving, and restores once the server has stopped', async (
   expect(await server.stop()).toBe(0);
   expect((await site.run(['restore', file, '--force'])).status).toBe(0);
 
-  expect((await (await site.start()).as(person).get('/account')).name).toBe('Before');
+  const restored = await site.start();
+  expect((await restored.as(person).send('GET', '/account')).status).toBe(401);
+  expect((await restored.signIn(person.email)).user.name).toBe('Before');
   const { dataDir } = site.settings;
   for (const name of ['', ...readdirSync(dataDir, { recursive: true })]) {
     expect(statSync(join(dataDir, name)).mode & 0o077, name).toBe(0);
   }
+});
+
+test.skipIf(onPostgres)('refuses a second server on its folder, until the first dies', async () => {
+  const site = await makeInstallation();
+  const first = await site.start();
+  expect(await site.run([], { PORT: '0' })).toEqual({
+    status: 1,
+    output: expect.stringMatching(/^Another server is using .*DATA_DIR.*\n$/),
+  });
+  await first.nobody.get('/health');
+
+  await first.stop('SIGKILL');
+  const starts = await Promise.allSettled([site.start(), site.start()]);
+  expect(starts.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+});
+
+test('encrypts to a public key, and restores with the secret one', async () => {
+  const secretKey = await generateIdentity();
+  const site = await makeInstallation({ BACKUP_PUBLIC_KEYS: await identityToRecipient(secretKey) });
+  const server = await site.start();
+  const person = await server.signIn();
+  const [file, keyFile] = [join(site.folder, 'copy.age'), join(site.folder, 'key.txt')];
+  expect(await site.run(['backup', file])).toEqual({ status: 0, output: `${file}\n` });
+  writeFileSync(keyFile, `# created: today\r\n${secretKey}\r\n`);
+
+  const other = await makeInstallation();
+  expect((await other.run(['restore', file])).output).toContain('--key');
+  expect((await other.run(['restore', file, '--key', file])).output).toContain('AGE-SECRET-KEY');
+  expect((await other.run(['restore', file, '--key', keyFile])).status).toBe(0);
+  expect((await (await other.start()).signIn(person.email)).user.id).toBe(person.user.id);
 });
 
 test('finishes a request in flight when told to stop', async () => {
@@ -82,6 +115,7 @@ describe.skipIf(onPostgres)('on any database', () => {
     for (const [name, value] of Object.entries({
       DATA_DIR: file,
       BACKUP_DIR: file,
+      BACKUP_PUBLIC_KEYS: `age1${'q'.repeat(58)}`,
       DATABASE_URL,
     })) {
       const { status, output } = await run([], { [name]: value, PORT: '0' });

@@ -2,8 +2,11 @@ export const help = `Usage: team-task-payroll-manager [command]
 
 Commands:
   serve                    Serve the API and the web app (the default)
-  backup [file]            Write a backup, to the file or into BACKUP_DIR; safe while serving
-  restore <file> [--force] Load a backup; --force replaces data that is already there
+  backup [file]            Write a backup, into BACKUP_DIR or whole into one file; safe while serving
+  restore <file>           Load a backup, with the server stopped
+    --force                Replace data that is already there
+    --key <file>           Decrypt with the age secret key in this file
+    --skip-lost-photos     Go on without photos that are missing or damaged
 
 Options:
   -h, --help               Show this text
@@ -17,6 +20,7 @@ Settings, as environment variables:
   SMTP_URL, MAIL_FROM      Outgoing mail; without it, sign-in codes are printed here
   BACKUP_DIR               The folder of the backups (DATA_DIR/backups)
   BACKUPS_KEPT             How many daily backups to keep (30)
+  BACKUP_PUBLIC_KEYS       The age public keys to encrypt backups to
   TRUST_PROXY              The proxies whose X-Forwarded-For is believed, as addresses or ranges
   RATE_LIMIT               Calls a minute for one user, or one address before sign-in (3000)
   CORS_ORIGINS             Other web origins that may call the API

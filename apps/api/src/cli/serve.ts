@@ -1,4 +1,5 @@
 import { accessSync, constants } from 'node:fs';
+import { checkPublicKeys } from '../backups/encryption';
 import { makePrivateFolder, type Database } from '../database/database';
 import { buildServer } from '../http/server';
 import { jobs } from '../jobs/jobs';
@@ -21,6 +22,7 @@ async function checkBackupFolder(folder: string) {
 export async function serve(settings: Settings, database: Database, webRoot?: string) {
   keepHeapSmall();
   await checkBackupFolder(settings.backupDir).catch(blameSetting('BACKUP_DIR'));
+  await checkPublicKeys(settings.backupPublicKeys).catch(blameSetting('BACKUP_PUBLIC_KEYS'));
   const mailer = await createMailer(settings);
   const services = await prepareServices({ settings, database, mailer, clock: Date.now });
   const app = await buildServer(services, { webRoot });

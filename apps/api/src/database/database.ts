@@ -10,7 +10,7 @@ export type Sql = Kysely<Tables>;
 /** Work inside one transaction. What it adds to `signals` is published once that has committed. */
 export type Write<Result> = (db: Sql, signals: Signal[]) => Promise<Result>;
 
-export type Row = Record<string, string | number | null>;
+export type Row = Record<string, string | number | Buffer | null>;
 
 /** The database as it stood at one moment, however long the reading takes. */
 export interface Snapshot {
@@ -29,10 +29,17 @@ export interface Database {
   listen(listener: (signals: Signal[]) => void): void;
   /** Holds up no write. */
   snapshot<Result>(read: (snapshot: Snapshot) => Promise<Result>): Promise<Result>;
+  /** A write too large to keep in memory, by the only process that has the database open. */
+  bulkWrite<Result>(work: Write<Result>): Promise<Result>;
   /** Inside a write, removes every table. */
   dropTables(db: Sql): Promise<void>;
   /** Inside a write, checks foreign keys after the work, so that rows may come in any order. */
   deferReferences(db: Sql, work: () => Promise<void>): Promise<void>;
+  /**
+   * Clears what deleted rows left in the database's files, while other writes wait. Resolves to
+   * false if some may remain: a backup is still reading them, or `quick` ruled out a long wait.
+   */
+  eraseDeleted(effort: 'quick' | 'thorough'): Promise<boolean>;
   isOpenElsewhere(): Promise<boolean>;
   close(): Promise<void>;
 }

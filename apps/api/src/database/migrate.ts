@@ -1,4 +1,5 @@
 import type { Migration } from 'kysely';
+import type { BackupRules } from './backupRules';
 import { listTables } from './catalog';
 import { primary } from './columns';
 import type { Database, Sql } from './database';
@@ -24,7 +25,7 @@ import * as kiosks from './migrations/0019-kiosks';
 import * as monthEnd from './migrations/0020-books';
 
 /** Applied in this order. A released migration never changes. */
-const migrations: Record<string, Migration> = {
+const migrations: Record<string, Migration & { inBackups?: BackupRules }> = {
   '0001-accounts': accounts,
   '0002-organizations': organizations,
   '0003-tasks': tasks,
@@ -46,6 +47,15 @@ const migrations: Record<string, Migration> = {
   '0019-kiosks': kiosks,
   '0020-books': monthEnd,
 };
+
+/** Secrets are left out of an older release's data too, whichever migration names them. */
+export const leftOutOfBackups = new Set(
+  Object.values(migrations).flatMap(({ inBackups }) => inBackups?.leftOut ?? []),
+);
+
+/** Follows the data's own migrations, so that its release can read the backup made before an upgrade. */
+export const keptOnceInBackups = (applied: string[]) =>
+  new Set(applied.flatMap((name) => migrations[name]?.inBackups?.keptOnce ?? []));
 
 /** Lists the migrations that a database has had. */
 export const migrationsTable = 'migrations';

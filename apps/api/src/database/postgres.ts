@@ -90,21 +90,26 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     for (const listener of listeners) listener(signals);
   });
 
+  const write: Database['write'] = (work) =>
+    db.transaction().execute(async (transaction) => {
+      const signals: Signal[] = [];
+      const result = await work(transaction, signals);
+      if (signals.length > 0) await notify(transaction, signals);
+      return result;
+    });
+
   return {
     db,
-    write: (work) =>
-      db.transaction().execute(async (transaction) => {
-        const signals: Signal[] = [];
-        const result = await work(transaction, signals);
-        if (signals.length > 0) await notify(transaction, signals);
-        return result;
-      }),
+    write,
+    bulkWrite: write,
     lock: async (held, name) => {
       await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(held);
     },
     snapshot: snapshotsOf(db),
     dropTables,
     deferReferences,
+    // PostgreSQL's files are out of a client's reach. Its own vacuum reuses the space.
+    eraseDeleted: async () => true,
     isOpenElsewhere: async () => {
       const { rows } = await sql`
         select 1 from pg_stat_activity

@@ -3,6 +3,7 @@ import { Kysely, SqliteDialect } from 'kysely';
 import type { Signal } from '../hub/signals';
 import type { Database, Sql, Write } from './database';
 import { backupParts } from './sqliteBackups';
+import { eraseDeleted } from './sqliteErasure';
 import { statementCache } from './sqliteStatements';
 import type { Tables } from './tables';
 
@@ -22,6 +23,7 @@ export function openSqlite(file: string): Database {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  connection.pragma('secure_delete = ON');
   // Otherwise each savepoint copies the pages that it changes to a temporary file.
   connection.pragma('temp_store = MEMORY');
   // A longer log copies a page that changes again and again into the database less often.
@@ -33,6 +35,8 @@ export function openSqlite(file: string): Database {
   });
   const listeners: ((signals: Signal[]) => void)[] = [];
   const waiting: WaitingWrite[] = [];
+  /** Set while another connection has the turn to write. It never rejects. */
+  let pause: Promise<unknown> | undefined;
 
   async function runInSavepoint(held: Sql, write: WaitingWrite, committed: Signal[]) {
     const signals: Signal[] = [];
@@ -77,23 +81,37 @@ export function openSqlite(file: string): Database {
   }
 
   function commitWaiting() {
+    if (pause) return void pause.then(commitWaiting);
     const writes = waiting.splice(0, maxWritesPerCommit);
     if (waiting.length > 0) setImmediate(commitWaiting);
     // Holding the connection keeps reads from seeing what is not yet committed.
     void db.connection().execute((held) => commitTogether(held, writes));
   }
 
+  const write = <Result>(work: Write<Result>) =>
+    new Promise<Result>((resolve, fail) => {
+      const run: WaitingWrite['run'] = async (held, signals) => {
+        const result = await work(held, signals);
+        return () => resolve(result);
+      };
+      if (waiting.push({ run, fail }) === 1) setImmediate(commitWaiting);
+    });
+
+  /** Reads go on meanwhile. Writes wait in the queue, since waiting for SQLite's lock would block. */
+  async function whileWritesWait<Result>(work: () => Promise<Result>): Promise<Result> {
+    while (pause) await pause;
+    const commitInHand = db.connection().execute(async () => undefined);
+    const result = commitInHand.then(work);
+    pause = Promise.allSettled([result]).then(() => (pause = undefined));
+    return result;
+  }
+
   return {
-    ...backupParts(connection),
+    ...backupParts(connection, write),
     db,
-    write: <Result>(work: Write<Result>) =>
-      new Promise<Result>((resolve, fail) => {
-        const run: WaitingWrite['run'] = async (held, signals) => {
-          const result = await work(held, signals);
-          return () => resolve(result);
-        };
-        if (waiting.push({ run, fail }) === 1) setImmediate(commitWaiting);
-      }),
+    write,
+    eraseDeleted: async (effort) =>
+      connection.memory || whileWritesWait(() => eraseDeleted(connection.name, effort)),
     // Writes already run one at a time.
     lock: async () => undefined,
     listen: (listener) => void listeners.push(listener),

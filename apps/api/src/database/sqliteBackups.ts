@@ -6,10 +6,20 @@ import type { Tables } from './tables';
 
 type BackupParts = Pick<
   Database,
-  'snapshot' | 'dropTables' | 'deferReferences' | 'isOpenElsewhere'
+  'snapshot' | 'bulkWrite' | 'dropTables' | 'deferReferences' | 'isOpenElsewhere'
 >;
 
-export function backupParts(connection: Sqlite.Database): BackupParts {
+const bulkSettings = {
+  // The pages that a savepoint changes would otherwise be copied into memory.
+  temp_store: 'FILE',
+  // Finding a page in the write-ahead log takes longer the more it holds.
+  journal_mode: 'DELETE',
+  cache_size: -64_000,
+};
+
+const quoted = (name: string) => `"${name.replaceAll('"', '""')}"`;
+
+export function backupParts(connection: Sqlite.Database, write: Database['write']): BackupParts {
   /** Lasts until the transaction ends, whose commit then fails if a reference is broken. */
   const deferChecks = () => connection.pragma('defer_foreign_keys = ON');
 
@@ -34,6 +44,20 @@ export function backupParts(connection: Sqlite.Database): BackupParts {
       }
     },
 
+    async bulkWrite(work) {
+      const usual = Object.keys(bulkSettings).map(
+        (name) => `${name} = ${connection.pragma(name, { simple: true })}`,
+      );
+      for (const [name, value] of Object.entries(bulkSettings)) {
+        connection.pragma(`${name} = ${value}`);
+      }
+      try {
+        return await write(work);
+      } finally {
+        for (const setting of usual) connection.pragma(setting);
+      }
+    },
+
     async dropTables(db) {
       deferChecks();
       const left = new Set((await listTables(db)).map(({ name }) => name));
@@ -52,9 +76,25 @@ export function backupParts(connection: Sqlite.Database): BackupParts {
       for (const table of left) await drop(table);
     },
 
-    deferReferences(_db, work) {
+    // Each new row is searched for among those that refer to its table. Without an index on every
+    // reference, which older releases lack, the time grows with the square of the data.
+    async deferReferences(_db, work) {
       deferChecks();
-      return work();
+      const unindexed = connection
+        .prepare<[], { owner: string; column: string }>(
+          `select own.name as owner, reference."from" as column
+           from sqlite_schema own, pragma_foreign_key_list(own.name) reference
+           where own.type = 'table' and not exists (
+             select 1 from pragma_index_list(own.name) list, pragma_index_info(list.name) part
+             where part.seqno = 0 and part.name = reference."from"
+           )`,
+        )
+        .all();
+      for (const [number, { owner, column }] of unindexed.entries()) {
+        connection.exec(`create index loading${number} on ${quoted(owner)} (${quoted(column)})`);
+      }
+      await work();
+      for (const number of unindexed.keys()) connection.exec(`drop index loading${number}`);
     },
 
     // The exclusive lock is refused while any other connection has the file open.

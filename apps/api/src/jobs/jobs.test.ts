@@ -1,9 +1,10 @@
 import { dayMs, hourMs, minuteMs } from '@ttpm/domain/calendar';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { waitFor } from '../../testing/process';
 import { startServer } from '../../testing/server';
 import { readTables } from '../../testing/tables';
 import { jobs } from './jobs';
-import { runDueJobs } from './schedule';
+import { runDueJobs, startJobs } from './schedule';
 
 const server = await startServer();
 const start = Date.UTC(2027, 2, 1);
@@ -29,6 +30,56 @@ test('a job that fails is reported, and tried again after a quarter of an hour',
   expect(log.mock.calls).toEqual([[expect.stringMatching(/shaky.*no room/)]]);
 });
 
+test('every job has a name of its own', () => {
+  expect(new Set(jobs.map(({ name }) => name)).size).toBe(jobs.length);
+});
+
+test('a job of every minute that fails is tried again a minute later', async () => {
+  vi.spyOn(console, 'error').mockReturnValue();
+  const job = { name: 'brisk', everyMs: minuteMs, run: vi.fn().mockRejectedValueOnce('away') };
+  for (const minutes of [0, 1]) await runAt(minutes * minuteMs, [job]);
+  expect(job.run).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  ['a year ahead', 365 * dayMs],
+  ['back in 1970', -start],
+])('one look with the clock %s does not stop a job', async (name, wrongOffset) => {
+  const job = { name, everyMs: dayMs, run: vi.fn() };
+  await runAt(0, [job]);
+  await runAt(wrongOffset, [job]);
+  job.run.mockClear();
+  for (const offset of [hourMs, 2 * hourMs, hourMs + dayMs]) await runAt(offset, [job]);
+  expect(job.run).toHaveBeenCalledTimes(2);
+});
+
+test('a long job delays no other, and no second process starts it again', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  let finish;
+  const long = { name: 'long', everyMs: dayMs, run: vi.fn(() => new Promise((r) => (finish = r))) };
+  const short = { name: 'short', everyMs: minuteMs, run: vi.fn() };
+  const isDueAt = async (name, minutes) => {
+    const { db } = server.services.database;
+    const row = await db.selectFrom('jobs').selectAll().where('name', '=', name).executeTakeFirst();
+    return row && Date.parse(row.dueAt) === start + minutes * minuteMs;
+  };
+
+  server.setTime(start);
+  const stop = startJobs(server.services, [long, short]);
+  for (const minutes of [0, 10, 20]) {
+    server.setTime(start + minutes * minuteMs);
+    await waitFor('both jobs', async () => {
+      vi.advanceTimersToNextTimer();
+      return (await isDueAt('short', minutes + 1)) && isDueAt('long', minutes + 15);
+    });
+    await runDueJobs(server.services, [long]);
+  }
+  finish();
+  await stop();
+  expect([long.run.mock.calls.length, short.run.mock.calls.length]).toEqual([1, 3]);
+});
+
 test('prunes old codes, sessions and replies, and a late replay still changes nothing', async () => {
   server.setTime(start);
   const person = await server.signIn();
@@ -39,7 +90,10 @@ test('prunes old codes, sessions and replies, and a late replay still changes no
 
   server.setTime(start + 91 * dayMs);
   const returned = await server.signIn(person.email);
-  await runAt(91 * dayMs, jobs.slice(0, 1));
+  await runAt(
+    91 * dayMs,
+    jobs.filter(({ name }) => name.endsWith('pruning')),
+  );
   const { signInCodes, sessions, storedReplies } = await readTables(server.services.database);
   expect([signInCodes.length, sessions.length]).toEqual([0, 1]);
   expect(storedReplies).toEqual([expect.stringContaining('"body":null')]);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { toAsciiDigits } from './text';
+import { isCurrency } from './currencies';
+import { showsNothing, toAsciiDigits } from './text';
 import { isTimeZone } from './zones';
 
 // The building blocks of every schema. A check's message is a code, such as `too_long:200`, which
@@ -22,13 +23,17 @@ z.config({
 export const id = z.uuid().toLowerCase();
 export const version = z.int32().min(1);
 
-/** Free text, which may be empty. PostgreSQL stores neither NUL nor half a surrogate pair. */
+/**
+ * Free text, which may be empty, and counts as empty when none of it can be seen. PostgreSQL stores
+ * neither NUL nor half a surrogate pair.
+ */
 export const text = (max: number) =>
   z
     .string()
     .trim()
     .max(max)
-    .refine((value) => !value.includes('\0') && !/\p{Cs}/u.test(value), 'bad_character');
+    .refine((value) => !value.includes('\0') && !/\p{Cs}/u.test(value), 'bad_character')
+    .overwrite((value) => (showsNothing(value) ? '' : value));
 
 export const requiredText = (max: number) => text(max).min(1);
 
@@ -38,7 +43,7 @@ export const email = z
   .overwrite((typed) => toAsciiDigits(typed).trim().toLowerCase())
   .regex(z.regexes.email, 'not_an_email');
 
-const inSupportedYears = (value: string) => value >= '1900' && value < '2200';
+export const inSupportedYears = (value: string) => value >= '1900' && value < '2200';
 
 export const date = z.iso.date().refine(inSupportedYears, 'year_out_of_range');
 
@@ -50,8 +55,9 @@ export const month = z
 /** Any ISO 8601 instant, rewritten in UTC with milliseconds so that text order is time order. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(inSupportedYears, { error: 'year_out_of_range', abort: true })
-  .transform((value) => new Date(value).toISOString());
+  .transform((value) => new Date(value).toISOString())
+  // An offset can move it into another year, and what is stored must be accepted when sent back.
+  .refine(inSupportedYears, { error: 'year_out_of_range', abort: true });
 
 export const timeZone = z.string().trim().max(64).refine(isTimeZone, 'unknown_time_zone');
 
@@ -60,6 +66,9 @@ export const currencyCode = z
   .trim()
   .toUpperCase()
   .regex(/^[A-Z]{3}$/, 'not_a_currency');
+
+/** For choosing a currency. Records name one that their organization has, even if it is no longer in use. */
+export const knownCurrency = currencyCode.refine(isCurrency, 'unknown_currency');
 
 /** Weekdays, where 0 is Sunday. */
 export const weekdays = z

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { compareText, foldForSearch, matchesSearch, toAsciiDigits } from './text';
 
 fc.configureGlobal({ seed: 2027, numRuns: 300 });
-const typed = fc.string({ unit: fc.constantFrom(...'aBÉéİßΣσς 1٢۳أإآاىيةهـَّکك\u200f') });
+const typed = fc.string({ unit: fc.constantFrom(...'aBÉéİßΣσς 1٢۳أإآاىيةهـَّکك\u200fﷺ㌖') });
 
 test('numbers read the same in Arabic, Persian and ASCII digits', () => {
   fc.assert(
@@ -32,6 +32,8 @@ test('a text is found by any piece of it', () => {
 
 test.each([
   ['أَحْمَد', 'احمد'],
+  ['النبي ﷺ ﷺ', 'صلى الله'],
+  ['عبدﷲ', 'عبدالله'],
   ['مصطفى', 'مصطفي'],
   ['فاطمة', 'فاطمه'],
   ['كريم', 'کریم'],
@@ -39,6 +41,17 @@ test.each([
   ['Café Order 25', '  ٢٥ CAFE '],
 ])('%s is found by %s', (text, search) => {
   expect(matchesSearch(text, search)).toBe(true);
+});
+
+test('no character, however often repeated, folds to over four times its length', () => {
+  const swelling = [];
+  for (let point = 0; point < 0x30000; point += 1) {
+    const character = String.fromCodePoint(point);
+    if (character.normalize('NFKD').length < 3) continue;
+    const text = character.repeat(100);
+    if (foldForSearch(text).length > 4 * text.length) swelling.push(character);
+  }
+  expect(swelling).toEqual([]);
 });
 
 test('every word of a search must occur', () => {

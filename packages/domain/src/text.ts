@@ -7,11 +7,30 @@ export function toAsciiDigits(text: string): string {
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
+/** Anything but controls, format marks, spaces, lone accents, and the letters that draw nothing. */
+const visible =
+  /[^\p{Cc}\p{Cf}\p{Z}\p{M}\u115f\u1160\u2065\u2800\u3164\uffa0\ufff0-\ufff8\ufffc\u{e0000}-\u{e0fff}]/u;
+
+export const showsNothing = (text: string) => !visible.test(text);
+
 const letterVariants: Record<string, string> = { ى: 'ي', ی: 'ي', ة: 'ه', ک: 'ك', ٱ: 'ا' };
+
+/** Signs that stand for a whole word or phrase: U+FDFA unfolds into 18 letters and spaces. */
+const phraseSigns = /[\u3200-\u33ff\ufdfa\ufdfb]/g;
+
+/** A search looks for single words, so a phrase's repeats would only take up room. */
+function withEachPhraseOnce(text: string): string {
+  const seen = new Set<string>();
+  return text.replace(phraseSigns, (sign) => {
+    if (seen.has(sign)) return ' ';
+    seen.add(sign);
+    return ` ${sign} `;
+  });
+}
 
 /** The form in which text is searched: no case, accents, vowel marks or Arabic letter variants. */
 export function foldForSearch(text: string): string {
-  return toAsciiDigits(text)
+  return withEachPhraseOnce(toAsciiDigits(text))
     .normalize('NFKD')
     .replace(/[\u0300-\u036f\u064b-\u065f\u0670]/g, '')
     .replaceAll('\u0640', '')

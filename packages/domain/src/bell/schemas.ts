@@ -18,4 +18,4 @@ export const noticePage = pageOf(noticeSchema);
 export const unreadSchema = z.object({ unread: z.number() });
 
 /** Without `ids`, every notice is marked. */
-export const noticesRead = z.object({ workspaceId: id, ids: z.array(id).max(200).optional() });
+export const noticesRead = z.object({ workspaceId: id, ids: z.array(id).max(500).optional() });

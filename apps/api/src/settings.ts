@@ -39,8 +39,11 @@ const environment = z.object({
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
     .optional(),
+  SIGN_UP: z.enum(['open', 'invited'], 'must be open or invited').default('open'),
   TRUST_PROXY: listOf({ test: isProxy }, 'must list addresses or ranges, as 127.0.0.1,10.0.0.0/8'),
   RATE_LIMIT: wholeNumber(1, 1_000_000_000).default(3000),
+  DAILY_WRITE_MB: wholeNumber(1, 1_000_000_000).default(50),
+  SOCKETS_PER_ACCOUNT: wholeNumber(1, 1_000_000_000).default(50),
   CORS_ORIGINS: listOf(/^https?:\/\/[^/\s]+$/, 'must list origins, as https://example.com'),
   APPLE_APP_IDS: listOf(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must list <team id>.<bundle id>'),
   ANDROID_PACKAGES: listOf(/^\w+(\.\w+)+$/, 'must list package names'),
@@ -79,8 +82,11 @@ export function readSettings(variables: Record<string, string | undefined>) {
     mailFrom: env.MAIL_FROM,
     // Passkeys need a host name, so the default is not the loopback address itself.
     publicUrl: new URL(env.PUBLIC_URL ?? `http://localhost:${env.PORT}`).origin,
+    signUp: env.SIGN_UP,
     trustedProxies: env.TRUST_PROXY,
     callsPerMinute: env.RATE_LIMIT,
+    dailyWriteMb: env.DAILY_WRITE_MB,
+    socketsPerAccount: env.SOCKETS_PER_ACCOUNT,
     corsOrigins: env.CORS_ORIGINS,
     // The phone apps that may use this server's passkeys and open its invite links.
     appleAppIds: env.APPLE_APP_IDS,

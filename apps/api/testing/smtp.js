@@ -17,10 +17,16 @@ export async function startSmtp(port) {
     },
   });
   await once(server.listen(port, '127.0.0.1'), 'listening');
+
+  const mailFor = (email) => inbox.filter(({ to }) => to.includes(email));
+  /** The English codes in a mailbox, oldest first, as they are written there. */
+  const codesFor = (email) =>
+    mailFor(email).flatMap(({ raw }) => raw.match(/code is ([\d ]+)/)?.[1] ?? []);
   return {
     inbox,
-    codeFor: (email) =>
-      inbox.findLast(({ to }) => to.includes(email))?.raw.match(/is (\d{6})/)?.[1],
+    mailFor,
+    codesFor,
+    codeFor: (email) => codesFor(email).at(-1),
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
 }

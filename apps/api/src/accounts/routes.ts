@@ -1,13 +1,13 @@
 import type { accountContract } from '@ttpm/domain/accounts/contract';
 import { ownWorkspace } from '../http/locate';
 import type { Handlers } from '../http/route';
-import { sendCode, spendCode } from './codes';
+import { checkCode, sendCode } from './codes';
 import { clearCookie, deliverTokens, readCookie } from './cookie';
 import { deleteAccount } from './deleteAccount';
 import { listDevices, signDeviceOut } from './devices';
 import { passkeyRoutes } from './passkeys/routes';
-import { endSession, openSession, readRefreshToken, refreshSession } from './sessions';
-import { ensureUser, readUser, updateAccount } from './users';
+import { openSession, refreshSession, signOut } from './sessions';
+import { readUser, updateAccount } from './users';
 
 export const accountRoutes: Handlers<typeof accountContract> = {
   'POST /auth/otp/request': {
@@ -18,9 +18,7 @@ export const accountRoutes: Handlers<typeof accountContract> = {
   },
   'POST /auth/otp/verify': {
     async run(context, { email, code, deviceName, useCookie }) {
-      await spendCode(context, email, code);
-      const now = new Date(context.clock()).toISOString();
-      const userId = await context.database.write((db) => ensureUser(db, email, now));
+      const userId = await checkCode(context, email, code);
       return deliverTokens(context, await openSession(context, userId, deviceName), useCookie);
     },
   },
@@ -32,8 +30,7 @@ export const accountRoutes: Handlers<typeof accountContract> = {
   },
   'POST /auth/sign-out': {
     async run(context, { refreshToken }) {
-      const { sessionId } = readRefreshToken(context, refreshToken ?? readCookie(context));
-      await context.database.write((db, signals) => endSession(db, signals, sessionId));
+      await signOut(context, refreshToken ?? readCookie(context));
       clearCookie(context);
       return { ok: true };
     },

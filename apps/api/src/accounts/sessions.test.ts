@@ -4,11 +4,13 @@ import { join } from 'node:path';
 import { afterEach, describe, expect, onTestFinished, test } from 'vitest';
 import { apiClient } from '../../testing/client';
 import { createPostgresDatabase, onPostgres } from '../../testing/database';
+import { waitFor } from '../../testing/process';
 import { startServer } from '../../testing/server';
 import { openDatabase } from '../database/database';
 import { buildServer } from '../http/server';
 import { prepareServices } from '../services';
 import { readSettings } from '../settings';
+import { openSession } from './sessions';
 
 const server = await startServer({ env: { PUBLIC_URL: 'https://work.example.com' } });
 const { nobody } = server;
@@ -30,13 +32,56 @@ describe('tokens', () => {
     expect(await callWith(second)).toBe(200);
   });
 
-  test('survive a lost reply and parallel refreshes', async () => {
+  test.each([0, 3])(
+    'survive lost replies and parallel refreshes, keeping reply %i',
+    async (kept) => {
+      const first = await server.signIn();
+      const replies = await Promise.all([refresh(first), refresh(first), refresh(first)]);
+      server.setTime(Date.now() + 30 * 86_400_000);
+      replies.push(await refresh(first));
+      expect(replies.map(({ status }) => status)).toEqual([200, 200, 200, 200]);
+      expect((await refresh(replies[kept].body)).status).toBe(200);
+    },
+  );
+
+  test.each([
+    [59, 200],
+    [60, 401],
+  ])(
+    'are spent for good: %i seconds after the reply is seen to arrive, %i',
+    async (seconds, status) => {
+      const start = Date.now();
+      server.setTime(start);
+      const first = await server.signIn();
+      const { body: second } = await refresh(first);
+      await callWith(second);
+      const session = server.services.database.db
+        .selectFrom('sessions')
+        .select('receivedAt')
+        .where('userId', '=', first.user.id);
+      await waitFor('the note', async () => (await session.executeTakeFirst()).receivedAt);
+
+      server.setTime(start + seconds * 1000);
+      expect((await refresh(first)).status).toBe(status);
+      expect(await callWith(second)).toBe(status);
+    },
+  );
+
+  test('end their session when a copy follows one step behind, however closely', async () => {
     const first = await server.signIn();
-    const replies = await Promise.all([refresh(first), refresh(first), refresh(first)]);
-    server.setTime(Date.now() + 86_400_000);
-    replies.push(await refresh(first));
-    expect(new Set(replies.map(({ body }) => body.refreshToken)).size).toBe(1);
-    expect((await refresh(replies[0].body)).status).toBe(200);
+    const [{ body: device }, { body: copy }] = [await refresh(first), await refresh(first)];
+    const { body: next } = await refresh(device);
+    expect((await refresh(copy)).status).toBe(401);
+    expect([await callWith(copy), await callWith(next)]).toEqual([401, 401]);
+  });
+
+  test('do not keep a session alive by being repeated', async () => {
+    const first = await server.signIn();
+    await refresh(first);
+    server.setTime(Date.now() + 89 * 86_400_000);
+    expect((await refresh(first)).status).toBe(200);
+    server.setTime(Date.now() + 91 * 86_400_000);
+    expect((await refresh(first)).status).toBe(401);
   });
 
   test('end their session when a copy from two rotations ago turns up', async () => {
@@ -96,6 +141,17 @@ test("a device is signed out at once from another of one's own", async () => {
   await laptop.delete(path);
   expect([await callWith(phone), (await refresh(phone)).status]).toEqual([401, 401]);
   expect(await callWith(laptop)).toBe(200);
+});
+
+test('the hundred-and-first device signs the longest idle one out', async () => {
+  server.setTime(Date.now() - 60_000);
+  const idle = await server.signIn();
+  server.setTime();
+  await Promise.all(Array.from({ length: 99 }, () => openSession(server.services, idle.user.id)));
+  expect(await callWith(idle)).toBe(200);
+  const newest = await server.signIn(idle.email);
+  expect(await callWith(idle)).toBe(401);
+  expect(await newest.list('/sessions?limit=200')).toHaveLength(100);
 });
 
 test('tokens outlive a restart', async () => {

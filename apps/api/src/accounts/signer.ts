@@ -13,9 +13,17 @@ export interface Caller {
   expiresAt: number;
 }
 
+interface Claims {
+  sub: string;
+  sid: string;
+  exp: number;
+  /** The generation of the refresh token that came with it. */
+  gen?: number;
+}
+
 export type Signer = Awaited<ReturnType<typeof loadSigner>>;
 
-/** The secret is made on first start and kept in the database, where every process finds it. */
+/** The secret is made on first start and kept in the database, where every process finds it. No backup holds it. */
 export async function loadSigner(database: Database, clock: () => number) {
   const { value } = await database.write((db) =>
     db
@@ -30,13 +38,31 @@ export async function loadSigner(database: Database, clock: () => number) {
 
   const digest = (text: string) => createHmac('sha256', secret).update(text).digest('base64url');
 
+  /** Nobody waits for this, and reading must go on when the disk is full, so a failure is dropped. */
+  function noteReceived({ sid, gen = 1 }: Claims) {
+    // Signing in trades no refresh token.
+    if (gen === 1) return;
+    const receivedAt = new Date(clock()).toISOString();
+    const noted = database.write((db) =>
+      db
+        .updateTable('sessions')
+        .set({ receivedAt })
+        .where('id', '=', sid)
+        .where('generation', '=', gen)
+        .where('receivedAt', 'is', null)
+        .execute(),
+    );
+    noted.catch(() => undefined);
+  }
+
   async function verify(token: string): Promise<Caller> {
-    const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(token, secret, {
+    const { payload } = await jwtVerify<Claims>(token, secret, {
       algorithms: ['HS256'],
       currentDate: new Date(clock()),
     });
     const caller = { userId: payload.sub, sessionId: payload.sid, expiresAt: payload.exp * 1000 };
     verified.set(token, caller);
+    noteReceived(payload);
     return caller;
   }
 
@@ -47,8 +73,8 @@ export async function loadSigner(database: Database, clock: () => number) {
       return timingSafeEqual(Buffer.from(digest(digest(text))), Buffer.from(digest(claimed)));
     },
 
-    signAccessToken: (userId: string, sessionId: string) =>
-      new SignJWT({ sub: userId, sid: sessionId })
+    signAccessToken: (userId: string, sessionId: string, generation?: number) =>
+      new SignJWT({ sub: userId, sid: sessionId, gen: generation })
         .setProtectedHeader({ alg: 'HS256' })
         .setExpirationTime(new Date(clock() + accessTokenMs))
         .sign(secret),

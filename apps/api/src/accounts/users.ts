@@ -4,6 +4,7 @@ import type { Sql } from '../database/database';
 import { announce, type WriteContext } from '../http/context';
 import { inEachOrganization } from '../organizations/ownMemberships';
 import { workspaceDefaults } from '../organizations/workspaces';
+import { findUserId } from './signUp';
 
 export function readUser(db: Sql, userId: string): Promise<User> {
   return db
@@ -18,12 +19,8 @@ export function readUser(db: Sql, userId: string): Promise<User> {
 
 /** The id of the address's account, which is made with its personal workspace on first sign-in. */
 export async function ensureUser(db: Sql, email: string, now: string): Promise<string> {
-  const known = await db
-    .selectFrom('users')
-    .select('id')
-    .where('email', '=', email)
-    .executeTakeFirst();
-  if (known) return known.id;
+  const knownId = await findUserId(db, email);
+  if (knownId) return knownId;
 
   const id = randomUUID();
   await db.insertInto('users').values({ id, email, name: '', createdAt: now }).execute();

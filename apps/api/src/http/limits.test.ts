@@ -51,9 +51,9 @@ const joinFrame = frame({ type: 1, target: 'JoinOrganization', arguments: [works
 
 async function openSocket({ greet = true } = {}) {
   const token = await person.getToken();
-  const socket = new WebSocket(
-    `${server.url.replace('http', 'ws')}/hubs/work?access_token=${token}`,
-  );
+  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/hubs/work`, {
+    headers: { authorization: `Bearer ${token}` },
+  });
   socket.on('error', () => undefined);
   await once(socket, 'open');
   if (greet) socket.send(frame({ protocol: 'json', version: 1 }));

@@ -16,6 +16,7 @@ import type { Services } from '../services';
 import { answerError } from './errors';
 import { registerRoutes } from './register';
 import { serveWebApp } from './webApp';
+import { limitWrites } from './writeAllowance';
 
 export interface ServerOptions {
   /** The folder of the app's web build. */
@@ -82,6 +83,9 @@ export async function buildServer(services: Services, options: ServerOptions = {
   options.extend?.(app);
   await registerHub(app, services);
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
-  await app.register(async (api) => registerRoutes(api, services, routes));
+  await app.register(async (api) => {
+    limitWrites(api, services);
+    registerRoutes(api, services, routes);
+  });
   return app;
 }

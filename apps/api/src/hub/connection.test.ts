@@ -9,9 +9,10 @@ const handshake = JSON.stringify({ protocol: 'json', version: 1 }) + end;
 const join = (invocationId) =>
   JSON.stringify({ type: 1, invocationId, target: 'JoinOrganization', arguments: [orgId] }) + end;
 
-/** A bare socket that signs in as a browser does, with its token in the address. */
 async function connect() {
-  const socket = await server.app.injectWS(`/hubs/work?access_token=${owner.accessToken}`);
+  const socket = await server.app.injectWS('/hubs/work', {
+    headers: { authorization: `Bearer ${owner.accessToken}` },
+  });
   const messages = [];
   socket.on('message', (frame) => {
     messages.push(

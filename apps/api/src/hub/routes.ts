@@ -5,29 +5,49 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { WebSocket } from 'ws';
 import type { Caller } from '../accounts/signer';
 import { admit } from '../http/actor';
-import { notFound, notSignedIn } from '../http/errors';
+import { HttpError, notFound, notSignedIn } from '../http/errors';
 import type { Services } from '../services';
 import { maxMessageBytes, speakSignalR } from './connection';
 import { createHub, type Listener } from './hub';
+import { createTickets } from './tickets';
 
 export async function registerHub(app: FastifyInstance, services: Services): Promise<void> {
-  const { database, signer, clock } = services;
+  const { database, settings, clock } = services;
   const hub = createHub(database);
+  const tickets = createTickets(services);
+  const socketsByUser = new Map<string, number>();
   await app.register(websocket, {
     options: { maxPayload: maxMessageBytes },
     // A broken frame or a lost connection is no failure of the server's, so it is not logged.
     errorHandler: (_error, socket) => socket.terminate(),
   });
 
-  /** Phones send the token as a header. Browsers can't, so theirs comes in the query. */
+  const isFull = ({ userId }: Caller) =>
+    (socketsByUser.get(userId) ?? 0) >= settings.socketsPerAccount;
+
+  function countSockets({ userId }: Caller, change: number) {
+    const count = (socketsByUser.get(userId) ?? 0) + change;
+    if (count > 0) socketsByUser.set(userId, count);
+    else socketsByUser.delete(userId);
+  }
+
+  async function admitCaller(caller: Caller | undefined): Promise<Caller> {
+    if (!caller) throw notSignedIn();
+    await admit(database.db, caller, caller.userId, 'signedIn');
+    if (!isFull(caller)) return caller;
+    const message = `An account holds at most ${settings.socketsPerAccount} live connections.`;
+    throw new HttpError(429, 'too_many_sockets', message);
+  }
+
+  /** An access token counts only as a header. In the address, nothing but a ticket does. */
   async function preValidation(request: FastifyRequest) {
-    const { access_token: token } = request.query as Record<string, unknown>;
-    if (typeof token === 'string') request.caller ??= await signer.readAccessToken(token);
-    if (!request.caller) throw notSignedIn();
-    await admit(database.db, request.caller, request.caller.userId, 'signedIn');
+    request.caller = await admitCaller(request.caller ?? tickets.spend(request));
   }
 
   function accept(socket: WebSocket, caller: Caller) {
+    // Sockets that open together have all been told that there is room.
+    if (isFull(caller)) return socket.terminate();
+    countSockets(caller, 1);
     const listener: Listener = {
       caller,
       joined: new Map([[caller.userId, { role: 'personal', employeeId: null }]]),
@@ -44,19 +64,22 @@ export async function registerHub(app: FastifyInstance, services: Services): Pro
     );
     socket.once('close', () => {
       clearTimeout(expiry);
+      countSockets(caller, -1);
       hub.listeners.delete(listener);
     });
   }
 
-  const options = { preValidation, schema: { hide: true } };
+  const schema = { hide: true };
   // The ids are never looked up, so the socket may open on any process.
-  app.post('/hubs/work/negotiate', options, async () => ({
+  app.post('/hubs/work/negotiate', { schema }, async (request, reply) => ({
+    // SignalR's clients open the socket with this in place of their own token.
+    accessToken: tickets.issue(await admitCaller(request.caller), request, reply),
     negotiateVersion: 1,
     connectionId: randomUUID(),
     connectionToken: randomUUID(),
     availableTransports: [{ transport: 'WebSockets', transferFormats: ['Text'] }],
   }));
-  app.get('/hubs/work', { ...options, websocket: true }, (socket, { caller }) => {
+  app.get('/hubs/work', { schema, preValidation, websocket: true }, (socket, { caller }) => {
     if (caller) accept(socket, caller);
   });
 }

@@ -37,12 +37,12 @@ test('Arabic mail arrives intact', async () => {
   expect(Buffer.from(body, 'base64').toString().replaceAll('\r', '')).toBe(mail.text);
 });
 
-test("a line break in an organization's name adds no header", async () => {
+test("an organization's name reaches no header", async () => {
   const name = 'Example\r\nBcc: other@example.com';
   await mailer(inviteMail('reader@example.com', 'en', name, 'https://example.com/invite/1'));
   const { to, raw } = inbox.at(-1);
   expect(to).toEqual(['reader@example.com']);
-  expect(raw.split('\r\n\r\n')[0]).not.toMatch(/^Bcc:/m);
+  expect(raw.split('\r\n\r\n')[0]).not.toMatch(/^Bcc:|Example/m);
 });
 
 test('mail that the server turns away is reported to the caller and the log', async () => {

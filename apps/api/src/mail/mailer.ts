@@ -3,6 +3,8 @@ import { messageOf } from '../log';
 import type { Settings } from '../settings';
 
 export interface Mail {
+  /** Decides which caps apply. A `notice` is mail that a member gets from their organization. */
+  kind: 'code' | 'invite' | 'notice';
   to: string;
   subject: string;
   text: string;
@@ -10,6 +12,7 @@ export interface Mail {
   terminalLine: string;
 }
 
+/** Hands a mail over, with no caps. Everything but `sendMail` goes through that instead. */
 export type Mailer = (mail: Mail) => Promise<void>;
 
 /** Someone is waiting on screen, and the library's own limits run to minutes. */
@@ -17,7 +20,7 @@ const patience = { connectionTimeout: 8000, greetingTimeout: 8000, socketTimeout
 
 function explain(error: Error & { command?: string; responseCode?: number }): never {
   // A mail server's answer may quote the message, and with it a sign-in code.
-  console.error(`Mail was not sent: ${messageOf(error).replace(/\d{6}/g, '******')}`);
+  console.error(`Mail was not sent: ${messageOf(error).replace(/\d{4}( ?\d{2,})+/g, '******')}`);
   if (error.command === 'RCPT TO' && (error.responseCode ?? 0) >= 500) {
     throw new HttpError(422, 'mail_refused', 'The mail server refused that address. Check it.');
   }

@@ -27,13 +27,17 @@ export const signInOptions = z.object({
 });
 export type SignInOptions = z.infer<typeof signInOptions>;
 
+export const shortCodeDigits = 6;
+/** An address gets these after many wrong guesses or requests. */
+export const longCodeDigits = 20;
+
 export const codeVerification = signInOptions.extend({
   email,
   code: z
     .string()
-    .max(40)
+    .max(60)
     .overwrite((typed) => toAsciiDigits(typed).replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, 'not_a_code'),
+    .regex(new RegExp(`^(\\d{${shortCodeDigits}}|\\d{${longCodeDigits}})$`), 'not_a_code'),
 });
 
 export const refreshRequest = z.object({ refreshToken: z.string().max(200).optional() });

@@ -1,17 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  checkBalance,
-  checkNoOverlap,
-  countLeave,
-  daysAvailable,
   spanProblem,
-} from '@ttpm/domain/leave/rules';
-import {
   leaveForm,
   leaveType,
   type LeaveForm,
   type LeaveRequest,
 } from '@ttpm/domain/leave/schemas';
+import { checkBalance, checkNoOverlap, countLeave, daysAvailable } from '@ttpm/domain/leave/rules';
 import { workingDates } from '@ttpm/domain/schedule/workCalendar';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';

@@ -1,5 +1,5 @@
-import type { Task } from '@ttpm/domain/tasks/schemas';
-import { movesFrom, statuses, type Status } from '@ttpm/domain/tasks/task';
+import { statuses, type Task } from '@ttpm/domain/tasks/schemas';
+import { movesFrom, type Status } from '@ttpm/domain/tasks/task';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

@@ -1,5 +1,5 @@
 import type { Project } from '@ttpm/domain/projects/schemas';
-import { statuses } from '@ttpm/domain/tasks/task';
+import { statuses } from '@ttpm/domain/tasks/schemas';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SyncMark } from '@/components/sync/SyncMark';

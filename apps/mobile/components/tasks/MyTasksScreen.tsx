@@ -1,5 +1,5 @@
-import type { Task } from '@ttpm/domain/tasks/schemas';
-import { statuses, type Status } from '@ttpm/domain/tasks/task';
+import { statuses, type Task } from '@ttpm/domain/tasks/schemas';
+import type { Status } from '@ttpm/domain/tasks/task';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LiveMark } from '@/components/sync/LiveMark';

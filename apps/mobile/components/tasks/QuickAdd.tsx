@@ -1,5 +1,4 @@
-import type { TaskChanges } from '@ttpm/domain/tasks/schemas';
-import { maxTitleLength } from '@ttpm/domain/tasks/task';
+import { maxTitleLength, type TaskChanges } from '@ttpm/domain/tasks/schemas';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';

@@ -1,6 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { taskFields, type Task, type TaskChanges } from '@ttpm/domain/tasks/schemas';
-import { blankFields, priorities, repeats } from '@ttpm/domain/tasks/task';
+import {
+  priorities,
+  repeats,
+  taskFields,
+  type Task,
+  type TaskChanges,
+} from '@ttpm/domain/tasks/schemas';
+import { blankFields } from '@ttpm/domain/tasks/task';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

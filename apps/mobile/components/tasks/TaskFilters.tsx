@@ -1,5 +1,5 @@
-import type { TaskFilter } from '@ttpm/domain/tasks/schemas';
-import { priorities, statuses, type Status } from '@ttpm/domain/tasks/task';
+import { priorities, statuses, type TaskFilter } from '@ttpm/domain/tasks/schemas';
+import type { Status } from '@ttpm/domain/tasks/task';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, Chips, type ChoiceProps } from '@/components/ui/Choices';

@@ -59,12 +59,20 @@ export const gradients = {
   blue: ['#1E40AF', '#172554'],
 } as const;
 
-/** A colour at 15%, the ground of badges. */
+/** A colour at 15%, the background of badges. */
 export const tint = (color: string) => `${color}26`;
 
 export const radius = { control: 8, card: 12, tile: 14, sheet: 20, round: 999 };
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
-export const size = { target: 44, drawer: 280, content: 920, sheet: 560, wideFrom: 1024 };
+export const size = {
+  target: 44,
+  row: 60,
+  aside: 400,
+  drawer: 280,
+  content: 920,
+  sheet: 560,
+  wideFrom: 1024,
+};
 
 export const typography = {
   title: { fontSize: 24, lineHeight: 32, fontWeight: '700' },

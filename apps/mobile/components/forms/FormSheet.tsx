@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Note } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet, Sheet } from '@/components/ui/Sheet';
+import { Sheet } from '@/components/ui/Sheet';
 import { ErrorNote } from '@/components/ui/States';
 import { useIsOnline } from '@/hooks/data/useOnline';
 import { useSubmit } from '@/hooks/ui/useSubmit';
@@ -24,7 +24,6 @@ export function FormSheet<Values extends FieldValues, Output>(props: Props<Value
   const { title, form, onSubmit, onClose, submitLabel, needsConnection, children } = props;
   const { t } = useTranslation();
   const { isDirty, errors, isSubmitted } = form.formState;
-  const [isLeaving, setLeaving] = useState(false);
   const isBlocked = !useIsOnline() && needsConnection;
   const { submit, error, busy } = useSubmit(form, async (values) => {
     await onSubmit(values);
@@ -42,18 +41,8 @@ export function FormSheet<Values extends FieldValues, Output>(props: Props<Value
     </>
   );
   return (
-    <Sheet title={title} onClose={isDirty ? () => setLeaving(true) : onClose} footer={footer}>
+    <Sheet title={title} hasUnsaved={isDirty} onClose={onClose} footer={footer}>
       {children}
-      {isLeaving && (
-        <ConfirmSheet
-          danger
-          title={t('discardChanges')}
-          confirmLabel={t('discard')}
-          cancelLabel={t('keepEditing')}
-          onConfirm={onClose}
-          onClose={() => setLeaving(false)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -3,14 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Picked } from '@/components/forms/Fields';
 import { Button } from '@/components/ui/Button';
-import { Line } from '@/components/ui/Card';
+import { Checkbox } from '@/components/ui/Checkbox';
 import type { Option } from '@/components/ui/Choices';
-import { Icon } from '@/components/ui/Icon';
 import { SearchInput } from '@/components/ui/Input';
 import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 
 interface Props {
   options: Option<string>[];
@@ -40,26 +38,17 @@ function PeopleSheet({ options, value, onChange, onClose }: Props & { onClose: (
         <Button kind="plain" label={t('people.chooseAll')} onPress={chooseAll} />
         <Button kind="plain" label={t('common:clear')} onPress={() => onChange([])} />
       </Row>
-      {found.slice(0, maxShown).map(({ value: id, label, caption }) => {
-        const isChosen = value.includes(id);
-        const box = isChosen ? 'check-square' : 'square';
-        return (
-          <Touchable
-            key={id}
-            role="checkbox"
-            aria-checked={isChosen}
-            onPress={() =>
-              onChange(isChosen ? value.filter((each) => each !== id) : [...value, id])
-            }
-          >
-            <Line
-              title={label}
-              caption={caption}
-              start={<Icon name={box} size={22} tone={isChosen ? 'link' : 'secondary'} />}
-            />
-          </Touchable>
-        );
-      })}
+      {found.slice(0, maxShown).map(({ value: id, label, caption }) => (
+        <Checkbox
+          key={id}
+          label={label}
+          caption={caption}
+          value={value.includes(id)}
+          onChange={(isChosen) =>
+            onChange(isChosen ? [...value, id] : value.filter((each) => each !== id))
+          }
+        />
+      ))}
       {found.length === 0 && <Text tone="secondary">{t('common:nothingFound')}</Text>}
       {found.length > maxShown && <Text tone="secondary">{t('common:searchForMore')}</Text>}
     </Sheet>

@@ -1,12 +1,18 @@
+import { useId } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
+import {
+  ActivityIndicator,
+  IconButton as PaperIconButton,
+  TouchableRipple,
+} from 'react-native-paper';
 import type { IconName } from '@/constants/destinations';
 import { brand, radius, size, space, tint, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
 import { tapFeedback } from '@/services/device/haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { pressProps } from './Touchable';
+import { acceptTap } from './repeatTap';
 import { shareOfRow } from './textScale';
 
 interface Props {
@@ -21,11 +27,14 @@ interface Props {
   grow?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  /** Acts on every tap, as a keypad's key must. Otherwise a second tap within half a second is ignored. */
+  repeatable?: boolean;
   /** A fuller name for screen readers, where the label alone is ambiguous. */
   name?: string;
   style?: StyleProp<ViewStyle>;
 }
 
+/** On Paper's ripple and spinner. Paper's Button cuts a label off at one line, and ours must wrap. */
 export function Button(props: Props) {
   const {
     label,
@@ -38,8 +47,9 @@ export function Button(props: Props) {
     busy,
     disabled,
   } = props;
+  const id = useId();
   const colors = useColors();
-  const { color, ...ground } = {
+  const { color, ...look } = {
     filled: { color: brand.white, backgroundColor: colors.button },
     gold: { color: brand.onGold, backgroundColor: brand.gold },
     tinted: { color: colors[tone], backgroundColor: tint(colors[tone]) },
@@ -55,13 +65,14 @@ export function Button(props: Props) {
       aria-label={props.name ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => {
+      onPress={(event) => {
+        if (!props.repeatable && !acceptTap(id, event)) return;
         if (kind === 'filled' || kind === 'gold') tapFeedback();
         onPress();
       }}
       style={[
         styles.button,
-        ground,
+        look,
         large && styles.large,
         grow && styles.grow,
         disabled && styles.faded,
@@ -96,27 +107,25 @@ export function IconButton({
   disabled,
   style,
 }: IconButtonProps) {
+  const colors = useColors();
   return (
-    <Touchable
-      aria-label={label}
-      onPress={() => onPress()}
-      disabled={disabled}
-      style={[styles.square, style]}
-    >
-      <Icon name={icon} size={20} tone={tone} color={color} />
-    </Touchable>
+    <PaperIconButton
+      {...pressProps({ onPress, disabled })}
+      accessibilityLabel={label}
+      icon={() => <Icon name={icon} size={20} tone={tone} color={color} />}
+      rippleColor={tint(color ?? colors[tone ?? 'secondary'])}
+      hitSlop={0}
+      style={[styles.square, disabled && styles.faded, style]}
+      contentStyle={styles.rounded}
+    />
   );
 }
 
-const centred = {
-  alignItems: 'center',
-  justifyContent: 'center',
-  borderRadius: radius.control,
-} as const;
-
 const styles = StyleSheet.create({
   button: {
-    ...centred,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
     flexDirection: 'row',
     gap: space.sm,
     minHeight: size.target,
@@ -126,5 +135,13 @@ const styles = StyleSheet.create({
   large: { minHeight: 56, borderRadius: radius.card },
   grow: shareOfRow(80),
   faded: { opacity: 0.45 },
-  square: { ...centred, width: size.target, height: size.target },
+  // Paper hides the overflow, which would cut off the keyboard's focus ring.
+  square: {
+    width: size.target,
+    height: size.target,
+    margin: 0,
+    borderRadius: radius.control,
+    overflow: 'visible',
+  },
+  rounded: { borderRadius: radius.control },
 });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '@/constants/destinations';
-import { radius, size, space, type Tone } from '@/constants/theme';
+import { radius, space, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
 import { Icon } from './Icon';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
+import { Item } from './ListRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { shareOfRow } from './textScale';
@@ -46,23 +47,19 @@ interface LineProps {
 }
 
 /** One line of a card or a sheet. With `onPress` it ends in a chevron. */
-export function Line({ title, caption, icon, start, end, onPress }: LineProps) {
-  const content = (
-    <Row gap="md" style={styles.line}>
-      {icon ? <Icon name={icon} /> : start}
-      <Column gap="none" grow>
-        <Text variant="strong">{title}</Text>
-        {caption ? (
-          <Text variant="caption" tone="secondary">
-            {caption}
-          </Text>
-        ) : null}
-      </Column>
-      {end}
-      {onPress && <Icon name="chevron-right" />}
-    </Row>
+export function Line({ icon, start, end, ...item }: LineProps) {
+  return (
+    <Item
+      {...item}
+      start={icon ? <Icon name={icon} /> : start}
+      end={
+        <>
+          {end}
+          {item.onPress && <Icon name="chevron-right" />}
+        </>
+      }
+    />
   );
-  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
 
 /** A labelled figure. Put two or three in a `Row`. */
@@ -99,6 +96,5 @@ export function Fact({ label, value, tone }: { label: string; value: string; ton
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, borderWidth: 1, padding: space.lg, gap: space.sm },
-  line: { minHeight: size.target },
   figure: { ...shareOfRow(64), alignSelf: 'stretch', padding: space.md, gap: 0 },
 });

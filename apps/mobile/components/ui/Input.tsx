@@ -1,22 +1,26 @@
-import type { Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { radius, size, space } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
 import { useIsRtl } from '@/hooks/ui/useIsRtl';
+import { useUnsaved } from '@/hooks/ui/useUnsaved';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { useFont } from './Text';
+import { forgetTap } from './repeatTap';
 
 export interface InputProps extends TextInputProps {
   /** Its accessible name. A visible label is `Labelled`'s job. */
   label: string;
   invalid?: boolean;
+  /** Its text is not worth keeping, like a search, so a sheet closes over it without asking. */
+  disposable?: boolean;
   ref?: Ref<TextInput>;
 }
 
-/** The ground and border that every kind of field shares. */
+/** The background and border that every kind of field shares. */
 export function useWell(invalid?: boolean) {
   const colors = useColors();
   return [
@@ -25,7 +29,12 @@ export function useWell(invalid?: boolean) {
   ];
 }
 
-export function Input({ label, invalid, style, ...props }: InputProps) {
+export function Input({ label, invalid, disposable, style, ...props }: InputProps) {
+  const [firstValue] = useState(props.value);
+  const [wasTypedIn, setTypedIn] = useState(false);
+  useUnsaved(
+    !disposable && wasTypedIn && Boolean(props.value?.trim()) && props.value !== firstValue,
+  );
   const colors = useColors();
   const { fontFamily } = useFont('body');
   // Under 16 points, Safari zooms the page in on focus.
@@ -41,6 +50,11 @@ export function Input({ label, invalid, style, ...props }: InputProps) {
       aria-invalid={invalid}
       placeholderTextColor={colors.secondary}
       {...props}
+      onChangeText={(text) => {
+        forgetTap();
+        setTypedIn(true);
+        props.onChangeText?.(text);
+      }}
       style={[useWell(invalid), font, props.multiline && styles.tall, style]}
     />
   );
@@ -56,10 +70,11 @@ export function SearchInput({
   onChange: (text: string) => void;
 }) {
   const { t } = useTranslation();
-  const ground = { backgroundColor: useColors().card };
+  const background = { backgroundColor: useColors().card };
   return (
     <Row>
       <Input
+        disposable
         label={label}
         placeholder={label}
         value={value}
@@ -67,7 +82,7 @@ export function SearchInput({
         maxLength={100}
         inputMode="search"
         autoCorrect={false}
-        style={[styles.search, ground]}
+        style={[styles.search, background]}
       />
       <Row style={styles.glass}>
         <Icon name="search" />

@@ -36,8 +36,9 @@ export function Hairline() {
 }
 
 /** Fills the screen, or a modal, and lays it out in the language's direction. */
-export function Directed({ style, ...props }: ViewProps) {
-  const direction = useIsRtl() ? 'rtl' : 'ltr';
+export function Directed({ direction: given, style, ...props }: ViewProps & { direction?: 'ltr' }) {
+  const isRtl = useIsRtl();
+  const direction = given ?? (isRtl ? 'rtl' : 'ltr');
   if (Platform.OS !== 'web') return <View {...props} style={[styles.grow, { direction }, style]} />;
   return <View {...props} {...{ dir: direction }} style={[styles.grow, style]} />;
 }

@@ -8,11 +8,11 @@ import { brand, radius, size } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { Button } from './Button';
-import { Line } from './Card';
 import type { Option } from './Choices';
 import { Icon } from './Icon';
 import { Input, SearchInput } from './Input';
 import { Column, Row } from './Layout';
+import { Item } from './ListRow';
 import { MonthGrid } from './MonthGrid';
 import { Sheet } from './Sheet';
 import { MonthStepper, Stepper } from './Stepper';
@@ -28,7 +28,7 @@ interface PickerProps<Value> {
   onClose: () => void;
 }
 
-const searchFrom = 8;
+const minOptionsForSearch = 8;
 const maxShown = 100;
 
 export function PickerSheet<Value>({
@@ -44,32 +44,29 @@ export function PickerSheet<Value>({
   const found = options.filter(({ label }) => matchesSearch(label, search));
   return (
     <Sheet title={title} onClose={onClose} footer={footer}>
-      {options.length >= searchFrom && (
+      {options.length >= minOptionsForSearch && (
         <SearchInput label={t('search')} value={search} onChange={setSearch} />
       )}
       <Column gap="xs" role="radiogroup" aria-label={title}>
         {found.slice(0, maxShown).map((option) => (
-          <Touchable
+          <Item
             key={String(option.value)}
             role="radio"
             aria-checked={option.value === value}
+            title={option.label}
+            caption={option.caption}
+            start={option.start}
+            end={
+              <>
+                {option.end}
+                {option.value === value && <Icon name="check" tone="link" />}
+              </>
+            }
             onPress={() => {
               onPick(option.value);
               onClose();
             }}
-          >
-            <Line
-              title={option.label}
-              caption={option.caption}
-              start={option.start}
-              end={
-                <>
-                  {option.end}
-                  {option.value === value && <Icon name="check" tone="link" />}
-                </>
-              }
-            />
-          </Touchable>
+          />
         ))}
       </Column>
       {found.length === 0 && <Text tone="secondary">{t('nothingFound')}</Text>}
@@ -190,6 +187,7 @@ export function TimePicker({ title, value, onPick, onClose }: PickerProps<string
       footer={<Button label={t('setTime')} disabled={!time} onPress={finish} />}
     >
       <Input
+        disposable
         label={t('time')}
         value={typed}
         onChangeText={setTyped}

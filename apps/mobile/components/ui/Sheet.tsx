@@ -1,22 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { brand, radius, size, space } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
-import { SlideIn } from './SlideIn';
+import { useIsWide } from '@/hooks/ui/useIsWide';
+import { UnsavedContext } from '@/hooks/ui/useUnsaved';
 import { Button, IconButton } from './Button';
 import { FieldScroll } from './FieldScroll';
 import { Layer, type LayerProps } from './Layer';
 import { Column, Directed, Row } from './Layout';
+import { SlideIn } from './SlideIn';
 import { ErrorNote } from './States';
 import { Text } from './Text';
+import { forgetTap, isOnLastTap } from './repeatTap';
 
 /** Covers the screen. Escape, Android's back button and a tap outside all close it. */
 export function Overlay({ label, onClose, children }: LayerProps) {
@@ -27,7 +24,8 @@ export function Overlay({ label, onClose, children }: LayerProps) {
           aria-hidden
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          // A double tap on the button that opened it must not close it again.
+          onResponderRelease={(event) => isOnLastTap(event) || onClose()}
         />
         {children}
       </Directed>
@@ -41,51 +39,74 @@ interface Props {
   children?: ReactNode;
   /** Stays in view below what scrolls. */
   footer?: ReactNode;
+  /** Makes closing ask first. Text typed into an `Input` inside the sheet does so by itself. */
+  hasUnsaved?: boolean;
 }
 
 /** Open for as long as it is rendered. Render a sheet that opens from another inside that one. */
-export function Sheet({ title, onClose, children, footer }: Props) {
+export function Sheet({ title, onClose, children, footer, hasUnsaved }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isWide = useWindowDimensions().width >= size.wideFrom;
-  const ground = {
+  const isWide = useIsWide();
+  const [unsaved] = useState(() => new Set<object>());
+  const [isAskingToDiscard, setAskingToDiscard] = useState(false);
+
+  function requestClose() {
+    forgetTap();
+    if (hasUnsaved || unsaved.size > 0) setAskingToDiscard(true);
+    else onClose();
+  }
+
+  const look = {
     backgroundColor: colors.card,
     borderColor: colors.border,
     paddingBottom: insets.bottom + space.lg,
   };
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={requestClose}>
       <KeyboardAvoidingView
         behavior={Platform.OS === 'web' ? undefined : 'padding'}
         style={[styles.frame, { paddingTop: insets.top + space.xl }, isWide && styles.centred]}
       >
-        <SlideIn y={48} style={[styles.sheet, ground, isWide && styles.floating]}>
+        <SlideIn y={48} style={[styles.sheet, look, isWide && styles.floating]}>
           <Row style={styles.header}>
             <Text role="heading" aria-level={2} variant="heading" grow numberOfLines={3}>
               {title}
             </Text>
-            <IconButton icon="x" label={t('close')} onPress={onClose} />
+            <IconButton icon="x" label={t('close')} onPress={requestClose} />
           </Row>
-          <FieldScroll
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroller}
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </FieldScroll>
-          {footer && (
-            <Column gap="sm" style={styles.footer}>
-              {footer}
-            </Column>
-          )}
+          <UnsavedContext value={unsaved}>
+            <FieldScroll
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroller}
+              contentContainerStyle={styles.body}
+            >
+              {children}
+            </FieldScroll>
+            {footer && (
+              <Column gap="sm" style={styles.footer}>
+                {footer}
+              </Column>
+            )}
+          </UnsavedContext>{' '}
         </SlideIn>
       </KeyboardAvoidingView>
+      {isAskingToDiscard && (
+        <ConfirmSheet
+          danger
+          title={t('discardChanges')}
+          confirmLabel={t('discard')}
+          cancelLabel={t('keepEditing')}
+          onConfirm={onClose}
+          onClose={() => setAskingToDiscard(false)}
+        />
+      )}
     </Overlay>
   );
 }
 
-interface ConfirmProps extends Omit<Props, 'footer'> {
+interface ConfirmProps extends Omit<Props, 'footer' | 'hasUnsaved'> {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;

@@ -9,7 +9,7 @@ type Variant = keyof typeof typography;
 interface Props extends TextProps {
   variant?: Variant;
   tone?: Tone;
-  /** For text on a coloured ground. Elsewhere use `tone`. */
+  /** For text on a coloured background. Elsewhere use `tone`. */
   color?: string;
   center?: boolean;
   /** Takes the rest of a row, and wraps instead of pushing its neighbours out. */
@@ -23,6 +23,11 @@ export function useFont(variant: Variant): TextStyle {
   // Text starts where the layout does, whatever its own script. Phones mirror `left` by themselves.
   const textAlign = Platform.OS === 'web' ? 'right' : 'left';
   return { ...font, textAlign, fontFamily: fontWeight === '400' ? 'Vazirmatn' : 'VazirmatnBold' };
+}
+
+/** For a label that Paper wraps in its own text, which would otherwise always run left to right. */
+export function usePaperLabel(variant: Variant): TextStyle {
+  return { ...useFont(variant), letterSpacing: 0, writingDirection: useIsRtl() ? 'rtl' : 'ltr' };
 }
 
 export function Text({

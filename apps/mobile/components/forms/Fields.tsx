@@ -1,3 +1,4 @@
+// Our own: Paper's fields float their label inside, and ours sit above the field.
 import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

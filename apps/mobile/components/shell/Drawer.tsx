@@ -1,3 +1,4 @@
+// Our own: Paper's Drawer.Item has left margins that won't mirror, and is no menu item.
 import { can } from '@ttpm/domain/permissions';
 import { router, usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';

@@ -1,10 +1,12 @@
+// Our own, apart from the count: Paper's Appbar spaces its parts by left and right, so it won't mirror.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { Text, useFont } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { IconName } from '@/constants/destinations';
 import { brand, radius, size, space } from '@/constants/theme';
@@ -19,17 +21,16 @@ interface ButtonProps {
 }
 
 export function HeaderButton({ icon, label, count = 0, onPress }: ButtonProps) {
+  const font = useFont('label');
   return (
     <Touchable aria-label={label} onPress={onPress} style={headerTarget}>
       <View style={styles.square}>
         <Icon name={icon} size={20} color={brand.white} />
       </View>
       {count > 0 && (
-        <View style={styles.count}>
-          <Text center variant="label" color={brand.white} allowFontScaling={false}>
-            {count > 99 ? '99+' : count}
-          </Text>
-        </View>
+        <Badge size={18} maxFontSizeMultiplier={1} style={[font, styles.count]}>
+          {count > 99 ? '99+' : count}
+        </Badge>
       )}
     </Touchable>
   );
@@ -86,9 +87,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: -2,
     end: -2,
-    minWidth: 18,
     paddingHorizontal: space.xs,
-    borderRadius: radius.round,
+    textAlign: 'center',
+    color: brand.white,
     backgroundColor: brand.alert,
   },
 });

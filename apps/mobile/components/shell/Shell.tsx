@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, Platform } from 'react-native';
 import { OwnAvatar } from '@/components/account/OwnAvatar';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -11,6 +11,7 @@ import { SlideIn } from '@/components/ui/SlideIn';
 import { Touchable } from '@/components/ui/Touchable';
 import { size } from '@/constants/theme';
 import { useIsRtl } from '@/hooks/ui/useIsRtl';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { usePages, useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { CacheAhead } from './CacheAhead';
 import { Drawer } from './Drawer';
@@ -21,7 +22,7 @@ export function Shell({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const { kind, name } = useWorkspace();
   const pages = usePages();
-  const isWide = useWindowDimensions().width >= size.wideFrom;
+  const isWide = useIsWide();
   const offScreen = useIsRtl() ? size.drawer : -size.drawer;
   const [isOpen, setOpen] = useState(false);
   const close = () => setOpen(false);

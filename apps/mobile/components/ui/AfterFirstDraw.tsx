@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** Holds back what is out of sight until what is in sight has been drawn. */
+/** Renders its children after the first frame, so that background work does not delay it. */
 export function AfterFirstDraw({ children }: { children: ReactNode }) {
   return useDeferredValue(true, false) && children;
 }

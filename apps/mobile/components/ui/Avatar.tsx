@@ -1,7 +1,8 @@
-import { Image, View } from 'react-native';
-import { brand } from '@/constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { Avatar as PaperAvatar } from 'react-native-paper';
+import { brand, gradients, radius } from '@/constants/theme';
 import { useEmployeePhoto } from '@/hooks/people/usePhotos';
-import { Text } from './Text';
+import { usePaperLabel } from './Text';
 
 interface Props {
   name: string;
@@ -19,33 +20,35 @@ function initialsOf(name: string): string {
   return words.map((word) => [...word][0]?.toUpperCase()).join('\u200c');
 }
 
+const tileColors = Object.values(gradients).map(([color]) => color);
+
+/** The same name always gets the same colour. */
+function colorOf(name: string) {
+  const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  return tileColors[sum % tileColors.length];
+}
+
 function Disc({ name, photo, size = 40, ring, label }: Props) {
+  const font = usePaperLabel('strong');
+  const inner = { size: ring ? size - 4 : size, style: { backgroundColor: colorOf(name) } };
   return (
     <View
       {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        borderWidth: ring ? 2 : 0,
-        borderColor: ring,
-        backgroundColor: brand.signIn,
-        alignItems: 'center',
-        justifyContent: 'center',
-        overflow: 'hidden',
-      }}
+      style={[styles.ring, { width: size, height: size, backgroundColor: ring }]}
     >
       {photo ? (
-        <Image source={{ uri: photo }} style={{ width: size, height: size }} />
+        <PaperAvatar.Image {...inner} source={{ uri: photo }} />
       ) : (
-        <Text
-          variant="strong"
+        <PaperAvatar.Text
+          {...inner}
+          label={initialsOf(name)}
           color={brand.white}
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.38, lineHeight: size * 0.6 }}
-        >
-          {initialsOf(name)}
-        </Text>
+          maxFontSizeMultiplier={1}
+          labelStyle={[
+            font,
+            { fontSize: size * 0.38, lineHeight: size * 0.6, textAlign: 'center' },
+          ]}
+        />
       )}
     </View>
   );
@@ -59,3 +62,7 @@ function EmployeeDisc({ employeeId, ...props }: Props & { employeeId: string }) 
 export function Avatar({ employeeId, ...props }: Props & { employeeId?: string | null }) {
   return employeeId ? <EmployeeDisc {...props} employeeId={employeeId} /> : <Disc {...props} />;
 }
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+});

@@ -1,3 +1,4 @@
+// Our own: Paper's Badge is a dot for a count, and its Banner is a full-width bar.
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/destinations';
 import { radius, space, tint, type Tone } from '@/constants/theme';

@@ -1,3 +1,4 @@
+// Our own: Paper's Card takes no role or label when pressed, and has no start edge.
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '@/constants/destinations';

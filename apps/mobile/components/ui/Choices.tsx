@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Chip as PaperChip, Switch, TouchableRipple } from 'react-native-paper';
 import type { IconName } from '@/constants/destinations';
 import { brand, radius, size, space } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
 import { Icon } from './Icon';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Row } from './Layout';
+import { Item } from './ListRow';
+import { Text, usePaperLabel } from './Text';
+import { pressProps, Touchable } from './Touchable';
 
 export interface Option<Value> {
   value: Value;
@@ -33,10 +35,11 @@ interface ChipProps {
   onPress: () => void;
 }
 
+/** Paper draws it, inside our own tap target: Paper's is under 44 high and has no checked state. */
 export function Chip({ label, selected = false, icon, role = 'button', onPress }: ChipProps) {
   const colors = useColors();
   const color = selected ? brand.white : colors.secondary;
-  const ground = selected ? colors.button : colors.card;
+  const backgroundColor = selected ? colors.button : colors.card;
   return (
     <Touchable
       role={role}
@@ -45,18 +48,26 @@ export function Chip({ label, selected = false, icon, role = 'button', onPress }
       onPress={onPress}
       style={styles.target}
     >
-      <Row
-        gap="xs"
+      <PaperChip
+        accessibilityRole="none"
+        importantForAccessibility="no-hide-descendants"
+        pointerEvents="none"
         style={[
           styles.chip,
-          { backgroundColor: ground, borderColor: selected ? ground : colors.border },
+          icon && styles.beforeIcon,
+          { backgroundColor, borderColor: selected ? backgroundColor : colors.border },
         ]}
+        textStyle={[usePaperLabel('strong'), styles.chipLabel, { color }]}
       >
-        <Text variant="strong" color={color} numberOfLines={1}>
+        <Text variant="strong" color={color}>
           {label}
         </Text>
-        {icon && <Icon name={icon} size={14} color={color} />}
-      </Row>
+      </PaperChip>
+      {icon && (
+        <View style={styles.chipIcon}>
+          <Icon name={icon} size={14} color={color} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -95,7 +106,7 @@ export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Va
   );
 }
 
-/** Two to four short choices side by side. */
+/** Two to four short choices. Paper's SegmentedButtons don't wrap, and are no radio group. */
 export function Segments<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const colors = useColors();
   return (
@@ -107,17 +118,16 @@ export function Segments<Value>({ label, options, value, onChange }: ChoiceProps
       {options.map((option) => {
         const selected = option.value === value;
         return (
-          <Touchable
+          <TouchableRipple
             key={option.label}
-            role="radio"
+            {...pressProps({ role: 'radio', onPress: () => onChange(option.value) })}
             aria-checked={selected}
-            onPress={() => onChange(option.value)}
             style={[styles.segment, selected && { backgroundColor: colors.button }]}
           >
             <Text center variant="strong" color={selected ? brand.white : colors.secondary}>
               {option.label}
             </Text>
-          </Touchable>
+          </TouchableRipple>
         );
       })}
     </View>
@@ -133,41 +143,44 @@ interface ToggleProps {
 
 export function Toggle({ label, caption, value, onChange }: ToggleProps) {
   const colors = useColors();
-  const track = { backgroundColor: value ? colors.button : colors.secondary };
   return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      style={styles.target}
-    >
-      <Row gap="md">
-        <Column gap="none" grow>
-          <Text variant="strong">{label}</Text>
-          {caption ? (
-            <Text variant="caption" tone="secondary">
-              {caption}
-            </Text>
-          ) : null}
-        </Column>
-        <View style={[styles.track, track, { alignItems: value ? 'flex-end' : 'flex-start' }]}>
-          <View style={styles.knob} />
-        </View>
-      </Row>
-    </Touchable>
+    <Row gap="md">
+      {/* The label is a tap target too, but keyboards and screen readers stop only at the switch. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={styles.grow}
+      >
+        <Item title={label} caption={caption} />
+      </Pressable>
+      <Switch
+        accessibilityLabel={label}
+        value={value}
+        onValueChange={onChange}
+        color={brand.white}
+        thumbColor={brand.white}
+        trackColor={{ true: colors.button, false: colors.secondary }}
+        ios_backgroundColor={colors.secondary}
+      />
+    </Row>
   );
 }
+
+const chipPadding = 14;
 
 const styles = StyleSheet.create({
   target: { minHeight: size.target, justifyContent: 'center' },
   chip: {
-    minHeight: 36,
     maxWidth: 240,
-    paddingHorizontal: space.md + 2,
+    paddingStart: chipPadding,
+    paddingEnd: chipPadding,
     borderRadius: radius.round,
-    borderWidth: 1,
   },
+  // Paper's own left and right margins would not mirror.
+  chipLabel: { marginLeft: 0, marginRight: 0, marginVertical: 6.5, flexShrink: 1 },
+  beforeIcon: { paddingEnd: chipPadding + 18 },
+  chipIcon: { position: 'absolute', end: chipPadding },
   scroller: { flexGrow: 0, marginHorizontal: -space.lg },
   chips: { gap: space.sm, paddingHorizontal: space.lg },
   segments: {
@@ -182,7 +195,7 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     justifyContent: 'center',
     paddingHorizontal: space.sm,
+    outlineOffset: -2,
   },
-  track: { width: 44, padding: 3, borderRadius: radius.round },
-  knob: { width: 20, height: 20, borderRadius: radius.round, backgroundColor: brand.white },
+  grow: { flex: 1 },
 });

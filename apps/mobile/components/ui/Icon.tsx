@@ -1,3 +1,4 @@
+// Our own: Paper's Icon mirrors only after a restart, and never in a browser.
 import Feather from '@expo/vector-icons/Feather';
 import type { IconName } from '@/constants/destinations';
 import type { Tone } from '@/constants/theme';

@@ -1,3 +1,4 @@
+// Our own: Paper's TextInput and Searchbar mirror only after a restart, and never in a browser.
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';

@@ -1,3 +1,4 @@
+// On the system's modal: Paper's Portal neither traps focus nor keeps the contexts around it.
 import { useEffect, useState, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 

@@ -1,3 +1,4 @@
+// Our own, apart from the divider: Paper has no layout parts.
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { space } from '@/constants/theme';

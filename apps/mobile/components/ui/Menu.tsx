@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Menu as PaperMenu, Portal } from 'react-native-paper';
 import type { IconName } from '@/constants/destinations';
-import { radius, size, space, type Tone } from '@/constants/theme';
+import { radius, size, space, tint, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -52,7 +52,7 @@ function Entry({ label, icon, tone = 'text', disabled, onPress }: MenuItem) {
       style={[styles.item, disabled && styles.faded]}
       containerStyle={styles.line}
       contentStyle={styles.title}
-      titleStyle={usePaperLabel('body')}
+      titleStyle={[usePaperLabel('body'), { color: useColors()[tone] }]}
     />
   );
 }
@@ -72,8 +72,10 @@ export function Menu({ label, items, renderButton }: Props) {
       setAnchor({ x: x + width / 2, y: y + height }),
     );
   return (
-    <View ref={button} collapsable={false}>
-      {renderButton?.(open) ?? <IconButton icon="more-vertical" label={label} onPress={open} />}
+    <View style={styles.holder}>
+      <View ref={button} collapsable={false}>
+        {renderButton?.(open) ?? <IconButton icon="more-vertical" label={label} onPress={open} />}
+      </View>
       {anchor && (
         // In a layer of its own, it shows above a sheet too, and holds the keyboard's focus.
         <Layer label={label} onClose={close}>
@@ -87,7 +89,7 @@ export function Menu({ label, items, renderButton }: Props) {
                 overlayAccessibilityLabel={t('close')}
                 contentStyle={[
                   styles.menu,
-                  { backgroundColor: colors.card, borderColor: colors.border },
+                  { backgroundColor: colors.card, borderColor: tint(colors.text) },
                 ]}
               >
                 <Directed {...keyboard} role="menu" aria-label={label} style={styles.items}>
@@ -112,11 +114,12 @@ export function Menu({ label, items, renderButton }: Props) {
 }
 
 const styles = StyleSheet.create({
+  holder: { alignItems: 'flex-start' },
   menu: { borderWidth: 1, borderRadius: radius.card, paddingVertical: space.xs },
   items: { flex: 0, flexBasis: 'auto' },
   item: { height: 'auto', minHeight: size.target, minWidth: 180, outlineOffset: -2 },
   faded: { opacity: 0.45 },
-  line: { alignItems: 'center', gap: space.xs },
+  line: { alignItems: 'center', gap: space.sm },
   // Paper's own left margin would not mirror.
   title: { marginLeft: 0, flexShrink: 1 },
 });

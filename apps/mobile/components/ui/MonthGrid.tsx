@@ -1,3 +1,4 @@
+// Our own: Paper has no calendar.
 import { datesFrom, firstDayOf, lastDayOf, weekdayOf } from '@ttpm/domain/calendar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -41,7 +42,7 @@ export function MonthGrid({
   );
 }
 
-/** A hair under a seventh, so that rounding never wraps a week early. */
+/** Just under a seventh, so that rounding never wraps a week early. */
 const cellPercent = 14.28;
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+// Our own: Paper has no date, time or searchable picker.
 import { addMonths, monthOf } from '@ttpm/domain/calendar';
 import { matchesSearch } from '@ttpm/domain/text';
 import { readTime } from '@ttpm/domain/typedTime';

@@ -1,3 +1,4 @@
+// Our own: Paper has no ring, and its ProgressBar would fill from the left in Arabic.
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';

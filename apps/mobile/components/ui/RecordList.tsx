@@ -1,3 +1,4 @@
+// On FlashList: Paper has no virtualized list.
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';

@@ -1,3 +1,4 @@
+// Our own: Paper has no page layout, and its Appbar would put the title in the header.
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';

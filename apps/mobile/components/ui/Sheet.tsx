@@ -1,3 +1,4 @@
+// Our own: Paper's Dialog doesn't trap focus or avoid the keyboard, and labels its backdrop in English.
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';

@@ -1,3 +1,4 @@
+// On Gesture Handler: Paper has no swipe.
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';

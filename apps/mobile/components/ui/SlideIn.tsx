@@ -1,3 +1,4 @@
+// Our own: Paper exports no transitions.
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, Platform, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from '@/hooks/ui/useReducedMotion';

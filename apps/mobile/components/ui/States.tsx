@@ -1,3 +1,4 @@
+// Our own: Paper has no empty, error or skeleton state.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -57,7 +58,7 @@ export function ErrorNote({ error }: { error: unknown }) {
   return error ? <Note tone="danger" icon="alert-circle" label={describeError(error)} /> : null;
 }
 
-/** Stands in for data that is not here: still loading, refused, or failed with Retry. */
+/** Shown in place of missing data: a skeleton, a refusal, or an error with Retry. */
 export function NotLoaded({ error, refetch }: Omit<Loaded<unknown>, 'data'>) {
   const { t } = useTranslation();
   if (!error) return <Skeleton />;
@@ -72,7 +73,7 @@ export function NotLoaded({ error, refetch }: Omit<Loaded<unknown>, 'data'>) {
   );
 }
 
-/** Says that a cached copy could not be renewed. Being offline is the banner's to say. */
+/** Says that a cached copy could not be renewed. Offline, the banner says so instead. */
 export function RefetchFailure({ error, refetch }: Omit<Loaded<unknown>, 'data'>) {
   const { t } = useTranslation();
   if (!error || problemOf(error).status === 0) return null;

@@ -1,3 +1,4 @@
+// Our own, around Paper's icon buttons: Paper has no stepper.
 import { useTranslation } from 'react-i18next';
 import { addMonths } from '@ttpm/domain/calendar';
 import { radius, size } from '@/constants/theme';

@@ -1,3 +1,4 @@
+// Our own: Paper's Text is always left to right when the language changes without a restart.
 import { Platform, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { typography, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
@@ -27,7 +28,7 @@ export function useFont(variant: Variant): TextStyle {
 
 /** For a label that Paper wraps in its own text, which would otherwise always run left to right. */
 export function usePaperLabel(variant: Variant): TextStyle {
-  return { ...useFont(variant), letterSpacing: 0, writingDirection: useIsRtl() ? 'rtl' : 'ltr' };
+  return { ...useFont(variant), letterSpacing: 0, writingDirection: 'auto' };
 }
 
 export function Text({

@@ -5,6 +5,7 @@ import { ThemeProvider as PaperTheme, useTheme } from 'react-native-paper';
 import { brand, palettes } from '@/constants/theme';
 import { ColorsContext } from '@/hooks/ui/useColors';
 import { RtlContext } from '@/hooks/ui/useIsRtl';
+import { useReducedMotion } from '@/hooks/ui/useReducedMotion';
 import { usePreferences } from '@/stores/preferences';
 import { Directed } from './Layout';
 
@@ -17,12 +18,14 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const colors = palettes[scheme];
   const isRtl = language === 'ar';
 
+  const isMotionReduced = useReducedMotion();
   const base = useTheme();
   const paper = useMemo(() => {
     const { button: primary, page: background, card: surface, text: onSurface } = colors;
     return {
       ...base,
       dark: scheme === 'dark',
+      animation: { scale: isMotionReduced ? 0 : 1 },
       colors: {
         ...base.colors,
         primary,
@@ -33,7 +36,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
         inverseSurface: brand.navy,
       },
     };
-  }, [base, scheme, colors]);
+  }, [base, scheme, colors, isMotionReduced]);
 
   useEffect(() => {
     if (Platform.OS !== 'web') return;

@@ -1,7 +1,7 @@
 import { minuteMs } from '@ttpm/domain/calendar';
 import { useEffect, useState } from 'react';
 
-/** The time, renewed as each period turns. Call it in the smallest component that shows it. */
+/** The time, updated at the start of each period. Call it in the smallest component that shows it. */
 export function useNow(periodMs = minuteMs): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {

@@ -27,7 +27,7 @@ export function useThumbRest() {
   return { isResting, ...handlers };
 }
 
-/** While held, rows keep their places and none come or go, though each still shows its news. */
+/** While held, rows keep their places and none come or go, though each still shows its latest data. */
 export function useHeldRows<Row>(
   rows: Row[] | undefined,
   isHeld: boolean,

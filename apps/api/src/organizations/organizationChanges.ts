@@ -1,10 +1,11 @@
+import { isCurrency } from '@ttpm/domain/currencies';
 import type { Organization, OrganizationChanges } from '@ttpm/domain/organizations/schemas';
 import { can } from '@ttpm/domain/permissions';
 import { Refusal } from '@ttpm/domain/refusal';
 import type { Deleted } from '@ttpm/domain/fields';
 import { booksUseLocalCurrency } from '../books/currencyInUse';
 import type { WriteContext } from '../http/context';
-import { checkVersion, forbidden, notFound } from '../http/errors';
+import { checkVersion, forbidden, malformed, notFound } from '../http/errors';
 import { changeWeekend } from '../schedule/weekends';
 import { changeMembership } from './memberChanges';
 import { selectMemberships } from './members';
@@ -63,6 +64,8 @@ export async function updateOrganization(
   const current = await readOrganization(db, id);
   checkVersion(current, version);
   if (changes.localCurrency && changes.localCurrency !== current.localCurrency) {
+    // Checked here, since a code that an organization already has must be accepted when sent back.
+    if (!isCurrency(changes.localCurrency)) throw malformed({ localCurrency: 'unknown_currency' });
     await releaseLocalCurrency(context);
   }
   if (weekend) await changeWeekend(context, weekend);

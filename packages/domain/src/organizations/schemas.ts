@@ -3,6 +3,7 @@ import {
   currencyCode,
   email,
   id,
+  knownCurrency,
   requiredText,
   text,
   timeZone,
@@ -28,7 +29,7 @@ export type Organization = z.infer<typeof organizationSchema>;
 
 export const newOrganization = z.object({
   name: requiredText(100),
-  localCurrency: currencyCode.default('IQD'),
+  localCurrency: knownCurrency.default('IQD'),
   timeZone: timeZone.default('Asia/Baghdad'),
   /** In which the starting categories are named. */
   language: language.optional(),

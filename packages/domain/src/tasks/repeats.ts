@@ -1,4 +1,5 @@
 import { addDays, addMonths, lastDayOf, monthOf } from '../calendar';
+import { inSupportedYears } from '../fields';
 import { dateIn, instantAt, wallTime } from '../zones';
 import type { Task } from './schemas';
 
@@ -8,8 +9,7 @@ export interface Occurrence {
   repeatDay: number | null;
 }
 
-/** When a task that was finished just now is due again; never, if it does not repeat. */
-export function nextOccurrence(
+function followingOccurrence(
   { repeat, dueAt, repeatDay }: Pick<Task, 'repeat' | 'dueAt'> & Pick<Occurrence, 'repeatDay'>,
   now: string,
   timeZone: string,
@@ -32,3 +32,9 @@ export function nextOccurrence(
   const first = date < today ? today : addDays(date, 1);
   return { dueAt: dueOn(first) > now ? dueOn(first) : dueOn(addDays(first, 1)), repeatDay: null };
 }
+
+/** When a task that was finished just now is due again; never, if it does not repeat or the calendar ends. */
+export const nextOccurrence: typeof followingOccurrence = (task, now, timeZone) => {
+  const next = followingOccurrence(task, now, timeZone);
+  return next && inSupportedYears(next.dueAt) ? next : undefined;
+};

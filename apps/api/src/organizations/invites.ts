@@ -5,18 +5,11 @@ import { Refusal } from '@ttpm/domain/refusal';
 import { dateIn } from '@ttpm/domain/zones';
 import { readUser } from '../accounts/users';
 import type { ReadContext, WriteContext } from '../http/context';
-import { forbidden, HttpError, notFound } from '../http/errors';
-import { inviteMail } from '../mail/messages';
+import { forbidden, notFound } from '../http/errors';
+import { mailInvite } from '../mail/mailInvite';
 import { announceMembership, changeMembership } from './memberChanges';
 import { addMember, readMembership, selectMemberships } from './members';
 import { enterOrganization } from './ownMemberships';
-
-/** The invite stands without its mail, and the inviter must know both things. */
-function notMailed({ status }: HttpError): never {
-  const message =
-    'The invite is saved, but its mail was not sent. Check the address, or send it again.';
-  throw new HttpError(status, 'invite_not_mailed', message);
-}
 
 /** Inviting an address again sends the mail again, and brings a removed member's record back. */
 export async function invite(context: WriteContext, input: NewInvite): Promise<Membership> {
@@ -41,11 +34,7 @@ export async function invite(context: WriteContext, input: NewInvite): Promise<M
   const membership = await readMembership(db, id);
   if (!earlier) await announceMembership(context, membership);
 
-  afterCommit.push(({ mailer, settings }) =>
-    mailer(
-      inviteMail(email, language, membership.orgName, `${settings.publicUrl}/invite/${id}`),
-    ).catch(notMailed),
-  );
+  afterCommit.push((services) => mailInvite(services, membership, language));
   return membership;
 }
 

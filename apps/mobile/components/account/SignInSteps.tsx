@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { codeRequest, codeVerification } from '@ttpm/domain/accounts/schemas';
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/forms/Fields';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +15,10 @@ import { describeError } from '@/services/language/i18n';
 import { showToast } from '@/stores/toast';
 
 const tall = { minHeight: 52, borderRadius: radius.card };
+const digits = { textAlign: 'center', writingDirection: 'ltr' } as const;
+const spacedOut = { fontSize: 22, letterSpacing: 6 };
+/** Past this many characters, the field drops its spacing so that a long code shows whole. */
+const spacedOutLength = 9;
 
 function StepTitle({ title, hint }: { title: string; hint: string }) {
   return (
@@ -54,19 +59,26 @@ export function EmailStep({ email, onSent }: { email: string; onSent: (email: st
 }
 
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'account']);
   const form = useForm({
     resolver: zodResolver(codeVerification),
     defaultValues: { email, code: '' },
   });
   const { submit, error, busy } = useSubmit(form, ({ code }) => signInWithCode(email, code));
-  const resend = () =>
-    requestCode(email)
-      .then(() => t('account.codeSent'), describeError)
+  const typed = useWatch({ control: form.control, name: 'code' });
+  // A refused code's advice is to ask for a new one, so it goes once that is done.
+  const [heeded, setHeeded] = useState<unknown>();
+
+  function resend() {
+    setHeeded(error);
+    form.resetField('code');
+    return requestCode(email)
+      .then(() => t('account:codeAskedAgain'), describeError)
       .then(showToast);
+  }
   return (
     <>
-      <StepTitle title={t('account.enterCode')} hint={t('account.codeHint', { email })} />
+      <StepTitle title={t('account.enterCode')} hint={t('account:codeHint', { email })} />
       <TextField
         control={form.control}
         name="code"
@@ -75,14 +87,17 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         inputMode="numeric"
         autoComplete="one-time-code"
         onSubmitEditing={submit}
-        style={[tall, { fontSize: 22, letterSpacing: 6, textAlign: 'center' }]}
+        style={[tall, digits, typed.length <= spacedOutLength && spacedOut]}
       />
-      <ErrorNote error={error} />
+      {error !== heeded && <ErrorNote error={error} />}
       <Button large label={t('account.signIn')} busy={busy} onPress={submit} />
       <Row wrap gap="none" style={{ justifyContent: 'center' }}>
         <Button kind="plain" label={t('account.resend')} onPress={resend} />
         <Button kind="plain" label={t('account.changeEmail')} onPress={onBack} />
       </Row>
+      <Text variant="caption" tone="secondary">
+        {t('account:noMail')}
+      </Text>
     </>
   );
 }

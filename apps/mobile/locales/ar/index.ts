@@ -1,4 +1,5 @@
 // Model-written, and not yet read by a native speaker.
+import { account } from './account';
 import { attendance } from './attendance';
 import { books } from './books';
 import { common } from './common';
@@ -14,6 +15,7 @@ import { tasks } from './tasks';
 
 export const ar = {
   common,
+  account,
   tasks,
   projects,
   attendance,

@@ -1,3 +1,4 @@
+import { account } from './account';
 import { attendance } from './attendance';
 import { books } from './books';
 import { common } from './common';
@@ -13,6 +14,7 @@ import { tasks } from './tasks';
 
 export const en = {
   common,
+  account,
   tasks,
   projects,
   attendance,

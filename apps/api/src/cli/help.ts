@@ -21,8 +21,11 @@ Settings, as environment variables:
   BACKUP_DIR               The folder of the backups (DATA_DIR/backups)
   BACKUPS_KEPT             How many daily backups to keep (30)
   BACKUP_PUBLIC_KEYS       The age public keys to encrypt backups to
+  SIGN_UP                  Who may make an account: open, or invited for a private server (open)
   TRUST_PROXY              The proxies whose X-Forwarded-For is believed, as addresses or ranges
   RATE_LIMIT               Calls a minute for one user, or one address before sign-in (3000)
+  DAILY_WRITE_MB           What one account may write in a day (50)
+  SOCKETS_PER_ACCOUNT      Live connections for one account (50)
   CORS_ORIGINS             Other web origins that may call the API
   APPLE_APP_IDS, ANDROID_PACKAGES, ANDROID_CERT_FINGERPRINTS
                            The phone apps that may use passkeys and open invite links`;

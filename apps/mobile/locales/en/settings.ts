@@ -19,6 +19,13 @@ export const settings = {
     hint: 'Invite, change roles, remove',
     subtitle: 'Open a person to change their access',
   },
+  backups: {
+    title: 'Backups',
+    last: 'Last backup',
+    none: 'None yet',
+    about: 'The server backs up all your data once a day.',
+    overdue: 'The daily backup is overdue. Ask whoever runs your server to check it today.',
+  },
   passkeys: {
     title: 'Passkeys',
     signIn: 'Sign in with a passkey',
@@ -52,6 +59,12 @@ export const settings = {
     title: 'Delete your account?',
     message:
       'Your personal tasks, passkeys, contact details and photo are erased for good, and you leave every organization. Organizations keep your name and your work records.',
+  },
+  notices: {
+    backup_overdue:
+      'Your data has not been backed up since {{backupAt}}. Ask whoever runs your server to check it.',
+    backup_never_made:
+      'The daily backup of your data is not working. Ask whoever runs your server to check it.',
   },
   fields: {
     weekend: 'Weekend',

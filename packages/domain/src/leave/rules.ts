@@ -4,8 +4,6 @@ import type { WorkCalendar } from '../schedule/schemas';
 import { workingDates } from '../schedule/workCalendar';
 import type { LeaveBalances, LeaveRequest, LeaveType } from './schemas';
 
-export { spanProblem } from './schemas';
-
 type Span = Pick<LeaveRequest, 'startDate' | 'endDate'>;
 
 interface Member {

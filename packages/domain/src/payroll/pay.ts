@@ -3,8 +3,6 @@ import { amountIn, roundMoney, sumMoney } from '../money/amounts';
 import { Refusal } from '../refusal';
 import { daysInPayMonth, type PayrollRun, type Payslip, type PayslipFigures } from './schemas';
 
-export { daysInPayMonth };
-
 /** What the records say of one person's month. */
 type Records = Pick<Payslip, 'salary' | 'currency'> & { unpaid: { total: number } };
 

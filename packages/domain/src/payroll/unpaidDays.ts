@@ -2,8 +2,7 @@ import Big from 'big.js';
 import { datesFrom, lastDayOf, monthOf, rangeOfMonth } from '../calendar';
 import { gapOn, type Gap } from '../people/gaps';
 import { compareText } from '../text';
-import { daysInPayMonth } from './pay';
-import type { Carried, LeftOut, Payslip, Unpaid } from './schemas';
+import { daysInPayMonth, type Carried, type LeftOut, type Payslip, type Unpaid } from './schemas';
 
 interface Employment {
   hireDate: string | null;

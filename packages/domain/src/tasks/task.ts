@@ -1,8 +1,6 @@
 import { Refusal } from '../refusal';
 import type { NewTask, Task, TaskChanges, TaskFields } from './schemas';
 
-export { maxTitleLength, priorities, repeats, statuses } from './schemas';
-
 export type Status = Task['status'];
 
 /** Ticking a task that was never started passes through both steps at once. */

@@ -48,7 +48,9 @@ const person = await whileServing({}, async ({ url, signIn }) => {
 
 await succeed(['restore', 'copy.jsonl.gz'], { DATA_DIR: 'moved' });
 await whileServing({ DATA_DIR: 'moved' }, async (server) => {
-  const [task] = await server.as(person).list(`/tasks?workspaceId=${person.user.id}`);
+  const [task] = await (
+    await server.signIn(person.email)
+  ).list(`/tasks?workspaceId=${person.user.id}`);
   assert.equal(task.title, 'Buy paper');
 });
 console.log('The installed command serves the API and the app, backs up and restores.');

@@ -2,6 +2,7 @@ import { serveDemo } from './wholeApp';
 import { addDays } from '@ttpm/domain/calendar';
 import { dateIn } from '@ttpm/domain/zones';
 import { render, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
 import { ExpoRoot } from 'expo-router';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
@@ -26,31 +27,30 @@ const routes = files
   .filter((file) => !file.endsWith('_layout.tsx'))
   .map((file) => `/${file}`.replace(/\/\(.+?\)|(\/index)?\.tsx$/g, '') || '/');
 
-/** Where to find a record for a route's parameter, and the field of it that the page must show. */
-const lists = {
-  employeeId: ['/employees', 'name'],
-  invoiceId: ['/invoices', 'number'],
-  projectId: ['/projects', 'name'],
-  taskId: ['/tasks', 'title'],
-};
-
 let demo;
 const until = (check) => waitFor(check, { timeout: 20_000, interval: 100 });
 const open = (location) => render(<ExpoRoot context={context} location={location} />);
 const shows = (text) => screen.getAllByText(text, { exact: false });
 const textsLike = (text) => screen.queryAllByText(text).map(({ props }) => String(props.children));
 
+/** A parameter such as `taskId` is filled from `/tasks`, and the page must show that record's label. */
+async function findRecord(parameter) {
+  const list = `/${parameter.replace(/Id$/, 's')}?orgId=${demo.orgId}&workspaceId=${demo.orgId}`;
+  const headers = { authorization: `Bearer ${demo.owner.accessToken}` };
+  const { data } = await axios.get(demo.url + list, { headers });
+  return data.items
+    .map(({ id, name, title, number }) => ({ id, label: name ?? title ?? number }))
+    .find(({ label }) => label);
+}
+
 async function fillIn(route) {
   const values = { workspaceId: demo.orgId, date: addDays(dateIn(Date.now(), 'UTC'), -3) };
   const content = [];
   for (const [, name] of route.matchAll(/\[(\w+)\]/g)) {
     if (values[name]) continue;
-    if (!lists[name]) throw new Error(`Say in \`lists\` where to find a ${name}.`);
-    const [path, field] = lists[name];
-    const params = { [path === '/tasks' ? 'workspaceId' : 'orgId']: demo.orgId };
-    const record = (await api.call({ path, params })).items.find((item) => item[field]);
-    values[name] = record.id;
-    content.push(record[field]);
+    const { id, label } = await findRecord(name);
+    values[name] = id;
+    content.push(label);
   }
   return { path: route.replace(/\[(\w+)\]/g, (_all, name) => values[name]), content };
 }
@@ -86,9 +86,10 @@ beforeEach(() => {
   jest.spyOn(console, 'error').mockClear();
 });
 
+// Signing out closes the hub and stops the timers of the queue, the cache and the reminders.
 afterAll(async () => {
   await signOut();
-  demo.stop();
+  await demo.stop();
 });
 
 test('an invite link on a phone with no server asks for the address', async () => {

@@ -53,7 +53,14 @@ delete Intl.supportedValuesOf;
 
 export async function serveDemo() {
   const child = fork(join(__dirname, 'serveDemo.mjs'), { execArgv: ['--import', 'tsx'] });
-  const [demo] = await Promise.race([once(child, 'message'), once(child, 'exit')]);
+  const exited = once(child, 'exit');
+  const [demo] = await Promise.race([once(child, 'message'), exited]);
   if (!demo?.url) throw new Error('The demo server did not start.');
-  return { ...demo, stop: () => child.kill() };
+  return {
+    ...demo,
+    async stop() {
+      child.kill();
+      await exited;
+    },
+  };
 }

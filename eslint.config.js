@@ -11,7 +11,7 @@ const testSupport = {
 /** Keeps test support, and any `patterns`, out of these source files. The last match for a file wins. */
 const forbidImports = (files, ...patterns) => ({
   files,
-  ignores: ['**/*.test.*', '**/testing/**'],
+  ignores: ['**/*.test.*', '**/testing/**', 'apps/api/releases/**'],
   rules: { 'no-restricted-imports': ['error', { patterns: [testSupport, ...patterns] }] },
 });
 

@@ -1,7 +1,7 @@
 // Finds unused files, exports and dependencies. Listed here is what no import leads to.
 export default {
-  // The fault checks call it on Linux.
-  ignoreBinaries: ['prlimit'],
+  // The fault checks and the proxy check call these.
+  ignoreBinaries: ['prlimit', 'caddy'],
   workspaces: {
     '.': {
       entry: ['scripts/*.js', 'scripts/serviceWorker/*.ts', 'bench/*.js', 'e2e/support/stops/*.js'],

@@ -15,6 +15,7 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'domain', include: ['packages/domain/**/*.test.ts'], testTimeout: 30_000 } },
+      { test: { name: 'scripts', include: ['scripts/**/*.test.js'] } },
       onDatabase('sqlite'),
       onDatabase('postgres'),
       {

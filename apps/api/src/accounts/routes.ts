@@ -2,7 +2,7 @@ import type { accountContract } from '@ttpm/domain/accounts/contract';
 import { ownWorkspace } from '../http/locate';
 import type { Handlers } from '../http/route';
 import { checkCode, sendCode } from './codes';
-import { clearCookie, deliverTokens, readCookie } from './cookie';
+import { clearCookies, deliverTokens, readCookie } from './cookie';
 import { deleteAccount } from './deleteAccount';
 import { listDevices, signDeviceOut } from './devices';
 import { passkeyRoutes } from './passkeys/routes';
@@ -31,7 +31,7 @@ export const accountRoutes: Handlers<typeof accountContract> = {
   'POST /auth/sign-out': {
     async run(context, { refreshToken }) {
       await signOut(context, refreshToken ?? readCookie(context));
-      clearCookie(context);
+      clearCookies(context);
       return { ok: true };
     },
   },

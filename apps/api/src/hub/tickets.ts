@@ -4,11 +4,11 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
+import { hubCookie } from '../accounts/cookie';
 import type { Caller } from '../accounts/signer';
 import type { Services } from '../services';
 
 const ticketLifeMs = 30_000;
-const cookieName = 'hubKey';
 
 interface Ticket {
   id: string;
@@ -30,12 +30,10 @@ export function createTickets({ signer, settings, clock }: Services) {
     issue(caller: Caller, request: FastifyRequest, reply: FastifyReply): string {
       const needsCookie = keepsCookies(request);
       if (needsCookie) {
-        reply.setCookie(cookieName, signer.digest(keyText(caller)), {
-          path: '/hubs',
-          httpOnly: true,
-          // Without a ticket it opens nothing, so it needs no rule on which sites may send it.
-          sameSite: false,
-          secure: settings.publicUrl.startsWith('https:'),
+        const secure = settings.publicUrl.startsWith('https:');
+        reply.setCookie(hubCookie.name, signer.digest(keyText(caller)), {
+          ...hubCookie.scope,
+          secure,
         });
       }
       const usableUntil = clock() + ticketLifeMs;
@@ -54,7 +52,7 @@ export function createTickets({ signer, settings, clock }: Services) {
       const ticket = JSON.parse(Buffer.from(claims, 'base64url').toString()) as Ticket;
       const { id, caller, usableUntil, needsCookie } = ticket;
       if (usableUntil <= clock() || spent.has(id)) return undefined;
-      if (needsCookie && !signer.isDigestOf(keyText(caller), cookies[cookieName] ?? '')) {
+      if (needsCookie && !signer.isDigestOf(keyText(caller), cookies[hubCookie.name] ?? '')) {
         return undefined;
       }
       spent.set(id, true);

@@ -12,6 +12,7 @@ export const account = {
     not_invited: 'This server is private. Ask your manager for an invite.',
     too_many_invites:
       'The invite is saved, but not mailed: too many have gone out today. Send it again tomorrow.',
+    too_many_sockets: 'The app is open in too many places. Close some tabs or devices.',
     too_many_organizations: 'You can own {{most}} organizations. Transfer or delete one first.',
     daily_limit:
       'Your account has saved its {{megabytes}} MB for today. The rest waits until tomorrow.',

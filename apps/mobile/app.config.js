@@ -1,3 +1,6 @@
+const { createHash } = require('node:crypto');
+const { readdirSync, readFileSync } = require('node:fs');
+const { join } = require('node:path');
 const { withEntitlementsPlist, withGradleProperties } = require('expo/config-plugins');
 
 /** Reminders are local, so the app needs no right to push, which expo-notifications adds unasked. */
@@ -29,6 +32,15 @@ function linksTo(host) {
   };
 }
 
+/** Lets an installed app tell whether its cache was written under the same contract. */
+function hashDomain() {
+  const folder = join(__dirname, '../../packages/domain/src');
+  const files = readdirSync(folder, { recursive: true }).filter((file) => file.endsWith('.ts'));
+  const hash = createHash('sha256');
+  for (const file of files.sort()) hash.update(readFileSync(join(folder, file)));
+  return hash.digest('hex').slice(0, 16);
+}
+
 // Adds to app.json what depends on the server that a build is made for.
 module.exports = ({ config }) => {
   const server = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
@@ -43,6 +55,7 @@ module.exports = ({ config }) => {
   };
   const forServer = {
     ...config,
+    extra: { ...config.extra, domainHash: hashDomain() },
     ios: { ...config.ios, ...links.ios, infoPlist },
     android: { ...config.android, ...links.android },
     plugins: [

@@ -2,6 +2,7 @@ import type { Contract } from '@ttpm/domain/contract';
 import { sql } from 'kysely';
 import { accountRoutes } from './accounts/routes';
 import { attendanceRoutes } from './attendance/routes';
+import { backupRoutes } from './backups/routes';
 import { bellRoutes } from './bell/routes';
 import { booksRoutes } from './books/routes';
 import type { Handlers } from './http/route';
@@ -15,9 +16,9 @@ import { taskRoutes } from './tasks/routes';
 
 export const routes: Handlers<Contract> = {
   'GET /health': {
-    async run({ database }) {
+    async run({ database, clock }) {
       await sql`select 1`.execute(database.db);
-      return { ok: true };
+      return { ok: true, now: new Date(clock()).toISOString() };
     },
   },
   ...accountRoutes,
@@ -31,4 +32,5 @@ export const routes: Handlers<Contract> = {
   ...payrollRoutes,
   ...booksRoutes,
   ...peopleRoutes,
+  ...backupRoutes,
 };

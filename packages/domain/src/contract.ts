@@ -1,7 +1,8 @@
 // Every route, declared once. The app imports only the types, so none of this runs at its start.
-import type { z } from 'zod';
+import { z } from 'zod';
 import { accountContract } from './accounts/contract';
 import { attendanceContract } from './attendance/contract';
+import { backupContract } from './backups/contract';
 import { bellContract } from './bell/contract';
 import { booksContract } from './books/contract';
 import { okSchema } from './fields';
@@ -16,9 +17,9 @@ import { taskContract } from './tasks/contract';
 
 export const contract = {
   'GET /health': {
-    summary: 'Answers once the server and its database are ready',
+    summary: 'Answers once the server and its database are ready, with its time',
     needs: 'public',
-    reply: okSchema,
+    reply: okSchema.extend({ now: z.string() }),
   },
   ...accountContract,
   ...organizationContract,
@@ -31,6 +32,7 @@ export const contract = {
   ...payrollContract,
   ...booksContract,
   ...peopleContract,
+  ...backupContract,
 } satisfies Routes;
 
 export type Contract = typeof contract;
@@ -63,11 +65,24 @@ export type InputOf<Route extends RouteName> = {
       : object);
 }[Route];
 
+/** An input as the app's forms give it: checked values, with defaults still left out. */
+export type ValuesOf<Route extends RouteName> = Ids<Route> &
+  (Contract[Route] extends { input: infer Schema extends z.ZodType } ? Query<Schema> : object);
+
 /** The same input once the server has checked it and filled in its defaults. */
 export type ParsedInputOf<Route extends RouteName> = Ids<Route> &
   (Contract[Route] extends { input: infer Schema extends z.ZodType } ? z.output<Schema> : object);
 
 export type ReplyOf<Route extends RouteName> = z.output<Contract[Route]['reply']>;
+
+/** The record that a route answers with, singly or by the page. */
+export type RecordOf<Route extends RouteName> =
+  ReplyOf<Route> extends { items: (infer Item)[] } ? Item : ReplyOf<Route>;
+
+/** The routes that answer with such a reply. */
+export type ReadRouteFor<Reply> = {
+  [Route in ReadRoute]: ReplyOf<Route> extends Reply ? Route : never;
+}[ReadRoute];
 
 /** Refuses a field that the input does not name, even one that arrives by a spread. */
 export type Exactly<Given, Wanted> = Given & {

@@ -34,3 +34,11 @@ export function toRequest(route: keyof Routes, input: object = {}) {
   );
   return takesBody(method) ? { method, path, body: rest } : { method, path, query: rest };
 }
+
+/** The ids in a path, by name, if the request is one for this route. */
+export function matchRoute(route: keyof Routes, method: string, path: string) {
+  const wanted = readRouteName(route);
+  const found = new RegExp(`^${wanted.address.replace(/:\w+/g, '([^/]+)')}$`).exec(path);
+  if (!found || method !== wanted.method) return undefined;
+  return Object.fromEntries(wanted.idNames.map((name, index) => [name, found[index + 1]]));
+}

@@ -32,3 +32,13 @@ export function publish<Name extends keyof HubEvents>(
 export function announce(context: WriteContext, area: Area, audience: Audience): void {
   publish(context, 'WorkspaceChanged', { area }, audience);
 }
+
+/** The people and dates that a stored fact touches. */
+export interface FactChange {
+  cause: 'schedule' | 'holiday' | 'leave' | 'attendance' | 'employment' | 'salary';
+  /** Left out for everybody. */
+  employeeIds?: string[];
+  /** Each is left out where the change has no end on that side. */
+  from?: string;
+  to?: string;
+}

@@ -41,9 +41,9 @@ export async function updateProject(
 
 export async function deleteProject(
   context: WriteContext,
-  { id }: { id: string },
+  { id, version }: { id: string; version?: number },
 ): Promise<Deleted> {
-  await readProject(context, { id });
+  checkVersion(await readProject(context, { id }), version);
   await releaseProjectTasks(context, id);
   await context.db.deleteFrom('projects').where('id', '=', id).execute();
   announceProjects(context);

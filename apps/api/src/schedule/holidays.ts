@@ -46,8 +46,10 @@ export async function editHoliday(
 
 export async function deleteHoliday(
   context: WriteContext,
-  { id }: { id: string },
+  { id, version }: { id: string; version?: number },
 ): Promise<Deleted> {
+  const holidays = selectHolidays(context.db, context.actor.workspaceId);
+  checkVersion(await holidays.where('id', '=', id).executeTakeFirstOrThrow(notFound), version);
   await context.db.deleteFrom('holidays').where('id', '=', id).execute();
   announceSchedule(context);
   return { id, deleted: true };

@@ -113,9 +113,12 @@ export async function editShift(
 }
 
 /** Its people have no shift from today on, those who have left and may come back included. */
-export async function deleteShift(context: WriteContext, { id }: { id: string }): Promise<Deleted> {
+export async function deleteShift(
+  context: WriteContext,
+  { id, version }: { id: string; version?: number },
+): Promise<Deleted> {
   const { db, actor, now } = context;
-  findShift(await listShifts(context), id);
+  checkVersion(findShift(await listShifts(context), id), version);
   await checkNotOwn(context, id);
   const today = dateIn(now, actor.timeZone);
   const roster = await listRoster(context, { withFormer: true });

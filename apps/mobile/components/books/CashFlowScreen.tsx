@@ -1,4 +1,5 @@
 import { shareOf } from '@ttpm/domain/books/cashFlow';
+import { invoiceEffects, transactionEffects } from '@ttpm/domain/books/edits';
 import type { CashFlowMonth, Kind } from '@ttpm/domain/books/schemas';
 import { monthOf } from '@ttpm/domain/calendar';
 import { baseCurrency } from '@ttpm/domain/money/amounts';
@@ -14,8 +15,6 @@ import { MonthStepper } from '@/components/ui/Stepper';
 import { SectionLabel } from '@/components/ui/Text';
 import { withText } from '@/components/ui/textScale';
 import { useCashFlow } from '@/hooks/books/useCashFlow';
-import { invoices } from '@/hooks/books/useInvoices';
-import { transactions } from '@/hooks/books/useTransactions';
 import { usePendingEdits } from '@/hooks/data/useEdits';
 import { useMoney } from '@/hooks/money/useMoney';
 import { useFormat } from '@/hooks/ui/useFormat';
@@ -89,7 +88,7 @@ export function CashFlowScreen() {
   const format = useFormat();
   const [chosen, setChosen] = useState(monthOf(format.today()));
   const query = useCashFlow(chosen);
-  const unsent = [...usePendingEdits(transactions.path), ...usePendingEdits(invoices.path)];
+  const unsent = usePendingEdits({ ...transactionEffects, ...invoiceEffects });
   return (
     <Screen title={t('common:destinations.cash-flow')} subtitle={t('cashFlow.subtitle')}>
       <MonthStepper month={chosen} onChange={setChosen} />

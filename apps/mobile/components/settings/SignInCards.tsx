@@ -10,14 +10,14 @@ import { canUsePasskeys } from '@/services/device/passkeys';
 import { AddPasskey } from './Passkeys';
 
 const kinds = {
-  passkeys: { path: '/passkeys', icon: 'trash-2' },
-  devices: { path: '/sessions', icon: 'log-out' },
+  passkeys: { route: 'DELETE /passkeys/:id', icon: 'trash-2' },
+  devices: { route: 'DELETE /sessions/:id', icon: 'log-out' },
 } as const;
 
 function Revoke({ kind, id, name }: { kind: keyof typeof kinds; id: string; name: string }) {
   const { t } = useTranslation('settings');
-  const { path, icon } = kinds[kind];
-  const revoke = useRevoke(`${path}/${id}`);
+  const { route, icon } = kinds[kind];
+  const revoke = useRevoke(route, id);
   return (
     <ConfirmedAction
       compact

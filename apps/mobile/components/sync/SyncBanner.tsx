@@ -10,7 +10,7 @@ import { reviewQueue, useQueue } from '@/stores/queue';
 import { QueueSheet } from './QueueSheet';
 
 export function SyncBanner() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['sync', 'common']);
   const colors = useColors();
   const isDatabaseAway = useConnection((state) => state.isOnline && state.isDatabaseAway);
   // The hub goes down with the database, and the phone's own connection is then not to blame.
@@ -43,28 +43,28 @@ export function SyncBanner() {
             <Column gap="none" grow>
               {isOffline && (
                 <Text variant="strong" tone={tone}>
-                  {t('sync.offline')}
+                  {t('offline')}
                 </Text>
               )}
               {!isOffline && isHeldUp && (
                 <Text variant="strong" tone={tone}>
-                  {t('sync.heldUp')}
+                  {t('heldUp')}
                 </Text>
               )}
               {!isOffline && isHeldUp && cause && (
                 <Text variant="caption" tone={tone}>
-                  {t(`errors.${cause}`)}
+                  {t(`common:errors.${cause}`)}
                 </Text>
               )}
               {refused > 0 && (
                 <Text variant="strong" tone={tone}>
-                  {t('sync.refused', { count: refused })}
+                  {t('refused', { count: refused })}
                 </Text>
               )}
             </Column>
             {commands.length > refused && (
               <Text variant="label" tone={tone}>
-                {t('sync.waitingCount', { number: commands.length - refused })}
+                {t('waitingCount', { number: commands.length - refused })}
               </Text>
             )}
             <Icon name="chevron-right" tone={tone} />

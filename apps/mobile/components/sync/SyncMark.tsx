@@ -6,8 +6,11 @@ import { useQueue } from '@/stores/queue';
 
 /** Marks a record that has an unsent or refused edit. The banner leads to what can be done about it. */
 export function SyncMark({ recordId }: { recordId: string }) {
-  const { t } = useTranslation();
-  const command = useQueue(({ commands }) => commands.find((edit) => edit.recordId === recordId));
+  const { t } = useTranslation('sync');
+  const command = useQueue(({ commands }) => {
+    const own = commands.filter((edit) => edit.recordId === recordId);
+    return own.find(({ problem }) => problem) ?? own[0];
+  });
   if (!command) return null;
   const { problem } = command;
   return (
@@ -15,7 +18,7 @@ export function SyncMark({ recordId }: { recordId: string }) {
       {problem ? (
         <Badge tone="danger" icon="alert-circle" label={describeProblem(problem)} />
       ) : (
-        <Badge tone="warning" icon="upload-cloud" label={t('sync.waiting')} />
+        <Badge tone="warning" icon="upload-cloud" label={t('waiting')} />
       )}
     </Row>
   );

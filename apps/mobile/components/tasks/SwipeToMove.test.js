@@ -38,7 +38,7 @@ async function swipe({ status, distance, isRtl = false, ending = State.END }) {
       { state: ending, translationX: distance },
     ]),
   );
-  return queueEdit.mock.calls.map(([, edit]) => edit.body.status);
+  return queueEdit.mock.calls.map(([, edit]) => edit.input.status);
 }
 
 test.each([

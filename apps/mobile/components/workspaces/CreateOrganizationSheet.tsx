@@ -24,11 +24,7 @@ interface Props {
 export function CreateOrganizationSheet({ onCreated, onClose }: Props) {
   const { t } = useTranslation();
   const account = useAccount();
-  const rename = useOnlineAction((name: string) => ({
-    method: 'PATCH',
-    path: '/account',
-    body: { name },
-  }));
+  const rename = useOnlineAction((call, name: string) => call('PATCH /account', { name }));
   const create = useCreateOrganization();
   const form = useForm({
     resolver: zodResolver(organizationForm),

@@ -1,10 +1,12 @@
+import { accountEffects } from '@ttpm/domain/accounts/edits';
 import type { User } from '@ttpm/domain/accounts/schemas';
-import { createContext, use, useEffect } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { createContext, use, useEffect, useMemo } from 'react';
+import { useWithUnsent } from '@/hooks/data/useEdits';
+import { useRecent } from '@/hooks/data/useRecent';
 import { useServer } from '@/hooks/data/useServer';
 import { api } from '@/services/api/api';
+import { withRecent } from '@/services/cache/overlay';
 import { deviceTimeZone } from '@/services/device/about';
-import { useQueue } from '@/stores/queue';
 
 export const UserContext = createContext<User | undefined>(undefined);
 
@@ -18,18 +20,19 @@ export const useUserId = () => useSignedInUser().id;
 
 /** The account, with any unsent edits to the profile laid over it. */
 export function useAccount(): User {
-  const user = useSignedInUser();
-  const { data } = useServer<User>({
-    workspaceId: user.id,
-    path: '/account',
-    follows: ['account'],
-  });
-  const unsent = useQueue(
-    useShallow(({ commands }) =>
-      commands.filter(({ path, problem }) => path === '/account' && !problem),
-    ),
+  const signedIn = useSignedInUser();
+  const { id } = signedIn;
+  const { data = signedIn, fetchedAt } = useServer(
+    'GET /account',
+    {},
+    { workspaceId: id, follows: ['account'] },
   );
-  return unsent.reduce((account, { changes }) => ({ ...account, ...changes }), data ?? user);
+  const recent = useRecent(id, 'GET /account');
+  const withUnsent = useWithUnsent(accountEffects, id);
+  return useMemo(
+    () => withUnsent(withRecent([data], fetchedAt, recent).get(id) ?? data),
+    [withUnsent, data, fetchedAt, recent, id],
+  );
 }
 
 /** Personal tasks follow the device's zone. Checked once per start, so two devices never take turns. */
@@ -38,12 +41,10 @@ export function useKeepTimeZone(): void {
   useEffect(() => {
     const timeZone = deviceTimeZone();
     api
-      .call<User>({ path: '/account' })
-      .then(
-        (user) =>
-          user.timeZone === timeZone ||
-          api.call({ method: 'PATCH', path: '/account', body: { timeZone } }),
-      )
+      .call('GET /account')
+      .then(async (user) => {
+        if (user.timeZone !== timeZone) await api.call('PATCH /account', { timeZone });
+      })
       // Offline, the next start tries again.
       .catch(() => undefined);
   }, [userId]);

@@ -1,9 +1,5 @@
 import type { Area } from '@ttpm/domain/events';
 
-export const recordsPath = '/attendance';
-
-export const tapPaths = { checkIn: '/attendance/check-in', checkOut: '/attendance/check-out' };
-
 /** Everything that a day's state depends on. */
 export const dayAreas: Area[] = ['attendance', 'schedule', 'leave', 'people'];
 

@@ -1,21 +1,18 @@
-import type { Attention } from '@ttpm/domain/attendance/schemas';
 import type { Area } from '@ttpm/domain/events';
 import { useOnlineAction } from '@/hooks/data/useOnline';
+import { useServer } from '@/hooks/data/useServer';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
-import { useSheet } from './useDays';
 
 const follows: Area[] = ['attendance', 'requests'];
 
-export const useAttention = () => useSheet<Attention>('attention', {}, follows);
+export const useAttention = () =>
+  useServer('GET /attendance/attention', { orgId: useWorkspace().id }, { follows });
 
 export const useAttentionCount = () =>
-  useSheet<Pick<Attention, 'count'>>('attention/count', {}, follows).data?.count;
+  useServer('GET /attendance/attention/count', { orgId: useWorkspace().id }, { follows }).data
+    ?.count;
 
 export function useConfirmCheckIns() {
   const { id: orgId } = useWorkspace();
-  return useOnlineAction((ids: string[]) => ({
-    method: 'POST',
-    path: '/attendance/confirm',
-    body: { orgId, ids },
-  }));
+  return useOnlineAction((call, ids: string[]) => call('POST /attendance/confirm', { orgId, ids }));
 }

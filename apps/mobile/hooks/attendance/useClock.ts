@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { clockFace, withUnsentTaps } from '@ttpm/domain/attendance/clock';
-import type { AttendanceRecord, Clock, Tap } from '@ttpm/domain/attendance/schemas';
+import { tapEffects } from '@ttpm/domain/attendance/edits';
 import { useMemo } from 'react';
-import { usePendingEdits } from '@/hooks/data/useEdits';
-import { useRecent } from '@/hooks/data/useRecords';
+import { useWithUnsent } from '@/hooks/data/useEdits';
+import { useRecent } from '@/hooks/data/useRecent';
 import { toLoaded } from '@/hooks/data/useServer';
 import { useNow } from '@/hooks/ui/useNow';
 import { useCan, useWorkspace } from '@/hooks/workspaces/useWorkspace';
@@ -11,24 +11,23 @@ import { api } from '@/services/api/api';
 import { problemOf } from '@/services/api/ApiError';
 import { nextMoment } from '@/services/cache/moments';
 import { withRecent } from '@/services/cache/overlay';
-import type { Key } from '@/services/cache/queryClient';
-import { dayAreas, recordsPath, tapPaths } from './paths';
+import { serverQuery } from '@/services/cache/queries';
+import { noteServerTime, useServerClockLead } from '@/stores/serverClock';
+import { dayAreas } from './paths';
 import { usePendingRequests } from './useRequests';
-
-const path = '/attendance/clock';
-const tapKinds = ['checkIn', 'checkOut'] as const;
 
 function useClockQuery() {
   const { id: orgId } = useWorkspace();
-  const queryKey: Key = [orgId, path, {}, dayAreas];
+  const query = serverQuery(orgId, 'GET /attendance/clock', { orgId }, dayAreas);
   return toLoaded(
     useQuery({
-      queryKey,
+      ...query,
       enabled: useCan('ownRecords'),
       async queryFn() {
         const fetchedAt = nextMoment();
-        const clock = await api.call<Clock>({ path, params: { orgId } });
-        return { ...clock, fetchedAt, aheadMs: Date.parse(clock.now) - Date.now() };
+        const reply = await api.call('GET /attendance/clock', { orgId });
+        noteServerTime(reply.now);
+        return { reply, fetchedAt };
       },
     }),
   );
@@ -36,7 +35,8 @@ function useClockQuery() {
 
 /** Reads the server's time, so that a phone whose clock is wrong still shows and judges rightly. */
 export function useServerClock(): () => string {
-  const aheadMs = useClockQuery().data?.aheadMs ?? 0;
+  useClockQuery();
+  const aheadMs = useServerClockLead((lead) => lead.aheadMs ?? 0);
   return useMemo(() => () => new Date(Date.now() + aheadMs).toISOString(), [aheadMs]);
 }
 
@@ -49,21 +49,17 @@ export function useServerNow(periodMs?: number): string {
 /** The user's latest days: what the server said, then its replies since, then the unsent taps. */
 export function useOwnAttendance() {
   const { id, employeeId, timeZone, weekend } = useWorkspace();
-  const { data: clock, error, refetch } = useClockQuery();
+  const { data: clock, fetchedAt, error, refetch } = useClockQuery();
   const requests = usePendingRequests(employeeId).data;
-  const recent = useRecent(id, recordsPath);
-  const edits = usePendingEdits(recordsPath);
+  const recent = useRecent(id, 'GET /attendance');
+  const withTaps = useWithUnsent(tapEffects);
   // With no connection and nothing cached, a tap must still be possible.
   const isBlind = Boolean(error) && problemOf(error).status === 0;
 
   const data = useMemo(() => {
     if (!employeeId || (!clock && !isBlind)) return undefined;
-    const known = withRecent<AttendanceRecord>(clock?.records ?? [], clock?.fetchedAt ?? 0, recent);
-    const unsent = edits.flatMap((edit): Tap[] => {
-      const kind = tapKinds.find((each) => tapPaths[each] === edit.path);
-      const at = new Date(edit.createdAt + (clock?.aheadMs ?? 0)).toISOString();
-      return kind && !edit.problem ? [{ kind, at }] : [];
-    });
+    const known = withRecent(clock?.records ?? [], fetchedAt, recent);
+    const unsent = withTaps([]);
     const confirmed = {
       employeeId,
       timeZone,
@@ -73,7 +69,7 @@ export function useOwnAttendance() {
       requests: requests ?? [],
     };
     return { person: withUnsentTaps(confirmed, unsent), unsent };
-  }, [employeeId, timeZone, weekend, clock, isBlind, recent, edits, requests]);
+  }, [employeeId, timeZone, weekend, clock, fetchedAt, isBlind, recent, withTaps, requests]);
   return { data, error, refetch };
 }
 

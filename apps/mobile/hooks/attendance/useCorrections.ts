@@ -1,21 +1,16 @@
 import { noTimes } from '@ttpm/domain/attendance/corrections';
-import { dayAfter } from '@ttpm/domain/attendance/editing';
-import type { Change, Day, Times } from '@ttpm/domain/attendance/schemas';
-import { Refusal } from '@ttpm/domain/refusal';
+import { dayEffects } from '@ttpm/domain/attendance/edits';
+import type { Change, Day } from '@ttpm/domain/attendance/schemas';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEdits, usePendingEdits } from '@/hooks/data/useEdits';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
-import { dayKey, recordsPath } from './paths';
+import { withUnsent } from '@/services/queue/effects';
+import { dayKey } from './paths';
 import { useServerClock } from './useClock';
 
 export type PersonDay = Day & { employeeId: string; name: string };
-
-const seenIn = ({ employeeId, record }: PersonDay) => ({
-  employeeId,
-  version: record?.version ?? 0,
-});
 
 export function useCorrections() {
   const { t } = useTranslation('attendance');
@@ -23,59 +18,41 @@ export function useCorrections() {
   const { id: orgId } = useWorkspace();
   const { submit } = useEdits();
 
-  function correct(day: PersonDay, change: Change) {
-    const { date, employeeId, name, record } = day;
-    return submit({
-      method: 'POST',
-      path: '/attendance/corrections',
-      body: { ...change, ...seenIn(day) },
+  const correct = ({ date, employeeId, name, record }: PersonDay, change: Change) =>
+    submit({
+      kind: 'correctDay',
+      input: { ...change, employeeId },
       label: t('queued.correct', { name, date: format.day(date) }),
-      areas: ['attendance'],
-      collection: recordsPath,
       recordId: dayKey(employeeId, date),
-      seen: record ?? noTimes,
-      changes: timesIn(change),
-      compares: ['checkIn', 'checkOut'],
+      seen: record ?? { ...noTimes, version: 0 },
     });
-  }
 
   function correctSeveral(days: PersonDay[], change: Change) {
+    const people = days.map(({ employeeId, record }) => ({
+      employeeId,
+      version: record?.version ?? 0,
+    }));
     return submit({
-      method: 'POST',
-      path: '/attendance/corrections/bulk',
-      body: { ...change, orgId, people: days.map(seenIn) },
+      kind: 'correctSeveral',
+      input: { ...change, checkIn: change.checkIn ?? '', orgId, people },
       label: t('queued.correctSeveral', { date: format.day(change.date) }),
-      areas: ['attendance'],
-      collection: recordsPath,
-      refersTo: days.map(({ employeeId, date }) => dayKey(employeeId, date)),
-      changes: timesIn(change),
+      recordId: change.date,
     });
   }
 
   return { correct, correctSeveral };
 }
 
-const timesIn = ({ date, reason, ...times }: Change): Partial<Times> => times;
-
 /** Gives a person's day with the unsent corrections to it laid over. */
 export function useWithUnsentCorrections() {
   const { timeZone } = useWorkspace();
-  const edits = usePendingEdits(recordsPath);
+  const edits = usePendingEdits({ correctDay: true, correctSeveral: true });
   const serverNow = useServerClock();
   return useCallback(
-    <Shown extends Day>(employeeId: string, fetched: Shown): Shown => {
-      const key = dayKey(employeeId, fetched.date);
-      return edits.reduce((day, { recordId, refersTo, changes, problem }) => {
-        if (problem || !changes || (recordId !== key && !refersTo?.includes(key))) return day;
-        try {
-          return dayAfter(day, changes, timeZone, serverNow());
-        } catch (error) {
-          // The day has moved on, and the server will say so when the edit reaches it.
-          if (error instanceof Refusal) return day;
-          throw error;
-        }
-      }, fetched);
-    },
+    <Shown extends Day>(employeeId: string, day: Shown): Shown =>
+      edits.length > 0
+        ? withUnsent(day, edits, dayEffects<Shown>(employeeId, serverNow()), timeZone)
+        : day,
     [edits, timeZone, serverNow],
   );
 }

@@ -1,13 +1,6 @@
 import { totalsOf } from '@ttpm/domain/attendance/day';
 import { isRunning } from '@ttpm/domain/attendance/record';
-import type {
-  DayDetail,
-  ExportQuery,
-  Grid,
-  PersonMonth,
-  Timesheet,
-  TimesheetExport,
-} from '@ttpm/domain/attendance/schemas';
+import type { ExportQuery } from '@ttpm/domain/attendance/schemas';
 import type { Area } from '@ttpm/domain/events';
 import { dateIn } from '@ttpm/domain/zones';
 import { useEffect, useMemo } from 'react';
@@ -20,24 +13,20 @@ import { dayAreas } from './paths';
 import { useServerNow } from './useClock';
 import { useWithUnsentCorrections } from './useCorrections';
 
-export function useSheet<Data>(name: string, params: object = {}, follows: Area[] = dayAreas) {
-  const { id: orgId } = useWorkspace();
-  const path = `/attendance/${name}`;
-  return useServer<Data>({ workspaceId: orgId, path, params: { ...params, orgId }, follows });
-}
+const asDays = { follows: dayAreas };
 
 export const useToday = () => dateIn(useServerNow(), useWorkspace().timeZone);
 
 /** Keeps today's grid ready for going offline, for those who may open it. */
 export function useGridAhead(): void {
   const { id: orgId } = useWorkspace();
-  const params = { date: useToday(), orgId };
   const enabled = useCan('manageAttendance');
-  useServer({ workspaceId: orgId, path: '/attendance/grid', params, follows: dayAreas, enabled });
+  useServer('GET /attendance/grid', { orgId, date: useToday() }, { ...asDays, enabled });
 }
 
 export function useGrid(date: string) {
-  const { data, ...query } = useSheet<Grid>('grid', { date });
+  const { id: orgId } = useWorkspace();
+  const { data, ...query } = useServer('GET /attendance/grid', { orgId, date }, asDays);
   const withUnsent = useWithUnsentCorrections();
   const rows = useMemo(
     () => data?.rows.map((row) => ({ ...withUnsent(row.employeeId, row), id: row.employeeId })),
@@ -45,7 +34,6 @@ export function useGrid(date: string) {
   );
 
   // No event marks the moment at which an open record turns into a missing check-out.
-  const { id: orgId } = useWorkspace();
   const now = useServerNow();
   const lapsed = data?.rows.filter(({ state, record, stillWorking }) => {
     const running = state === 'working' ? record : stillWorking;
@@ -59,7 +47,11 @@ export function useGrid(date: string) {
 }
 
 export function usePersonMonth(employeeId: string, month: string) {
-  const { data, ...query } = useSheet<PersonMonth>('month', { employeeId, month });
+  const { data, ...query } = useServer(
+    'GET /attendance/month',
+    { orgId: useWorkspace().id, employeeId, month },
+    asDays,
+  );
   const withUnsent = useWithUnsentCorrections();
   const days = data?.days.map((day) => withUnsent(employeeId, day));
   return { ...query, data: days && { days, totals: totalsOf(days) } };
@@ -67,17 +59,21 @@ export function usePersonMonth(employeeId: string, month: string) {
 
 export function useDayDetail(employeeId: string, date: string) {
   const follows: Area[] = [...dayAreas, 'requests'];
-  const { data, ...query } = useSheet<DayDetail>('day', { employeeId, date }, follows);
+  const { data, ...query } = useServer(
+    'GET /attendance/day',
+    { orgId: useWorkspace().id, employeeId, date },
+    { follows },
+  );
   const withUnsent = useWithUnsentCorrections();
   return { ...query, data: data && withUnsent(employeeId, data) };
 }
 
-export const useTimesheet = (month: string) => useSheet<Timesheet>('timesheet', { month });
+export const useTimesheet = (month: string) =>
+  useServer('GET /attendance/timesheet', { orgId: useWorkspace().id, month }, asDays);
 
 export function useTimesheetExport(month: string) {
   const { id: orgId } = useWorkspace();
-  return useOnlineAction<TimesheetExport, ExportQuery['layout']>((layout) => ({
-    path: '/attendance/timesheet/export',
-    params: { orgId, month, layout, language: currentLanguage() },
-  }));
+  return useOnlineAction((call, layout: ExportQuery['layout']) =>
+    call('GET /attendance/timesheet/export', { orgId, month, layout, language: currentLanguage() }),
+  );
 }

@@ -7,7 +7,6 @@ import { useEdits } from '@/hooks/data/useEdits';
 import { useIsOnline } from '@/hooks/data/useOnline';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
-import { recordsPath, tapPaths } from './paths';
 import { useServerClock, type OwnClock } from './useClock';
 
 /** A check-out this soon is probably a slip of the thumb, and the day cannot be started again. */
@@ -32,15 +31,8 @@ export function useTaps({ person }: OwnClock) {
     setQuestion(undefined);
     if (performance.now() - lastSentAt.current[kind] < doubleTapMs) return;
     lastSentAt.current[kind] = performance.now();
-    submit({
-      method: 'POST',
-      path: tapPaths[kind],
-      body: { orgId },
-      sendsWait: true,
-      label: t(`queued.${kind}`, { time: format.dateTime(serverNow()) }),
-      collection: recordsPath,
-      areas: ['attendance', 'requests'],
-    }).catch(setError);
+    const label = t(`queued.${kind}`, { time: format.dateTime(serverNow()) });
+    submit({ kind, input: { orgId }, label, recordId: 'clock' }).catch(setError);
   }
 
   function tap(kind: Tap['kind']) {

@@ -1,50 +1,43 @@
+import { readEffects } from '@ttpm/domain/bell/edits';
 import type { Notice } from '@ttpm/domain/bell/schemas';
 import { compareText } from '@ttpm/domain/text';
 import { useTranslation } from 'react-i18next';
 import type { Collection } from '@/hooks/data/collection';
-import { useEdits, usePendingEdits } from '@/hooks/data/useEdits';
+import { useEdits, useWithUnsent } from '@/hooks/data/useEdits';
 import { useRecords } from '@/hooks/data/useRecords';
 import { useServer } from '@/hooks/data/useServer';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 
-const notices: Collection<Notice> = {
-  path: '/notices',
+const notices: Collection<'GET /notices'> = {
+  records: 'GET /notices',
   scope: 'workspaceId',
-  areas: ['bell'],
   follows: ['bell'],
-  compare: (a, b) => compareText(b.createdAt + b.id, a.createdAt + a.id),
+  order: (a, b) => compareText(b.createdAt + b.id, a.createdAt + a.id),
 };
 
-/** What unsent edits have marked as read: these notices, or every one. */
-function usePendingReads() {
-  const lists = usePendingEdits(notices.path).map(({ body }) => body?.ids as string[] | undefined);
-  return { all: lists.includes(undefined), ids: new Set(lists.flat()) };
-}
+const useUnsentReads = () => useWithUnsent(readEffects)(new Set());
 
 export function useUnreadCount(): number {
-  const { id } = useWorkspace();
-  const { all, ids } = usePendingReads();
-  const query = { workspaceId: id, path: '/notices/unread', params: { workspaceId: id } };
-  const unread = useServer<{ unread: number }>({ ...query, follows: ['bell'] }).data?.unread ?? 0;
-  return all ? 0 : Math.max(0, unread - ids.size);
+  const { id: workspaceId } = useWorkspace();
+  const read = useUnsentReads();
+  const { data } = useServer('GET /notices/unread', { workspaceId }, { follows: ['bell'] });
+  return read === 'all' ? 0 : Math.max(0, (data?.unread ?? 0) - read.size);
 }
 
 export function useNotices() {
   const { t } = useTranslation();
   const { id: workspaceId } = useWorkspace();
   const { queue } = useEdits();
-  const { all, ids } = usePendingReads();
+  const read = useUnsentReads();
   return {
     list: useRecords(notices, {}),
-    isUnread: ({ id, readAt }: Notice) => !readAt && !all && !ids.has(id),
-    markRead: (read?: string[]) =>
+    isUnread: ({ id, readAt }: Notice) => !readAt && read !== 'all' && !read.has(id),
+    markRead: (ids?: string[]) =>
       queue({
-        method: 'POST',
-        path: '/notices/read',
-        body: { workspaceId, ids: read },
+        kind: 'readNotices',
+        input: { workspaceId, ids },
         label: t('bell.markRead'),
-        areas: notices.areas,
-        collection: notices.path,
+        recordId: 'bell',
       }),
   };
 }

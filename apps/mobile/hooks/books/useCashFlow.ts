@@ -1,7 +1,6 @@
 import { spanAround } from '@ttpm/domain/books/cashFlow';
 import type { CashFlowMonth } from '@ttpm/domain/books/schemas';
 import { monthOf } from '@ttpm/domain/calendar';
-import type { Page } from '@ttpm/domain/fields';
 import { useServer, type Loaded } from '@/hooks/data/useServer';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
@@ -10,11 +9,10 @@ import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 export function useCashFlow(month?: string): Loaded<CashFlowMonth[]> {
   const { id } = useWorkspace();
   const thisMonth = monthOf(useFormat().today());
-  const query = useServer<Page<CashFlowMonth>>({
-    workspaceId: id,
-    path: '/cash-flow',
-    params: { orgId: id, ...spanAround(month ?? thisMonth, thisMonth) },
-    follows: ['books'],
-  });
+  const query = useServer(
+    'GET /cash-flow',
+    { orgId: id, ...spanAround(month ?? thisMonth, thisMonth) },
+    { follows: ['books'] },
+  );
   return { ...query, data: query.data?.items };
 }

@@ -1,27 +1,32 @@
+import { categoryEffects } from '@ttpm/domain/books/edits';
 import type { Category } from '@ttpm/domain/books/schemas';
-import { editsTo, type Collection } from '@/hooks/data/collection';
+import { compareNames } from '@ttpm/domain/names';
+import type { Collection } from '@/hooks/data/collection';
 import { useRecords } from '@/hooks/data/useRecords';
 import { useCan } from '@/hooks/workspaces/useWorkspace';
+import { newId } from '@/services/device/ids';
+import type { Edit } from '@/services/queue/command';
 
-const categories: Collection<Category> = {
-  path: '/categories',
+const categories: Collection<'GET /categories'> = {
+  records: 'GET /categories',
   scope: 'orgId',
-  areas: ['books'],
   follows: ['books'],
-  compare: (a, b) => a.name.localeCompare(b.name),
-  compares: ['name', 'archived'],
+  order: compareNames,
+  effects: categoryEffects,
 };
 
 /** Every category, archived ones included. */
 export const useCategories = () =>
   useRecords(categories, {}, { pageSize: 200, enabled: useCan('manageBooks') });
 
-const edits = editsTo(categories);
-
-export function addCategory(fields: Pick<Category, 'orgId' | 'name' | 'kind'>) {
-  return edits.create(fields.name, fields, { ...fields, archived: false, builtIn: false });
+export function addCategory(fields: Pick<Category, 'orgId' | 'name' | 'kind'>): Edit {
+  return { kind: 'createCategory', input: { ...fields, id: newId() }, label: fields.name };
 }
 
-export function changeCategory(seen: Category, changes: Partial<Category>) {
-  return edits.update(changes.name ?? seen.name, seen, changes);
+export function changeCategory(
+  seen: Category,
+  changes: Partial<Pick<Category, 'name' | 'archived'>>,
+): Edit {
+  const label = changes.name ?? seen.name;
+  return { kind: 'changeCategory', input: { ...changes, id: seen.id }, seen, label };
 }

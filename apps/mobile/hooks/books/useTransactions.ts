@@ -1,31 +1,23 @@
-import type { Transaction, TransactionQuery } from '@ttpm/domain/books/schemas';
+import { transactionEffects } from '@ttpm/domain/books/edits';
+import type { NewTransaction, Transaction, TransactionQuery } from '@ttpm/domain/books/schemas';
 import { valueOf } from '@ttpm/domain/books/transactions';
 import { compareText } from '@ttpm/domain/text';
-import { editsTo, type Collection } from '@/hooks/data/collection';
+import type { Collection } from '@/hooks/data/collection';
 import { useRecords } from '@/hooks/data/useRecords';
 import { useCan, useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { newId } from '@/services/device/ids';
 import type { Edit } from '@/services/queue/command';
 
 export type TransactionFilter = Omit<TransactionQuery, 'orgId' | 'limit' | 'cursor'>;
 
-const editable = [
-  'date',
-  'type',
-  'amount',
-  'currency',
-  'rateToBase',
-  'categoryId',
-  'note',
-  'invoiceId',
-] as const;
-type Entry = Pick<Transaction, (typeof editable)[number]>;
+type Entry = Required<Omit<NewTransaction, 'id' | 'orgId'>>;
 
 const position = ({ date, createdAt, id }: Transaction) => date + createdAt + id;
 
-export const transactions: Collection<Transaction, TransactionFilter> = {
-  path: '/transactions',
+const transactions: Collection<'GET /transactions'> = {
+  records: 'GET /transactions',
+  one: 'GET /transactions/:id',
   scope: 'orgId',
-  areas: ['books'],
   follows: ['books'],
   matches: (row, { type, categoryId, currency, from, to }) =>
     (!type || row.type === type) &&
@@ -33,8 +25,8 @@ export const transactions: Collection<Transaction, TransactionFilter> = {
     (!currency || row.currency === currency) &&
     (!from || row.date >= from) &&
     (!to || row.date <= to),
-  compare: (a, b) => compareText(position(b), position(a)),
-  compares: [...editable],
+  order: (a, b) => compareText(position(b), position(a)),
+  effects: transactionEffects,
   offlineSource: { filter: {}, pageSize: 50 },
 };
 
@@ -48,8 +40,6 @@ export function useLastRate(): string | undefined {
   return useRecords(transactions, { currency }, options).data?.[0]?.rateToBase;
 }
 
-const edits = editsTo(transactions);
-
 interface Saving {
   label: string;
   orgId: string;
@@ -62,16 +52,12 @@ interface Saving {
 export function saveTransaction({ label, orgId, entry, invoiceNumber, seen }: Saving): Edit {
   const { amountBase, ...value } = valueOf(entry.amount, entry.currency, entry.rateToBase);
   const fields = { ...entry, ...value };
-  const shown = { amountBase, invoiceNumber };
-  const createdAt = new Date().toISOString();
-  const edit = seen
-    ? edits.update(label, seen, fields, shown)
-    : edits.create(
-        label,
-        { ...fields, orgId },
-        { ...fields, ...shown, orgId, createdAt, isPayment: false },
-      );
-  return { ...edit, refersTo: [entry.categoryId, entry.invoiceId] };
+  const shown = { invoiceNumber };
+  return seen
+    ? { kind: 'changeTransaction', input: { ...fields, id: seen.id }, seen, shown, label }
+    : { kind: 'createTransaction', input: { ...fields, orgId, id: newId() }, shown, label };
 }
 
-export const deleteTransaction = edits.remove;
+export function deleteTransaction(label: string, seen: Transaction): Edit {
+  return { kind: 'deleteTransaction', input: { id: seen.id }, seen, label };
+}

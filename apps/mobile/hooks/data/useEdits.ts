@@ -1,8 +1,11 @@
-import { useMemo } from 'react';
+import type { EditName } from '@ttpm/domain/edits';
+import { use, useCallback, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { useWorkspace, WorkspaceContext } from '@/hooks/workspaces/useWorkspace';
+import { deviceTimeZone } from '@/services/device/about';
 import { describeError } from '@/services/language/i18n';
 import type { Command, Edit } from '@/services/queue/command';
+import { withUnsent, type EffectsOn } from '@/services/queue/effects';
 import { queueEdit, submitEdit } from '@/services/queue/queue';
 import { useQueue } from '@/stores/queue';
 import { showToast } from '@/stores/toast';
@@ -22,18 +25,34 @@ export function useEdits() {
           },
         ),
       /** For a form: also waits briefly for the server, and throws its refusal. */
-      submit: <Reply>(edit: Edit) => submitEdit<Reply>(id, edit),
+      submit: (edit: Edit) => submitEdit(id, edit),
     }),
     [id],
   );
 }
 
-/** This workspace's unsent edits to a collection, oldest first. */
-export function usePendingEdits(collection: string): Command[] {
-  const { id } = useWorkspace();
+/** The unsent edits of some kinds, oldest first: the open workspace's, unless another is named. */
+export function usePendingEdits(
+  kinds: { [Name in EditName]?: unknown },
+  workspaceId?: string,
+): Command[] {
+  const open = use(WorkspaceContext);
+  const wanted = workspaceId ?? open?.id;
   return useQueue(
     useShallow(({ commands }) =>
-      commands.filter((command) => command.workspaceId === id && command.collection === collection),
+      commands.filter((command) => command.kind in kinds && command.workspaceId === wanted),
     ),
+  );
+}
+
+export const useTimeZone = () => use(WorkspaceContext)?.timeZone ?? deviceTimeZone();
+
+/** Gives a function that lays the unsent edits over a value, by their effects on it. */
+export function useWithUnsent<Value>(effects: EffectsOn<Value>, workspaceId?: string) {
+  const commands = usePendingEdits(effects, workspaceId);
+  const timeZone = useTimeZone();
+  return useCallback(
+    (value: Value) => withUnsent(value, commands, effects, timeZone),
+    [commands, effects, timeZone],
   );
 }

@@ -1,131 +1,91 @@
-import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import type { Page } from '@ttpm/domain/fields';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { ById } from '@ttpm/domain/editKind';
 import { useMemo } from 'react';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
-import { api } from '@/services/api/api';
-import { ApiError } from '@/services/api/ApiError';
-import { assembleList } from '@/services/cache/assembleList';
-import { listQuery } from '@/services/cache/lists';
-import { nextMoment } from '@/services/cache/moments';
-import { layEdits, withRecent, type Recent, type Stored } from '@/services/cache/overlay';
-import { queryClient, type Key } from '@/services/cache/queryClient';
-import { recentKey } from '@/services/cache/recent';
-import type { Collection } from './collection';
+import { isWithdrawn } from '@/services/api/ApiError';
+import { assembleList, hasMore } from '@/services/cache/assembleList';
+import { listQuery, type ItemOf, type ListRoute } from '@/services/cache/queries';
+import { queryClient } from '@/services/cache/queryClient';
+import { findCached } from '@/services/cache/records';
+import { withUnsent } from '@/services/queue/effects';
+import type { Collection, FilterOf } from './collection';
 import { usePendingEdits } from './useEdits';
-import { isWithdrawn, type Loaded } from './useServer';
+import { useRecent } from './useRecent';
+import type { Loaded } from './useServer';
 
 const usualPageSize = 50;
-const noRecent: Recent[] = [];
-const recordGone = new ApiError({
-  status: 404,
-  code: 'not_found',
-  message: 'That record is gone.',
-});
+const noEffects = {};
 
 export interface LoadedList<Item> extends Loaded<Item[]> {
   hasMore?: boolean;
   loadMore?: () => void;
-}
-
-export function useRecent(workspaceId: string, path: string): Recent[] {
-  const queryKey = recentKey(workspaceId, path);
-  // Entries shift along the array, so sharing by position would copy each one and redraw its row.
-  return (
-    useQuery<Recent[]>({ queryKey, queryFn: skipToken, structuralSharing: false }).data ?? noRecent
-  );
+  /** The server can't be reached, and this device may not hold all that belongs in the list. */
+  isPartial?: boolean;
 }
 
 /** A list as the user should see it: the server's pages, then newer records, then unsent edits. */
-export function useRecords<Item extends Stored, Filter extends object>(
-  collection: Collection<Item, Filter>,
-  filter: NoInfer<Filter>,
+export function useRecords<Route extends ListRoute>(
+  collection: Collection<Route>,
+  filter: FilterOf<NoInfer<Route>>,
   { pageSize = usualPageSize, enabled = true } = {},
-): LoadedList<Item> {
-  const { id: workspaceId } = useWorkspace();
-  const { path, offlineSource } = collection;
+): LoadedList<ItemOf<Route>> {
+  type Item = ItemOf<Route>;
+  const { id: workspaceId, timeZone } = useWorkspace();
+  const { offlineSource } = collection;
   const query = useInfiniteQuery({
-    ...listQuery<Item>(collection, workspaceId, filter, pageSize),
+    ...listQuery(collection, workspaceId, filter, pageSize),
     enabled,
   });
-  const { error, refetch, hasNextPage: hasMore, fetchNextPage } = query;
-  const recent = useRecent(workspaceId, path);
-  const edits = usePendingEdits(path);
+  const { error, refetch, hasNextPage, fetchNextPage } = query;
+  const recent = useRecent(workspaceId, collection.records);
+  const edits = usePendingEdits(collection.effects ?? noEffects);
 
   const pages = query.data?.pages;
   const sourceKey =
     enabled && offlineSource && (!pages || error)
-      ? listQuery<Item>(collection, workspaceId, offlineSource.filter, offlineSource.pageSize)
-          .queryKey
+      ? listQuery(collection, workspaceId, offlineSource.filter, offlineSource.pageSize).queryKey
       : undefined;
   const sourcePages = sourceKey && queryClient.getQueryData(sourceKey)?.pages;
   const filterText = JSON.stringify(filter);
 
   const items = useMemo(() => {
-    const { matches = () => true, compare, apply, offlineSource } = collection;
-    const wanted = JSON.parse(filterText) as Filter;
+    const { matches = () => true, order, effects = noEffects, offlineSource } = collection;
+    const wanted = JSON.parse(filterText) as FilterOf<Route>;
     const covers = (item: Item) => matches(item, offlineSource?.filter ?? wanted);
-    const source = sourcePages && { pages: sourcePages, covers };
-    const rules = { matches: (item: Item) => matches(item, wanted), compare, apply };
-    return assembleList({ pages, source, recent, edits, ...rules });
-  }, [collection, filterText, pages, sourcePages, recent, edits]);
+
+    /** An edit may bring a record into this list from another. */
+    function withEdits(records: ById<Item>) {
+      const elsewhere = new Set(
+        edits.map(({ recordId }) => recordId).filter((id) => !records.has(id)),
+      );
+      const brought =
+        elsewhere.size > 0 ? findCached<Item>(workspaceId, collection, elsewhere) : [];
+      for (const item of brought) records.set(item.id, item);
+      return withUnsent<ById<Item>>(records, edits, effects, timeZone);
+    }
+    return assembleList<Item>({
+      pages,
+      source: sourcePages && { pages: sourcePages, covers },
+      recent,
+      withUnsent: withEdits,
+      matches: (item) => matches(item, wanted),
+      order,
+    });
+  }, [collection, filterText, pages, sourcePages, recent, edits, workspaceId, timeZone]);
 
   // Until the server has answered, an empty list would be a guess, unless there is no reaching it.
   const isKnown =
     pages ||
     (sourcePages ? items.length > 0 || Boolean(error) : Boolean(error) && items.length > 0);
+  const sourceAnswers =
+    sourcePages && !hasMore(sourcePages) && offlineSource?.answers?.(filter) !== false;
+  const isWhole = sourceAnswers || (pages && !hasMore(pages));
   return {
     data: isKnown && !isWithdrawn(error) ? items : undefined,
     error,
     refetch,
-    hasMore,
-    loadMore: () => void (hasMore && fetchNextPage({ cancelRefetch: false })),
+    hasMore: hasMore(pages),
+    loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+    isPartial: Boolean(error) && !isWhole,
   };
-}
-
-function findInLists<Item extends Stored>(
-  workspaceId: string,
-  path: string,
-  id: string,
-): Item | undefined {
-  return queryClient
-    .getQueriesData<{ pages?: Page<Item>[] }>({ queryKey: [workspaceId, path] })
-    .flatMap(
-      ([, data]) =>
-        data?.pages?.flatMap((page) => page.items.filter((item) => item.id === id)) ?? [],
-    )
-    .sort((a, b) => (b.version ?? 0) - (a.version ?? 0))[0];
-}
-
-/** One record from `<path>/<id>`, shown at once from any cached list that holds it. */
-export function useRecord<Item extends Stored, Filter extends object>(
-  { path, follows, apply }: Collection<Item, Filter>,
-  id: string,
-): Loaded<Item> {
-  const { id: workspaceId } = useWorkspace();
-  const recent = useRecent(workspaceId, path);
-  const edits = usePendingEdits(path);
-  const isUnsent = edits.some((edit) => edit.recordId === id && edit.path === path);
-  const queryKey: Key = [workspaceId, `${path}/${id}`, {}, [path, ...follows]];
-  const { data, error, refetch } = useQuery({
-    queryKey,
-    enabled: !isUnsent,
-    queryFn: async () => ({
-      fetchedAt: nextMoment(),
-      item: await api.call<Item>({ path: `${path}/${id}` }),
-    }),
-  });
-
-  return useMemo(() => {
-    const listed = findInLists<Item>(workspaceId, path, id);
-    const known = data && (data.item.version ?? 0) >= (listed?.version ?? 0) ? data.item : listed;
-    const own = recent.filter((entry) => entry.id === id);
-    const byId = withRecent(known ? [known] : [], known ? (data?.fetchedAt ?? 0) : 0, own);
-    layEdits(byId, edits, apply);
-    const item = isWithdrawn(error) ? undefined : byId.get(id);
-    return {
-      data: item,
-      error: error ?? (!item && (known || own.length > 0) ? recordGone : null),
-      refetch,
-    };
-  }, [workspaceId, path, id, data, error, refetch, recent, edits, apply]);
 }

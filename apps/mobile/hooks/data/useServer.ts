@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Area } from '@ttpm/domain/events';
-import { api } from '@/services/api/api';
-import { problemOf } from '@/services/api/ApiError';
-import type { Key } from '@/services/cache/queryClient';
+import type { Exactly, InputOf, ReadRoute, ReplyOf } from '@ttpm/domain/contract';
+import { use } from 'react';
+import { WorkspaceContext } from '@/hooks/workspaces/useWorkspace';
+import { serverQuery, type Fetched } from '@/services/cache/queries';
+import type { Followed } from '@/services/cache/queryClient';
 
 /** What a screen needs of any fetch. `QueryView` and `RecordList` draw its states. */
 export interface Loaded<Data> {
@@ -11,32 +12,25 @@ export interface Loaded<Data> {
   refetch: () => Promise<unknown>;
 }
 
-/** A cached copy outlives a failed fetch, unless the server said that it is forbidden or gone. */
-export function isWithdrawn(error: unknown): boolean {
-  return Boolean(error) && [403, 404].includes(problemOf(error).status);
+export function toLoaded<Reply>({ data, error, refetch }: UseQueryResult<Fetched<Reply>>) {
+  const loaded: Loaded<Reply> = { data: data?.reply, error, refetch };
+  return { ...loaded, fetchedAt: data?.fetchedAt ?? 0 };
 }
 
-export function toLoaded<Data>({ data, error, refetch }: UseQueryResult<Data>): Loaded<Data> {
-  return { data: isWithdrawn(error) ? undefined : data, error, refetch };
-}
-
-interface ServerQuery {
-  /** The workspace whose events it follows; the user's id for what belongs to the account. */
-  workspaceId: string;
-  path: string;
-  params?: object;
-  follows: Area[];
+interface Options {
+  follows: Followed[];
+  /** The workspace whose events it follows, if not the open one; the user's id for the account's. */
+  workspaceId?: string;
   enabled?: boolean;
 }
 
 /** Something that the server works out, such as a total. Cached, and fetched again as its areas change. */
-export function useServer<Data>({
-  workspaceId,
-  path,
-  params = {},
-  follows,
-  enabled,
-}: ServerQuery): Loaded<Data> {
-  const queryKey: Key = [workspaceId, path, params, follows];
-  return toLoaded(useQuery({ queryKey, queryFn: () => api.call<Data>({ path, params }), enabled }));
+export function useServer<Route extends ReadRoute, Given extends InputOf<Route>>(
+  route: Route,
+  input: Exactly<Given, InputOf<Route>>,
+  { follows, workspaceId, enabled }: Options,
+): Loaded<ReplyOf<Route>> & { fetchedAt: number } {
+  const open = use(WorkspaceContext);
+  const query = serverQuery<Route>(workspaceId ?? open?.id ?? '', route, input, follows);
+  return toLoaded(useQuery({ ...query, enabled }));
 }

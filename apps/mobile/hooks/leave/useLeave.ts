@@ -1,37 +1,35 @@
+import { balanceEffects, leaveEffects } from '@ttpm/domain/leave/edits';
 import type { LeaveBalances, LeaveForm, LeaveRequest, TimeAway } from '@ttpm/domain/leave/schemas';
-import type { WorkCalendar } from '@ttpm/domain/schedule/schemas';
 import { compareText } from '@ttpm/domain/text';
 import { useTranslation } from 'react-i18next';
-import { editsTo, type Collection } from '@/hooks/data/collection';
-import { useEdits, usePendingEdits } from '@/hooks/data/useEdits';
+import type { Collection } from '@/hooks/data/collection';
+import { useEdits, useWithUnsent } from '@/hooks/data/useEdits';
 import { useOnlineAction } from '@/hooks/data/useOnline';
 import { useRecords } from '@/hooks/data/useRecords';
 import { useServer } from '@/hooks/data/useServer';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useCan, useWorkspace } from '@/hooks/workspaces/useWorkspace';
-
-type Filter = Partial<Pick<LeaveRequest, 'employeeId' | 'status'>>;
+import { newId } from '@/services/device/ids';
 
 const soonestFirst = (a: TimeAway, b: TimeAway) =>
   compareText(a.startDate + a.id, b.startDate + b.id);
 
-const requests: Collection<LeaveRequest, Filter> = {
-  path: '/leave',
+const requests: Collection<'GET /leave'> = {
+  records: 'GET /leave',
   scope: 'orgId',
-  areas: ['leave'],
   follows: ['leave', 'people'],
   matches: (request, { employeeId = request.employeeId, status = request.status }) =>
     request.employeeId === employeeId && request.status === status,
-  compare: (a, b) => soonestFirst(b, a),
+  order: (a, b) => soonestFirst(b, a),
+  effects: leaveEffects,
 };
-const waitingRequests = { ...requests, compare: soonestFirst };
+const waitingRequests = { ...requests, order: soonestFirst };
 
-const timeAway: Collection<TimeAway> = {
-  path: '/leave/away',
+const timeAway: Collection<'GET /leave/away'> = {
+  records: 'GET /leave/away',
   scope: 'orgId',
-  areas: [],
   follows: ['leave'],
-  compare: soonestFirst,
+  order: soonestFirst,
 };
 
 export const useOwnLeave = () =>
@@ -51,37 +49,19 @@ export function useAwayToday(): Map<string, string> {
 /** Requests that are still unsent count as pending too. */
 export function useOwnBalances(): LeaveBalances | undefined {
   const { id: orgId } = useWorkspace();
-  const { data } = useServer<LeaveBalances>({
-    workspaceId: orgId,
-    path: '/leave/balances',
-    params: { orgId },
-    follows: ['leave', 'people'],
-  });
-  const unsent = usePendingEdits(requests.path)
-    .filter(({ path, problem }) => path === requests.path && !problem)
-    .map(({ seen }) => seen as LeaveRequest);
-  const withUnsent = (type: keyof LeaveBalances, { balance, pending }: LeaveBalances['sick']) => ({
-    balance,
-    pending: unsent.reduce(
-      (sum, request) => (request.type === type ? sum + request.days : sum),
-      pending,
-    ),
-  });
-  return (
-    data && { vacation: withUnsent('vacation', data.vacation), sick: withUnsent('sick', data.sick) }
-  );
+  const { data } = useServer('GET /leave/balances', { orgId }, { follows: ['leave', 'people'] });
+  const withUnsent = useWithUnsent(balanceEffects);
+  return data && withUnsent(data);
 }
 
 /** One's own days off between two dates. Until they are known, the weekend stands in. */
 export function useOwnCalendar(from: string, to: string, enabled: boolean) {
   const { id: orgId, weekend } = useWorkspace();
-  const { data } = useServer<WorkCalendar>({
-    workspaceId: orgId,
-    path: '/work-calendar',
-    params: { orgId, from, to },
-    follows: ['schedule', 'workspaces'],
-    enabled,
-  });
+  const { data } = useServer(
+    'GET /work-calendar',
+    { orgId, from, to },
+    { follows: ['schedule', 'workspaces'], enabled },
+  );
   return { calendar: data ?? { weekend, holidays: {}, periods: [] }, isExact: data !== undefined };
 }
 
@@ -89,45 +69,25 @@ export function useLeaveEdits() {
   const { t } = useTranslation('leave');
   const { id: orgId, employeeId } = useWorkspace();
   const { submit } = useEdits();
-  const edits = editsTo(requests);
-  const undecided = {
-    status: 'pending',
-    reviewerId: null,
-    reviewerName: null,
-    reviewNote: null,
-  } as const;
   return {
-    request(form: LeaveForm, days: number) {
-      const draft = {
-        ...form,
-        ...undecided,
-        orgId,
-        days,
-        employeeId: employeeId ?? '',
-        employeeName: '',
-        balance: null,
-      };
-      return submit(
-        edits.create(
-          t('request'),
-          { ...form, orgId },
-          { ...draft, createdAt: new Date().toISOString() },
-        ),
-      );
-    },
-    cancel: (request: LeaveRequest) =>
-      submit(edits.act(t('cancelLeave'), request, 'cancel', { status: 'cancelled' })),
+    request: (form: LeaveForm, days: number) =>
+      submit({
+        kind: 'requestLeave',
+        input: { ...form, orgId, id: newId() },
+        shown: { days, employeeId: employeeId ?? '' },
+        label: t('request'),
+      }),
+    cancel: ({ id }: LeaveRequest) =>
+      submit({ kind: 'cancelLeave', input: { id }, label: t('cancelLeave') }),
   };
 }
 
 export type Verdict = 'approve' | 'reject';
 
 export const useDecideLeave = ({ id, version }: LeaveRequest, verdict: Verdict) =>
-  useOnlineAction((note: string) => ({
-    method: 'POST',
-    path: `/leave/${id}/${verdict}`,
-    body: { note, version },
-  }));
+  useOnlineAction((call, note: string) =>
+    call(`POST /leave/:id/${verdict}`, { id, note, version }),
+  );
 
 export function useLeaveFigure() {
   const { t } = useTranslation('leave');

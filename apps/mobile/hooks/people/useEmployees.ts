@@ -1,44 +1,55 @@
-import type { DirectoryEntry, Employee } from '@ttpm/domain/people/schemas';
+import { compareNames } from '@ttpm/domain/names';
+import { employeeEffects } from '@ttpm/domain/people/edits';
+import {
+  directoryEntrySchema,
+  type DirectoryEntry,
+  type Employee,
+  type EmployeeChanges,
+} from '@ttpm/domain/people/schemas';
 import { matchesSearch } from '@ttpm/domain/text';
-import { editsTo, type Collection } from '@/hooks/data/collection';
+import type { Collection, RecordSource } from '@/hooks/data/collection';
 import { useEdits } from '@/hooks/data/useEdits';
-import { useRecord, useRecords, type LoadedList } from '@/hooks/data/useRecords';
+import { useRecord } from '@/hooks/data/useRecord';
+import { useRecords, type LoadedList } from '@/hooks/data/useRecords';
 import type { Loaded } from '@/hooks/data/useServer';
 
 const hasLeft = ({ status }: Employee) => Number(status === 'removed');
 
-const employees: Collection<DirectoryEntry> = {
-  path: '/employees',
-  scope: 'orgId',
-  areas: ['people', 'leave', 'payroll'],
+const employee: RecordSource<'GET /employees/:id'> = {
+  one: 'GET /employees/:id',
+  records: 'GET /employees',
   follows: ['people', 'leave'],
-  compare: (a, b) => hasLeft(a) - hasLeft(b) || a.name.localeCompare(b.name),
-  compares: ['name', 'jobTitle', 'hireDate', 'baseSalary', 'salaryCurrency', 'leaveBalances'],
+  effects: employeeEffects<Employee>(),
+};
+
+const directory: Collection<'GET /employees'> = {
+  records: 'GET /employees',
+  scope: 'orgId',
+  follows: employee.follows,
+  order: (a, b) => hasLeft(a) - hasLeft(b) || compareNames(a, b),
+  effects: employeeEffects<DirectoryEntry>(),
 };
 
 /** The directory is fetched whole, so that searching it works offline. */
 export function useDirectory(search: string): LoadedList<DirectoryEntry> {
-  const list = useRecords(employees, {}, { pageSize: 2000 });
+  const list = useRecords(directory, {}, { pageSize: 2000 });
   const data = list.data?.filter(({ name, jobTitle, email, phone }) =>
     matchesSearch([name, jobTitle, email, phone].join(' '), search),
   );
   return { ...list, data };
 }
 
-export const useDirectoryEntry = (id: string) => useRecord(employees, id);
-
 /** One's own record, which holds no pay unless the role may see it. */
-export const useOwnEmployee = (id: string): Loaded<Employee> => useRecord(employees, id);
+export const useOwnEmployee = (id: string) => useRecord(employee, id);
+
+/** A record as HR gets it, with every field. */
+export function useDirectoryEntry(id: string): Loaded<DirectoryEntry> {
+  const query = useRecord(employee, id);
+  return { ...query, data: directoryEntrySchema.safeParse(query.data).data };
+}
 
 export function useSaveEmployee() {
   const { submit } = useEdits();
-  return (label: string, seen: DirectoryEntry, values: Partial<DirectoryEntry>) => {
-    const edit = editsTo(employees).update(label, seen, values);
-    if (!edit.body?.leaveBalances) return submit(edit);
-    // Keeping one's own version in a conflict must not write back the balance that was left alone.
-    const changed = (['vacation', 'sick'] as const)
-      .map((type) => [type, values.leaveBalances?.[type]] as const)
-      .filter(([type, days]) => days !== seen.leaveBalances[type]);
-    return submit({ ...edit, body: { ...edit.body, leaveBalances: Object.fromEntries(changed) } });
-  };
+  return (label: string, seen: DirectoryEntry, values: EmployeeChanges) =>
+    submit({ kind: 'changeEmployee', input: { ...values, id: seen.id }, seen, label });
 }

@@ -1,16 +1,16 @@
-import type { Membership, NewInvite, RoleChange } from '@ttpm/domain/organizations/schemas';
+import { compareNames } from '@ttpm/domain/names';
+import type { NewInvite, RoleChange } from '@ttpm/domain/organizations/schemas';
 import type { Collection } from '@/hooks/data/collection';
 import { useOnlineAction } from '@/hooks/data/useOnline';
 import { useRecords } from '@/hooks/data/useRecords';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { currentLanguage } from '@/services/language/i18n';
 
-const memberships: Collection<Membership> = {
-  path: '/memberships',
+const memberships: Collection<'GET /memberships'> = {
+  records: 'GET /memberships',
   scope: 'orgId',
-  areas: ['people'],
   follows: ['people'],
-  compare: (a, b) => a.name.localeCompare(b.name),
+  order: compareNames,
 };
 
 export const useMembers = () => useRecords(memberships, {}, { pageSize: 200 });
@@ -18,24 +18,18 @@ export const useMembers = () => useRecords(memberships, {}, { pageSize: 200 });
 /** Also sends a pending invite again. */
 export function useInvite() {
   const { id: orgId } = useWorkspace();
-  return useOnlineAction((invite: Pick<NewInvite, 'email' | 'name' | 'role'>) => ({
-    method: 'POST',
-    path: '/invites',
-    body: { ...invite, orgId, language: currentLanguage() },
-  }));
+  return useOnlineAction((call, invite: Pick<NewInvite, 'email' | 'name' | 'role'>) =>
+    call('POST /invites', { ...invite, orgId, language: currentLanguage() }),
+  );
 }
 
 export const useChangeRole = (id: string) =>
-  useOnlineAction((body: RoleChange) => ({ method: 'PATCH', path: `/memberships/${id}`, body }));
+  useOnlineAction((call, change: RoleChange) => call('PATCH /memberships/:id', { ...change, id }));
 
 export const useRemoveMember = (id: string) =>
-  useOnlineAction(() => ({ method: 'DELETE', path: `/memberships/${id}` }));
+  useOnlineAction((call) => call('DELETE /memberships/:id', { id }));
 
 export function useTransferOwnership(membershipId: string) {
   const { id } = useWorkspace();
-  return useOnlineAction(() => ({
-    method: 'POST',
-    path: `/organizations/${id}/transfer`,
-    body: { membershipId },
-  }));
+  return useOnlineAction((call) => call('POST /organizations/:id/transfer', { id, membershipId }));
 }

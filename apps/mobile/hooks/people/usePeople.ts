@@ -1,14 +1,13 @@
-import type { Person } from '@ttpm/domain/organizations/schemas';
+import { compareNames } from '@ttpm/domain/names';
 import type { Collection } from '@/hooks/data/collection';
 import { useRecords } from '@/hooks/data/useRecords';
 import { useCan } from '@/hooks/workspaces/useWorkspace';
 
-const people: Collection<Person> = {
-  path: '/people',
+const people: Collection<'GET /people'> = {
+  records: 'GET /people',
   scope: 'orgId',
-  areas: ['people'],
   follows: ['people'],
-  compare: (a, b) => a.name.localeCompare(b.name),
+  order: compareNames,
 };
 
 /** Every colleague, those who have left included. Never loads for a role that may not see them. */

@@ -1,42 +1,29 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Photo, Portrait } from '@ttpm/domain/people/schemas';
+import { photoEffects } from '@ttpm/domain/accounts/edits';
 import { useAccount } from '@/hooks/account/useAccount';
 import type { Collection } from '@/hooks/data/collection';
+import { useWithUnsent } from '@/hooks/data/useEdits';
 import { useRecords } from '@/hooks/data/useRecords';
 import { useCan, useWorkspace } from '@/hooks/workspaces/useWorkspace';
-import { api } from '@/services/api/api';
-import type { Key } from '@/services/cache/queryClient';
-import { useQueue } from '@/stores/queue';
+import { serverQuery } from '@/services/cache/queries';
 
-const portraits: Collection<Portrait> = {
-  path: '/photos',
+const portraits: Collection<'GET /photos'> = {
+  records: 'GET /photos',
   scope: 'orgId',
-  areas: ['people'],
   follows: ['people'],
-  compare: () => 0,
+  order: () => 0,
 };
 
 /** A photo never changes under its id, so it is fetched once. */
 function usePhoto(workspaceId: string, id: string | null | undefined): string | undefined {
-  const path = `/photos/${id}`;
-  const queryKey: Key = [workspaceId, path, {}, []];
-  return useQuery({
-    queryKey,
-    queryFn: () => api.call<Photo>({ path, params: { workspaceId } }),
-    enabled: Boolean(id),
-    staleTime: 'static',
-  }).data?.uri;
+  const query = serverQuery(workspaceId, 'GET /photos/:id', { id: id ?? '', workspaceId }, []);
+  return useQuery({ ...query, enabled: Boolean(id), staleTime: 'static' }).data?.reply.uri;
 }
 
 /** Shows a change that is still unsent. */
 export function useOwnPhoto(): string | undefined {
   const { id, photoId } = useAccount();
-  const stored = usePhoto(id, photoId);
-  const unsent = useQueue(({ commands }) =>
-    commands.findLast(({ path, problem }) => path === '/account/photo' && !problem),
-  );
-  if (!unsent) return stored;
-  return unsent.body && `data:image/jpeg;base64,${String(unsent.body.base64)}`;
+  return useWithUnsent(photoEffects, id)(usePhoto(id, photoId));
 }
 
 /** Nothing for a role that may not see colleagues, unless the employee is the user. */

@@ -9,25 +9,17 @@ import { submitEdit } from '@/services/queue/queue';
 export function useProfileEdits() {
   const { t } = useTranslation('people');
   const userId = useUserId();
-  const submit = (edit: Omit<Edit, 'areas'>) =>
-    submitEdit(userId, { ...edit, areas: ['account'], recordId: userId });
-  const photoEdit = { label: t('profile.photo'), path: '/account/photo' };
+  const submit = (edit: Edit) => submitEdit(userId, edit);
 
   return {
-    save: (changes: Partial<Pick<User, 'name' | 'phone'>>) =>
-      submit({
-        label: t('profile.edit'),
-        method: 'PATCH',
-        path: '/account',
-        body: changes,
-        changes,
-      }),
+    save: (input: Partial<Pick<User, 'name' | 'phone'>>) =>
+      submit({ kind: 'changeAccount', input, label: t('profile.edit') }),
 
     async choosePhoto() {
       const base64 = await pickPhoto();
-      if (base64) await submit({ ...photoEdit, method: 'PUT', body: { base64 } });
+      if (base64) await submit({ kind: 'setPhoto', input: { base64 }, label: t('profile.photo') });
     },
 
-    removePhoto: () => submit({ ...photoEdit, method: 'DELETE' }),
+    removePhoto: () => submit({ kind: 'removePhoto', input: {}, label: t('profile.photo') }),
   };
 }

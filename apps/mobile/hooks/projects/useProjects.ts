@@ -1,20 +1,23 @@
-import type { Page } from '@ttpm/domain/fields';
-import type { Project, ProjectDay } from '@ttpm/domain/projects/schemas';
+import { compareNames } from '@ttpm/domain/names';
+import { projectEffects } from '@ttpm/domain/projects/edits';
+import type { Project } from '@ttpm/domain/projects/schemas';
 import { useTranslation } from 'react-i18next';
-import { editsTo, type Collection } from '@/hooks/data/collection';
+import type { Collection } from '@/hooks/data/collection';
 import { useEdits } from '@/hooks/data/useEdits';
-import { useRecord, useRecords } from '@/hooks/data/useRecords';
+import { useRecord } from '@/hooks/data/useRecord';
+import { useRecords } from '@/hooks/data/useRecords';
 import { useServer } from '@/hooks/data/useServer';
 import { useCan, useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { newId } from '@/services/device/ids';
 
-const projects: Collection<Project> = {
-  path: '/projects',
+const projects = {
+  records: 'GET /projects',
+  one: 'GET /projects/:id',
   scope: 'orgId',
-  areas: ['projects'],
   follows: ['projects', 'tasks'],
-  compare: (a, b) => a.name.localeCompare(b.name),
-  compares: ['name', 'archived'],
-};
+  order: compareNames,
+  effects: projectEffects,
+} satisfies Collection<'GET /projects'>;
 
 /** Every project, archived ones included. Never loads for a role that may not see them. */
 export const useProjects = () =>
@@ -23,42 +26,33 @@ export const useProjects = () =>
 export const useProject = (id: string) => useRecord(projects, id);
 
 export const useProjectHistory = (id: string) =>
-  useServer<Page<ProjectDay>>({
-    workspaceId: useWorkspace().id,
-    path: `/projects/${id}/history`,
-    follows: ['tasks', 'projects'],
-  });
-
-const edits = editsTo(projects);
-
-const noTasksYet = {
-  total: 0,
-  done: 0,
-  inProgress: 0,
-  overdue: 0,
-  progress: 0,
-  nextDueAt: null,
-  peopleIds: [],
-  peopleCount: 0,
-};
+  useServer('GET /projects/:id/history', { id }, { follows: ['tasks', 'projects'] });
 
 export function useProjectEdits() {
   const { t } = useTranslation('projects');
   const { id: orgId } = useWorkspace();
   const { queue, submit } = useEdits();
   return {
-    create(name: string) {
-      const createdAt = new Date().toISOString();
-      const draft = { ...noTasksYet, orgId, name, archived: false, createdAt };
-      return submit(edits.create(t('edits.create', { name }), { orgId, name }, draft));
+    create: (name: string) =>
+      submit({
+        kind: 'createProject',
+        input: { id: newId(), orgId, name },
+        label: t('edits.create', { name }),
+      }),
+    rename: (seen: Project, name: string) =>
+      submit({
+        kind: 'changeProject',
+        input: { id: seen.id, name },
+        seen,
+        label: t('edits.rename', { name }),
+      }),
+    setArchived(seen: Project, archived: boolean) {
+      const label = t(archived ? 'edits.archive' : 'edits.restore', { name: seen.name });
+      return queue({ kind: 'changeProject', input: { id: seen.id, archived }, seen, label });
     },
-    rename: (project: Project, name: string) =>
-      submit(edits.update(t('edits.rename', { name }), project, { name })),
-    setArchived(project: Project, archived: boolean) {
-      const label = t(archived ? 'edits.archive' : 'edits.restore', { name: project.name });
-      return queue(edits.update(label, project, { archived }));
+    remove(seen: Project) {
+      const label = t('edits.delete', { name: seen.name });
+      return submit({ kind: 'deleteProject', input: { id: seen.id }, seen, label });
     },
-    remove: (project: Project) =>
-      submit(edits.remove(t('edits.delete', { name: project.name }), project)),
   };
 }

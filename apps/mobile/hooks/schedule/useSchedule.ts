@@ -1,37 +1,37 @@
-import type { Holiday, NewAssignment, RosterEntry, Shift } from '@ttpm/domain/schedule/schemas';
+import { compareNames } from '@ttpm/domain/names';
+import { holidayEffects, rosterEffects, shiftEffects } from '@ttpm/domain/schedule/edits';
+import type { Holiday, NewAssignment, Shift } from '@ttpm/domain/schedule/schemas';
 import { compareText } from '@ttpm/domain/text';
 import { useTranslation } from 'react-i18next';
-import { editsTo, type Collection } from '@/hooks/data/collection';
-import { useEdits, usePendingEdits } from '@/hooks/data/useEdits';
+import type { Collection } from '@/hooks/data/collection';
+import { useEdits } from '@/hooks/data/useEdits';
 import { useRecords } from '@/hooks/data/useRecords';
-import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { newId } from '@/services/device/ids';
 
-const shifts: Collection<Shift> = {
-  path: '/shifts',
+const shifts: Collection<'GET /shifts'> = {
+  records: 'GET /shifts',
   scope: 'orgId',
-  areas: ['schedule'],
   follows: ['schedule'],
-  compare: (a, b) => compareText(a.start, b.start) || a.name.localeCompare(b.name),
-  compares: ['name', 'start', 'end', 'graceMinutes', 'workingDays'],
+  order: (a, b) => compareText(a.start, b.start) || compareNames(a, b),
+  effects: shiftEffects,
 };
 
-const holidays: Collection<Holiday, { from: string; to: string }> = {
-  path: '/holidays',
+const holidays: Collection<'GET /holidays'> = {
+  records: 'GET /holidays',
   scope: 'orgId',
-  areas: ['schedule'],
   follows: ['schedule'],
-  matches: ({ date }, { from, to }) => from <= date && date <= to,
-  compare: (a, b) => compareText(a.date, b.date),
-  compares: ['name', 'date'],
+  matches: ({ date }, { from = date, to = date }) => from <= date && date <= to,
+  order: (a, b) => compareText(a.date, b.date),
+  effects: holidayEffects,
 };
 
-const roster: Collection<RosterEntry> = {
-  path: '/roster',
+const roster: Collection<'GET /roster'> = {
+  records: 'GET /roster',
   scope: 'orgId',
-  areas: ['schedule'],
   follows: ['schedule', 'people'],
-  compare: (a, b) => a.name.localeCompare(b.name),
+  order: compareNames,
+  effects: rosterEffects,
 };
 
 export const useShifts = () => useRecords(shifts, {});
@@ -39,23 +39,8 @@ export const useShifts = () => useRecords(shifts, {});
 export const useHolidays = (year: number) =>
   useRecords(holidays, { from: `${year}-01-01`, to: `${year}-12-31` });
 
-type Assignment = Required<Omit<NewAssignment, 'orgId'>>;
-
-/** Who works which shift, with unsent assignments laid over. */
-export function useRoster() {
-  const today = useFormat().today();
-  const list = useRecords(roster, {});
-  const unsent = usePendingEdits(roster.path).flatMap(({ body, problem }) =>
-    problem ? [] : [body as Assignment],
-  );
-  const assign = (entry: RosterEntry, { employeeIds, shiftId, startsOn }: Assignment) => {
-    if (!employeeIds.includes(entry.id)) return entry;
-    if (startsOn <= today) return { ...entry, shiftId, planned: [] };
-    const kept = entry.planned.filter((change) => change.startsOn < startsOn);
-    return { ...entry, planned: [...kept, { startsOn, shiftId }] };
-  };
-  return { ...list, data: list.data?.map((entry) => unsent.reduce(assign, entry)) };
-}
+/** Who works which shift. */
+export const useRoster = () => useRecords(roster, {});
 
 type Fields<Item> = Omit<Item, 'id' | 'orgId' | 'version'>;
 
@@ -63,40 +48,39 @@ export function useScheduleEdits() {
   const { t } = useTranslation('schedule');
   const { id: orgId } = useWorkspace();
   const { submit } = useEdits();
-
-  function saveShift(seen: Shift | undefined, values: Fields<Shift>) {
-    const [edits, label, shift] = [
-      editsTo(shifts),
-      t('queued.shift', values),
-      { ...values, orgId },
-    ];
-    return submit(seen ? edits.update(label, seen, values) : edits.create(label, shift, shift));
-  }
-
-  function saveHoliday(seen: Holiday | undefined, values: Fields<Holiday>) {
-    const [edits, label, holiday] = [
-      editsTo(holidays),
-      t('queued.holiday', values),
-      { ...values, orgId },
-    ];
-    return submit(seen ? edits.update(label, seen, values) : edits.create(label, holiday, holiday));
-  }
-
   return {
-    saveShift,
-    saveHoliday,
-    deleteShift: (seen: Shift) => submit(editsTo(shifts).remove(t('queued.delete', seen), seen)),
-    deleteHoliday: (seen: Holiday) =>
-      submit(editsTo(holidays).remove(t('queued.delete', seen), seen)),
-    assign: (assignment: Assignment) =>
+    saveShift(seen: Shift | undefined, values: Fields<Shift>) {
+      const label = t('queued.shift', values);
+      return seen
+        ? submit({ kind: 'changeShift', input: { ...values, id: seen.id }, seen, label })
+        : submit({ kind: 'createShift', input: { ...values, orgId, id: newId() }, label });
+    },
+    saveHoliday(seen: Holiday | undefined, values: Fields<Holiday>) {
+      const label = t('queued.holiday', values);
+      return seen
+        ? submit({ kind: 'changeHoliday', input: { ...values, id: seen.id }, seen, label })
+        : submit({ kind: 'createHoliday', input: { ...values, orgId, id: newId() }, label });
+    },
+    deleteShift: (seen: Shift) =>
       submit({
-        method: 'POST',
-        path: roster.path,
-        body: { ...assignment, orgId },
+        kind: 'deleteShift',
+        input: { id: seen.id },
+        seen,
+        label: t('queued.delete', seen),
+      }),
+    deleteHoliday: (seen: Holiday) =>
+      submit({
+        kind: 'deleteHoliday',
+        input: { id: seen.id },
+        seen,
+        label: t('queued.delete', seen),
+      }),
+    assign: (assignment: Required<Omit<NewAssignment, 'orgId'>>) =>
+      submit({
+        kind: 'assignShift',
+        input: { ...assignment, orgId },
         label: t('assign.title'),
-        areas: roster.areas,
-        collection: roster.path,
-        refersTo: [assignment.shiftId],
+        recordId: 'roster',
       }),
   };
 }

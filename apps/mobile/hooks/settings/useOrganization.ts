@@ -1,28 +1,27 @@
-import type { Organization } from '@ttpm/domain/organizations/schemas';
-import { editsTo, type Collection } from '@/hooks/data/collection';
+import { organizationEffects } from '@ttpm/domain/organizations/edits';
+import type { Organization, OrganizationChanges } from '@ttpm/domain/organizations/schemas';
+import type { RecordSource } from '@/hooks/data/collection';
 import { useEdits } from '@/hooks/data/useEdits';
 import { useOnlineAction } from '@/hooks/data/useOnline';
-import { useRecord } from '@/hooks/data/useRecords';
+import { useRecord } from '@/hooks/data/useRecord';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 
-const organizations: Collection<Organization> = {
-  path: '/organizations',
-  scope: 'orgId',
-  areas: ['workspaces'],
+const organizations: RecordSource<'GET /organizations/:id'> = {
+  one: 'GET /organizations/:id',
+  records: 'GET /organizations/:id',
   follows: ['workspaces'],
-  compare: () => 0,
-  compares: ['name', 'localCurrency', 'timeZone', 'weekend', 'invoicePrefix'],
+  effects: organizationEffects,
 };
 
 export const useOrganization = () => useRecord(organizations, useWorkspace().id);
 
 export function useSaveOrganization() {
   const { submit } = useEdits();
-  return (label: string, seen: Organization, values: Partial<Organization>) =>
-    submit(editsTo(organizations).update(label, seen, values));
+  return (label: string, seen: Organization, values: OrganizationChanges) =>
+    submit({ kind: 'changeOrganization', input: { ...values, id: seen.id }, seen, label });
 }
 
 export function useDeleteOrganization() {
   const { id } = useWorkspace();
-  return useOnlineAction(() => ({ method: 'DELETE', path: `/organizations/${id}` }));
+  return useOnlineAction((call) => call('DELETE /organizations/:id', { id }));
 }

@@ -1,45 +1,55 @@
+import { commentEffects } from '@ttpm/domain/tasks/edits';
 import type { Activity, Task } from '@ttpm/domain/tasks/schemas';
 import { compareText } from '@ttpm/domain/text';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/hooks/account/useAccount';
-import { editsTo, type Collection } from '@/hooks/data/collection';
+import type { Collection } from '@/hooks/data/collection';
 import { useEdits } from '@/hooks/data/useEdits';
 import { useRecords } from '@/hooks/data/useRecords';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { newId } from '@/services/device/ids';
 
-const feedOf = (recordPath: string): Collection<Activity> => ({
-  path: `${recordPath}/activity`,
-  scope: 'workspaceId',
-  areas: ['comments'],
-  follows: ['tasks', 'comments'],
-  // Entries of one instant keep the server's order.
-  compare: (a, b) => compareText(b.createdAt, a.createdAt),
-});
+/** Entries of one instant keep the server's order. */
+const newestFirst = (a: Activity, b: Activity) => compareText(b.createdAt, a.createdAt);
 
-export function useActivity(of: 'tasks' | 'projects', id: string) {
-  const feed = useMemo(() => feedOf(`/${of}/${id}`), [of, id]);
-  return useRecords(feed, {}, { pageSize: 20 });
-}
+const feeds: Record<
+  'tasks' | 'projects',
+  Collection<`GET /${'tasks' | 'projects'}/:id/activity`>
+> = {
+  tasks: {
+    records: 'GET /tasks/:id/activity',
+    follows: ['tasks', 'comments'],
+    matches: ({ taskId }, { id }) => taskId === id,
+    order: newestFirst,
+    effects: commentEffects,
+  },
+  projects: {
+    records: 'GET /projects/:id/activity',
+    follows: ['tasks', 'comments'],
+    order: newestFirst,
+  },
+};
 
-export function useComments({ id: taskId, title: taskTitle }: Task) {
+export const useActivity = (of: keyof typeof feeds, id: string) =>
+  useRecords(feeds[of], { id }, { pageSize: 20 });
+
+export function useComments({ id: taskId, title }: Task) {
   const { t } = useTranslation('tasks');
   const { submit } = useEdits();
   const author = { authorId: useWorkspace().employeeId ?? '', authorName: useAccount().name };
-  const edits = editsTo(feedOf(`/tasks/${taskId}`));
-  const path = `/tasks/${taskId}/comments`;
-
   return {
-    add(text: string) {
-      const createdAt = new Date().toISOString();
-      const draft = { ...author, taskId, taskTitle, text, changes: {}, createdAt };
-      const label = t('edits.comment', { title: taskTitle, text });
-      const edit = edits.create(label, { text }, { ...draft, kind: 'comment' });
-      return submit({ ...edit, path, refersTo: [taskId] });
-    },
-    remove(comment: Activity) {
-      const edit = edits.remove(t('edits.deleteComment', { title: taskTitle }), comment);
-      return submit({ ...edit, path: `${path}/${comment.id}` });
-    },
+    add: (text: string) =>
+      submit({
+        kind: 'addComment',
+        input: { taskId, id: newId(), text },
+        shown: { ...author, taskTitle: title },
+        label: t('edits.comment', { title, text }),
+      }),
+    remove: ({ id }: Activity) =>
+      submit({
+        kind: 'deleteComment',
+        input: { taskId, id },
+        label: t('edits.deleteComment', { title }),
+      }),
   };
 }

@@ -1,9 +1,7 @@
 import type { Task } from '@ttpm/domain/tasks/schemas';
 import { useEffect, useState } from 'react';
-import type { Recent } from '@/services/cache/overlay';
 import { queryClient } from '@/services/cache/queryClient';
-import { recentKey } from '@/services/cache/recent';
-import { tasks } from './useTasks';
+import { recentQuery } from '@/services/cache/recent';
 
 const highlightMs = 1800;
 
@@ -12,7 +10,7 @@ export function useJustChanged({ id, workspaceId, version }: Task): boolean {
   const [litId, setLitId] = useState<string>();
   useEffect(() => {
     const arrival = queryClient
-      .getQueryData<Recent[]>(recentKey(workspaceId, tasks.path))
+      .getQueryData(recentQuery(workspaceId, 'GET /tasks').queryKey)
       ?.find((entry) => entry.id === id && entry.version === version);
     const leftMs = (arrival?.at ?? 0) + highlightMs - Date.now();
     if (leftMs <= 0) return;

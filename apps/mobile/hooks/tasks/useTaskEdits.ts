@@ -1,20 +1,17 @@
 import type { Task, TaskChanges } from '@ttpm/domain/tasks/schemas';
-import { draftTask, type Status, type TaskNames } from '@ttpm/domain/tasks/task';
+import { type Status, type TaskNames } from '@ttpm/domain/tasks/task';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { editsTo } from '@/hooks/data/collection';
 import { useEdits } from '@/hooks/data/useEdits';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { nameOfRecord } from '@/services/cache/names';
 import { tapFeedback } from '@/services/device/haptics';
+import { newId } from '@/services/device/ids';
 import type { Edit } from '@/services/queue/command';
 import { celebrate } from '@/stores/flourish';
 import { showToast } from '@/stores/toast';
-import { tasks } from './useTasks';
 
 export type NewTaskFields = TaskChanges & { title: string };
-
-const edits = editsTo(tasks);
 
 const nameOf = (id: string | null) => (id && nameOfRecord(id)) ?? null;
 
@@ -36,25 +33,22 @@ export function useTaskEdits() {
   const { queue, submit } = useEdits();
 
   return useMemo(() => {
-    function creation(fields: NewTaskFields): Edit {
-      const body = { ...fields, workspaceId };
-      const draft = draftTask({ ...body, ...namesFor(fields), id: '' }, new Date().toISOString());
-      const label = t('edits.create', { title: fields.title });
-      return { ...edits.create(label, body, draft), refersTo: [fields.projectId] };
-    }
+    const creation = (fields: NewTaskFields): Edit => ({
+      kind: 'createTask',
+      input: { ...fields, workspaceId, id: newId() },
+      shown: namesFor(fields),
+      label: t('edits.create', { title: fields.title }),
+    });
 
-    /** Nothing, if the task already has these values. */
-    function change(task: Task, changes: TaskChanges): Edit | undefined {
-      const label = t(`edits.${changes.status ?? 'update'}`, { title: task.title });
-      const edit = edits.update(label, task, changes, namesFor(changes, task));
-      const isEmpty = Object.keys(edit.changes ?? {}).length === 0;
-      return isEmpty ? undefined : { ...edit, refersTo: [changes.projectId] };
-    }
+    const change = (seen: Task, changes: TaskChanges): Edit => ({
+      kind: 'changeTask',
+      input: { ...changes, id: seen.id },
+      seen,
+      shown: namesFor(changes, seen),
+      label: t(`edits.${changes.status ?? 'update'}`, { title: seen.title }),
+    });
 
-    async function update(task: Task, changes: TaskChanges): Promise<boolean> {
-      const edit = change(task, changes);
-      return !edit || queue(edit);
-    }
+    const update = (task: Task, changes: TaskChanges) => queue(change(task, changes));
 
     /** A finished task can only go back to the start, so one that was under way is started again. */
     async function undoFinish(task: Task) {
@@ -65,11 +59,15 @@ export function useTaskEdits() {
     return {
       update,
       add: (fields: NewTaskFields) => queue(creation(fields)),
-      async save(task: Task | undefined, fields: NewTaskFields) {
-        const edit = task ? change(task, fields) : creation(fields);
-        if (edit) await submit(edit);
-      },
-      remove: (task: Task) => submit(edits.remove(t('edits.delete', { title: task.title }), task)),
+      save: (task: Task | undefined, fields: NewTaskFields) =>
+        submit(task ? change(task, fields) : creation(fields)),
+      remove: (seen: Task) =>
+        submit({
+          kind: 'deleteTask',
+          input: { id: seen.id },
+          seen,
+          label: t('edits.delete', { title: seen.title }),
+        }),
       async move(task: Task, status: Status) {
         tapFeedback();
         if (!(await update(task, { status })) || status !== 'done') return;

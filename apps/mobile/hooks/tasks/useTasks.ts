@@ -1,37 +1,30 @@
+import { taskEffects } from '@ttpm/domain/tasks/edits';
 import { compareTasks, matchesFilter } from '@ttpm/domain/tasks/listing';
 import type { Task, TaskFilter } from '@ttpm/domain/tasks/schemas';
-import { applyTaskChanges, isOverdue, type Status } from '@ttpm/domain/tasks/task';
+import { isOverdue, type Status } from '@ttpm/domain/tasks/task';
 import { useMemo } from 'react';
 import type { Collection } from '@/hooks/data/collection';
-import { useRecord, useRecords, type LoadedList } from '@/hooks/data/useRecords';
+import { useRecord } from '@/hooks/data/useRecord';
+import { useRecords, type LoadedList } from '@/hooks/data/useRecords';
 import { useNow } from '@/hooks/ui/useNow';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 
 const urgentTasks = { filter: { open: true }, pageSize: 600 };
 
-export const tasks: Collection<Task, TaskFilter> = {
-  path: '/tasks',
+const tasks = {
+  records: 'GET /tasks',
+  one: 'GET /tasks/:id',
   scope: 'workspaceId',
-  areas: ['tasks'],
   // Events carry the task itself. Only the names on it come from elsewhere.
   follows: ['projects', 'people'],
   matches: (task, filter) => matchesFilter(task, filter, new Date().toISOString()),
-  compare: compareTasks,
-  apply: (task, changes) => applyTaskChanges(task, changes, new Date().toISOString()),
-  compares: [
-    'title',
-    'status',
-    'notes',
-    'assigneeId',
-    'projectId',
-    'dueAt',
-    'reminderMinutes',
-    'repeat',
-    'priority',
-    'archived',
-  ],
-  offlineSource: urgentTasks,
-};
+  order: compareTasks,
+  effects: taskEffects,
+  offlineSource: {
+    ...urgentTasks,
+    answers: ({ open, status, archived }) => !archived && (open || (status ?? 'done') !== 'done'),
+  },
+} satisfies Collection<'GET /tasks'>;
 
 /** The time as tasks hold it, renewed each minute. */
 export const useMinute = () => new Date(useNow()).toISOString();

@@ -1,4 +1,3 @@
-import type { Page } from '@ttpm/domain/fields';
 import type { Workload } from '@ttpm/domain/tasks/schemas';
 import { useMemo } from 'react';
 import { useServer, type Loaded } from '@/hooks/data/useServer';
@@ -7,13 +6,11 @@ import { useCan, useWorkspace } from '@/hooks/workspaces/useWorkspace';
 /** The busiest first, and the unassigned last. Below manager it holds only the user's own row. */
 export function useWorkload(): Loaded<Workload[]> {
   const { id } = useWorkspace();
-  const query = useServer<Page<Workload>>({
-    workspaceId: id,
-    path: '/workload',
-    params: { orgId: id },
-    follows: ['tasks', 'people'],
-    enabled: useCan('ownRecords'),
-  });
+  const query = useServer(
+    'GET /workload',
+    { orgId: id },
+    { follows: ['tasks', 'people'], enabled: useCan('ownRecords') },
+  );
   const items = query.data?.items;
   const data = useMemo(() => {
     const rank = ({ employeeId, open }: Workload) => (employeeId ? open : -1);

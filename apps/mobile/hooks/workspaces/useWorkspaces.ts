@@ -1,26 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Page } from '@ttpm/domain/fields';
-import type { Membership, NewOrganization, Organization } from '@ttpm/domain/organizations/schemas';
+import type { NewOrganization } from '@ttpm/domain/organizations/schemas';
 import { useUserId } from '@/hooks/account/useAccount';
 import { useOnlineAction } from '@/hooks/data/useOnline';
 import { toLoaded, useServer } from '@/hooks/data/useServer';
 import { workspacesQuery } from '@/services/cache/workspaces';
 
-export const useWorkspaces = () => toLoaded(useQuery(workspacesQuery(useUserId())));
+export function useWorkspaces() {
+  const query = toLoaded(useQuery(workspacesQuery(useUserId())));
+  return { ...query, data: query.data?.items };
+}
 
 export const useOwnInvites = () =>
-  useServer<Page<Membership>>({
-    workspaceId: useUserId(),
-    path: '/invites',
-    follows: ['workspaces'],
-  });
+  useServer('GET /invites', {}, { workspaceId: useUserId(), follows: ['workspaces'] });
 
 export const useAcceptInvite = () =>
-  useOnlineAction<Membership, string>((id) => ({ method: 'POST', path: `/invites/${id}/accept` }));
+  useOnlineAction((call, id: string) => call('POST /invites/:id/accept', { id }));
 
 export const useCreateOrganization = () =>
-  useOnlineAction<Organization, NewOrganization>((body) => ({
-    method: 'POST',
-    path: '/organizations',
-    body,
-  }));
+  useOnlineAction((call, organization: NewOrganization) =>
+    call('POST /organizations', organization),
+  );

@@ -11,11 +11,13 @@ import { projects } from './projects';
 import { reminders } from './reminders';
 import { schedule } from './schedule';
 import { settings } from './settings';
+import { sync } from './sync';
 import { tasks } from './tasks';
 
 export const ar = {
   common,
   account,
+  sync,
   tasks,
   projects,
   attendance,

@@ -10,11 +10,13 @@ import { projects } from './projects';
 import { reminders } from './reminders';
 import { schedule } from './schedule';
 import { settings } from './settings';
+import { sync } from './sync';
 import { tasks } from './tasks';
 
 export const en = {
   common,
   account,
+  sync,
   tasks,
   projects,
   attendance,

@@ -3,7 +3,7 @@ import { api } from '@/services/api/api';
 import { signOut } from './session';
 
 export async function deleteAccount(userId: string): Promise<void> {
-  await api.call({ method: 'DELETE', path: '/account' });
+  await api.call('DELETE /account');
   await signOut();
   // Signing out keeps unsent edits for the user's return, and this user will not be back.
   const left = (await AsyncStorage.getAllKeys()).filter((key) => key.includes(userId));

@@ -80,7 +80,7 @@ export const beginSession = ({ user, accessToken, refreshToken }: Tokens) =>
 
 /** Resolves with whether the server has heard. */
 const endOnServer = (refreshToken?: string) =>
-  api.callPublic({ method: 'POST', path: '/auth/sign-out', body: { refreshToken } }).then(
+  api.callPublic('POST /auth/sign-out', { refreshToken }).then(
     () => true,
     (error) => problemOf(error).status === 401,
   );

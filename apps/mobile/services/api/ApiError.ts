@@ -28,3 +28,7 @@ export function problemOf(error: unknown): Problem {
 /** Whether the same call may yet succeed unchanged. */
 export const isRetryable = ({ status }: Problem) =>
   [0, 401, 408, 429].includes(status) || status >= 500;
+
+/** The server says that the record is gone, or no longer this user's to read. */
+export const isWithdrawn = (error: unknown) =>
+  Boolean(error) && [403, 404].includes(problemOf(error).status);

@@ -1,14 +1,18 @@
-import type { Tokens } from '@ttpm/domain/accounts/schemas';
+import type { Call, RouteName } from '@ttpm/domain/contract';
+import { toRequest } from '@ttpm/domain/routes';
 import axios from 'axios';
 import { ApiError, problemOf, type Problem } from './ApiError';
 
-export interface Call {
-  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-  path: string;
-  params?: object;
-  body?: object;
+/** A call whose route is known only at run time, as a queued edit's is. */
+export interface AnyCall {
+  route: RouteName;
+  input?: object;
   idempotencyKey?: string;
 }
+
+/** The one place where a reply takes its type, which the server's filter on replies makes true. */
+const typed = (send: (call: AnyCall) => Promise<unknown>) =>
+  ((route: RouteName, input?: object) => send({ route, input })) as Call;
 
 /** Where the refresh token is kept. In a browser that is a cookie, so `read` finds nothing. */
 export interface Vault {
@@ -40,14 +44,15 @@ export function createClient(parts: ClientParts) {
   }
   let session: Session | undefined;
 
-  async function send<Reply>({ method, path, params, body, idempotencyKey }: Call, token?: string) {
+  async function send({ route, input, idempotencyKey }: AnyCall, token?: string): Promise<unknown> {
+    const { method, path, query, body } = toRequest(route, input);
     const reply = await axios
-      .request<Reply & Partial<Problem>>({
+      .request<Partial<Problem>>({
         baseURL: baseUrl(),
         url: path,
         method,
-        params,
-        data: body ?? (method === 'POST' ? {} : undefined),
+        params: query,
+        data: body,
         headers: { Authorization: token && `Bearer ${token}`, 'Idempotency-Key': idempotencyKey },
         withCredentials: true,
         timeout: 20_000,
@@ -61,16 +66,16 @@ export function createClient(parts: ClientParts) {
     if (!reply || !answered) throw new ApiError(offline);
     if (reply.status >= 300)
       throw new ApiError({ ...offline, ...reply.data, status: reply.status });
-    return reply.data as Reply;
+    return reply.data;
   }
 
+  const callPublic = typed(send);
+
   async function refresh(own: Session): Promise<string> {
-    const body = { refreshToken: await vault.read() };
-    const tokens = await send<Tokens>({ method: 'POST', path: '/auth/refresh', body }).catch(
-      (error) => {
-        if (problemOf(error).status !== 401) throw error;
-      },
-    );
+    const refreshToken = await vault.read();
+    const tokens = await callPublic('POST /auth/refresh', { refreshToken }).catch((error) => {
+      if (problemOf(error).status !== 401) throw error;
+    });
     if (session !== own) throw new ApiError(signedOut);
     if (tokens?.user.id !== own.userId) {
       session = undefined;
@@ -95,21 +100,26 @@ export function createClient(parts: ClientParts) {
     return own.refreshing;
   }
 
-  return {
-    /** Calls a route that needs no sign-in. */
-    callPublic: <Reply>(call: Call) => send<Reply>(call),
+  /** Calls as the user who is signed in now, and never as one who signs in meanwhile. */
+  async function callAny(call: AnyCall): Promise<unknown> {
+    const own = session;
+    const token = await tokenFor(own);
+    try {
+      return await send(call, token);
+    } catch (error) {
+      if (problemOf(error).status !== 401) throw error;
+      return send(call, await tokenFor(own, token));
+    }
+  }
 
-    /** Calls as the user who is signed in now, and never as one who signs in meanwhile. */
-    async call<Reply>(call: Call): Promise<Reply> {
-      const own = session;
-      const token = await tokenFor(own);
-      try {
-        return await send<Reply>(call, token);
-      } catch (error) {
-        if (problemOf(error).status !== 401) throw error;
-        return send<Reply>(call, await tokenFor(own, token));
-      }
-    },
+  return {
+    callAny,
+    call: typed(callAny),
+    /** Calls a route that needs no sign-in. */
+    callPublic,
+    /** Calls under an `Idempotency-Key`, which `keyFor` gives. */
+    callOnce: (keyFor: (call: AnyCall) => string) =>
+      typed((call) => callAny({ ...call, idempotencyKey: keyFor(call) })),
 
     accessToken: (refused?: string) => tokenFor(session, refused),
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Query } from '@tanstack/react-query';
+import { hashKey, type Query } from '@tanstack/react-query';
+import { buildId } from '../device/build';
 import { readStoredJson } from '../device/storedJson';
 import { nextMoment, resumeMomentsAfter } from './moments';
 import { keyOf, queryClient, type Key } from './queryClient';
@@ -18,6 +19,8 @@ interface Entry {
   data: unknown;
   updatedAt: number;
   storedAt: number;
+  /** The build of the app that wrote it. Any other checks it against its own contract first. */
+  build?: string;
 }
 
 /** What is stored for each query, least recently written first. */
@@ -38,12 +41,13 @@ function serialize(query: Query): string | undefined {
       data: kept,
       updatedAt,
       storedAt: nextMoment(),
+      build: buildId(),
     } satisfies Entry);
   const page = (data as { pages?: { items: unknown[] }[] } | null)?.pages?.[0];
   for (let count = page?.items.length ?? 0; ; count = Math.floor(count / 2)) {
-    const text = toText(
-      page ? { pages: [{ ...page, items: page.items.slice(0, count) }], pageParams: [null] } : data,
-    );
+    const cut = page &&
+      count < page.items.length && { items: page.items.slice(0, count), isCut: true };
+    const text = toText(page ? { pages: [{ ...page, ...cut }], pageParams: [null] } : data);
     if (text.length <= maxPerQuery) return text;
     if (count === 0) return undefined;
   }
@@ -104,38 +108,65 @@ async function removeStored(keys: string[]) {
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
 
+/** Entries that another build wrote, as this one can use them. */
+async function upgrade(entries: Entry[]): Promise<Entry[]> {
+  if (entries.length === 0) return [];
+  const { upgradeQuery } = await import('./upgrade');
+  return entries.flatMap((entry) => {
+    const query = upgradeQuery(entry);
+    return query ? { ...entry, ...query } : [];
+  });
+}
+
 /** Loads one user's cache, marked stale, and stores what changes from here on. */
 export async function openCache(userId: string): Promise<void> {
-  const own = `${root}1/${userId}/`;
+  const own = `${root}${userId}/`;
   const keys = await storedKeys(root);
-  // Left by an older format, or by a sign-out that the app was closed in the middle of.
-  await removeStored(keys.filter((key) => !key.startsWith(own)));
-  const stored = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(own)));
-  const entries = stored.flatMap(([name, text]) => {
-    const entry = readStoredJson<Entry>(text);
-    return entry && text ? { ...entry, hash: name.slice(own.length), size: text.length } : [];
-  });
+  const isOwn = (key: string) => key.includes(`/${userId}/`);
+  // Left by a sign-out that the app was closed in the middle of.
+  await removeStored(keys.filter((key) => !isOwn(key)));
+  const stored = (await AsyncStorage.multiGet(keys.filter(isOwn))).map(([name, text]) => ({
+    name,
+    size: text?.length ?? 0,
+    entry: readStoredJson<Entry>(text),
+  }));
+  const build = buildId();
+  const others = stored.filter(({ entry }) => !build || entry?.build !== build);
+  const current = stored.filter((each) => !others.includes(each));
+  // If the checker can't be loaded, those entries wait unread for the next start.
+  const upgraded = await upgrade(others.flatMap(({ entry }) => entry ?? [])).catch(() => undefined);
+  if (upgraded) await removeStored(others.map(({ name }) => name));
+
+  const entries = [...current.flatMap(({ entry }) => entry ?? []), ...(upgraded ?? [])];
   entries.sort((a, b) => a.storedAt - b.storedAt);
-  for (const { key, data, updatedAt, hash, size } of entries) {
+  const sizeOf = new Map(current.map(({ name, size }) => [name.slice(own.length), size]));
+  for (const { key, data, updatedAt } of entries) {
     queryClient.setQueryData(key, data, { updatedAt });
-    sizes.set(hash, size);
+    sizes.set(hashKey(key), sizeOf.get(hashKey(key)) ?? 0);
   }
   resumeMomentsAfter(entries.at(-1)?.storedAt ?? 0);
   await queryClient.invalidateQueries({ refetchType: 'none' });
   prefix = own;
+
+  for (const { key } of upgraded ?? []) {
+    const query = queryClient.getQueryCache().get(hashKey(key));
+    if (query) changed.add(query);
+  }
+  await storeCacheNow();
 }
 
-export async function eraseStoredCache(start = root): Promise<void> {
+/** Erases every user's stored cache, or one user's. */
+export async function eraseStoredCache(userId = ''): Promise<void> {
   sizes.clear();
-  await removeStored(await storedKeys(start));
+  await removeStored((await storedKeys(root)).filter((key) => key.includes(`/${userId}`)));
 }
 
 /** Erases only this user's copy: in another tab, the next user may already be storing theirs. */
 export async function closeCache(): Promise<void> {
-  const own = prefix;
+  const userId = prefix?.slice(root.length);
   prefix = undefined;
   changed.clear();
   queryClient.clear();
   await storeCacheNow();
-  await eraseStoredCache(own);
+  await eraseStoredCache(userId);
 }

@@ -1,5 +1,5 @@
 import type { Query } from '@tanstack/react-query';
-import { keyOf, queryClient } from './queryClient';
+import { keyOf, queryClient, type Followed } from './queryClient';
 
 const firstPauseMs = 250;
 const maxPauseMs = 4000;
@@ -24,14 +24,13 @@ async function refetchUntilQuiet(name: string, predicate: (query: Query) => bool
 }
 
 /** Fetches again what follows an area or a collection: at once, then ever less often in a burst. */
-export function refresh(workspaceId: string, followed: string): void {
+export function refresh(workspaceId: string, followed: Followed): void {
   const name = `${workspaceId} ${followed}`;
   const isRunning = askedAgain.has(name);
   askedAgain.set(name, true);
   if (isRunning) return;
   void refetchUntilQuiet(name, (query) => {
-    const [queryWorkspaceId, , , follows] = keyOf(query);
-    return queryWorkspaceId === workspaceId && follows.includes(followed);
+    return keyOf(query)[0] === workspaceId && Boolean(query.meta?.follows.includes(followed));
   });
 }
 

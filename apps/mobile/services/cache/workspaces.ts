@@ -1,22 +1,22 @@
 import { queryOptions } from '@tanstack/react-query';
-import type { Page } from '@ttpm/domain/fields';
-import type { Workspace } from '@ttpm/domain/organizations/schemas';
 import { api } from '@/services/api/api';
-import { queryClient, type Key } from './queryClient';
+import { nextMoment } from './moments';
+import { serverQuery } from './queries';
+import { queryClient } from './queryClient';
 
 /** The user's workspaces. Fetching them drops what was cached under a role that they no longer hold. */
 export function workspacesQuery(userId: string) {
-  const queryKey: Key = [userId, '/workspaces', {}, ['workspaces']];
+  const query = serverQuery(userId, 'GET /workspaces', {}, ['workspaces']);
   return queryOptions({
-    queryKey,
+    ...query,
     async queryFn() {
-      const { items } = await api.call<Page<Workspace>>({ path: '/workspaces' });
-      for (const { id, role } of queryClient.getQueryData<Workspace[]>(queryKey) ?? []) {
-        const now = items.find((workspace) => workspace.id === id);
+      const fetched = { fetchedAt: nextMoment(), reply: await api.call('GET /workspaces') };
+      for (const { id, role } of queryClient.getQueryData(query.queryKey)?.reply.items ?? []) {
+        const now = fetched.reply.items.find((workspace) => workspace.id === id);
         if (!now) queryClient.removeQueries({ queryKey: [id] });
         else if (now.role !== role) void queryClient.resetQueries({ queryKey: [id] });
       }
-      return items;
+      return fetched;
     },
   });
 }

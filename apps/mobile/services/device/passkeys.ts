@@ -9,8 +9,8 @@ export const canUsePasskeys = () =>
   requireOptionalNativeModule('ReactNativePasskeys') !== null && library().isSupported();
 
 /** Both take the server's options, and give the device's answer or throw. */
-export const createPasskey = (options: unknown): Promise<unknown> =>
+export const createPasskey = (options: unknown) =>
   library().create(options as Parameters<Library['create']>[0]);
 
-export const presentPasskey = (options: unknown): Promise<unknown> =>
+export const presentPasskey = (options: unknown) =>
   library().get(options as Parameters<Library['get']>[0]);

@@ -10,8 +10,8 @@ import {
 export const canUsePasskeys = () =>
   browserSupportsWebAuthn() && !/^[\d.]+$|^\[/.test(location.hostname);
 
-export const createPasskey = (options: unknown): Promise<unknown> =>
+export const createPasskey = (options: unknown) =>
   startRegistration({ optionsJSON: options as PublicKeyCredentialCreationOptionsJSON });
 
-export const presentPasskey = (options: unknown): Promise<unknown> =>
+export const presentPasskey = (options: unknown) =>
   startAuthentication({ optionsJSON: options as PublicKeyCredentialRequestOptionsJSON });

@@ -1,18 +1,20 @@
+import type { ReadRoute } from '@ttpm/domain/contract';
 import type { Area, RecordChange } from '@ttpm/domain/events';
 import { api, serverUrl } from '@/services/api/api';
 import { queryClient } from '@/services/cache/queryClient';
-import { rememberChange } from '@/services/cache/recent';
+import { markConnected, rememberChange } from '@/services/cache/recent';
 import { refresh, refreshAll } from '@/services/cache/refresh';
 import { workspacesQuery } from '@/services/cache/workspaces';
-import { flushQueue } from '@/services/queue/queue';
+import { flushQueue, recheckConflicts } from '@/services/queue/queue';
 import { useConnection } from '@/stores/connection';
 import { createHub, type Hub } from './createHub';
 
 let hub: Hub | undefined;
 
-const onRecordChange = (collection: string, area: Area) => (change: RecordChange) => {
-  rememberChange(collection, change);
+const onRecordChange = (records: ReadRoute, area: Area) => (change: RecordChange) => {
+  rememberChange(records, change);
   refresh(change.workspaceId, area);
+  recheckConflicts(change.workspaceId);
 };
 
 function markDown() {
@@ -39,19 +41,21 @@ export function openHub(userId: string): void {
     baseUrl: serverUrl(),
     api,
     async organizationIds() {
-      const workspaces = await queryClient.fetchQuery({ ...workspacesQuery(userId), staleTime: 0 });
-      return workspaces.filter(({ kind }) => kind === 'organization').map(({ id }) => id);
+      const { reply } = await queryClient.fetchQuery({ ...workspacesQuery(userId), staleTime: 0 });
+      return reply.items.filter(({ kind }) => kind === 'organization').map(({ id }) => id);
     },
     handlers: {
-      TaskChanged: onRecordChange('/tasks', 'tasks'),
-      AttendanceChanged: onRecordChange('/attendance', 'attendance'),
+      TaskChanged: onRecordChange('GET /tasks', 'tasks'),
+      AttendanceChanged: onRecordChange('GET /attendance', 'attendance'),
       WorkspaceChanged({ workspaceId, area }) {
         // The server sends nothing while it reads a changed membership, so everything is fetched.
         if (area === 'workspaces') void hub?.rejoin().then(refreshAll, reconnectHub);
         else refresh(workspaceId, area);
+        recheckConflicts(workspaceId);
       },
     },
     onLive() {
+      markConnected();
       useConnection.setState({ hub: 'live' });
       void refreshAll();
       void flushQueue();

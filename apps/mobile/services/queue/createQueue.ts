@@ -1,193 +1,221 @@
 import { isRetryable, problemOf, type Problem } from '../api/ApiError';
-import type { Call } from '../api/createClient';
-import { readStoredJson } from '../device/storedJson';
+import type { AnyCall } from '../api/createClient';
 import {
-  atVersion,
-  behindOwnEdits,
-  sendable,
-  versionOf,
+  isConflict,
+  isRefused,
+  isSetAside,
+  kindOf,
   type Command,
   type Edit,
   type Fields,
 } from './command';
-import { contests, isRealConflict } from './conflicts';
+import { afterChoice, type Choice, type Conflict } from './conflicts';
+import { isEmpty, startingFrom, withFields } from './fields';
+import { unheld } from './order';
+import { afterAdding, afterConfirming, afterDiscarding, afterFailing } from './revisions';
+import { createCommandStore, type QueueStorage } from './store';
+import { createStopwatch, type Clocks } from './waiting';
 
-/** The part of AsyncStorage that the queue uses. */
-export interface QueueStorage {
-  getAllKeys(): Promise<readonly string[]>;
-  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
+export interface Confirmed {
+  command: Command;
+  reply: unknown;
 }
 
 interface QueueParts {
   userId: string;
   storage: QueueStorage;
-  call: (call: Call) => Promise<unknown>;
+  call: (call: AnyCall) => Promise<unknown>;
   newId: () => string;
-  now: () => number;
+  clocks: Clocks;
   /** Lets one browser tab send at a time. */
   exclusively: (work: () => Promise<void>) => Promise<void>;
   onChange: (commands: Command[]) => void;
-  /** Runs before the command leaves storage, so that the edit never blinks out of sight. */
-  onConfirmed: (command: Command, reply: unknown) => Promise<void>;
+  /** Runs before the commands leave storage, so that an edit never blinks out of sight. */
+  onConfirmed: (confirmed: Confirmed[]) => Promise<void>;
 }
 
-export const queuePrefix = 'queue/';
+/** A long queue is drawn and stored this often as it drains, and not after every edit. */
+const batchMs = 1000;
 
-const othersOn = (recordId: string | undefined, id: string, commands: Command[]) =>
-  commands.filter((other) => recordId && other.recordId === recordId && other.id !== id);
+/** No record reaches this version, so sending it only fetches the server's latest copy. */
+const unreachableVersion = 2 ** 31 - 1;
 
 export type Queue = ReturnType<typeof createQueue>;
 
-/** One user's edits, stored one to a key, and sent in order until each is confirmed or discarded. */
+/** One user's edits, sent in order until each is confirmed or discarded. */
 export function createQueue(parts: QueueParts) {
-  const { storage, now } = parts;
-  const prefix = `${queuePrefix}${parts.userId}/`;
+  const { newId, clocks } = parts;
+  const store = createCommandStore(parts.storage, parts.userId);
+  const stopwatch = createStopwatch(clocks);
+  /** Taken by the server, and still in storage until their replies are. */
+  const confirmed = new Map<string, Confirmed>();
   let isStopped = false;
   let lastStep: Promise<unknown> = Promise.resolve();
   let lastFlush: Promise<unknown> = Promise.resolve();
-  /** A stored command keeps its identity until it changes, so that its row is not redrawn. */
-  let parsed = new Map<string, Command>();
+  let nextFlush: Promise<Problem | undefined> | undefined;
 
-  async function read(): Promise<Command[]> {
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-    const texts = (await storage.multiGet(keys)).flatMap(([, text]) => text ?? []);
-    parsed = new Map(
-      texts.flatMap((text) => {
-        const command = parsed.get(text) ?? readStoredJson<Command>(text);
-        // One in a later release's format stays in storage for that release.
-        return command?.format === 1 ? [[text, command] as const] : [];
-      }),
-    );
-    return [...parsed.values()].sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
-  }
+  const unconfirmed = () => store.all().filter(({ id }) => !confirmed.has(id));
+  const editsOf = (recordId: string) => unconfirmed().filter((each) => each.recordId === recordId);
+  const report = () => void (isStopped || parts.onChange(store.all()));
 
-  const save = (command: Command) => storage.setItem(prefix + command.id, JSON.stringify(command));
-  const remove = (id: string) => storage.removeItem(prefix + id);
-
-  /** Changes storage one step at a time, always from what it holds now: another tab may have written. */
-  function step(change?: (commands: Command[]) => Promise<unknown>): Promise<Command[]> {
-    const run = async () => {
-      if (change) await change(await read());
-      const commands = await read();
-      if (!isStopped) parts.onChange(commands);
-      return commands;
-    };
-    const result = lastStep.then(run, run);
+  /** Storage changes one step at a time. */
+  function inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
+    const result = lastStep.then(step, step);
     lastStep = result;
     return result;
   }
 
-  /** Leaves alone a command that was discarded meanwhile. */
-  const revise = (id: string, change: (command: Command, others: Command[]) => Promise<void>) =>
-    step(async (commands) => {
-      const command = commands.find((stored) => stored.id === id);
-      if (command) await change(command, othersOn(command.recordId, id, commands));
-    });
-
-  /** Moves a command onto the server's copy, with the later edits that overwrite nothing unseen there. */
-  async function rebase(
-    command: Command,
-    others: Command[],
-    current: Fields & { version: number },
-  ) {
-    for (const later of others) {
-      if (versionOf(later) === versionOf(command) && !contests(later, command, current))
-        await save(atVersion(later, current.version));
-    }
-    await save({ ...atVersion(command, current.version), seen: command.seen && current });
+  /** Later edits are written first, so a crash part-way leaves the earliest to be sent again. */
+  async function replace(before: Command[], after: Command[]) {
+    const untouched = new Set(before);
+    for (const command of [...after].reverse())
+      if (!untouched.has(command)) await store.save(command);
+    const keptIds = new Set(after.map(({ id }) => id));
+    for (const { id } of before) if (!keptIds.has(id) && !confirmed.has(id)) await store.remove(id);
   }
 
-  /** Later edits that started from the same version as this one go on from the version that it made. */
-  async function confirm(command: Command, reply: unknown) {
-    await parts.onConfirmed(command, reply);
-    const { id, version = 0 } = (reply ?? {}) as { id?: string; version?: number };
-    await step(async (commands) => {
-      for (const later of othersOn(id, command.id, commands)) {
-        if (versionOf(later) === (versionOf(command) ?? version - 1))
-          await save(atVersion(later, version));
-      }
-      await remove(command.id);
+  /** Rewrites the edits of a command's record, unless the command was discarded meanwhile. */
+  const revise = (id: string, change: (command: Command, onRecord: Command[]) => Command[]) =>
+    inTurn(async () => {
+      await store.reread([id]);
+      const command = store.get(id);
+      if (!command || confirmed.has(id)) return;
+      const onRecord = editsOf(command.recordId);
+      await replace(onRecord, change(command, onRecord));
     });
+
+  async function deliver(command: Command) {
+    const { route, dated } = kindOf(command);
+    const { id, base } = command;
+    const input = {
+      ...command.input,
+      ...(base && { version: isConflict(command) ? unreachableVersion : base.version }),
+      ...(dated && { waitedMs: await stopwatch.waitedMs(command) }),
+    };
+    return parts.call({ route, input, idempotencyKey: id });
   }
 
-  /** Returns the problem, if it is one that will pass. */
+  /** Returns the problem, if it is one that holds every edit up. */
   async function send(command: Command): Promise<Problem | undefined> {
-    const { id, method, path, sendsWait, createdAt } = command;
-    const body = sendsWait
-      ? { ...command.body, waitedMs: Math.max(0, now() - createdAt) }
-      : command.body;
-    const outcome = await parts.call({ method, path, body, idempotencyKey: id }).then(
+    const { reply, problem } = await deliver(command).then(
       (reply) => ({ reply, problem: undefined }),
       (error) => ({ reply: undefined, problem: problemOf(error) }),
     );
-    const { reply, problem } = outcome;
-    if (problem && isRetryable(problem)) return problem;
+    if (problem && problem.status !== 500 && isRetryable(problem)) return problem;
+    if (problem && problem.code !== 'already_applied') {
+      await revise(command.id, (_stored, onRecord) =>
+        afterFailing(command, problem, onRecord, newId),
+      );
+      return undefined;
+    }
+    await inTurn(async () => {
+      const onRecord = editsOf(command.recordId).filter(({ id }) => id !== command.id);
+      await replace(onRecord, afterConfirming(command, reply, onRecord));
+      confirmed.set(command.id, { command, reply });
+    });
+    return undefined;
+  }
 
-    const current = problem?.current;
-    if (!problem || problem.code === 'already_applied') await confirm(command, reply);
-    else if (
-      current &&
-      current.version !== versionOf(command) &&
-      !isRealConflict(command, current)
-    ) {
-      await revise(id, (stored, others) => rebase(stored, others, current));
-    } else await revise(id, (stored) => save({ ...stored, problem }));
+  async function endBatch() {
+    if (confirmed.size > 0 && !isStopped) await parts.onConfirmed([...confirmed.values()]);
+    await inTurn(async () => {
+      for (const id of confirmed.keys()) {
+        await store.remove(id);
+        confirmed.delete(id);
+      }
+    });
+    report();
+  }
+
+  /** An edit that was set aside, or that waits for a choice, is sent once in each flush. */
+  async function nextToSend(tried: Set<string>): Promise<Command | undefined> {
+    const isStuck = (command: Command) =>
+      isRefused(command) || (command.problem !== undefined && tried.has(command.id));
+    for (const command of unheld(unconfirmed(), isStuck)) {
+      if (isStuck(command)) continue;
+      await store.reread([command.id]);
+      return store.get(command.id) === command ? command : nextToSend(tried);
+    }
     return undefined;
   }
 
   async function sendAll(): Promise<Problem | undefined> {
     let holdUp: Problem | undefined;
+    nextFlush = undefined;
     await parts.exclusively(async () => {
-      while (!holdUp) {
-        const [next] = sendable(await step());
-        if (!next || isStopped) return;
+      await inTurn(store.findOthers);
+      const tried = new Set<string>();
+      let batchEnd = clocks.steady() + batchMs;
+      while (!holdUp && !isStopped) {
+        const next = await inTurn(() => nextToSend(tried));
+        if (!next) break;
+        tried.add(next.id);
         holdUp = await send(next);
+        if (clocks.steady() < batchEnd) continue;
+        await endBatch();
+        batchEnd = clocks.steady() + batchMs;
       }
+      await endBatch();
     });
-    return holdUp;
+    return holdUp ?? store.all().find(isSetAside)?.problem;
   }
 
   return {
-    /** Reads storage again, and reports what it holds. */
-    load: () => step(),
+    /** Reads what is new in storage, and the commands named again. */
+    load: (ids: string[] = []) =>
+      inTurn(() => store.reread(ids).then(store.findOthers)).then(report),
 
-    /** Resolves once the edit is in storage. */
-    async add(workspaceId: string, edit: Edit): Promise<Command> {
-      const createdAt = now();
-      const command: Command = {
+    /**
+     * Resolves once the edit is in storage, with the id of the command that carries it: its own,
+     * that of the refused create which it mends, or none if there is nothing to send.
+     */
+    async add(workspaceId: string, { seen, ...edit }: Edit) {
+      const input: Fields = edit.input;
+      const made: Command = {
         ...edit,
-        format: 1,
-        id: parts.newId(),
+        format: 2,
+        id: newId(),
         workspaceId,
-        createdAt,
+        recordId: edit.recordId ?? (typeof input.id === 'string' ? input.id : workspaceId),
+        createdAt: clocks.now(),
+        aheadMs: clocks.knownLead(),
         order: 0,
       };
-      await step((commands) => {
-        command.order = Math.max(createdAt, (commands.at(-1)?.order ?? 0) + 1);
-        return save(behindOwnEdits(command, commands));
+      const command = seen ? startingFrom(made, seen) : made;
+      if (isEmpty(command)) return undefined;
+      stopwatch.start(command.id);
+      await inTurn(() => {
+        const order = Math.max(command.createdAt, (store.all().at(-1)?.order ?? 0) + 1);
+        const onRecord = editsOf(command.recordId);
+        return replace(onRecord, afterAdding({ ...command, order }, onRecord));
       });
-      return command;
+      report();
+      const isOwn = store.get(command.id) !== undefined;
+      return { isOwn, id: isOwn ? command.id : editsOf(command.recordId)[0]?.id };
     },
 
-    /** Sends what can be sent. Resolves with the problem that stopped it, if one did. */
+    /** Sends what can be sent. Resolves with the problem to try again after, if there is one. */
     flush(): Promise<Problem | undefined> {
-      const result = lastFlush.then(sendAll, sendAll);
-      lastFlush = result;
-      return result;
+      nextFlush ??= lastFlush.then(sendAll, sendAll);
+      lastFlush = nextFlush;
+      return nextFlush;
     },
 
-    /** Makes a refused edit sendable again. After a conflict, this is "Keep mine". */
-    retry: (id: string) =>
-      revise(id, (command, others) => {
-        const current = command.problem?.current;
-        return current
-          ? rebase(command, others, current)
-          : save({ ...command, problem: undefined });
-      }),
+    /** Makes a refused edit sendable again, with these fields mended. */
+    retry: (id: string, mended: Fields = {}) =>
+      revise(id, (refused, onRecord) =>
+        onRecord.map((command) =>
+          command === refused && !isConflict(refused)
+            ? { ...withFields(refused, mended), problem: undefined }
+            : command,
+        ),
+      ).then(report),
 
-    discard: (id: string) => step(() => remove(id)),
+    /** Settles a conflict as it was shown. If the server has moved on again, it will say so. */
+    choose: (id: string, choice: Choice, conflict: Conflict) =>
+      revise(id, (_stale, onRecord) => afterChoice(choice, conflict, onRecord, newId)).then(report),
+
+    discard: (id: string) => revise(id, afterDiscarding).then(report),
 
     /** Sends and reports nothing more. What is stored stays for this user's next sign-in. */
     stop() {

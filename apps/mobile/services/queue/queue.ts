@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
 import { api } from '@/services/api/api';
 import { ApiError, problemOf } from '@/services/api/ApiError';
 import { backoffMs } from '@/services/api/backoff';
@@ -9,8 +10,12 @@ import { newId } from '@/services/device/ids';
 import { inOneTab } from '@/services/device/tabs';
 import { useConnection } from '@/stores/connection';
 import { reviewQueue, useQueue } from '@/stores/queue';
-import type { Command, Edit } from './command';
-import { createQueue, type Queue, type QueueStorage } from './createQueue';
+import { noteServerTime, useServerClockLead } from '@/stores/serverClock';
+import { isConflict, isRefused, kindOf, type Command, type Edit, type Fields } from './command';
+import type { Choice, Conflict } from './conflicts';
+import { createQueue, type Confirmed, type Queue } from './createQueue';
+import type { QueueStorage } from './store';
+import type { Clocks } from './waiting';
 
 /** How long a form stays open for the server's verdict before it trusts the queue. */
 const verdictWaitMs = 4000;
@@ -19,8 +24,9 @@ const sheetCloseMs = 500;
 
 let queue: Queue | undefined;
 let failures = 0;
+let lastCounted: unknown;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
-const awaitedReplies = new Map<string, unknown>();
+let reviewTimer: ReturnType<typeof setTimeout> | undefined;
 
 const storage: QueueStorage = {
   getAllKeys: () => AsyncStorage.getAllKeys(),
@@ -35,16 +41,52 @@ const storage: QueueStorage = {
       }),
 };
 
-async function onConfirmed(command: Command, reply: unknown) {
-  const { id, workspaceId, collection, areas, createdAt } = command;
-  if (awaitedReplies.has(id)) awaitedReplies.set(id, reply);
-  for (const area of areas) refresh(workspaceId, area);
-  if (!collection) return;
-  rememberReply(workspaceId, collection, reply);
-  // A repeat gets the first answer, which may be out of date by now.
-  const mayBeRepeat = failures > 0 || Date.now() - createdAt > verdictWaitMs;
-  if (mayBeRepeat || useConnection.getState().hub !== 'live') refresh(workspaceId, collection);
+const clocks: Clocks = {
+  now: () => Date.now(),
+  steady: () => performance.now(),
+  knownLead: () => useServerClockLead.getState().aheadMs,
+  askLead: async () => noteServerTime((await api.callPublic('GET /health')).now),
+};
+
+function refreshAfter(command: Command, isReplyEnough: boolean) {
+  const { areas, records } = kindOf(command);
+  for (const area of areas) refresh(command.workspaceId, area);
+  if (records && !isReplyEnough) refresh(command.workspaceId, records);
+}
+
+async function onConfirmed(confirmed: Confirmed[]) {
+  const isLive = useConnection.getState().hub === 'live';
+  notifyManager.batch(() => {
+    for (const { command, reply } of confirmed) {
+      const { records, does } = kindOf(command);
+      if (records)
+        rememberReply(
+          command.workspaceId,
+          records,
+          does === 'delete' ? { id: command.recordId, deleted: true } : reply,
+        );
+      // A repeat gets the first answer, which may be out of date by now.
+      const mayBeRepeat = failures > 0 || Date.now() - command.createdAt > verdictWaitMs;
+      refreshAfter(command, isLive && !mayBeRepeat);
+    }
+  });
   await storeCacheNow();
+}
+
+function onChange(commands: Command[]) {
+  const known = new Set(
+    useQueue
+      .getState()
+      .commands.filter(isConflict)
+      .map(({ id }) => id),
+  );
+  useQueue.setState({ commands });
+  if (!commands.some((command) => isConflict(command) && !known.has(command.id))) return;
+  clearTimeout(reviewTimer);
+  reviewTimer = setTimeout(
+    () => useQueue.getState().commands.some(isConflict) && reviewQueue(),
+    sheetCloseMs,
+  );
 }
 
 export async function openQueue(userId: string): Promise<void> {
@@ -52,15 +94,12 @@ export async function openQueue(userId: string): Promise<void> {
     userId,
     storage,
     newId,
-    call: api.call,
-    now: Date.now,
+    clocks,
+    call: api.callAny,
     exclusively: (work) => inOneTab(`queue ${userId}`, work),
-    onChange: (commands) => useQueue.setState({ commands }),
-    onConfirmed: async (command, reply) => {
-      if (queue === opened) await onConfirmed(command, reply);
-    },
+    onChange,
+    onConfirmed,
   });
-  const opened = queue;
   await queue.load();
 }
 
@@ -69,30 +108,41 @@ export function closeQueue(): void {
   queue = undefined;
   failures = 0;
   clearTimeout(retryTimer);
+  clearTimeout(reviewTimer);
   useQueue.setState({ commands: [], holdUp: undefined, isReviewing: false });
 }
 
 /** Sends what waits, and keeps trying for as long as something does. */
 export async function flushQueue(): Promise<void> {
   const own = queue;
-  const holdUp = await own?.flush().catch(problemOf);
-  if (own !== queue) return;
+  const flush = own?.flush();
+  const holdUp = await flush?.catch(problemOf);
+  // Calls that shared one flush count as one try.
+  if (own !== queue || flush === lastCounted) return;
+  lastCounted = flush;
   useQueue.setState({ holdUp });
   failures = holdUp ? failures + 1 : 0;
   clearTimeout(retryTimer);
-  if (holdUp && queue) retryTimer = setTimeout(flushQueue, backoffMs(failures));
+  if (holdUp) retryTimer = setTimeout(flushQueue, backoffMs(failures));
 }
 
-/** Follows what another tab has added or sent. */
-export async function reloadQueue(): Promise<void> {
-  const before = useQueue.getState().commands;
-  const commands = (await queue?.load()) ?? [];
-  // With the hub down, nothing else brings this tab the result.
-  for (const { id, workspaceId, collection, areas } of before) {
-    if (useConnection.getState().hub === 'live' || commands.some((kept) => kept.id === id))
-      continue;
-    for (const followed of [...areas, collection]) if (followed) refresh(workspaceId, followed);
+/** Keeps the other side of each conflict in a workspace up to date. */
+export function recheckConflicts(workspaceId: string): void {
+  const { commands } = useQueue.getState();
+  if (commands.some((command) => command.workspaceId === workspaceId && isConflict(command))) {
+    void flushQueue();
   }
+}
+
+/** Follows what another tab has done to one key of the queue. */
+export async function reloadQueue(key: string): Promise<void> {
+  const id = key.slice(key.lastIndexOf('/') + 1);
+  const before = useQueue.getState().commands.find((command) => command.id === id);
+  await queue?.load([id]);
+  const { commands } = useQueue.getState();
+  // With the hub down, nothing else brings this tab the result.
+  const hasLeft = before && !commands.some((command) => command.id === id);
+  if (hasLeft && useConnection.getState().hub !== 'live') refreshAfter(before, false);
   // That tab may be closed before it sends.
   if (failures > 0 || commands.length === 0) return;
   clearTimeout(retryTimer);
@@ -101,39 +151,51 @@ export async function reloadQueue(): Promise<void> {
 
 export const retryEdit = (id: string) => queue?.retry(id).then(flushQueue);
 
+/** Sends a refused edit again with some fields changed, and throws if it is promptly refused again. */
+export async function mendEdit(id: string, mended: Fields): Promise<void> {
+  await queue?.retry(id, mended);
+  const problem = await awaitRefusal(id);
+  if (problem) throw new ApiError(problem);
+}
+
 export const discardEdit = (id: string) => queue?.discard(id).then(flushQueue);
 
-function store(workspaceId: string, edit: Edit): Promise<Command> {
+export async function chooseVersions(choices: [stale: Command, Choice, Conflict][]): Promise<void> {
+  for (const [stale, choice, conflict] of choices) {
+    await queue?.choose(stale.id, choice, conflict);
+    refreshAfter(stale, false);
+  }
+  await flushQueue();
+}
+
+function store(workspaceId: string, edit: Edit) {
   if (!queue) throw new ApiError({ status: 401, code: 'not_signed_in', message: 'Signed out.' });
   return queue.add(workspaceId, edit);
 }
 
 /** Resolves once the edit is in storage. A refusal later shows on its row and in the banner. */
 export async function queueEdit(workspaceId: string, edit: Edit): Promise<void> {
-  await store(workspaceId, edit);
-  void flushQueue();
+  if (await store(workspaceId, edit)) void flushQueue();
 }
 
-/**
- * Queues a form's edit, then waits briefly for the verdict. A refusal is thrown back to the form,
- * which still holds what was typed. Resolves with the reply, or with nothing if the edit still waits.
- */
-export async function submitEdit<Reply>(
-  workspaceId: string,
-  edit: Edit,
-): Promise<Reply | undefined> {
-  const { id } = await store(workspaceId, edit);
-  awaitedReplies.set(id, undefined);
+/** Waits briefly for the server's verdict on a command, and gives its refusal, if it has one. */
+async function awaitRefusal(id: string | undefined) {
   const waitMs = useConnection.getState().isOnline ? verdictWaitMs : 0;
-  await Promise.race([flushQueue(), new Promise((resolve) => setTimeout(resolve, waitMs))]);
-  const reply = awaitedReplies.get(id) as Reply | undefined;
-  awaitedReplies.delete(id);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  await Promise.race([
+    flushQueue(),
+    new Promise((resolve) => (timer = setTimeout(resolve, waitMs))),
+  ]);
+  clearTimeout(timer);
+  return useQueue.getState().commands.find((command) => command.id === id && isRefused(command))
+    ?.problem;
+}
 
-  const problem = useQueue.getState().commands.find((command) => command.id === id)?.problem;
-  if (problem?.current) setTimeout(reviewQueue, sheetCloseMs);
-  else if (problem) {
-    await discardEdit(id);
-    throw new ApiError(problem);
-  }
-  return reply;
+/** Queues a form's edit. A prompt refusal is thrown back to the form, which still holds what was typed. */
+export async function submitEdit(workspaceId: string, edit: Edit): Promise<void> {
+  const carrier = await store(workspaceId, edit);
+  const problem = carrier && (await awaitRefusal(carrier.id));
+  if (!problem) return;
+  if (carrier.isOwn && carrier.id) await discardEdit(carrier.id);
+  throw new ApiError(problem);
 }

@@ -93,6 +93,8 @@ export function dismissReminder(reminder: Reminder): Promise<void> {
 
 export function eraseReminders(): Promise<void> {
   bySource.clear();
+  clearTimeout(timer);
+  timer = undefined;
   return inTurn(async () => {
     onThePhone = undefined;
     useReminders.setState({ due: [] });

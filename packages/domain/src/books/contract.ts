@@ -1,6 +1,6 @@
-import { z } from 'zod';
-import { deletedSchema, id, pageOf, pageQuery, version } from '../fields';
+import { deletedSchema, id, pageOf, pageQuery } from '../fields';
 import type { Routes } from '../routes';
+import { versionQuery } from '../versions';
 import {
   cashFlowMonthSchema,
   cashFlowQuery,
@@ -18,8 +18,6 @@ import {
   transactionSchema,
   versioned,
 } from './schemas';
-
-const versionQuery = z.object({ version: z.coerce.number().pipe(version).optional() });
 
 export const booksContract = {
   'GET /categories': {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { language } from '../accounts/schemas';
 import {
   currencyCode,
   email,
@@ -11,7 +12,6 @@ import {
   weekdays,
 } from '../fields';
 import { roles } from '../permissions';
-import { language } from '../accounts/schemas';
 
 export const organizationSchema = z.object({
   id: z.string(),

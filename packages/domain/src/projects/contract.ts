@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { deletedSchema, id, pageOf, pageQuery } from '../fields';
 import type { Routes } from '../routes';
 import { activitySchema } from '../tasks/schemas';
+import { versionQuery } from '../versions';
 import { newProject, projectDaySchema, projectSchema, projectUpdate } from './schemas';
 
 export const projectContract = {
@@ -31,6 +32,7 @@ export const projectContract = {
   'DELETE /projects/:id': {
     summary: 'Delete a project; its tasks stay, outside any project',
     needs: 'manageProjects',
+    input: versionQuery,
     reply: deletedSchema,
   },
   'GET /projects/:id/history': {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { date, deletedSchema, id, pageOf, pageQuery } from '../fields';
 import type { Routes } from '../routes';
+import { versionQuery } from '../versions';
 import {
   holidayEdit,
   holidaySchema,
@@ -42,6 +43,7 @@ export const scheduleContract = {
   'DELETE /shifts/:id': {
     summary: 'End a shift; past days keep it',
     needs: 'manageAttendance',
+    input: versionQuery,
     reply: deletedSchema,
   },
   'GET /roster': {
@@ -77,6 +79,7 @@ export const scheduleContract = {
   'DELETE /holidays/:id': {
     summary: 'Delete a holiday',
     needs: 'manageAttendance',
+    input: versionQuery,
     reply: deletedSchema,
   },
 } satisfies Routes;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { deletedSchema, id, pageOf, pageQuery, version } from '../fields';
+import { deletedSchema, id, pageOf, pageQuery } from '../fields';
 import type { Routes } from '../routes';
+import { versionQuery } from '../versions';
 import {
   activitySchema,
   newComment,
@@ -38,7 +39,7 @@ export const taskContract = {
   'DELETE /tasks/:id': {
     summary: 'Delete a task with its activity',
     needs: 'manageTasks',
-    input: z.object({ version: z.coerce.number().pipe(version).optional() }),
+    input: versionQuery,
     reply: deletedSchema,
   },
   'GET /tasks/:id/activity': {

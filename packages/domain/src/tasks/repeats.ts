@@ -3,7 +3,7 @@ import { inSupportedYears } from '../fields';
 import { dateIn, instantAt, wallTime } from '../zones';
 import type { Task } from './schemas';
 
-export interface Occurrence {
+interface Occurrence {
   dueAt: string;
   /** The day of the month that a monthly task returns to after a shorter month. */
   repeatDay: number | null;

@@ -1,0 +1,56 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReadRouteFor, ReplyOf } from '@ttpm/domain/contract';
+import { useMemo } from 'react';
+import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { ApiError, isWithdrawn } from '@/services/api/ApiError';
+import type { Stored } from '@/services/cache/overlay';
+import { serverQuery } from '@/services/cache/queries';
+import { findCached } from '@/services/cache/records';
+import { kindOf } from '@/services/queue/command';
+import { withUnsent } from '@/services/queue/effects';
+import type { RecordSource } from './collection';
+import { usePendingEdits } from './useEdits';
+import { useRecent } from './useRecent';
+import type { Loaded } from './useServer';
+
+const noEffects = {};
+const gone = new ApiError({ status: 404, code: 'not_found', message: 'That record is gone.' });
+const forbidden = new ApiError({
+  status: 403,
+  code: 'forbidden',
+  message: "You don't have access",
+});
+
+/** One record by its id, shown at once from any cached list that holds it. */
+export function useRecord<One extends ReadRouteFor<Stored> & `${string}/:id`>(
+  source: RecordSource<One>,
+  id: string,
+): Loaded<ReplyOf<One>> {
+  const { id: workspaceId, timeZone } = useWorkspace();
+  const { one, records, follows, effects = noEffects } = source;
+  const recent = useRecent(workspaceId, records);
+  const edits = usePendingEdits(effects);
+  const isUnsent = edits.some((edit) => edit.recordId === id && kindOf(edit).does === 'create');
+  const query = serverQuery(workspaceId, one, { id }, [records, ...follows]);
+  const { data, error, refetch } = useQuery({ ...query, enabled: !isUnsent });
+
+  return useMemo(() => {
+    const ids = new Set([id, ...edits.map(({ recordId }) => recordId)]);
+    const cached = findCached<ReplyOf<One> & Stored>(workspaceId, { one, records }, ids);
+    const byId = withUnsent(
+      new Map(cached.map((item) => [item.id, item])),
+      edits,
+      effects,
+      timeZone,
+    );
+    const item = isWithdrawn(error) ? undefined : byId.get(id);
+    if (item || isWithdrawn(error)) return { data: item, error, refetch };
+    const news = recent.find((entry) => entry.id === id);
+    const wasHere = data ?? news ?? cached.find((each) => each.id === id);
+    return {
+      data: undefined,
+      error: wasHere ? (news?.isForbidden ? forbidden : gone) : error,
+      refetch,
+    };
+  }, [workspaceId, one, records, id, data, error, refetch, recent, edits, effects, timeZone]);
+}

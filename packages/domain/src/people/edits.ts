@@ -1,0 +1,36 @@
+import { changes, editedFields, editKind, type ById, type Effects } from '../editKind';
+import type { Employee } from './schemas';
+
+export const peopleEdits = {
+  changeEmployee: editKind({
+    route: 'PATCH /employees/:id',
+    does: 'change',
+    areas: ['people', 'leave', 'payroll'],
+    records: 'GET /employees',
+    fields: editedFields<Employee>({
+      types: {
+        name: 'text',
+        jobTitle: 'text',
+        hireDate: 'date',
+        baseSalary: 'money',
+        salaryCurrency: 'choice',
+        'leaveBalances.vacation': 'number',
+        'leaveBalances.sick': 'number',
+      },
+      together: [['baseSalary', 'salaryCurrency']],
+      secret: ['baseSalary', 'salaryCurrency'],
+    }),
+  }),
+};
+
+/** For the directory's entries, and for one's own record, which may hold fewer fields. */
+export const employeeEffects = <Item extends Employee>(): Effects<
+  typeof peopleEdits,
+  ById<Item>
+> => ({
+  changeEmployee: changes((employee, { input }) => ({
+    ...employee,
+    ...input,
+    leaveBalances: { ...employee.leaveBalances, ...input.leaveBalances },
+  })),
+});

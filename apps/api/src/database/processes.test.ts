@@ -1,17 +1,19 @@
 import { readdirSync } from 'node:fs';
 import { sql } from 'kysely';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { freePort } from '../../../../scripts/lib/ports';
 import { makeCompany } from '../../testing/client';
 import { onPostgres } from '../../testing/database';
 import { makeInstallation } from '../../testing/installation';
 import { waitFor } from '../../testing/process';
+import { startSmtp } from '../../testing/smtp';
 import { readUpkeep } from '../backups/upkeep';
 
 /** Both start at once, on one DATA_DIR and an empty database, so they also race to migrate it. */
-async function startTwo() {
-  const site = await makeInstallation();
+async function startTwo(env, readMail) {
+  const site = await makeInstallation(env);
   const [first, second] = await Promise.all([site.start(), site.start()]);
-  const company = await makeCompany(first.signIn, ['employee']);
+  const company = await makeCompany(() => first.signIn(undefined, readMail), ['employee']);
   const assign = (client, title) =>
     client.post('/tasks', {
       workspaceId: company.orgId,
@@ -63,15 +65,19 @@ describe.runIf(onPostgres)('two processes on one PostgreSQL', () => {
   });
 
   test('count codes, check-ins and repeated writes together', async () => {
-    const { first, second, orgId, employee } = await startTwo();
+    const port = await freePort();
+    const smtp = await startSmtp(port);
+    onTestFinished(smtp.stop);
+    const mailing = { SMTP_URL: `smtp://127.0.0.1:${port}` };
+    const { first, second, orgId, employee } = await startTwo(mailing, smtp.codeFor);
     const onBoth = (times, call) =>
       Promise.all(Array.from({ length: times }, (_, turn) => call(turn % 2 ? first : second)));
     const successes = (replies) => replies.filter(({ status }) => status === 200);
 
-    const codes = await onBoth(24, ({ nobody }) =>
+    await onBoth(24, ({ nobody }) =>
       nobody.send('POST', '/auth/otp/request', { email: 'eager@example.com' }),
     );
-    expect(successes(codes)).toHaveLength(10);
+    expect(smtp.codesFor('eager@example.com')).toHaveLength(10);
     const taps = await onBoth(8, (server) =>
       server.as(employee).send('POST', '/attendance/check-in', { orgId }),
     );

@@ -20,15 +20,28 @@ export interface OrganizationTables {
     /** Rises with every write in the workspace. */
     revision: number;
   };
-  memberships: Omit<Membership, 'orgName' | 'employeeId' | 'name'> & { createdAt: string };
+  /** Everyone on the staff list has one. Someone with no account is `active` with no `userId`. */
+  memberships: Omit<Membership, 'orgName' | 'employeeId' | 'name'> & {
+    /** When the person was added, or first invited. */
+    createdAt: string;
+    /** What an open invite goes back to if it is withdrawn. Null when the invite added the person. */
+    statusBeforeInvite: 'active' | 'removed' | null;
+    /** When the invite's address was taken from someone who had signed in with it. */
+    addressHandedOverAt: string | null;
+  };
   employees: {
     id: string;
     orgId: string;
     membershipId: string;
     name: string;
     jobTitle: string;
+    /** Their address while no invite or account holds it. */
+    contactEmail: string | null;
+    /** The number that the organization was given. One in their profile comes first. */
+    contactPhone: string | null;
     hireDate: string | null;
-    /** The day they accepted their invite. Nobody is absent before it. */
+    hireDateEnteredAt: string | null;
+    /** The day on which they were added, or accepted the invite that added them. */
     joinedOn: string | null;
     lastDay: string | null;
     /** A JSON array of `Gap`: each time that they left and came back. */

@@ -1,6 +1,7 @@
 import type { Page, PageQuery } from '@ttpm/domain/fields';
 import type { DirectoryEntry, Employee, EmployeeChanges } from '@ttpm/domain/people/schemas';
 import { can, mayActOn } from '@ttpm/domain/permissions';
+import type { InferResult } from 'kysely';
 import type { Sql } from '../database/database';
 import { mapPage, readPage } from '../database/paging';
 import { announce, type ReadContext, type WriteContext } from '../http/context';
@@ -21,13 +22,18 @@ function selectEmployees(db: Sql) {
   );
 }
 
-type Row = Omit<DirectoryEntry, 'leaveBalances'> & { vacationDays: number; sickDays: number };
+type Row = InferResult<ReturnType<typeof selectEmployees>>[number];
 
 function toEntry({ vacationDays, sickDays, ...row }: Row): DirectoryEntry {
-  return { ...row, leaveBalances: { vacation: vacationDays, sick: sickDays } };
+  return {
+    ...row,
+    email: row.email || (row.contactEmail ?? ''),
+    phone: row.phone ?? row.contactPhone,
+    leaveBalances: { vacation: vacationDays, sick: sickDays },
+  };
 }
 
-async function readEntry(db: Sql, id: string): Promise<DirectoryEntry> {
+export async function readEntry(db: Sql, id: string): Promise<DirectoryEntry> {
   const row = selectEmployees(db).where('employees.id', '=', id);
   return toEntry(await row.executeTakeFirstOrThrow(notFound));
 }
@@ -85,6 +91,7 @@ export async function updateEmployee(
   await db
     .updateTable('employees')
     .set({ ...terms, name: wanted.name, jobTitle: wanted.jobTitle, version: current.version + 1 })
+    .$if(wanted.hireDate !== current.hireDate, (row) => row.set({ hireDateEnteredAt: context.now }))
     .where('id', '=', id)
     .execute();
   announce(context, 'people', { holding: 'seeColleagues', employeeIds: [id] });

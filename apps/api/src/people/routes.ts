@@ -1,11 +1,13 @@
 import type { peopleContract } from '@ttpm/domain/people/contract';
 import { byOrgId, byRecord, byWorkspaceId, ownWorkspace } from '../http/locate';
 import type { Handlers } from '../http/route';
+import { addEmployee } from './addPeople';
 import { listEmployees, readEmployee, updateEmployee } from './employees';
 import { listPortraits, readPhoto, setPhoto } from './photos';
 
 export const peopleRoutes: Handlers<typeof peopleContract> = {
   'GET /employees': { workspace: byOrgId, run: listEmployees },
+  'POST /employees': { workspace: byOrgId, run: addEmployee },
   'GET /employees/:id': { workspace: byRecord('employees'), run: readEmployee },
   'PATCH /employees/:id': { workspace: byRecord('employees'), run: updateEmployee },
   'PUT /account/photo': {

@@ -7,6 +7,7 @@ import {
   employeeChanges,
   employeeSchema,
   maxPhotoLength,
+  newEmployee,
   newPhoto,
   photoSchema,
   portraitSchema,
@@ -18,6 +19,12 @@ export const peopleContract = {
     needs: 'managePay',
     input: pageQuery.extend({ orgId: id }),
     reply: pageOf(directoryEntrySchema),
+  },
+  'POST /employees': {
+    summary: 'Add someone to the staff list, with no account',
+    needs: 'invite',
+    input: newEmployee,
+    reply: directoryEntrySchema,
   },
   'GET /employees/:id': {
     summary: 'An employee, with only the fields that the caller may see',

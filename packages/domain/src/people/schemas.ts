@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { currencyCode, date, requiredText, text, version } from '../fields';
+import { phone } from '../accounts/schemas';
+import { currencyCode, date, email, id, requiredText, text, version } from '../fields';
 import { roundMoney } from '../money/amounts';
 import { checkAmount, positiveAmount } from '../money/schemas';
 import { personSchema } from '../organizations/schemas';
@@ -41,6 +42,13 @@ export const employeeChanges = z
   })
   .partial();
 export type EmployeeChanges = z.infer<typeof employeeChanges>;
+
+export const newEmployee = employeeChanges
+  .omit({ version: true })
+  .extend({ id, email: email.nullable(), phone: phone.nullable(), lastDay: date.nullable() })
+  .partial()
+  .extend({ orgId: id, name: requiredText(100) });
+export type NewEmployee = z.infer<typeof newEmployee>;
 
 const typedDays = z
   .string()

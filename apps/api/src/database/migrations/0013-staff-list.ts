@@ -1,1 +1,24 @@
-export async function up(): Promise<void> {}
+import type { ExpressionBuilder, Kysely } from 'kysely';
+
+interface Tables {
+  memberships: { id: string; status: string; statusBeforeInvite: string | null };
+  employees: { membershipId: string; joinedOn: string | null };
+}
+
+const whoHaveJoined = (query: ExpressionBuilder<Tables, 'memberships'>) =>
+  query.selectFrom('employees').select('membershipId').where('joinedOn', 'is not', null);
+
+export async function up(db: Kysely<Tables>): Promise<void> {
+  for (const column of ['contactEmail', 'contactPhone', 'hireDateEnteredAt']) {
+    await db.schema.alterTable('employees').addColumn(column, 'text').execute();
+  }
+  for (const column of ['statusBeforeInvite', 'addressHandedOverAt']) {
+    await db.schema.alterTable('memberships').addColumn(column, 'text').execute();
+  }
+  await db
+    .updateTable('memberships')
+    .set({ statusBeforeInvite: 'removed' })
+    .where('status', '=', 'invited')
+    .where('id', 'in', whoHaveJoined)
+    .execute();
+}

@@ -26,6 +26,7 @@ export function expectations(id) {
     ['GET /photos', managersAndHr, org],
     ['GET /photos/{id}', [...managersAndHr, ...self], { id: id.photo, workspaceId: id.org }],
     ['GET /employees', hr, org],
+    ['POST /employees', hr, { ...org, name: 'No account' }],
     ['GET /employees/{id}', [...managersAndHr, ...self], { id: id.employee }],
     ['PATCH /employees/{id}', hr, { id: id.employee, jobTitle: 'Clerk', leaveBalances: { sick: 3 } }],
   ];

@@ -16,6 +16,4 @@ const onPlatform = (platform) => ({
 module.exports = {
   projects: ['ios', 'android'].map(onPlatform),
   testTimeout: 60_000,
-  // The whole app, once started, keeps timers that only closing it would end.
-  forceExit: true,
 };

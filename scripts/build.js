@@ -24,8 +24,7 @@ async function buildWeb() {
   const output = join(root, 'dist/web');
   run('npx expo export --platform web --output-dir ../../dist/web', {
     cwd: join(root, 'apps/mobile'),
-    // With live bindings, Metro runs every default import and re-export at start-up.
-    env: { ...expoEnv, CI: '1', EXPO_UNSTABLE_LIVE_BINDINGS: 'false' },
+    env: { ...expoEnv, CI: '1' },
   });
   const files = readdirSync(output, { recursive: true }).filter((file) =>
     /\.(js|css|ttf)$/.test(file),

@@ -106,7 +106,7 @@ test('/sign-in shows the server that the build names', async () => {
 test('a session stays with its server when a later build names another', async () => {
   await beginSession(demo.invited);
   process.env.EXPO_PUBLIC_SERVER_URL = 'http://127.0.0.1:0';
-  expect(await api.call({ path: '/account' })).toMatchObject({ id: demo.invited.user.id });
+  expect(await api.call('GET /account')).toMatchObject({ id: demo.invited.user.id });
 });
 
 test('/invite/[inviteId] offers the invite', async () => {

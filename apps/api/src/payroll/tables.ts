@@ -1,6 +1,14 @@
+import type { PayRate } from '@ttpm/domain/payroll/rateSchemas';
 import type { PayrollRun, Payslip } from '@ttpm/domain/payroll/schemas';
 
+export interface RateRow extends PayRate {
+  enteredOn: string;
+  /** Whether a processed run was worked out from it. */
+  isUsed: number;
+}
+
 export interface PayrollTables {
+  payRates: RateRow;
   payrollRuns: Omit<PayrollRun, 'payslips' | 'totals' | 'leftOut' | 'outdated'> & {
     /** JSON: who had no line when it was last calculated. */
     leftOut: string;

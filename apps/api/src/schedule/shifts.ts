@@ -1,8 +1,8 @@
 import type { Deleted } from '@ttpm/domain/fields';
 import { can } from '@ttpm/domain/permissions';
 import { Refusal } from '@ttpm/domain/refusal';
-import type { NewShift, Shift, ShiftEdit, ShiftHours } from '@ttpm/domain/schedule/schemas';
-import { checkShiftLength } from '@ttpm/domain/schedule/shiftTimes';
+import type { NewShift, Shift, ShiftEdit } from '@ttpm/domain/schedule/schemas';
+import { checkShiftTimes } from '@ttpm/domain/schedule/shiftTimes';
 import { foldForSearch } from '@ttpm/domain/text';
 import { dateIn } from '@ttpm/domain/zones';
 import { claimId } from '../database/ids';
@@ -10,6 +10,7 @@ import { ownEmployeeId } from '../http/actor';
 import type { ReadContext, WriteContext } from '../http/context';
 import { checkVersion, notFound } from '../http/errors';
 import { announceSchedule } from './announce';
+import { hoursColumns, hoursOfRow, hoursRow } from './hoursRows';
 import { assignShift, listRoster } from './roster';
 
 const maxShifts = 100;
@@ -21,7 +22,7 @@ export async function listShifts({ db, actor }: ReadContext): Promise<Shift[]> {
   const rows = await db
     .selectFrom('shifts')
     .innerJoin('shiftHours', 'shiftHours.shiftId', 'shifts.id')
-    .select(['id', 'orgId', 'name', 'version', 'start', 'end', 'graceMinutes', 'workingDays'])
+    .select(['id', 'orgId', 'name', 'version', ...hoursColumns])
     .where('orgId', '=', actor.workspaceId)
     .where('deletedOn', 'is', null)
     .where('startsOn', '=', ({ selectFrom }) =>
@@ -32,7 +33,7 @@ export async function listShifts({ db, actor }: ReadContext): Promise<Shift[]> {
     .orderBy('start')
     .orderBy('name')
     .execute();
-  return rows.map((row) => ({ ...row, workingDays: JSON.parse(row.workingDays) as number[] }));
+  return rows.map((row) => ({ ...row, ...hoursOfRow(row) }));
 }
 
 function findShift(shifts: Shift[], id: string): Shift {
@@ -42,15 +43,11 @@ function findShift(shifts: Shift[], id: string): Shift {
 }
 
 function checkShift(shift: Shift, shifts: Shift[]): void {
-  checkShiftLength(shift);
+  checkShiftTimes(shift);
   const name = foldForSearch(shift.name);
   if (shifts.some((other) => other.id !== shift.id && foldForSearch(other.name) === name)) {
     throw new Refusal('shift_name_in_use', 'Another shift has that name.');
   }
-}
-
-function hoursRow({ start, end, graceMinutes, workingDays }: ShiftHours) {
-  return { start, end, graceMinutes, workingDays: JSON.stringify(workingDays) };
 }
 
 async function saveHours({ db }: WriteContext, shift: Shift, startsOn: string) {
@@ -79,7 +76,12 @@ export async function createShift(context: WriteContext, input: NewShift): Promi
       most: maxShifts,
     });
   }
-  const shift = { ...input, id: await claimId(db, 'shifts', input.id), version: 1 };
+  const shift = {
+    plannedBreak: null,
+    ...input,
+    id: await claimId(db, 'shifts', input.id),
+    version: 1,
+  };
   checkShift(shift, shifts);
   const { id, orgId, name, version } = shift;
   await db.insertInto('shifts').values({ id, orgId, name, version }).execute();

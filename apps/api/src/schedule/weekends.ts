@@ -4,12 +4,16 @@ import type { Sql } from '../database/database';
 import type { WriteContext } from '../http/context';
 
 export async function readWeekendHistory(db: Sql, orgId: string) {
-  const { createdAt, pastWeekends } = await db
+  const { createdAt, weekend, pastWeekends } = await db
     .selectFrom('workspaces')
-    .select(['createdAt', 'pastWeekends'])
+    .select(['createdAt', 'weekend', 'pastWeekends'])
     .where('id', '=', orgId)
     .executeTakeFirstOrThrow();
-  return { createdAt, pastWeekends: JSON.parse(pastWeekends) as PastWeekend[] };
+  return {
+    createdAt,
+    weekend: JSON.parse(weekend) as number[],
+    pastWeekends: JSON.parse(pastWeekends) as PastWeekend[],
+  };
 }
 
 /** A new weekend holds from today. On the organization's first day it only corrects the default. */

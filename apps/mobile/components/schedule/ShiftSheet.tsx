@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { shiftFields, type Shift } from '@ttpm/domain/schedule/schemas';
-import { checkShiftLength } from '@ttpm/domain/schedule/shiftTimes';
+import { checkShiftTimes } from '@ttpm/domain/schedule/shiftTimes';
 import { toAsciiDigits } from '@ttpm/domain/text';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +44,7 @@ export function ShiftSheet({ shift, onClose }: { shift?: Shift; onClose: () => v
       title={t(shift ? 'shifts.edit' : 'shifts.add')}
       form={form}
       onSubmit={(values) => {
-        checkShiftLength(values);
+        checkShiftTimes(values);
         return saveShift(shift, values);
       }}
       onClose={onClose}

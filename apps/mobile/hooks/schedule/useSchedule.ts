@@ -1,6 +1,6 @@
 import { compareNames } from '@ttpm/domain/names';
 import { holidayEffects, rosterEffects, shiftEffects } from '@ttpm/domain/schedule/edits';
-import type { Holiday, NewAssignment, Shift } from '@ttpm/domain/schedule/schemas';
+import type { Holiday, NewAssignment, NewShift, Shift } from '@ttpm/domain/schedule/schemas';
 import { compareText } from '@ttpm/domain/text';
 import { useTranslation } from 'react-i18next';
 import type { Collection } from '@/hooks/data/collection';
@@ -49,7 +49,7 @@ export function useScheduleEdits() {
   const { id: orgId } = useWorkspace();
   const { submit } = useEdits();
   return {
-    saveShift(seen: Shift | undefined, values: Fields<Shift>) {
+    saveShift(seen: Shift | undefined, values: Omit<NewShift, 'id' | 'orgId'>) {
       const label = t('queued.shift', values);
       return seen
         ? submit({ kind: 'changeShift', input: { ...values, id: seen.id }, seen, label })

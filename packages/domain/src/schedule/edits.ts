@@ -58,7 +58,12 @@ const rosterEdits = {
 export const scheduleEdits = { ...shiftEdits, ...holidayEdits, ...rosterEdits };
 
 export const shiftEffects: Effects<typeof shiftEdits, ById<Shift>> = {
-  createShift: adds(({ input, recordId }) => ({ ...input, id: recordId, version: 1 })),
+  createShift: adds(({ input, recordId }) => ({
+    plannedBreak: null,
+    ...input,
+    id: recordId,
+    version: 1,
+  })),
   changeShift: copiesInput,
   deleteShift: removes,
 };

@@ -3,12 +3,21 @@ import { daysBetween } from '../calendar';
 import { date, id, requiredText, version, weekdays } from '../fields';
 import { toAsciiDigits } from '../text';
 
+/** Unpaid time inside a shift: the `gap` of a split shift, or a planned `lunch`. */
+const plannedBreakSchema = z.object({
+  kind: z.enum(['gap', 'lunch']),
+  start: z.string(),
+  end: z.string(),
+});
+export type PlannedBreak = z.infer<typeof plannedBreakSchema>;
+
 /** A shift's times are `HH:MM` in the organization's zone. An end before the start is next day's. */
 const shiftHoursSchema = z.object({
   start: z.string(),
   end: z.string(),
   graceMinutes: z.number(),
   workingDays: z.array(z.number()),
+  plannedBreak: plannedBreakSchema.nullable().default(null),
 });
 export type ShiftHours = z.infer<typeof shiftHoursSchema>;
 
@@ -28,6 +37,8 @@ export const workCalendarSchema = z.object({
   holidays: z.record(z.string(), z.string()),
   /** In date order. Each lasts until the next one starts. */
   periods: z.array(z.object({ startsOn: z.string(), shift: shiftInForceSchema.nullable() })),
+  /** One-day rota entries by date, which win over the periods. Null is a day off. */
+  days: z.record(z.string(), shiftInForceSchema.nullable()).optional(),
 });
 export type WorkCalendar = z.infer<typeof workCalendarSchema>;
 
@@ -54,6 +65,7 @@ export const shiftFields = z.object({
   end: timeOfDay,
   graceMinutes: z.int().min(0).max(240),
   workingDays: weekdays.min(1),
+  plannedBreak: plannedBreakSchema.extend({ start: timeOfDay, end: timeOfDay }).nullish(),
 });
 
 export const newShift = shiftFields.extend({ id: id.optional(), orgId: id });

@@ -1,9 +1,10 @@
-import { addDays } from '../calendar';
+import { addDays, minuteMs } from '../calendar';
 import { Refusal } from '../refusal';
 import { instantAt } from '../zones';
-import type { ShiftHours } from './schemas';
+import type { PlannedBreak, ShiftHours } from './schemas';
 
 type Times = Pick<ShiftHours, 'start' | 'end'>;
+type TimesWithBreak = Times & { plannedBreak?: PlannedBreak | null };
 
 export const minutesInDay = 24 * 60;
 
@@ -24,17 +25,69 @@ export function shiftMinutes(times: Times): number {
   return endsNextDay(times) ? minutes + minutesInDay : minutes;
 }
 
-export function checkShiftLength(times: Times): void {
-  if (shiftMinutes(times) <= maxShiftHours * 60) return;
-  throw new Refusal('shift_too_long', `A shift lasts at most ${maxShiftHours} hours.`, {
-    hours: maxShiftHours,
-  });
+/** How long after the shift's start the clock next shows a time. */
+function minutesInto({ start }: Times, time: string): number {
+  return (minuteOfDay(time) - minuteOfDay(start) + minutesInDay) % minutesInDay;
+}
+
+/** The length less the gap or planned lunch, as the clock on the wall shows it. */
+export function paidMinutes(times: TimesWithBreak): number {
+  return shiftMinutes(times) - (times.plannedBreak ? shiftMinutes(times.plannedBreak) : 0);
+}
+
+export function checkShiftTimes(times: TimesWithBreak): void {
+  if (shiftMinutes(times) > maxShiftHours * 60) {
+    throw new Refusal('shift_too_long', `A shift lasts at most ${maxShiftHours} hours.`, {
+      hours: maxShiftHours,
+    });
+  }
+  if (!times.plannedBreak) return;
+  const breakStart = minutesInto(times, times.plannedBreak.start);
+  if (breakStart > 0 && breakStart + shiftMinutes(times.plannedBreak) < shiftMinutes(times)) return;
+  throw new Refusal('break_outside_shift', 'The gap or lunch must lie inside the shift.');
+}
+
+function instantInShift(times: Times, time: string, date: string, timeZone: string): string {
+  return instantAt(time <= times.start ? addDays(date, 1) : date, time, timeZone);
 }
 
 /** When the shift that starts on a date starts and ends. */
 export function shiftInstants(times: Times, date: string, timeZone: string) {
   return {
     startsAt: instantAt(date, times.start, timeZone),
-    endsAt: instantAt(endsNextDay(times) ? addDays(date, 1) : date, times.end, timeZone),
+    endsAt: instantInShift(times, times.end, date, timeZone),
   };
+}
+
+export interface ShiftPlan {
+  startsAt: string;
+  endsAt: string;
+  plannedBreak: { kind: PlannedBreak['kind']; startsAt: string; endsAt: string } | null;
+  /** The real length less the planned break, so a clock change counts. */
+  scheduledMinutes: number;
+}
+
+const lengthOf = ({ startsAt, endsAt }: { startsAt: string; endsAt: string }) =>
+  (Date.parse(endsAt) - Date.parse(startsAt)) / minuteMs;
+
+/** An hour that a clock change skips can push one time past the next, which must not happen. */
+const between = (earliest: string, instant: string, latest: string) =>
+  instant < earliest ? earliest : instant > latest ? latest : instant;
+
+/** The shift that starts on a date, as instants. Zone lookups are slow, so keep it when looping. */
+export function shiftPlan(times: TimesWithBreak, date: string, timeZone: string): ShiftPlan {
+  const { startsAt, endsAt: end } = shiftInstants(times, date, timeZone);
+  const whole = { startsAt, endsAt: end < startsAt ? startsAt : end };
+  if (!times.plannedBreak) {
+    return { ...whole, plannedBreak: null, scheduledMinutes: lengthOf(whole) };
+  }
+  const at = (time: string, earliest: string) =>
+    between(earliest, instantInShift(times, time, date, timeZone), whole.endsAt);
+  const breakStart = at(times.plannedBreak.start, startsAt);
+  const plannedBreak = {
+    kind: times.plannedBreak.kind,
+    startsAt: breakStart,
+    endsAt: at(times.plannedBreak.end, breakStart),
+  };
+  return { ...whole, plannedBreak, scheduledMinutes: lengthOf(whole) - lengthOf(plannedBreak) };
 }

@@ -38,8 +38,8 @@ export async function addSalaryHistory(db: Kysely<SalaryTables>): Promise<void> 
   const lines = await db
     .selectFrom('payslips')
     .innerJoin('payrollRuns', 'payrollRuns.id', 'payslips.runId')
-    .select(['employeeId', 'month', 'salary as amount', 'currency', 'processedAt'])
-    .orderBy('month')
+    .select(['employeeId', 'payslips.month', 'salary as amount', 'currency', 'processedAt'])
+    .orderBy('payslips.month')
     .execute();
   // A month could be processed years ahead, and then says nothing of when a salary changed.
   const linesOf = groupsBy(

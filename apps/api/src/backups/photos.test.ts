@@ -1,5 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { cpSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { Decrypter, generateIdentity, identityToRecipient } from 'age-encryption';
@@ -91,6 +99,18 @@ describe.each(['plain', 'encrypted'])('%s backups', async (kind) => {
     const file = join((await openEmpty()).settings.dataDir, '../copy');
     await writeBackup(source, file);
     expect(await restored(file, keys)).toEqual(await readBackedUp(source.database));
+  });
+
+  test('fail whole when a photo cannot be stored, and work again afterwards', async () => {
+    const source = await open();
+    const { backupDir } = source.settings;
+    for (let count = 0; count < 9; count += 1) await addPhoto(source);
+    mkdirSync(backupDir, { recursive: true });
+    writeFileSync(photoFolderIn(backupDir), '');
+    await expect(backUp(source, 'daily')).rejects.toThrow('photos');
+    expect(readdirSync(backupDir)).toEqual(['photos']);
+    rmSync(photoFolderIn(backupDir));
+    expect((await restored(await backUp(source, 'daily'), keys)).photos).toHaveLength(9);
   });
 
   test('are refused with a photo missing or damaged, unless told to skip those', async () => {

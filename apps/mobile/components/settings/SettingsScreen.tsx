@@ -6,6 +6,7 @@ import { SectionLabel } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useCan } from '@/hooks/workspaces/useWorkspace';
 import { AppearanceCard } from './AppearanceCard';
+import { BackupCard } from './BackupCard';
 import { DeleteAccount, DeleteOrganization } from './Deletions';
 import { OrganizationCard } from './OrganizationCard';
 import { DevicesCard, PasskeysCard } from './SignInCards';
@@ -18,6 +19,8 @@ export function SettingsScreen() {
         <>
           <SectionLabel>{t('organization.title')}</SectionLabel>
           <OrganizationCard />
+          <SectionLabel>{t('backups.title')}</SectionLabel>
+          <BackupCard />
         </>
       )}
       <SectionLabel>{t('appearance')}</SectionLabel>

@@ -1,6 +1,6 @@
 import { test } from './support/demo.js';
 import { accessFaults, overflowingText, scaleText } from './support/faults.js';
-import { button, expect, field } from './support/test.js';
+import { button, expect, field, text } from './support/test.js';
 import { enterDemo, moveTo, tour } from './support/tour.js';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' }, serviceWorkers: 'block' });
@@ -76,6 +76,45 @@ test('links, menus, choices and sheets work by keyboard alone', async ({ page, d
   const monday = page.getByRole('checkbox', { name: 'Mon' });
   await reach(page, monday, 'Space');
   await expect(monday).toBeChecked();
+});
+
+test('a wide list is a table that sorts and opens by keyboard', async ({ page, demo }) => {
+  await page.setViewportSize({ width: 1280, height: 720 });
+  await enterDemo(page, demo, 'owner');
+  await moveTo(page, `/w/${demo.orgId}/settings/members`);
+  const table = page.getByRole('table');
+  await reach(page, button(table, 'Role'), 'Enter');
+  await expect(table.getByRole('columnheader', { name: 'Role' })).toHaveAttribute(
+    'aria-sort',
+    'ascending',
+  );
+  expect(await accessFaults(page)).toEqual([]);
+
+  const first = table.getByRole('row').nth(1);
+  await expect(first).toContainText('Accountant');
+  const name = await first.getByRole('cell').first().innerText();
+  await reach(page, first, 'Enter');
+  await expect(page).toHaveURL(/\/directory\/.+/);
+  await expect(text(page, name).first()).toBeVisible();
+});
+
+test('a double click leaves a sheet open, and every way out asks about typed text', async ({
+  page,
+  demo,
+}) => {
+  await enterDemo(page, demo, 'owner');
+  await moveTo(page, `/w/${demo.orgId}/projects`);
+  await button(page, 'New project').dblclick({ delay: 50 });
+  await field(page, 'Name').fill('Terrace');
+  for (const leave of [
+    () => page.mouse.click(10, 10),
+    () => button(page, 'Close').click(),
+    () => page.keyboard.press('Escape'),
+  ]) {
+    await leave();
+    await button(page, 'Keep editing').click();
+    await expect(field(page, 'Name')).toHaveValue('Terrace');
+  }
 });
 
 test('Arabic, chosen in Settings, mirrors the app and keeps a Latin name whole', async ({

@@ -156,6 +156,8 @@ export function Table<Item extends { id: string }>(props: TableProps<Item>) {
         ))}
       </DataTable.Header>
       <FlashList
+        // A new order starts at the top, in new rows: recycled ones keep their old Tab order.
+        key={`${sort?.key} ${sort?.direction}`}
         role="rowgroup"
         tabIndex={onOpen ? undefined : 0}
         data={sorted}

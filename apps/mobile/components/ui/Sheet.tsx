@@ -90,7 +90,7 @@ export function Sheet({ title, onClose, children, footer, hasUnsaved }: Props) {
                 {footer}
               </Column>
             )}
-          </UnsavedContext>{' '}
+          </UnsavedContext>
         </SlideIn>
       </KeyboardAvoidingView>
       {isAskingToDiscard && (

@@ -56,8 +56,9 @@ export async function countTaskChange(
   context: WriteContext,
   before: Task | undefined,
   after: Task | undefined,
+  at = context.now,
 ): Promise<void> {
-  const { db, actor, now } = context;
+  const { db, actor } = context;
   for (const [projectId, shift] of countShifts(before, after)) {
     const assigned = Boolean(before?.assigneeId ?? after?.assigneeId);
     if (assigned && (shift.total !== 0 || before?.assigneeId !== after?.assigneeId)) {
@@ -66,6 +67,6 @@ export async function countTaskChange(
     if (Object.values(shift).every((step) => step === 0)) continue;
     const [counts] = await shiftCounts(db, { projectId, ...shift });
     if (!counts || (shift.total === 0 && shift.done === 0)) continue;
-    await recordDay(db, { ...counts, projectId, date: dateIn(now, actor.timeZone) });
+    await recordDay(db, { ...counts, projectId, date: dateIn(at, actor.timeZone) });
   }
 }

@@ -1,0 +1,3 @@
+import type { Job } from '../jobs/schedule';
+
+export const routineJobs: Job[] = [];

@@ -18,7 +18,7 @@ test("the owner changes the organization's settings, and a refusal keeps the for
   await field(page, 'Local currency').fill('IQD');
   await button(page, 'Save').click();
   await expect(text(page, 'ET-')).toBeVisible();
-  expect(await owner.get(`/organizations/${orgId}`)).toMatchObject({ weekend: [5] });
+  await expect.poll(() => owner.get(`/organizations/${orgId}`)).toMatchObject({ weekend: [5] });
 
   await page.getByRole('radio', { name: 'العربية' }).click();
   await expect(page.getByRole('heading', { name: 'الإعدادات' })).toBeVisible();

@@ -3,19 +3,18 @@ import type { Membership } from '@ttpm/domain/organizations/schemas';
 import { Refusal } from '@ttpm/domain/refusal';
 import { eraseFromFiles } from '../backups/erasure';
 import type { WriteContext } from '../http/context';
-import { endMembership } from '../organizations/memberChanges';
+import { forgetAccount } from '../organizations/departures';
 import { inEachOrganization } from '../organizations/ownMemberships';
 import { readUser } from './users';
 
 /** The organization keeps the name and the work records, and loses the contact details. */
 async function leaveForGood(context: WriteContext, member: Membership): Promise<void> {
   const { db } = context;
-  const { id, orgId, orgName, inviteEmail, role } = member;
+  const { orgId, orgName, inviteEmail, role } = member;
   if (role === 'owner') {
     throw new Refusal('owns_organization', `Transfer or delete ${orgName} first.`, { orgName });
   }
-  await endMembership(context, member);
-  await db.updateTable('memberships').set({ inviteEmail: '' }).where('id', '=', id).execute();
+  await forgetAccount(context, member);
   // Answers kept for colleagues' repeated writes hold the address and the phone number too.
   await db
     .updateTable('storedReplies')

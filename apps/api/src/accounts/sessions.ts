@@ -33,7 +33,12 @@ export async function endSession(db: Sql, signals: Signal[], sessionId: string):
 }
 
 /** Past the limit, the device that has been idle longest makes room. */
-export async function openSession(services: Services, userId: string, deviceName?: string) {
+export async function openSession(
+  services: Services,
+  userId: string,
+  deviceName?: string,
+  openedBy?: 'passkey',
+) {
   const now = new Date(services.clock()).toISOString();
   const session = { id: randomUUID(), userId, generation: 1 };
   await services.database.write(async (db, signals) => {
@@ -46,7 +51,7 @@ export async function openSession(services: Services, userId: string, deviceName
     for (const { id } of others.slice(maxSessions - 1)) await endSession(db, signals, id);
     await db
       .insertInto('sessions')
-      .values({ ...session, deviceName, createdAt: now, refreshedAt: now })
+      .values({ ...session, deviceName, openedBy, createdAt: now, refreshedAt: now })
       .execute();
   });
   return issueTokens(services, session);

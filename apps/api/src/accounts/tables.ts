@@ -19,6 +19,8 @@ export interface AccountTables extends MailTables {
     /** Hashes of the tokens that the device may have held when the signing secret was replaced. */
     tokensAtUpgrade: string | null;
     deviceName: string | null;
+    /** Null when it was opened with a mailed code. */
+    openedBy: 'passkey' | null;
     createdAt: string;
     refreshedAt: string;
   };

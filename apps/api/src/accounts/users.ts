@@ -38,17 +38,17 @@ export async function ensureUser(db: Sql, email: string, now: string): Promise<s
   return id;
 }
 
-/** Shows a changed profile on the caller's devices and, under any new name, to their colleagues. */
-export async function shareProfile(context: WriteContext, newName?: string): Promise<User> {
+/** Shows a changed photo or phone number to colleagues. An organization keeps its own name for them. */
+export async function shareProfile(context: WriteContext, hasNewPhone = false): Promise<User> {
   const { db, actor } = context;
   const user = await readUser(db, actor.userId);
   announce(context, 'account', { holding: 'ownTasks' });
   await inEachOrganization(context, user.email, async (inside, { status, employeeId }) => {
     if (status !== 'active') return;
-    if (newName) {
+    if (hasNewPhone) {
       await db
         .updateTable('employees')
-        .set((column) => ({ name: newName, version: column('version', '+', 1) }))
+        .set({ contactPhone: null })
         .where('id', '=', employeeId)
         .execute();
     }
@@ -73,5 +73,5 @@ export async function updateAccount(
     .set({ name, phone: phone || null })
     .where('id', '=', actor.userId)
     .execute();
-  return shareProfile(context, name === current.name ? undefined : name);
+  return shareProfile(context, (phone || null) !== current.phone);
 }

@@ -1,90 +1,104 @@
+import { isSameName } from '@ttpm/domain/people/identity';
 import type { Membership, NewInvite } from '@ttpm/domain/organizations/schemas';
-import type { Gap } from '@ttpm/domain/people/gaps';
 import { mayGrant } from '@ttpm/domain/people/membership';
 import { Refusal } from '@ttpm/domain/refusal';
-import { dateIn } from '@ttpm/domain/zones';
-import { readUser } from '../accounts/users';
-import type { ReadContext, WriteContext } from '../http/context';
+import type { WriteContext } from '../http/context';
 import { forbidden, notFound } from '../http/errors';
 import { mailInvite } from '../mail/mailInvite';
+import { readEmployment } from '../people/employment';
+import { addressInUse, findHolders, releaseAddress, type Holder } from './addresses';
+import { withdrawInvite } from './departures';
 import { announceMembership, changeMembership } from './memberChanges';
 import { addMember, readMembership, selectMemberships } from './members';
-import { enterOrganization } from './ownMemberships';
 
-/** Inviting an address again sends the mail again, and brings a removed member's record back. */
-export async function invite(context: WriteContext, input: NewInvite): Promise<Membership> {
-  const { db, actor, now, afterCommit } = context;
-  const { orgId, email, name, role, language } = input;
-  const earlier = await selectMemberships(db)
-    .where('memberships.orgId', '=', orgId)
-    .where('inviteEmail', '=', email)
-    .executeTakeFirst();
+const alreadyMember = () => new Refusal('already_member', 'That person is already a member.');
 
-  if (!mayGrant(actor.role, role)) throw forbidden();
-  if (earlier?.status === 'active') {
-    throw new Refusal('already_member', 'That person is already a member.');
+const hasAccount = ({ status, userId }: Membership) => status === 'active' && userId !== null;
+
+const isFormer = (holder: Holder) =>
+  holder.status === 'removed' ||
+  (holder.status === 'invited' && holder.statusBeforeInvite === 'removed');
+
+/** The record that an invite is for, or nothing if it adds somebody new. */
+async function findInvitee(context: WriteContext, input: NewInvite, holder: Holder | undefined) {
+  const { orgId, name, employeeId, newPerson } = input;
+  if (employeeId) {
+    return selectMemberships(context.db)
+      .where('employees.id', '=', employeeId)
+      .where('memberships.orgId', '=', orgId)
+      .executeTakeFirstOrThrow(notFound);
   }
-  if (earlier?.status === 'invited' && !mayGrant(actor.role, earlier.role)) throw forbidden();
-
-  const invited = { role, status: 'invited' } as const;
-  if (earlier) await changeMembership(context, earlier, invited);
-  const id =
-    earlier?.id ??
-    (await addMember(db, { ...invited, orgId, userId: null, inviteEmail: email, name }, now));
-  const membership = await readMembership(db, id);
-  if (!earlier) await announceMembership(context, membership);
-
-  afterCommit.push((services) => mailInvite(services, membership, language));
-  return membership;
+  if (!holder || (newPerson && isFormer(holder))) return undefined;
+  if (isSameName(holder.name, name)) return holder;
+  if (isFormer(holder)) {
+    const message = `That address was ${holder.name}'s. Send their employeeId, or newPerson.`;
+    throw new Refusal('same_or_new_person', message, {
+      name: holder.name,
+      employeeId: holder.employeeId,
+    });
+  }
+  if (holder.status !== 'invited' || newPerson) throw addressInUse(holder);
+  return holder;
 }
 
-export async function listOwnInvites({ db, actor }: ReadContext): Promise<Membership[]> {
-  const { email } = await readUser(db, actor.userId);
-  return selectMemberships(db)
-    .where('inviteEmail', '=', email)
-    .where('status', '=', 'invited')
-    .execute();
+/** Only a former member's address can go to somebody else. */
+async function takeAddress(context: WriteContext, holder: Holder): Promise<void> {
+  if (!isFormer(holder)) throw addressInUse(holder);
+  if (holder.status === 'invited') {
+    if (!mayGrant(context.actor.role, holder.role)) throw forbidden();
+    await withdrawInvite(context, holder);
+  }
+  await releaseAddress(context, holder);
 }
 
-/** Someone who comes back keeps their first day, and the time away is noted. */
-async function startEmployment({ db, actor, now }: WriteContext, employeeId: string) {
-  const today = dateIn(now, actor.timeZone);
-  const before = await db
-    .selectFrom('employees')
-    .select(['joinedOn', 'lastDay', 'gaps', 'version'])
-    .where('id', '=', employeeId)
-    .executeTakeFirstOrThrow();
-  const gaps = JSON.parse(before.gaps) as Gap[];
-  if (before.lastDay) gaps.push({ leftOn: before.lastDay, returnedOn: today });
+function inviteNewPerson({ db, now }: WriteContext, { orgId, email, name, role }: NewInvite) {
+  const invited = { orgId, userId: null, inviteEmail: email, name, role };
+  return addMember(db, { ...invited, status: 'invited' }, now);
+}
+
+/** Puts the invite on a record that exists, or corrects the invite that it has. */
+async function inviteOnto(context: WriteContext, person: Membership, input: NewInvite) {
+  const { db, actor, now } = context;
+  const { email, name, role } = input;
+  const { status, employeeId } = person;
+  if (hasAccount(person)) throw alreadyMember();
+  if (status === 'invited' && !mayGrant(actor.role, person.role)) throw forbidden();
+
+  const { joinedOn } = await readEmployment(db, employeeId);
+  // An earlier invite that was withdrawn starts afresh, and is paid for no month before this one.
+  const statusBeforeInvite = status === 'removed' ? 'removed' : 'active';
+  const opening = joinedOn ? ({ statusBeforeInvite } as const) : { createdAt: now };
+  await changeMembership(context, person, {
+    role,
+    status: 'invited',
+    inviteEmail: email,
+    ...(status !== 'invited' && opening),
+    ...(email !== person.inviteEmail && { userId: null }),
+  });
   await db
     .updateTable('employees')
-    .set({
-      joinedOn: before.joinedOn ?? today,
-      lastDay: null,
-      gaps: JSON.stringify(gaps),
-      version: before.version + 1,
-    })
+    .set({ contactEmail: null })
+    .$if(name !== person.name, (row) =>
+      row.set((column) => ({ name, version: column('version', '+', 1) })),
+    )
     .where('id', '=', employeeId)
     .execute();
+  return person.id;
 }
 
-/** Runs in the caller's personal workspace, since they are no member of the other yet. */
-export async function acceptInvite(
-  context: WriteContext,
-  { id }: { id: string },
-): Promise<Membership> {
-  const { db, actor } = context;
-  const user = await readUser(db, actor.userId);
-  const entered = await enterOrganization(context, await readMembership(db, id));
-  if (entered?.member.inviteEmail !== user.email) throw notFound();
-  const { inside, member: invited } = entered;
-  if (invited.status === 'removed') throw notFound();
-  if (invited.status === 'active') return invited;
+/** Inviting again sends the mail again, with whatever was corrected. */
+export async function invite(context: WriteContext, input: NewInvite): Promise<Membership> {
+  const { db, actor, afterCommit } = context;
+  if (!mayGrant(actor.role, input.role)) throw forbidden();
+  const holders = await findHolders(context, input.email);
+  if (holders.some(hasAccount)) throw alreadyMember();
 
-  await changeMembership(inside, invited, { userId: user.id, status: 'active' });
-  await startEmployment(inside, invited.employeeId);
-  if (!user.name) {
-    await db.updateTable('users').set({ name: invited.name }).where('id', '=', user.id).execute();
-  }
-  return readMembership(db, id);
+  const person = await findInvitee(context, input, holders[0]);
+  for (const holder of holders) if (holder.id !== person?.id) await takeAddress(context, holder);
+  const id = await (person ? inviteOnto(context, person, input) : inviteNewPerson(context, input));
+
+  const membership = await readMembership(db, id);
+  await announceMembership(context, membership);
+  afterCommit.push((services) => mailInvite(services, membership, input.language));
+  return membership;
 }

@@ -78,7 +78,7 @@ describe('removal', () => {
     const { orgId, owner, admin, hr } = await server.company(['admin', 'hr']);
     await owner.patch(`/employees/${admin.employeeId}`, { jobTitle: 'Deputy' });
     await owner.delete(path(admin));
-    const again = { orgId, email: admin.email, name: 'Again', role: 'employee' };
+    const again = { orgId, email: admin.email, name: 'test ADMIN', role: 'employee' };
     await admin.post(`/invites/${(await hr.post('/invites', again)).id}/accept`);
 
     expect(await owner.get(`/employees/${admin.employeeId}`)).toMatchObject({
@@ -103,5 +103,5 @@ test('HR withdraws the invites that it could send, which then cannot be accepted
   await hr.delete(`/memberships/${asEmployee.id}`);
   expect(await invited.list('/invites')).toEqual([]);
   expect((await invited.send('POST', `/invites/${asEmployee.id}/accept`)).status).toBe(404);
-  expect((await hr.get(`/employees/${asEmployee.employeeId}`)).lastDay).toBeNull();
+  expect((await hr.send('GET', `/employees/${asEmployee.employeeId}`)).status).toBe(404);
 });

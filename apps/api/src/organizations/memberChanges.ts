@@ -1,17 +1,17 @@
 import type { Membership, RoleChange } from '@ttpm/domain/organizations/schemas';
-import { mayChangeRole, mayGrant, mayRemove } from '@ttpm/domain/people/membership';
+import { mayChangeRole, mayGrant } from '@ttpm/domain/people/membership';
 import { Refusal } from '@ttpm/domain/refusal';
-import { dateIn } from '@ttpm/domain/zones';
+import type { Updateable } from 'kysely';
 import { notify } from '../bell/notify';
+import type { Tables } from '../database/tables';
 import { announce, type WriteContext } from '../http/context';
 import { checkVersion, forbidden } from '../http/errors';
-import { unassignOpenTasks } from '../tasks/unassign';
 import { readMembership } from './members';
 
 export async function changeMembership(
   context: WriteContext,
   member: Membership,
-  changes: Partial<Pick<Membership, 'role' | 'status' | 'userId'>>,
+  changes: Updateable<Tables['memberships']>,
 ): Promise<void> {
   await context.db
     .updateTable('memberships')
@@ -45,6 +45,9 @@ export async function changeRole(
   if (member.status === 'removed') {
     throw new Refusal('not_a_member', 'That person is not an active member.');
   }
+  if (member.status === 'active' && !member.userId) {
+    throw new Refusal('no_account', 'That person has no account. Invite them with the role.');
+  }
   await changeMembership(context, member, { role });
   if (member.status === 'active' && role !== member.role) {
     await notify(context, [member.employeeId], {
@@ -54,31 +57,4 @@ export async function changeRole(
     });
   }
   return readMembership(db, id);
-}
-
-/** The records stay. Only someone who was at work here gets a last day. */
-export async function endMembership(context: WriteContext, member: Membership): Promise<void> {
-  const { db, actor, now } = context;
-  if (member.status === 'removed') return;
-  await changeMembership(context, member, { status: 'removed' });
-  await unassignOpenTasks(context, member.employeeId);
-  if (member.status === 'invited') return;
-  await db
-    .updateTable('employees')
-    .set((column) => ({
-      lastDay: dateIn(now, actor.timeZone),
-      version: column('version', '+', 1),
-    }))
-    .where('id', '=', member.employeeId)
-    .execute();
-}
-
-export async function removeMember(
-  context: WriteContext,
-  { id }: { id: string },
-): Promise<Membership> {
-  const member = await readMembership(context.db, id);
-  if (!mayRemove(context.actor.role, member)) throw forbidden();
-  await endMembership(context, member);
-  return readMembership(context.db, id);
 }

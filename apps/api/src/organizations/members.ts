@@ -15,9 +15,21 @@ export function selectMemberships(db: Sql) {
     .select(['employees.id as employeeId', 'employees.name', 'workspaces.name as orgName']);
 }
 
-export function readMembership(db: Sql, id: string): Promise<Membership> {
-  return selectMemberships(db).where('memberships.id', '=', id).executeTakeFirstOrThrow(notFound);
-}
+export const findMembership = (db: Sql, id: string): Promise<Membership | undefined> =>
+  selectMemberships(db).where('memberships.id', '=', id).executeTakeFirst();
+
+export const readMembership = (db: Sql, id: string): Promise<Membership> =>
+  selectMemberships(db).where('memberships.id', '=', id).executeTakeFirstOrThrow(notFound);
+
+export const readMembershipOf = (db: Sql, employeeId: string): Promise<Membership> =>
+  selectMemberships(db).where('employees.id', '=', employeeId).executeTakeFirstOrThrow(notFound);
+
+export const readInviteHistory = (db: Sql, id: string) =>
+  db
+    .selectFrom('memberships')
+    .select(['createdAt', 'statusBeforeInvite'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
 
 type NewMember = Pick<Membership, 'orgId' | 'userId' | 'inviteEmail' | 'role' | 'status' | 'name'>;
 

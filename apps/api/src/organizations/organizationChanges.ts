@@ -3,9 +3,12 @@ import type { Organization, OrganizationChanges } from '@ttpm/domain/organizatio
 import { can } from '@ttpm/domain/permissions';
 import { Refusal } from '@ttpm/domain/refusal';
 import type { Deleted } from '@ttpm/domain/fields';
+import { eraseFromFiles } from '../backups/erasure';
+import { notify } from '../bell/notify';
 import { booksUseLocalCurrency } from '../books/currencyInUse';
 import type { WriteContext } from '../http/context';
 import { checkVersion, forbidden, malformed, notFound } from '../http/errors';
+import { releasePayCurrency } from '../payroll/rates';
 import { changeWeekend } from '../schedule/weekends';
 import { changeMembership } from './memberChanges';
 import { selectMemberships } from './members';
@@ -29,31 +32,12 @@ async function releaseLocalCurrency({ db, actor }: WriteContext): Promise<void> 
   // Records in dollars stay valid whatever the local currency is.
   if (localCurrency === 'USD') return;
 
-  const salary = await db
-    .selectFrom('employees')
-    .select('id')
-    .where('orgId', '=', orgId)
-    .where('salaryCurrency', '=', localCurrency)
-    .where('baseSalary', 'is not', null)
-    .executeTakeFirst();
-  const payslip = await db
-    .selectFrom('payslips')
-    .select('id')
-    .where('orgId', '=', orgId)
-    .where('currency', '=', localCurrency)
-    .limit(1)
-    .executeTakeFirst();
-  if (salary || payslip || (await booksUseLocalCurrency(db, orgId))) {
+  const inBooks = await booksUseLocalCurrency(db, orgId);
+  if (inBooks || !(await releasePayCurrency(db, orgId, localCurrency))) {
     throw new Refusal('currency_in_use', `Records in ${localCurrency} exist, so it is fixed.`, {
       currency: localCurrency,
     });
   }
-  await db
-    .updateTable('employees')
-    .set((column) => ({ salaryCurrency: 'USD', version: column('version', '+', 1) }))
-    .where('orgId', '=', orgId)
-    .where('salaryCurrency', '=', localCurrency)
-    .execute();
 }
 
 export async function updateOrganization(
@@ -103,6 +87,7 @@ export async function transferOwnership(
     .set((column) => ({ ownerId, version: column('version', '+', 1) }))
     .where('id', '=', id)
     .execute();
+  await notify(context, [heir.employeeId], { kind: 'made_owner', details: {}, link: 'settings' });
   return readOrganization(db, id);
 }
 
@@ -117,11 +102,13 @@ export async function deleteOrganization(
     .where('orgId', '=', id)
     .where('status', '=', 'active')
     .where('role', '!=', 'owner')
+    .where('userId', 'is not', null)
     .executeTakeFirst();
   if (other) {
     throw new Refusal('has_members', 'Remove the other members first, or transfer ownership.');
   }
   await tellEveryone(context);
   await db.deleteFrom('workspaces').where('id', '=', id).execute();
+  await eraseFromFiles(context);
   return { id, deleted: true };
 }

@@ -1,7 +1,7 @@
 import type { Membership } from '@ttpm/domain/organizations/schemas';
 import type { WriteContext } from '../http/context';
 import { lockWorkspace } from '../http/writePath';
-import { selectMemberships } from './members';
+import { findMembership } from './members';
 import { readOrganization } from './workspaces';
 
 /**
@@ -14,12 +14,13 @@ export async function enterOrganization(
 ): Promise<{ inside: WriteContext; member: Membership } | undefined> {
   const { db, actor } = context;
   await lockWorkspace(db, orgId);
-  const member = await selectMemberships(db).where('memberships.id', '=', id).executeTakeFirst();
+  const member = await findMembership(db, id);
   if (!member) return undefined;
-  const { timeZone } = await readOrganization(db, orgId);
+  const { timeZone, localCurrency, weekend } = await readOrganization(db, orgId);
+  const settings = { timeZone, localCurrency, weekend };
   const { employeeId, name } = member;
   return {
-    inside: { ...context, actor: { ...actor, workspaceId: orgId, timeZone, employeeId, name } },
+    inside: { ...context, actor: { ...actor, ...settings, workspaceId: orgId, employeeId, name } },
     member,
   };
 }

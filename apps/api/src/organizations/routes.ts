@@ -3,8 +3,9 @@ import { readPage, wholePage } from '../database/paging';
 import { byOrgId, ownWorkspace } from '../http/locate';
 import type { Handlers } from '../http/route';
 import { createOrganization } from './createOrganization';
-import { acceptInvite, invite, listOwnInvites } from './invites';
+import { invite } from './invites';
 import { selectPeople } from './members';
+import { acceptInvite, declineInvite, listOwnInvites } from './ownInvites';
 import { settingsRoutes } from './settingsRoutes';
 import { listWorkspaces } from './workspaces';
 
@@ -20,6 +21,7 @@ export const organizationRoutes: Handlers<typeof organizationContract> = {
     run: async (context) => wholePage(await listOwnInvites(context)),
   },
   'POST /invites/:id/accept': { workspace: ownWorkspace, run: acceptInvite },
+  'POST /invites/:id/decline': { workspace: ownWorkspace, run: declineInvite },
   'GET /people': {
     workspace: byOrgId,
     run: ({ db }, input) =>

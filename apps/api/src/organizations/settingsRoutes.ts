@@ -2,7 +2,8 @@ import type { organizationContract } from '@ttpm/domain/organizations/contract';
 import { readPage } from '../database/paging';
 import { byOrgId, byRecord, type Locate } from '../http/locate';
 import type { Handlers } from '../http/route';
-import { changeRole, removeMember } from './memberChanges';
+import { leaveOrganization, removeMember } from './departures';
+import { changeRole } from './memberChanges';
 import { selectMemberships } from './members';
 import { deleteOrganization, transferOwnership, updateOrganization } from './organizationChanges';
 import { readOrganization } from './workspaces';
@@ -16,6 +17,7 @@ export const settingsRoutes = {
   },
   'PATCH /organizations/:id': { workspace: byOwnId, run: updateOrganization },
   'POST /organizations/:id/transfer': { workspace: byOwnId, run: transferOwnership },
+  'POST /organizations/:id/leave': { workspace: byOwnId, run: leaveOrganization },
   'DELETE /organizations/:id': { workspace: byOwnId, endsWorkspace: true, run: deleteOrganization },
   'GET /memberships': {
     workspace: byOrgId,
@@ -23,7 +25,8 @@ export const settingsRoutes = {
       readPage(
         selectMemberships(db)
           .where('memberships.orgId', '=', input.orgId)
-          .where('status', '!=', 'removed'),
+          .where('status', '!=', 'removed')
+          .where('inviteEmail', '!=', ''),
         input,
         ['employees.name', 'memberships.id'],
       ),

@@ -26,8 +26,8 @@ export interface OrganizationTables {
     createdAt: string;
     /** What an open invite goes back to if it is withdrawn. Null when the invite added the person. */
     statusBeforeInvite: 'active' | 'removed' | null;
-    /** When the invite's address was taken from someone who had signed in with it. */
-    addressHandedOverAt: string | null;
+    /** When they last lost access. */
+    endedAt: string | null;
   };
   employees: {
     id: string;
@@ -37,10 +37,9 @@ export interface OrganizationTables {
     jobTitle: string;
     /** Their address while no invite or account holds it. */
     contactEmail: string | null;
-    /** The number that the organization was given. One in their profile comes first. */
+    /** The number that the organization was given, until they change the one in their profile. */
     contactPhone: string | null;
     hireDate: string | null;
-    hireDateEnteredAt: string | null;
     /** The day on which they were added, or accepted the invite that added them. */
     joinedOn: string | null;
     lastDay: string | null;

@@ -1,12 +1,16 @@
 import type { Page, PageQuery } from '@ttpm/domain/fields';
 import type { DirectoryEntry, Employee, EmployeeChanges } from '@ttpm/domain/people/schemas';
 import { can, mayActOn } from '@ttpm/domain/permissions';
+import { Refusal } from '@ttpm/domain/refusal';
 import type { InferResult } from 'kysely';
 import type { Sql } from '../database/database';
 import { mapPage, readPage } from '../database/paging';
 import { announce, type ReadContext, type WriteContext } from '../http/context';
-import { checkVersion, forbidden, notFound } from '../http/errors';
-import { checkSalary } from './salary';
+import { checkVersion, forbidden, malformed, notFound } from '../http/errors';
+import { addressInUse, findHolders, setContactEmail } from '../organizations/addresses';
+import { loadSalariesToday } from '../payroll/rates';
+import { setSalary } from '../payroll/salaries';
+import { changeEmployment, checkLastDay, readEmployment } from './employment';
 
 function selectEmployees(db: Sql) {
   return (
@@ -18,43 +22,54 @@ function selectEmployees(db: Sql) {
         join.onRef('users.id', '=', 'memberships.userId').on('status', '=', 'active'),
       )
       .selectAll('employees')
-      .select(['role', 'status', 'inviteEmail as email', 'phone'])
+      .select(['role', 'status', 'inviteEmail', 'users.id as userId', 'phone'])
   );
 }
 
 type Row = InferResult<ReturnType<typeof selectEmployees>>[number];
 
-function toEntry({ vacationDays, sickDays, ...row }: Row): DirectoryEntry {
-  return {
+async function entryMaker(context: ReadContext, rows: Row[]) {
+  const salaryOf = await loadSalariesToday(
+    context,
+    rows.map(({ id }) => id),
+  );
+  return (row: Row): DirectoryEntry => ({
     ...row,
-    email: row.email || (row.contactEmail ?? ''),
-    phone: row.phone ?? row.contactPhone,
-    leaveBalances: { vacation: vacationDays, sick: sickDays },
-  };
+    ...salaryOf(row.id),
+    hasAccount: row.userId !== null,
+    email: row.inviteEmail || (row.contactEmail ?? ''),
+    phone: row.contactPhone ?? row.phone,
+    leaveBalances: { vacation: row.vacationDays, sick: row.sickDays },
+  });
 }
 
-export async function readEntry(db: Sql, id: string): Promise<DirectoryEntry> {
-  const row = selectEmployees(db).where('employees.id', '=', id);
-  return toEntry(await row.executeTakeFirstOrThrow(notFound));
+export async function readEntry(context: ReadContext, id: string): Promise<DirectoryEntry> {
+  const row = await selectEmployees(context.db)
+    .where('employees.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  return (await entryMaker(context, [row]))(row);
 }
 
 /** Former members stay listed. Someone whose invite was withdrawn never worked here. */
 export async function listEmployees(
-  { db, actor }: ReadContext,
-  page: PageQuery,
+  context: ReadContext,
+  paging: PageQuery,
 ): Promise<Page<DirectoryEntry>> {
+  const { db, actor } = context;
   const rows = selectEmployees(db)
     .where('employees.orgId', '=', actor.workspaceId)
     .where((row) => row.or([row('status', '!=', 'removed'), row('joinedOn', 'is not', null)]));
-  return mapPage(await readPage(rows, page, ['employees.name', 'employees.id']), toEntry);
+  const page = await readPage(rows, paging, ['employees.name', 'employees.id']);
+  return mapPage(page, await entryMaker(context, page.items));
 }
 
 /** HR sees everything, the person all but their pay, and a manager only the job and balances. */
 export async function readEmployee(
-  { db, actor }: ReadContext,
+  context: ReadContext,
   { id }: { id: string },
 ): Promise<Employee> {
-  const entry = await readEntry(db, id);
+  const { actor } = context;
+  const entry = await readEntry(context, id);
   if (can(actor.role, 'managePay')) return entry;
 
   const { orgId, name, jobTitle, status, leaveBalances, version } = entry;
@@ -68,10 +83,34 @@ export async function readEmployee(
 }
 
 /** What nobody but the owner changes for themselves. */
-function termsOf(entry: DirectoryEntry) {
-  const { hireDate, baseSalary, salaryCurrency, leaveBalances } = entry;
-  const { vacation: vacationDays, sick: sickDays } = leaveBalances;
-  return { hireDate, baseSalary, salaryCurrency, vacationDays, sickDays };
+const termsOf = ({
+  hireDate,
+  lastDay,
+  leaveBalances,
+}: Pick<DirectoryEntry, 'hireDate' | 'lastDay' | 'leaveBalances'>) =>
+  JSON.stringify([hireDate, lastDay, leaveBalances.vacation, leaveBalances.sick]);
+
+async function changeEmail(context: WriteContext, person: DirectoryEntry, email: string) {
+  if (person.hasAccount || person.status !== 'active') {
+    const message = 'That address belongs to an account or an invite. A new invite changes it.';
+    throw new Refusal('address_fixed', message);
+  }
+  const [holder] = email ? await findHolders(context, email) : [];
+  if (holder && holder.status !== 'removed') throw addressInUse(holder);
+  await setContactEmail(context, person.id, email || null);
+}
+
+async function changeDates(
+  context: WriteContext,
+  person: DirectoryEntry,
+  dates: Pick<DirectoryEntry, 'hireDate' | 'lastDay'>,
+) {
+  if (dates.hireDate === person.hireDate && dates.lastDay === person.lastDay) return;
+  if (person.status === 'removed' && person.lastDay && !dates.lastDay) {
+    throw malformed({ lastDay: 'required' });
+  }
+  checkLastDay({ ...(await readEmployment(context.db, person.id)), ...dates });
+  await changeEmployment(context, person.id, dates);
 }
 
 export async function updateEmployee(
@@ -79,21 +118,28 @@ export async function updateEmployee(
   { id, version, ...changes }: EmployeeChanges & { id: string },
 ): Promise<DirectoryEntry> {
   const { db, actor } = context;
-  const current = await readEntry(db, id);
+  const current = await readEntry(context, id);
   const leaveBalances = { ...current.leaveBalances, ...changes.leaveBalances };
   const wanted = { ...current, ...changes, leaveBalances };
-  const terms = termsOf({ ...wanted, baseSalary: checkSalary(wanted, actor.localCurrency) });
-
-  const termsChange = JSON.stringify(terms) !== JSON.stringify(termsOf(current));
-  if (termsChange && !mayActOn(actor, id)) throw forbidden();
+  if (termsOf(wanted) !== termsOf(current) && !mayActOn(actor, id)) throw forbidden();
   checkVersion(current, version);
 
+  const { name, jobTitle, email, phone, hireDate, lastDay } = wanted;
+  if ((email ?? '') !== current.email) await changeEmail(context, current, email ?? '');
+  await changeDates(context, current, { hireDate, lastDay });
+  await setSalary(context, id, changes);
   await db
     .updateTable('employees')
-    .set({ ...terms, name: wanted.name, jobTitle: wanted.jobTitle, version: current.version + 1 })
-    .$if(wanted.hireDate !== current.hireDate, (row) => row.set({ hireDateEnteredAt: context.now }))
+    .set({
+      name,
+      jobTitle,
+      ...(phone !== current.phone && { contactPhone: phone || null }),
+      vacationDays: leaveBalances.vacation,
+      sickDays: leaveBalances.sick,
+      version: current.version + 1,
+    })
     .where('id', '=', id)
     .execute();
   announce(context, 'people', { holding: 'seeColleagues', employeeIds: [id] });
-  return readEntry(db, id);
+  return readEntry(context, id);
 }

@@ -14,15 +14,15 @@ describe('a profile', () => {
     expect((await save(' ')).phone).toBeNull();
   });
 
-  test('shares its name and phone only while the person is a member', async () => {
+  test('shares its phone only while the person is a member, and never renames their record', async () => {
     const { owner, employee } = await server.company(['employee']);
     const record = () => owner.get(`/employees/${employee.employeeId}`);
     await employee.patch('/account', { name: 'New name', phone: '07700000000' });
-    expect(await record()).toMatchObject({ name: 'New name', phone: '07700000000' });
+    expect(await record()).toMatchObject({ name: 'Test employee', phone: '07700000000' });
 
     await owner.delete(`/memberships/${employee.membershipId}`);
     await employee.patch('/account', { name: 'Later name' });
-    expect(await record()).toMatchObject({ name: 'New name', phone: null });
+    expect(await record()).toMatchObject({ name: 'Test employee', phone: null });
   });
 
   test("leaves HR's spelling of the name alone when something else changes", async () => {

@@ -1,7 +1,8 @@
 import type { peopleContract } from '@ttpm/domain/people/contract';
 import { byOrgId, byRecord, byWorkspaceId, ownWorkspace } from '../http/locate';
 import type { Handlers } from '../http/route';
-import { addEmployee } from './addPeople';
+import { deleteEmployee } from '../organizations/departures';
+import { addEmployee, bringBack } from './addPeople';
 import { listEmployees, readEmployee, updateEmployee } from './employees';
 import { listPortraits, readPhoto, setPhoto } from './photos';
 
@@ -10,6 +11,8 @@ export const peopleRoutes: Handlers<typeof peopleContract> = {
   'POST /employees': { workspace: byOrgId, run: addEmployee },
   'GET /employees/:id': { workspace: byRecord('employees'), run: readEmployee },
   'PATCH /employees/:id': { workspace: byRecord('employees'), run: updateEmployee },
+  'DELETE /employees/:id': { workspace: byRecord('employees'), run: deleteEmployee },
+  'POST /employees/:id/return': { workspace: byRecord('employees'), run: bringBack },
   'PUT /account/photo': {
     workspace: ownWorkspace,
     run: (context, { base64 }) => setPhoto(context, base64),

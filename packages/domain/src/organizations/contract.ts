@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, pageOf, pageQuery, deletedSchema } from '../fields';
+import { date, deletedSchema, id, okSchema, pageOf, pageQuery } from '../fields';
 import type { Routes } from '../routes';
 import {
   membershipSchema,
@@ -25,7 +25,7 @@ export const organizationContract = {
     reply: organizationSchema,
   },
   'POST /invites': {
-    summary: 'Invite someone, or send their invite again',
+    summary: 'Invite someone, or correct their invite and send it again',
     needs: 'invite',
     input: newInvite,
     reply: membershipSchema,
@@ -39,6 +39,11 @@ export const organizationContract = {
     summary: "Accept an invite to the caller's address",
     needs: 'signedIn',
     reply: membershipSchema,
+  },
+  'POST /invites/:id/decline': {
+    summary: "Decline an invite to the caller's address",
+    needs: 'signedIn',
+    reply: okSchema,
   },
   'GET /people': {
     summary: 'Names and job titles of colleagues',
@@ -63,8 +68,13 @@ export const organizationContract = {
     input: z.object({ membershipId: id }),
     reply: organizationSchema,
   },
+  'POST /organizations/:id/leave': {
+    summary: 'Leave an organization, which keeps the records. Its owner must transfer it first',
+    needs: 'ownRecords',
+    reply: okSchema,
+  },
   'DELETE /organizations/:id': {
-    summary: 'Delete an organization that has no other active member, with all its records',
+    summary: 'Delete an organization in which nobody else has an account, with all its records',
     needs: 'ownOrganization',
     reply: deletedSchema,
   },
@@ -83,6 +93,7 @@ export const organizationContract = {
   'DELETE /memberships/:id': {
     summary: 'Withdraw an invite, or remove a member and keep their records',
     needs: 'invite',
+    input: z.object({ lastDay: date.optional() }),
     reply: membershipSchema,
   },
 } satisfies Routes;

@@ -69,6 +69,10 @@ export const newInvite = z.object({
   email,
   name: requiredText(100),
   role: grantableRole,
+  /** The record that the invite is for: someone on the list, a former member, or an open invite. */
+  employeeId: id.optional(),
+  /** Says that a former member's address now belongs to somebody else. */
+  newPerson: z.boolean().optional(),
   language: language.default('en'),
 });
 export type NewInvite = z.infer<typeof newInvite>;

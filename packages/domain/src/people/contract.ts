@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { userSchema } from '../accounts/schemas';
-import { id, pageOf, pageQuery } from '../fields';
+import { deletedSchema, id, pageOf, pageQuery } from '../fields';
 import type { Routes } from '../routes';
 import {
   directoryEntrySchema,
@@ -35,6 +35,16 @@ export const peopleContract = {
     summary: "Change an employee's job, pay or leave balances",
     needs: 'managePay',
     input: employeeChanges,
+    reply: directoryEntrySchema,
+  },
+  'DELETE /employees/:id': {
+    summary: 'Delete someone who was added by mistake, and has no account and no records',
+    needs: 'invite',
+    reply: deletedSchema,
+  },
+  'POST /employees/:id/return': {
+    summary: 'Put a former member back on the staff list, with no account',
+    needs: 'invite',
     reply: directoryEntrySchema,
   },
   'PUT /account/photo': {

@@ -16,7 +16,9 @@ export const employeeSchema = personSchema.extend({
   version: z.number(),
   membershipId: z.string().optional(),
   role: z.enum(roles).optional(),
-  /** Empty once the person has deleted their account. */
+  /** False for someone who was never invited, has not accepted, or has left. */
+  hasAccount: z.boolean().optional(),
+  /** Empty if they have none, or have deleted their account. */
   email: z.string().optional(),
   phone: z.string().nullable().optional(),
   hireDate: z.string().nullable().optional(),
@@ -27,15 +29,22 @@ export const employeeSchema = personSchema.extend({
 export type Employee = z.infer<typeof employeeSchema>;
 
 /** An employee as HR sees them. */
-export const directoryEntrySchema = employeeSchema.required();
+export const directoryEntrySchema = employeeSchema
+  .required()
+  .extend({ hasAccount: z.boolean().default(true) });
 export type DirectoryEntry = z.infer<typeof directoryEntrySchema>;
 
 export const employeeChanges = z
   .object({
     name: requiredText(100),
     jobTitle: text(100),
+    /** Only for someone with no account and no invite. */
+    email: z.union([email, z.literal('')]).nullable(),
+    phone: phone.nullable(),
     hireDate: date.nullable(),
+    lastDay: date.nullable(),
     baseSalary: positiveAmount().nullable(),
+    salaryFrom: date,
     salaryCurrency: currencyCode,
     leaveBalances: z.object({ vacation: leaveDays, sick: leaveDays }).partial(),
     version,
@@ -45,9 +54,7 @@ export type EmployeeChanges = z.infer<typeof employeeChanges>;
 
 export const newEmployee = employeeChanges
   .omit({ version: true })
-  .extend({ id, email: email.nullable(), phone: phone.nullable(), lastDay: date.nullable() })
-  .partial()
-  .extend({ orgId: id, name: requiredText(100) });
+  .extend({ id: id.optional(), orgId: id, name: requiredText(100) });
 export type NewEmployee = z.infer<typeof newEmployee>;
 
 const typedDays = z
@@ -58,7 +65,7 @@ const typedDays = z
 
 /** The same fields as a form holds them. It gives them back in the form that the server stores. */
 export const employeeForm = employeeChanges
-  .omit({ version: true })
+  .omit({ version: true, email: true, phone: true, lastDay: true, salaryFrom: true })
   .required()
   .extend({
     baseSalary: z

@@ -18,7 +18,8 @@ export const passkeyRoutes = {
   'POST /auth/passkey/assert': {
     async run(context, { credential, deviceName, useCookie }) {
       const userId = await checkPasskey(context, credential);
-      return deliverTokens(context, await openSession(context, userId, deviceName), useCookie);
+      const tokens = await openSession(context, userId, deviceName, 'passkey');
+      return deliverTokens(context, tokens, useCookie);
     },
   },
   'GET /passkeys': {

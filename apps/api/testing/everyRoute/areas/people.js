@@ -13,7 +13,16 @@ export async function addRows({ members, marks, ids }) {
     salaryCurrency: 'IQD',
     leaveBalances: { vacation: 20 },
   });
-  return { photo: (await members.employee.put('/account/photo', { base64: onePixelPng })).photoId };
+  // They start later, so that no payroll run gives them records.
+  const add = (name) =>
+    members.hr.post('/employees', { orgId: ids.org, name, hireDate: '2099-01-01' });
+  const [listed, former] = [await add('On the list'), await add('Was on the list')];
+  await members.owner.delete(`/memberships/${former.membershipId}`);
+  return {
+    listedPerson: listed.id,
+    formerPerson: former.id,
+    photo: (await members.employee.put('/account/photo', { base64: onePixelPng })).photoId,
+  };
 }
 
 // prettier-ignore
@@ -27,6 +36,8 @@ export function expectations(id) {
     ['GET /photos/{id}', [...managersAndHr, ...self], { id: id.photo, workspaceId: id.org }],
     ['GET /employees', hr, org],
     ['POST /employees', hr, { ...org, name: 'No account' }],
+    ['DELETE /employees/{id}', hr, { id: id.listedPerson }],
+    ['POST /employees/{id}/return', hr, { id: id.formerPerson }],
     ['GET /employees/{id}', [...managersAndHr, ...self], { id: id.employee }],
     ['PATCH /employees/{id}', hr, { id: id.employee, jobTitle: 'Clerk', leaveBalances: { sick: 3 } }],
   ];
@@ -34,6 +45,7 @@ export function expectations(id) {
 
 export const ownRecordChanges = (id, { employeeId }) => [
   ['PATCH /employees/{id}', { id: employeeId, baseSalary: '9000' }],
+  ['PATCH /employees/{id}', { id: employeeId, lastDay: '2099-01-01' }],
   ['PATCH /employees/{id}', { id: employeeId, hireDate: '2020-01-01' }],
   ['PATCH /employees/{id}', { id: employeeId, leaveBalances: { vacation: 99 } }],
 ];

@@ -41,6 +41,14 @@ export default typescript.config(
     rules: {
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!=/^(Text|SectionLabel)$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.raw=/^'/])",
+          message: 'A phone throws on text outside a Text, even a space.',
+        },
+      ],
       // Metro and Jest load assets, settings and mocks with `require`.
       '@typescript-eslint/no-require-imports': 'off',
     },

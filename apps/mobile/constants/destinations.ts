@@ -16,10 +16,13 @@ interface Entry {
 const entries = [
   { page: 'my-tasks', icon: 'check-square', needs: 'ownRecords', tile: 'blue' },
   { page: 'attendance', icon: 'clock', needs: 'ownRecords', tile: 'green' },
+  { page: 'my-shifts', icon: 'calendar', needs: 'ownRecords' },
   { page: 'team-tasks', icon: 'list', needs: 'manageProjects', tile: 'violet' },
   { page: 'projects', icon: 'folder', needs: 'manageProjects', tile: 'cyan' },
+  { page: 'routines', icon: 'rotate-cw', needs: 'manageProjects' },
   { page: 'workload', icon: 'bar-chart-2', needs: 'manageProjects' },
   { page: 'team-attendance', icon: 'user-check', needs: 'manageAttendance', tile: 'teal' },
+  { page: 'rota', icon: 'grid', needs: 'manageAttendance' },
   { page: 'leave', icon: 'sun', needs: 'ownRecords', tile: 'amber' },
   { page: 'leave-approvals', icon: 'inbox', needs: 'decideLeave', tile: 'red' },
   { page: 'directory', icon: 'users', needs: 'managePay', tile: 'blue' },
@@ -28,8 +31,8 @@ const entries = [
   { page: 'transactions', icon: 'repeat', needs: 'manageBooks', tile: 'violet' },
   { page: 'invoices', icon: 'file-text', needs: 'manageBooks', tile: 'cyan' },
   { page: 'cash-flow', icon: 'trending-up', needs: 'manageBooks', tile: 'teal' },
-  { page: 'profile', icon: 'user', needs: 'ownTasks' },
-  { page: 'settings', icon: 'settings', needs: 'ownTasks' },
+  { page: 'profile', icon: 'user', needs: 'signedIn' },
+  { page: 'settings', icon: 'settings', needs: 'signedIn' },
 ] as const satisfies Entry[];
 
 export type Destination = Entry & { page: (typeof entries)[number]['page'] };

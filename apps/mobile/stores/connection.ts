@@ -8,6 +8,8 @@ interface Connection {
   hub: 'starting' | 'live' | 'down';
   /** When the hub was last connected, once it has dropped. */
   lastLiveAt?: number;
+  /** The time of the backup that the server was restored from, until the user has seen that. */
+  wentBackTo?: string;
 }
 
 export const useConnection = create<Connection>(() => ({ isOnline: true, hub: 'starting' }));

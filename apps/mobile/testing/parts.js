@@ -1,4 +1,4 @@
-import { draftTask } from '@ttpm/domain/tasks/task';
+import { randomUUID } from 'node:crypto';
 
 /** AsyncStorage in memory. `beforeWrite` may throw, as a full disk or a crash would. */
 export function memoryStorage() {
@@ -23,14 +23,30 @@ export function memoryStorage() {
 }
 
 /** Tasks as the data layer needs them described, without the hooks that need a phone. */
-export const taskCollection = {
-  path: '/tasks',
+export const taskSource = {
+  records: 'GET /tasks',
+  one: 'GET /tasks/:id',
   scope: 'workspaceId',
-  areas: ['tasks'],
   follows: [],
-  compares: ['title', 'notes', 'priority', 'status'],
-  create(edits, fields) {
-    const draft = draftTask({ ...fields, id: '' }, new Date().toISOString());
-    return edits.create(fields.title, fields, draft);
-  },
 };
+
+/** An edit that creates a record of a kind, such as `Task`. */
+export const creation = (kind, fields) => ({
+  kind: `create${kind}`,
+  input: { id: randomUUID(), ...fields },
+  label: '',
+});
+
+export const change = (kind, seen, values) => ({
+  kind: `change${kind}`,
+  input: { ...values, id: seen.id },
+  seen,
+  label: '',
+});
+
+export const deletion = (kind, seen) => ({
+  kind: `delete${kind}`,
+  input: { id: seen.id },
+  seen,
+  label: '',
+});

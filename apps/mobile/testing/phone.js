@@ -1,9 +1,10 @@
+import { taskEffects } from '@ttpm/domain/tasks/edits';
 import { randomUUID } from 'node:crypto';
 import { compareTasks } from '@ttpm/domain/tasks/listing';
 import { afterAll, afterEach, expect, onTestFinished, vi } from 'vitest';
 import { noFaults } from '../../api/standIn/faults';
 import { startStandIn } from '../../api/standIn/standIn';
-import { memoryStorage, taskCollection } from './parts';
+import { change, creation, memoryStorage, taskSource } from './parts';
 
 export const eventually = (read) => expect.poll(read, { timeout: 30_000, interval: 20 });
 
@@ -19,10 +20,11 @@ export async function standInForTests() {
 }
 
 /** A fresh copy of the app's services, with only the device's own modules replaced. */
-async function loadApp(url, { storage, keychain }) {
+async function loadApp(url, { storage, keychain, build = 'today' }) {
   const device = {
     '@react-native-async-storage/async-storage': { default: storage },
     '@/services/device/about': { deviceName: () => 'Test phone' },
+    '@/services/device/build': { buildId: () => build },
     '@/services/device/ids': { newId: randomUUID },
     '@/services/device/server': { canChooseServer: false, defaultServerUrl: () => url },
     '@/services/device/vault': {
@@ -40,13 +42,16 @@ async function loadApp(url, { storage, keychain }) {
     ...(await import('@/services/account/session')),
     ...(await import('@/services/api/api')),
     ...(await import('@/services/cache/assembleList')),
-    ...(await import('@/services/cache/lists')),
+    ...(await import('@/services/cache/queries')),
     ...(await import('@/services/cache/persistence')),
     ...(await import('@/services/cache/queryClient')),
     ...(await import('@/services/cache/recent')),
     ...(await import('@/services/hub/hub')),
     ...(await import('@/services/queue/queue')),
-    ...(await import('@/hooks/data/collection')),
+    ...(await import('@/services/api/repeatableCalls')),
+    ...(await import('@/services/cache/records')),
+    ...(await import('@/services/queue/conflicts')),
+    ...(await import('@/services/queue/effects')),
     ...(await import('@/stores/connection')),
     ...(await import('@/stores/queue')),
     ...(await import('@/stores/session')),
@@ -55,12 +60,11 @@ async function loadApp(url, { storage, keychain }) {
 }
 
 /** Starts the app on a device, as `start.ts` does, with a workspace's tasks on screen. */
-async function launch(standIn, workspaceId, device, tokens) {
+export async function launch(standIn, workspaceId, device, tokens) {
   const app = await loadApp(standIn.url, device);
   await (tokens ? app.beginSession(tokens) : app.restoreSession());
-  const query = app.listQuery(taskCollection, workspaceId, {}, 200);
+  const query = app.listQuery(taskSource, workspaceId, {}, 200);
   const leaveScreen = new app.InfiniteQueryObserver(app.queryClient, query).subscribe(() => null);
-  const edits = app.editsTo(taskCollection);
   const queue = (edit) => app.queueEdit(workspaceId, edit);
 
   function quit() {
@@ -76,32 +80,40 @@ async function launch(standIn, workspaceId, device, tokens) {
   const tasks = () =>
     app.assembleList({
       pages: app.queryClient.getQueryData(query.queryKey)?.pages,
-      recent: app.queryClient.getQueryData(app.recentKey(workspaceId, '/tasks')) ?? [],
-      edits: unsent(),
+      recent:
+        app.queryClient.getQueryData(app.recentQuery(workspaceId, 'GET /tasks').queryKey) ?? [],
+      withUnsent: (records) => app.withUnsent(records, unsent(), taskEffects, 'Asia/Baghdad'),
       matches: () => true,
-      compare: compareTasks,
+      order: compareTasks,
     });
   const task = (title) => tasks().find((shown) => shown.title === title);
 
   return {
     ...app,
     ...device,
-    edits,
+    queue,
     unsent,
+    conflicts: () => app.conflictsIn(unsent()).map(({ conflict }) => conflict),
+    /** Makes the same choice in every conflict. */
+    keep: (choice) =>
+      app.chooseVersions(
+        app.conflictsIn(unsent()).map(({ command, conflict }) => [command, choice, conflict]),
+      ),
     task,
     titles: () =>
       tasks()
         .map(({ title }) => title)
         .sort(),
     hub: () => app.useConnection.getState().hub,
-    add: (title) => queue(taskCollection.create(edits, { workspaceId, title })),
-    change: (title, values) => queue(edits.update(title, task(title), values)),
+    add: (title) => queue(creation('Task', { workspaceId, title })),
+    change: (title, values) => queue(change('Task', task(title), values)),
     /** Resolves once the hub is live and what it set off has been fetched. */
     async settle() {
       await eventually(() => app.useConnection.getState().hub).toBe('live');
       await eventually(() => app.queryClient.isFetching()).toBe(0);
     },
-    restart: () => quit().then(() => launch(standIn, workspaceId, device)),
+    restart: (changes) =>
+      quit().then(() => launch(standIn, workspaceId, { ...device, ...changes })),
   };
 }
 

@@ -1,20 +1,33 @@
 import { randomUUID } from 'node:crypto';
-import { compareTasks } from '@ttpm/domain/tasks/listing';
+import { invoiceEffects, transactionEffects } from '@ttpm/domain/books/edits';
+import { taskEffects } from '@ttpm/domain/tasks/edits';
+import { compareText } from '@ttpm/domain/text';
 import { createClient } from '@/services/api/createClient';
 import { assembleList } from '@/services/cache/assembleList';
 import { nextMoment } from '@/services/cache/moments';
+import { kindOf } from '@/services/queue/command';
 import { createQueue } from '@/services/queue/createQueue';
+import { withUnsent } from '@/services/queue/effects';
 import { memoryStorage } from './parts';
 
-/** The app's API client, queue and list, with no timers: nothing happens until it is asked for. */
-export function simulatedClient(url, person, params, now) {
+export const lists = {
+  Task: { route: 'GET /tasks', scope: 'workspaceId', effects: taskEffects },
+  Transaction: { route: 'GET /transactions', scope: 'orgId', effects: transactionEffects },
+  Invoice: { route: 'GET /invoices', scope: 'orgId', effects: invoiceEffects },
+};
+
+export const byId = (a, b) => compareText(a.id, b.id);
+
+/** The app's API client, queue and lists, with no timers: nothing happens until it is asked for. */
+export function simulatedClient({ baseUrl, person, orgId, now, watch }) {
   const storage = memoryStorage();
   const recent = new Map();
+  const pages = {};
   const vault = {
     read: async () => person.refreshToken,
     write: async (token) => void (person.refreshToken = token),
   };
-  let api, pages;
+  let api;
 
   const client = {
     person,
@@ -27,37 +40,56 @@ export function simulatedClient(url, person, params, now) {
       client.queue?.stop();
       storage.beforeWrite = () => undefined;
       const onSignedOut = () => (client.isSignedOut = true);
-      api = createClient({ baseUrl: () => url, vault, onSignedOut });
+      api = createClient({ baseUrl, vault, onSignedOut });
       api.actAs(person.user.id);
       client.queue = createQueue({
         userId: person.user.id,
         storage,
-        call: api.call,
+        call: (call) => watch(client, call, () => api.callAny(call)),
         newId: randomUUID,
-        now,
+        clocks: { now, steady: () => 0, knownLead: () => undefined, askLead: async () => 0 },
         exclusively: (work) => work(),
         onChange: (commands) => (client.commands = commands),
-        async onConfirmed({ collection }, reply) {
-          const { id, version = Infinity, deleted } = reply;
-          if (!collection || recent.get(id)?.version > version) return;
-          recent.set(id, { id, version, record: deleted ? undefined : reply, at: nextMoment() });
+        async onConfirmed(confirmed) {
+          for (const { command, reply } of confirmed) {
+            const { id, version = Infinity, deleted } = reply;
+            const record = deleted ? undefined : reply;
+            recent.set(id, {
+              route: kindOf(command).records,
+              id,
+              version,
+              record,
+              at: nextMoment(),
+            });
+          }
         },
       });
       return client.queue.load();
     },
 
-    async refetch() {
-      const fetchedAt = nextMoment();
-      pages = [{ ...(await api.call({ path: '/tasks', params })), fetchedAt }];
+    /** As after a forced sign-out: the cache goes, and the queue stays. */
+    async signInAgain(tokens) {
+      Object.assign(person, tokens);
+      recent.clear();
+      for (const kind of Object.keys(pages)) pages[kind] = undefined;
+      await client.restart();
+      await client.queue.distrustVersions();
     },
 
-    tasks: () =>
+    async refetch() {
+      for (const [kind, { route, scope }] of Object.entries(lists)) {
+        const fetchedAt = nextMoment();
+        pages[kind] = [{ ...(await api.call(route, { [scope]: orgId, limit: 200 })), fetchedAt }];
+      }
+    },
+
+    shows: (kind) =>
       assembleList({
-        pages,
-        recent: [...recent.values()],
-        edits: client.commands,
+        pages: pages[kind],
+        recent: [...recent.values()].filter(({ route }) => route === lists[kind].route),
+        withUnsent: (records) => withUnsent(records, client.commands, lists[kind].effects, 'UTC'),
         matches: () => true,
-        compare: compareTasks,
+        order: byId,
       }),
   };
   return client;

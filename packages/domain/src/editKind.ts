@@ -10,6 +10,7 @@ export type FieldType =
   | 'choice'
   | 'date'
   | 'time'
+  | 'timeSpan'
   | 'instant'
   | 'weekdays'
   | 'reminder'

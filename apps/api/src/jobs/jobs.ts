@@ -1,6 +1,7 @@
 import { dayMs } from '@ttpm/domain/calendar';
 import { accountJobs } from '../accounts/jobs';
 import { backupJobs } from '../backups/jobs';
+import { routineJobs } from '../routines/jobs';
 import type { Job } from './schedule';
 import { forgetOldReplies } from './storedReplies';
 
@@ -8,4 +9,5 @@ export const jobs: Job[] = [
   { name: 'pruning', everyMs: dayMs, run: forgetOldReplies },
   ...accountJobs,
   ...backupJobs,
+  ...routineJobs,
 ];

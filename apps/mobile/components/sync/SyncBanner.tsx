@@ -8,6 +8,7 @@ import { useColors } from '@/hooks/ui/useColors';
 import { useConnection } from '@/stores/connection';
 import { reviewQueue, useQueue } from '@/stores/queue';
 import { QueueSheet } from './QueueSheet';
+import { RestoreNotice } from './RestoreNotice';
 
 export function SyncBanner() {
   const { t } = useTranslation(['sync', 'common']);
@@ -71,6 +72,7 @@ export function SyncBanner() {
           </Row>
         </Touchable>
       )}
+      <RestoreNotice />
       {isReviewing && <QueueSheet />}
     </>
   );

@@ -10,7 +10,7 @@ import { leftToRight, useFormat } from '@/hooks/ui/useFormat';
 import { nameOfRecord } from '@/services/cache/names';
 import { lookUp } from '@/services/language/i18n';
 import type { Command, Fields } from '@/services/queue/command';
-import { fieldsOf } from '@/services/queue/fields';
+import { fieldsOf, readFields } from '@/services/queue/fields';
 
 /** The types of all the fields that an edit shows, in order. */
 export function typesOf(command: Command): Record<string, FieldType | undefined> {
@@ -69,6 +69,7 @@ export function useFieldWords(command: Command) {
       longText: () => text,
       number: () => text,
       time: () => text,
+      timeSpan: () => leftToRight(Object.values(readFields(value, ['start', 'end'])).join('–')),
       flag: () => lookUp(value ? 'yes' : 'no', text),
       choice: () => lookUp(`values.${/currency$/i.test(name) ? 'currency' : name}.${text}`, text),
       date: () => format.day(text),

@@ -2,6 +2,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { PartialNote } from '@/components/sync/PartialNote';
 import { size, space } from '@/constants/theme';
 import type { LoadedList } from '@/hooks/data/useRecords';
 import { useIsWide } from '@/hooks/ui/useIsWide';
@@ -46,12 +47,14 @@ function Head<Item>({ list, children, ...title }: Props<Item>) {
       <PageTitle {...title} />
       {children}
       {list.data && <RefetchFailure {...list} />}
+      {list.data && list.isPartial && <PartialNote />}
     </>
   );
 }
 
 function NoRows<Item>({ list, empty }: Props<Item>) {
-  return list.data ? <Empty {...empty} /> : <NotLoaded {...list} />;
+  if (!list.data) return <NotLoaded {...list} />;
+  return list.isPartial ? null : <Empty {...empty} />;
 }
 
 function RowsPage<Item extends { id: string }>(props: Props<Item>) {

@@ -12,8 +12,6 @@ export type FilterOf<Route extends ListRoute> = Omit<
 
 /** One kind of record: its list route, and enough of its rules to show it without the server. */
 export interface Collection<Route extends ListRoute> extends ListSource<Route> {
-  /** The route that reads a single record, if there is one. */
-  one?: ReadRoute;
   /** The server's filter and order, so that newer records and unsent edits land in the right place. */
   matches?: (item: ItemOf<Route>, filter: FilterOf<Route>) => boolean;
   order: (a: ItemOf<Route>, b: ItemOf<Route>) => number;

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { ApiError, isWithdrawn } from '@/services/api/ApiError';
 import type { Stored } from '@/services/cache/overlay';
-import { serverQuery } from '@/services/cache/queries';
+import { recordQuery } from '@/services/cache/queries';
 import { findCached } from '@/services/cache/records';
 import { kindOf } from '@/services/queue/command';
 import { withUnsent } from '@/services/queue/effects';
@@ -15,11 +15,6 @@ import type { Loaded } from './useServer';
 
 const noEffects = {};
 const gone = new ApiError({ status: 404, code: 'not_found', message: 'That record is gone.' });
-const forbidden = new ApiError({
-  status: 403,
-  code: 'forbidden',
-  message: "You don't have access",
-});
 
 /** One record by its id, shown at once from any cached list that holds it. */
 export function useRecord<One extends ReadRouteFor<Stored> & `${string}/:id`>(
@@ -27,11 +22,11 @@ export function useRecord<One extends ReadRouteFor<Stored> & `${string}/:id`>(
   id: string,
 ): Loaded<ReplyOf<One>> {
   const { id: workspaceId, timeZone } = useWorkspace();
-  const { one, records, follows, effects = noEffects } = source;
+  const { one, records, effects = noEffects } = source;
   const recent = useRecent(workspaceId, records);
   const edits = usePendingEdits(effects);
   const isUnsent = edits.some((edit) => edit.recordId === id && kindOf(edit).does === 'create');
-  const query = serverQuery(workspaceId, one, { id }, [records, ...follows]);
+  const query = recordQuery(source, workspaceId, id);
   const { data, error, refetch } = useQuery({ ...query, enabled: !isUnsent });
 
   return useMemo(() => {
@@ -46,11 +41,8 @@ export function useRecord<One extends ReadRouteFor<Stored> & `${string}/:id`>(
     const item = isWithdrawn(error) ? undefined : byId.get(id);
     if (item || isWithdrawn(error)) return { data: item, error, refetch };
     const news = recent.find((entry) => entry.id === id);
+    if (news?.problem) return { data: undefined, error: new ApiError(news.problem), refetch };
     const wasHere = data ?? news ?? cached.find((each) => each.id === id);
-    return {
-      data: undefined,
-      error: wasHere ? (news?.isForbidden ? forbidden : gone) : error,
-      refetch,
-    };
+    return { data: undefined, error: wasHere ? gone : error, refetch };
   }, [workspaceId, one, records, id, data, error, refetch, recent, edits, effects, timeZone]);
 }

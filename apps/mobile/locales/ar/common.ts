@@ -33,11 +33,13 @@ export const common = {
   discardChanges: 'هل تريد تجاهل ما كتبته؟',
   keepEditing: 'متابعة التعديل',
   previous: {
+    week: 'الأسبوع السابق',
     day: 'اليوم السابق',
     month: 'الشهر السابق',
     year: 'السنة السابقة',
   },
   next: {
+    week: 'الأسبوع التالي',
     day: 'اليوم التالي',
     month: 'الشهر التالي',
     year: 'السنة التالية',
@@ -47,6 +49,9 @@ export const common = {
     greeting: 'مرحباً، {{name}}',
   },
   destinations: {
+    'my-shifts': 'مناوباتي',
+    rota: 'جدول المناوبات',
+    routines: 'الأعمال الدورية',
     'my-tasks': 'مهامي',
     attendance: 'الحضور',
     'team-tasks': 'مهام الفريق',

@@ -9,6 +9,7 @@ import { payroll } from './payroll';
 import { people } from './people';
 import { projects } from './projects';
 import { reminders } from './reminders';
+import { routines } from './routines';
 import { schedule } from './schedule';
 import { settings } from './settings';
 import { sync } from './sync';
@@ -20,6 +21,7 @@ export const ar = {
   sync,
   tasks,
   projects,
+  routines,
   attendance,
   schedule,
   leave,

@@ -34,11 +34,13 @@ export const common = {
   keepEditing: 'Keep editing',
   previous: {
     day: 'Previous day',
+    week: 'Previous week',
     month: 'Previous month',
     year: 'Previous year',
   },
   next: {
     day: 'Next day',
+    week: 'Next week',
     month: 'Next month',
     year: 'Next year',
   },
@@ -47,6 +49,9 @@ export const common = {
     greeting: 'Hello, {{name}}',
   },
   destinations: {
+    'my-shifts': 'My Shifts',
+    rota: 'Rota',
+    routines: 'Routines',
     'my-tasks': 'My Tasks',
     attendance: 'Attendance',
     'team-tasks': 'Team Tasks',

@@ -8,6 +8,7 @@ import { payroll } from './payroll';
 import { people } from './people';
 import { projects } from './projects';
 import { reminders } from './reminders';
+import { routines } from './routines';
 import { schedule } from './schedule';
 import { settings } from './settings';
 import { sync } from './sync';
@@ -19,6 +20,7 @@ export const en = {
   sync,
   tasks,
   projects,
+  routines,
   attendance,
   schedule,
   leave,

@@ -8,7 +8,7 @@ const { faults } = standIn;
 let orgId, owner, manager, phone;
 
 const signedIn = () => phone.useSession.getState().user?.id;
-const readAccount = () => phone.api.call({ path: '/account' });
+const readAccount = () => phone.api.call('GET /account');
 const isRefresh = ({ url }) => url === '/auth/refresh';
 const titlesOnServer = async () =>
   (await owner.list(`/tasks?workspaceId=${orgId}`)).map(({ title }) => title);
@@ -74,7 +74,7 @@ test('a forced sign-out erases the cache, and keeps unsent edits for that user a
 test('a call that was waiting is never repeated as the next user', async () => {
   phone.closeHub();
   faults.expireTokens();
-  const call = phone.api.call({ method: 'PATCH', path: '/account', body: { name: 'Wrong' } });
+  const call = phone.api.call('PATCH /account', { name: 'Wrong' });
   phone.api.actAs(owner.user.id, await owner.getToken());
   await expect(call).rejects.toMatchObject({ problem: { status: 401 } });
   expect((await owner.get('/account')).name).toBe('Test owner');
@@ -83,7 +83,7 @@ test('a call that was waiting is never repeated as the next user', async () => {
 test("the stand-in's fixed user holds the chosen role, and is refused beyond it", async () => {
   const employee = await standIn.userWith('employee');
   phone = await openPhone(standIn, employee, employee.orgId);
-  const directory = phone.api.call({ path: '/employees', params: { orgId: employee.orgId } });
+  const directory = phone.api.call('GET /employees', { orgId: employee.orgId });
   await expect(directory).rejects.toMatchObject({ problem: { status: 403 } });
   expect(signedIn()).toBe((await standIn.userWith('employee')).user.id);
 });
@@ -100,6 +100,6 @@ test.each([200, 401])(
       onSignedOut: () => expect.unreachable(),
     });
     api.actAs(manager.user.id);
-    await expect(api.call({ path: '/account' })).rejects.toMatchObject({ problem: { status: 0 } });
+    await expect(api.call('GET /account')).rejects.toMatchObject({ problem: { status: 0 } });
   },
 );

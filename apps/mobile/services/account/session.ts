@@ -12,6 +12,7 @@ import { closeQueue, flushQueue, openQueue } from '@/services/queue/queue';
 import { eraseReminders } from '@/services/reminders/scheduler';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
+import { tellOfRestore } from './restores';
 
 export const sessionKey = 'session';
 const signOutOwedKey = 'signOutOwed';
@@ -21,7 +22,7 @@ let closing: Promise<unknown> = Promise.resolve();
 
 async function open(user: User, accessToken?: string) {
   api.actAs(user.id, accessToken);
-  await Promise.all([openCache(user.id), openQueue(user.id)]);
+  await Promise.all([openCache(user.id), openQueue(user.id, accessToken !== undefined)]);
   useSession.setState({ user });
   openHub(user.id);
   void flushQueue();
@@ -76,6 +77,7 @@ export const beginSession = ({ user, accessToken, refreshToken }: Tokens) =>
     await AsyncStorage.removeItem(signOutOwedKey);
     await AsyncStorage.setItem(sessionKey, JSON.stringify(user));
     await open(user, accessToken);
+    tellOfRestore().catch(() => undefined);
   });
 
 /** Resolves with whether the server has heard. */

@@ -8,15 +8,21 @@ const isOpen = ({ status }) => status !== 'done';
 const list = (parts) =>
   assembleList({
     recent: [],
-    edits: [],
+    withUnsent: (records) => records,
     matches: () => true,
-    compare: (a, b) => a.id.localeCompare(b.id),
+    order: (a, b) => a.id.localeCompare(b.id),
     ...parts,
   });
 
 test('a late event never shows an older version', () => {
   const pages = page(10, [task('a', 'done', 3)]);
   expect(list({ pages, recent: [arrived(11, task('a', 'todo', 2))] })).toEqual(pages[0].items);
+});
+
+test('a fetch wins over a higher version that came before it, as after a restore', () => {
+  const pages = page(10, [task('a', 'todo', 1), task('b')]);
+  const recent = [arrived(8, task('a', 'done', 4)), { id: 'b', version: 99, at: 9 }];
+  expect(list({ pages, recent })).toEqual(pages[0].items);
 });
 
 test('a record that arrived before a fetch which lacks it is gone, and one since is not', () => {
@@ -27,8 +33,8 @@ test('a record that arrived before a fetch which lacks it is gone, and one since
 test('a new record waits for its own page, but an unsent one shows at once', () => {
   const pages = page(10, [task('b')], 'more');
   const recent = [arrived(11, task('a')), arrived(12, task('y'))];
-  const edits = [{ method: 'POST', recordId: 'z', seen: task('z') }];
-  expect(list({ pages, recent, edits })).toEqual([task('a'), task('b'), task('z')]);
+  const withUnsent = (records) => records.set('z', task('z'));
+  expect(list({ pages, recent, withUnsent })).toEqual([task('a'), task('b'), task('z')]);
 });
 
 test('a filter that was never fetched is worked out from the wider list', () => {

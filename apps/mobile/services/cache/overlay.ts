@@ -1,4 +1,5 @@
 import type { Page } from '@ttpm/domain/fields';
+import type { Problem } from '../api/ApiError';
 
 export interface Stored {
   id: string;
@@ -17,8 +18,8 @@ export interface Recent<Item = Stored> {
   id: string;
   version: number;
   record?: Item;
-  /** It may still exist, but this user may no longer read it. */
-  isForbidden?: true;
+  /** What the server answered when asked for it, if that is how it is known to be gone. */
+  problem?: Problem;
   /** When it arrived, as a `nextMoment`. */
   at: number;
 }

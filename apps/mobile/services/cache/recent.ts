@@ -29,7 +29,7 @@ export function remember(workspaceId: string, records: ReadRoute, news: Omit<Rec
   const { queryKey } = recentQuery(workspaceId, records);
   const kept = queryClient.getQueryData(queryKey) ?? [];
   const known = kept.find(({ id }) => id === news.id);
-  if (known && !known.isForbidden && known.version > news.version && known.at > connectedAt) return;
+  if (known && !known.problem && known.version > news.version && known.at > connectedAt) return;
   const entries = [...kept.filter((other) => other !== known), { ...news, at: nextMoment() }];
   if (entries.length > maxKept) {
     // The lists take over what is about to be forgotten.

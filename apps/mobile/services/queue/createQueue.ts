@@ -157,6 +157,7 @@ export function createQueue(parts: QueueParts) {
       }
       await endBatch();
     });
+    if (holdUp) stopwatch.doubt();
     return holdUp ?? store.all().find(isSetAside)?.problem;
   }
 
@@ -214,6 +215,15 @@ export function createQueue(parts: QueueParts) {
     /** Settles a conflict as it was shown. If the server has moved on again, it will say so. */
     choose: (id: string, choice: Choice, conflict: Conflict) =>
       revise(id, (_stale, onRecord) => afterChoice(choice, conflict, onRecord, newId)).then(report),
+
+    /** Has each edit compared with the server's copy by its fields, since a restore reuses version numbers. */
+    distrustVersions: () =>
+      inTurn(async () => {
+        for (const { base, ...command } of unconfirmed()) {
+          if (base)
+            await store.save({ ...command, base: { ...base, version: unreachableVersion } });
+        }
+      }),
 
     discard: (id: string) => revise(id, afterDiscarding).then(report),
 

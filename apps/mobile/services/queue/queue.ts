@@ -89,7 +89,8 @@ function onChange(commands: Command[]) {
   );
 }
 
-export async function openQueue(userId: string): Promise<void> {
+/** A restore signs everybody out, so it can only have happened before a new sign-in. */
+export async function openQueue(userId: string, isNewSignIn: boolean): Promise<void> {
   queue = createQueue({
     userId,
     storage,
@@ -101,6 +102,7 @@ export async function openQueue(userId: string): Promise<void> {
     onConfirmed,
   });
   await queue.load();
+  if (isNewSignIn) await queue?.distrustVersions();
 }
 
 export function closeQueue(): void {

@@ -26,6 +26,12 @@ export function createStopwatch({ now, steady, askLead }: Clocks) {
   return {
     start: (id: string) => settingAtTap.set(id, setting()),
 
+    /** Once sending has been held up, the device may have slept for as long as its clock went back. */
+    doubt() {
+      settingAtTap.clear();
+      asked = undefined;
+    },
+
     async waitedMs({ id, createdAt, aheadMs }: Command): Promise<number> {
       const elapsed = () => now() - createdAt;
       // With no earlier word from the server, only a wait below zero shows that the clock was set.

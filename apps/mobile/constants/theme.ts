@@ -11,6 +11,7 @@ const dark = {
   warning: '#FBBF24',
   danger: '#F87171',
   leave: '#C4B5FD',
+  lunch: '#FDBA74',
 };
 
 export type Colors = typeof dark;
@@ -28,6 +29,7 @@ const light: Colors = {
   warning: '#92400E',
   danger: '#B91C1C',
   leave: '#6D28D9',
+  lunch: '#9A3412',
 };
 
 export const palettes = { dark, light };

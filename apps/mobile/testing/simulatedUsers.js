@@ -74,7 +74,9 @@ export function createUsers(dice, world, ledger) {
   const onRecord = (kinds, toEdit) => (client) => {
     const kind = dice.pick(kinds);
     // Keeping to the oldest records makes the users collide.
-    const oldest = ledger.inOrderMade(client.shows(kind)).slice(0, 2);
+    const oldest = ledger
+      .inOrderMade(client.shows(kind).filter(({ isPayment }) => !isPayment))
+      .slice(0, 2);
     return oldest.length > 0 ? add(client, toEdit(dice.pick(oldest), kind)) : create(client, kind);
   };
   const anyKind = Object.keys(fresh);

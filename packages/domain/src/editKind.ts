@@ -17,6 +17,8 @@ export type FieldType =
   | 'money'
   | 'rate'
   | 'lines'
+  | 'steps'
+  | 'breaks'
   | 'person'
   | 'people'
   | 'project'

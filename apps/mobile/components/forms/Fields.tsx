@@ -9,8 +9,8 @@ import { Input, useWell, type InputProps } from '@/components/ui/Input';
 import { Column, Row } from '@/components/ui/Layout';
 import { DatePicker, PickerSheet, TimePicker } from '@/components/ui/Pickers';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { shareOfRow } from '@/components/ui/textScale';
+import { Touchable } from '@/components/ui/Touchable';
 import type { IconName } from '@/constants/destinations';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { describeFault } from '@/services/language/i18n';
@@ -193,9 +193,9 @@ export function DateField<Values extends FieldValues, Output>(
   );
 }
 
-/** Holds `HH:MM`. */
+/** Holds `HH:MM`. While it is empty, its picker starts from `opensAt`. */
 export function TimeField<Values extends FieldValues, Output>(
-  props: PickedFieldProps<Values, Output>,
+  props: PickedFieldProps<Values, Output> & { opensAt?: string },
 ) {
   const { picked, sheet } = usePickedField(props);
   return (
@@ -203,7 +203,9 @@ export function TimeField<Values extends FieldValues, Output>(
       {...picked}
       icon="clock"
       shown={sheet.value || undefined}
-      renderSheet={(close) => <TimePicker {...sheet} onClose={close} />}
+      renderSheet={(close) => (
+        <TimePicker {...sheet} value={sheet.value || props.opensAt} onClose={close} />
+      )}
     />
   );
 }

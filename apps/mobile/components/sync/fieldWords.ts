@@ -57,6 +57,11 @@ export function useFieldWords(command: Command) {
   const line = ({ description, qty, unitPrice }: LineInput, currency: string) =>
     t('line', { description, qty, price: money.show(unitPrice, currency) });
 
+  function breakTaken({ kind, start, end }: { kind: string; start: string; end: string | null }) {
+    const times = leftToRight(`${format.time(start)}–${end ? format.time(end) : ''}`);
+    return `${lookUp(`values.breakKind.${kind}`, kind)} ${times}`;
+  }
+
   return (name: string, values: Fields): string => {
     const [type = 'text', value] = [typesOf(command)[name], values[name]];
     if (type === 'reminder') return reminder(typeof value === 'number' ? value : null);
@@ -78,6 +83,8 @@ export function useFieldWords(command: Command) {
       money: () => money.show(text, currency),
       rate: () => rate(text, currency),
       lines: () => list.map((each) => line(each, currency)).join('\n'),
+      steps: () => list.map((step) => step.text).join('\n') || '—',
+      breaks: () => list.map(breakTaken).join('\n') || '—',
       people: () => list.map((id) => recordName(name, id)).join(t('separator')),
       person: named,
       project: named,

@@ -58,6 +58,25 @@ export async function admit(
   };
 }
 
+const findSettings = compiled((db, { workspaceId }: Slots<{ workspaceId: string }>) =>
+  db
+    .selectFrom('workspaces')
+    .select(['timeZone', 'localCurrency', 'weekend'])
+    .where('id', '=', workspaceId),
+);
+
+/** Has the owner's rights, but no session, name or Employee record. Nothing, if the workspace is gone. */
+export async function actorWithoutAccount(
+  db: Sql,
+  workspaceId: string,
+): Promise<Actor | undefined> {
+  const [settings] = await findSettings(db, { workspaceId });
+  if (!settings) return undefined;
+  const nobody = { userId: '', sessionId: '', expiresAt: 0, employeeId: null, name: '' };
+  const weekend = JSON.parse(settings.weekend) as number[];
+  return { ...nobody, ...settings, weekend, workspaceId, role: 'owner' };
+}
+
 /** The caller's own Employee id, on routes that exist only in organizations. */
 export function ownEmployeeId({ employeeId }: Actor): string {
   if (!employeeId) throw forbidden();

@@ -6,7 +6,7 @@ import { compiled, type Slots } from '../database/compiled';
 import type { Sql } from '../database/database';
 import type { Tables } from '../database/tables';
 import type { Services } from '../services';
-import { admit } from './actor';
+import { actorWithoutAccount, admit } from './actor';
 import type { ReadContext, WriteContext } from './context';
 import { notFound } from './errors';
 
@@ -51,12 +51,42 @@ async function findStoredReply(db: Sql, { caller, repeatable }: WriteRequest) {
   return repeatable && (await findReplies(db, { userId: caller.userId, ...repeatable }))[0];
 }
 
-/** The one way in which a signed-in caller changes anything. Returns the answer as JSON. */
-export async function runWrite(services: Services, request: WriteRequest): Promise<string> {
-  const { caller, capability, repeatable } = request;
-  const afterCommit: WriteContext['afterCommit'] = [];
+type Transaction = Pick<WriteContext, 'db' | 'signals' | 'afterCommit'>;
 
-  const answer = await services.database.write(async (db, signals) => {
+async function commit<Result>(services: Services, work: (open: Transaction) => Promise<Result>) {
+  const afterCommit: WriteContext['afterCommit'] = [];
+  const result = await services.database.write((db, signals) => work({ db, signals, afterCommit }));
+  for (const task of afterCommit) await task(services);
+  return result;
+}
+
+/** What a job or a kiosk reads with. Nothing, if the workspace is gone. */
+export async function contextWithoutAccount(
+  { clock }: Services,
+  db: Sql,
+  workspaceId: string,
+): Promise<ReadContext | undefined> {
+  const actor = await actorWithoutAccount(db, workspaceId);
+  return actor && { db, actor, now: new Date(clock()).toISOString() };
+}
+
+/** The write path for a job or a kiosk, which has no account. Does nothing if the workspace is gone. */
+export function writeInWorkspace<Result>(
+  services: Services,
+  workspaceId: string,
+  work: (context: WriteContext) => Promise<Result>,
+): Promise<Result | undefined> {
+  return commit(services, async (open) => {
+    await lockWorkspace(open.db, workspaceId);
+    const context = await contextWithoutAccount(services, open.db, workspaceId);
+    return context && work({ ...open, ...context });
+  });
+}
+
+/** The one way in which a signed-in caller changes anything. Returns the answer as JSON. */
+export function runWrite(services: Services, request: WriteRequest): Promise<string> {
+  const { caller, capability, repeatable } = request;
+  return commit(services, async ({ db, signals, afterCommit }) => {
     // A repeated deletion has no record left to find its workspace by.
     const workspaceId =
       (await request.locate(db)) ?? (await findStoredReply(db, request))?.workspaceId;
@@ -87,7 +117,4 @@ export async function runWrite(services: Services, request: WriteRequest): Promi
     }
     return body;
   });
-
-  for (const task of afterCommit) await task(services);
-  return answer;
 }

@@ -3,6 +3,7 @@ import type { AttendanceTables } from '../attendance/tables';
 import type { BellTables } from '../bell/tables';
 import type { BooksTables } from '../books/tables';
 import type { JobTables } from '../jobs/tables';
+import type { KioskTables } from '../kiosks/tables';
 import type { LeaveTables } from '../leave/tables';
 import type { OrganizationTables } from '../organizations/tables';
 import type { PayrollTables } from '../payroll/tables';
@@ -19,6 +20,7 @@ export type Tables = AccountTables &
   ProjectTables &
   ScheduleTables &
   AttendanceTables &
+  KioskTables &
   LeaveTables &
   PayrollTables &
   BooksTables &

@@ -3,6 +3,7 @@ import { account } from './account';
 import { attendance } from './attendance';
 import { books } from './books';
 import { common } from './common';
+import { kiosks } from './kiosks';
 import { leave } from './leave';
 import { money } from './money';
 import { payroll } from './payroll';
@@ -24,6 +25,7 @@ export const ar = {
   routines,
   attendance,
   schedule,
+  kiosks,
   leave,
   payroll,
   people,

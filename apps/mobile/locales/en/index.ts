@@ -2,6 +2,7 @@ import { account } from './account';
 import { attendance } from './attendance';
 import { books } from './books';
 import { common } from './common';
+import { kiosks } from './kiosks';
 import { leave } from './leave';
 import { money } from './money';
 import { payroll } from './payroll';
@@ -23,6 +24,7 @@ export const en = {
   routines,
   attendance,
   schedule,
+  kiosks,
   leave,
   payroll,
   people,

@@ -1,0 +1,3 @@
+export interface KioskTables {
+  kioskOnlyPeople: { employeeId: string; since: string };
+}

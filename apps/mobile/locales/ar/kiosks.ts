@@ -1,0 +1,3 @@
+export const kiosks = {
+  errors: { kiosk_only: 'تسجيل حضورك وانصرافك يكون من جهاز الحضور.' },
+} as const;

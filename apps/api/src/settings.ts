@@ -43,6 +43,7 @@ const environment = z.object({
   TRUST_PROXY: listOf({ test: isProxy }, 'must list addresses or ranges, as 127.0.0.1,10.0.0.0/8'),
   RATE_LIMIT: wholeNumber(1, 1_000_000_000).default(3000),
   DAILY_WRITE_MB: wholeNumber(1, 1_000_000_000).default(50),
+  PHOTO_STORAGE_MB: wholeNumber(1, 1_000_000_000).default(5000),
   SOCKETS_PER_ACCOUNT: wholeNumber(1, 1_000_000_000).default(50),
   CORS_ORIGINS: listOf(/^https?:\/\/[^/\s]+$/, 'must list origins, as https://example.com'),
   APPLE_APP_IDS: listOf(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must list <team id>.<bundle id>'),
@@ -86,6 +87,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     trustedProxies: env.TRUST_PROXY,
     callsPerMinute: env.RATE_LIMIT,
     dailyWriteMb: env.DAILY_WRITE_MB,
+    photoStorageMb: env.PHOTO_STORAGE_MB,
     socketsPerAccount: env.SOCKETS_PER_ACCOUNT,
     corsOrigins: env.CORS_ORIGINS,
     // The phone apps that may use this server's passkeys and open its invite links.

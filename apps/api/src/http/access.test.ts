@@ -90,7 +90,10 @@ const idFields = [...inputs].flatMap(([route, leaves]) =>
 );
 const isNewId = ({ route, field }) => field === 'id' && !route.includes('{id}');
 
-test.each(idFields.filter((input) => !isNewId(input)))(
+/** A step's id means something only within its task, and a taken `successorId` is replaced. */
+const namesNoRecord = ({ field }) => field === 'steps.0.id' || field === 'successorId';
+
+test.each(idFields.filter((input) => !isNewId(input) && !namesNoRecord(input)))(
   "$route refuses another organization's $field",
   async ({ route, path }) => {
     const using = lines.filter((line) => line.route === route && valueAt(line.fields, path));
@@ -101,6 +104,7 @@ test.each(idFields.filter((input) => !isNewId(input)))(
       expect(marksIn(text, other.marks)).toEqual([]);
       if (status !== 200) expect([403, 404, 422]).toContain(status);
       // Ids that only narrow down the caller's own records may instead match none of them.
+      else if (route === 'GET /task-count') expect(JSON.parse(text).count).toBe(0);
       else if (route !== 'POST /notices/read') expect(JSON.parse(text).items).toEqual([]);
     }
   },

@@ -1,38 +1,46 @@
 import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@ttpm/domain/fields';
 import type { Activity, Task } from '@ttpm/domain/tasks/schemas';
+import type { Tap } from '@ttpm/domain/tasks/taps';
+import type { Selectable } from 'kysely';
 import { compiled, type Slots } from '../database/compiled';
 import { insertAll } from '../database/insertAll';
 import { mapPage, readPage } from '../database/paging';
 import type { ReadContext, WriteContext } from '../http/context';
 import type { TaskTables } from './tables';
 
-type Entry = { task: Task } & Pick<Activity, 'kind'> &
-  Partial<Pick<Activity, 'id' | 'text' | 'changes'>>;
+type Entry = Pick<Activity, 'kind'> &
+  Partial<Pick<Activity, 'id' | 'text' | 'changes'>> & { task: Task; authorId?: string | null };
 
-const insertOne = compiled((db, row: Slots<TaskTables['taskActivity']>) =>
+const insertOne = compiled((db, row: Slots<Selectable<TaskTables['taskActivity']>>) =>
   db.insertInto('taskActivity').values(row),
 );
 
-/** Adds to the feeds of team tasks. Personal tasks have none. */
+/** Adds to the feeds of team tasks, by default as the caller and now. Personal tasks have none. */
 export async function recordActivity(
   { db, actor, now }: WriteContext,
   entries: Entry[],
+  { at, waited }: Tap = { at: now, waited: false },
 ): Promise<void> {
-  const authorId = actor.employeeId;
-  if (!authorId) return;
-  const rows = entries.map(({ id = randomUUID(), task, kind, text = '', changes = {} }) => ({
-    id,
-    taskId: task.id,
-    projectId: task.projectId,
-    authorId,
-    kind,
-    text,
-    changes: JSON.stringify(changes),
-    // A comment follows the version that it was made on.
-    position: `${now}${String(task.version).padStart(10, '0')}${Number(kind === 'comment')}`,
-    createdAt: now,
-  }));
+  const rows = entries.flatMap((entry) => {
+    const { id = randomUUID(), task, kind, text = '', changes = {} } = entry;
+    const authorId = entry.authorId ?? actor.employeeId;
+    if (!authorId) return [];
+    // Within one millisecond, a report follows the version that it was made on.
+    const isReport = !['created', 'repeated', 'scheduled', 'changed'].includes(kind);
+    return {
+      id,
+      taskId: task.id,
+      projectId: task.projectId,
+      authorId,
+      kind,
+      text,
+      changes: JSON.stringify(changes),
+      position: `${at}${String(task.version).padStart(10, '0')}${Number(isReport)}`,
+      createdAt: at,
+      waited: Number(waited),
+    };
+  });
   if (rows.length === 1 && rows[0]) return void (await insertOne(db, rows[0]));
   await insertAll(db, 'taskActivity', rows);
 }
@@ -49,9 +57,12 @@ export async function listActivity(
     .innerJoin('employees', 'employees.id', 'taskActivity.authorId')
     .selectAll('taskActivity')
     .select(['tasks.title as taskTitle', 'employees.name as authorName'])
-    .where(`taskActivity.${of}`, '=', id);
+    .where(`taskActivity.${of}`, '=', id)
+    // Only the project that a task left needs this entry. The task's own feed has the move.
+    .$if(of === 'taskId', (feed) => feed.where('taskActivity.kind', '!=', 'movedOut'));
   return mapPage(await readPage(rows, paging, ['position', 'taskActivity.id'], 'desc'), (row) => ({
     ...row,
+    waited: row.waited === 1,
     changes: JSON.parse(row.changes) as Activity['changes'],
   }));
 }

@@ -1,49 +1,28 @@
-import { randomUUID } from 'node:crypto';
 import type { Deleted } from '@ttpm/domain/fields';
 import { can } from '@ttpm/domain/permissions';
-import { nextOccurrence } from '@ttpm/domain/tasks/repeats';
-import { taskSchema, type NewTask, type Task, type TaskChanges } from '@ttpm/domain/tasks/schemas';
-import { applyTaskChanges, checkStatusMove, draftTask } from '@ttpm/domain/tasks/task';
+import { Refusal } from '@ttpm/domain/refusal';
+import { taskSchema, type Task, type TaskUpdate } from '@ttpm/domain/tasks/schemas';
+import { tapOf } from '@ttpm/domain/tasks/taps';
+import {
+  applyTaskChanges,
+  checkReminder,
+  checkStatusMove,
+  lacksPhoto,
+  notStuck,
+} from '@ttpm/domain/tasks/task';
 import { dateIn } from '@ttpm/domain/zones';
-import { claimId } from '../database/ids';
 import type { WriteContext } from '../http/context';
 import { checkVersion, forbidden } from '../http/errors';
-import { commentersOn } from './activity';
-import { notifyOfChange } from './events';
+import { withIds } from './create';
 import { checkLinks, findAssignable } from './links';
-import { findTask, readTask, type StoredTask } from './queries';
-import { insertTask, removeTask, replaceTask } from './store';
-
-export async function createTask(context: WriteContext, input: NewTask): Promise<Task> {
-  const { db, actor, now } = context;
-  const id = await claimId(db, 'tasks', input.id);
-  const task = {
-    ...draftTask({ ...input, ...(await checkLinks(context, input)), id }, now),
-    creatorId: actor.employeeId,
-    repeatDay: null,
-    successorId: null,
-  };
-  await insertTask(context, task, 'created');
-  await notifyOfChange(context, undefined, task);
-  return task;
-}
-
-/** The next occurrence of a task that has just been finished, unless it has had one. */
-function successorOf({ actor, now }: WriteContext, task: StoredTask): StoredTask | undefined {
-  const next = task.successorId ? undefined : nextOccurrence(task, now, actor.timeZone);
-  if (!next) return undefined;
-  const fresh = { id: randomUUID(), createdAt: now, version: 1, successorId: null };
-  return { ...task, ...next, ...fresh, status: 'todo', completedAt: null };
-}
+import { notifyOfChange, notifyOfDeletion, withdraw } from './notices';
+import { readTask, selectTasks, toTask, type StoredTask } from './queries';
+import { draftSuccessor, takeBackSuccessor } from './repeats';
+import { insertTasks, removeTask, replaceTask, reviseTask } from './store';
 
 /** Reopening takes back a successor that nobody has touched, and never gives work to a leaver. */
 async function reopen(context: WriteContext, task: StoredTask): Promise<StoredTask> {
-  const reopened = { ...task };
-  const successor = task.successorId ? await findTask(context, task.successorId) : undefined;
-  if (successor?.version === 1 && (await commentersOn(context, successor)).length === 0) {
-    await removeTask(context, successor);
-    reopened.successorId = null;
-  }
+  const reopened = (await takeBackSuccessor(context, task)) ? { ...task, successorId: null } : task;
   const { assigneeId } = task;
   const heldByAnother = assigneeId && assigneeId !== context.actor.employeeId;
   if (heldByAnother && !(await findAssignable(context, assigneeId))) {
@@ -52,34 +31,56 @@ async function reopen(context: WriteContext, task: StoredTask): Promise<StoredTa
   return reopened;
 }
 
+function checkProof({ actor }: WriteContext, before: Task, task: Task, photoId?: string) {
+  const isFinishedWithout =
+    !before.completedAt && task.completedAt && lacksPhoto(task, actor.employeeId);
+  if (isFinishedWithout || (photoId && !task.photos.some(({ id }) => id === photoId))) {
+    throw new Refusal('photo_needed', 'Add a photo before finishing this task.');
+  }
+}
+
 export async function updateTask(
   context: WriteContext,
-  { id, version, ...changes }: TaskChanges & { id: string; version: number },
+  { id, version, waitedMs, successorId, photoId, ...changes }: TaskUpdate & { id: string },
 ): Promise<Task> {
   const { actor, now } = context;
   const before = await readTask(context, { id });
   const onlyStatus = Object.keys(changes).every((field) => field === 'status');
   if (!onlyStatus && !can(actor.role, 'manageTasks')) throw forbidden();
   checkVersion(taskSchema.parse(before), version);
-  checkStatusMove(before, changes);
+
+  const movesStatus = (changes.status ?? before.status) !== before.status;
+  const previous = movesStatus ? (before.statusAt ?? before.createdAt) : before.updatedAt;
+  const tap = tapOf(now, waitedMs, previous);
+  checkStatusMove(before, changes, tap.at);
+  checkReminder(changes, before);
 
   const names = await checkLinks(context, changes, before);
+  const steps = changes.steps && withIds(changes.steps);
   let task: StoredTask = {
     ...before,
-    ...applyTaskChanges(before, { ...changes, ...names }, now),
+    ...applyTaskChanges(before, { ...changes, ...names, steps }, tap.at),
     version: version + 1,
   };
+  checkProof(context, before, task, photoId);
+  if (movesStatus) task.statusAt = tap.at;
+  if (task.dueAt !== before.dueAt) task.overdueTold = false;
   const dueDate = ({ dueAt }: Task) => dueAt && dateIn(dueAt, actor.timeZone);
   if (task.repeatDay && dueDate(task) !== dueDate(before)) task.repeatDay = null;
-  if (before.status === 'done' && task.status !== 'done') task = await reopen(context, task);
+  if (before.completedAt && !task.completedAt) task = await reopen(context, task);
 
-  const finished = before.status !== 'done' && task.status === 'done';
-  const successor = finished && !task.archived ? successorOf(context, task) : undefined;
+  const successor = await draftSuccessor(context, before, task, successorId);
   if (successor) task.successorId = successor.id;
-  await replaceTask(context, before, task);
-  if (successor) await insertTask(context, successor, 'repeated');
-  await notifyOfChange(context, before, task);
+  task = await replaceTask(context, before, task, tap);
+  if (successor) await insertTasks(context, [successor], 'repeated', tap);
+  await notifyOfChange(context, before, task, tap);
   return task;
+}
+
+/** Archives a routine's task as missed. The version stays, so that a Done on its way still counts. */
+export async function markMissed(context: WriteContext, task: StoredTask, missedAt: string) {
+  if (task.stuckAt) await withdraw(context, task, ['task_stuck']);
+  return reviseTask(context, task, { ...notStuck, archived: true, missedAt });
 }
 
 export async function deleteTask(
@@ -89,5 +90,12 @@ export async function deleteTask(
   const task = await readTask(context, { id });
   checkVersion(taskSchema.parse(task), version);
   await removeTask(context, task);
+  await notifyOfDeletion(context, task);
+
+  // The task before it in a repeat now leads to the one after it, or is free to make another.
+  const earlier = await selectTasks(context.db, task.workspaceId)
+    .where('successorId', '=', id)
+    .executeTakeFirst();
+  if (earlier) await reviseTask(context, toTask(earlier), { successorId: task.successorId });
   return { id, deleted: true };
 }

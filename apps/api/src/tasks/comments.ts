@@ -1,25 +1,40 @@
 import type { Deleted } from '@ttpm/domain/fields';
-import type { Activity, NewComment } from '@ttpm/domain/tasks/schemas';
+import type { Activity, NewComment, Task } from '@ttpm/domain/tasks/schemas';
+import { tapOf } from '@ttpm/domain/tasks/taps';
 import { claimId } from '../database/ids';
 import { ownEmployeeId } from '../http/actor';
 import { announce, type WriteContext } from '../http/context';
 import { forbidden, notFound } from '../http/errors';
 import { commentersOn, recordActivity } from './activity';
-import { notifyReaders, readersOf } from './events';
+import { readersOf } from './events';
+import { notifyReaders } from './notices';
 import { readTask } from './queries';
+
+/** One person's comments keep their order, however long each of them waited. */
+async function lastCommentAt({ db, actor }: WriteContext, task: Task) {
+  const { at } = await db
+    .selectFrom('taskActivity')
+    .select(({ fn }) => fn.max<string | null>('createdAt').as('at'))
+    .where('taskId', '=', task.id)
+    .where('kind', '=', 'comment')
+    .where('authorId', '=', actor.employeeId)
+    .executeTakeFirstOrThrow();
+  return at;
+}
 
 /** A comment is no change to the task, so the version stays and nobody's edit goes stale. */
 export async function addComment(
   context: WriteContext,
-  { taskId, text, ...input }: NewComment & { taskId: string },
+  { taskId, text, waitedMs, ...input }: NewComment & { taskId: string },
 ): Promise<Activity> {
   const { db, actor, now } = context;
   const task = await readTask(context, { id: taskId });
   const id = await claimId(db, 'taskActivity', input.id);
   const comment = { id, kind: 'comment', text, changes: {} } as const;
   const involved = [task.assigneeId, task.creatorId, ...(await commentersOn(context, task))];
-  await recordActivity(context, [{ ...comment, task }]);
-  await notifyReaders(context, task, 'task_commented', involved);
+  const tap = tapOf(now, waitedMs, (await lastCommentAt(context, task)) ?? task.createdAt);
+  await recordActivity(context, [{ ...comment, task }], tap);
+  await notifyReaders(context, task, 'task_commented', involved, tap);
   announce(context, 'comments', readersOf(task));
   return {
     ...comment,
@@ -27,7 +42,8 @@ export async function addComment(
     taskTitle: task.title,
     authorId: ownEmployeeId(actor),
     authorName: actor.name,
-    createdAt: now,
+    createdAt: tap.at,
+    waited: tap.waited,
   };
 }
 

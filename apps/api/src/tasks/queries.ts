@@ -1,16 +1,11 @@
-import type { Page, PageQuery } from '@ttpm/domain/fields';
 import { can } from '@ttpm/domain/permissions';
-import { firstDoneUrgency, urgencyDueAt } from '@ttpm/domain/tasks/listing';
-import type { Task, TaskFilter } from '@ttpm/domain/tasks/schemas';
-import { foldForSearch } from '@ttpm/domain/text';
-import { sql } from 'kysely';
+import type { Task } from '@ttpm/domain/tasks/schemas';
 import { compiled, type Operand, type Slots } from '../database/compiled';
 import type { Sql } from '../database/database';
-import { compiledPage, mapPage } from '../database/paging';
 import { ownEmployeeId } from '../http/actor';
 import type { ReadContext } from '../http/context';
 import { forbidden, notFound } from '../http/errors';
-import type { TaskLineage } from './tables';
+import type { TaskLineage, TaskRow } from './tables';
 
 export type StoredTask = Task & TaskLineage;
 
@@ -22,8 +17,8 @@ const storedColumns = [
   'assigneeId',
   'employees.name as assigneeName',
   'title',
-  'notes',
-  'dueAt',
+  'tasks.notes',
+  'tasks.dueAt',
   'reminderMinutes',
   'repeat',
   'priority',
@@ -34,9 +29,21 @@ const storedColumns = [
   'updatedAt',
   'tasks.version',
   'urgency',
-  'creatorId',
+  'tasks.creatorId',
   'repeatDay',
   'successorId',
+  'tasks.revision',
+  'tasks.steps',
+  'tasks.needsPhoto',
+  'tasks.photos',
+  'stuckReason',
+  'stuckAt',
+  'routineId',
+  'routineDate',
+  'missedAt',
+  'statusAt',
+  'countedAt',
+  'overdueTold',
 ] as const;
 
 export function selectTasks(db: Sql, workspaceId: Operand<string>) {
@@ -48,8 +55,15 @@ export function selectTasks(db: Sql, workspaceId: Operand<string>) {
     .where('workspaceId', '=', workspaceId);
 }
 
-export function toTask(row: Omit<StoredTask, 'archived'> & { archived: number }): StoredTask {
-  return { ...row, archived: row.archived === 1 };
+export function toTask(row: TaskRow): StoredTask {
+  return {
+    ...row,
+    archived: row.archived === 1,
+    needsPhoto: row.needsPhoto === 1,
+    overdueTold: row.overdueTold === 1,
+    steps: JSON.parse(row.steps) as Task['steps'],
+    photos: JSON.parse(row.photos) as Task['photos'],
+  };
 }
 
 const findRows = compiled((db, { workspaceId, id }: Slots<Pick<Task, 'workspaceId' | 'id'>>) =>
@@ -76,53 +90,4 @@ export async function readTask(context: ReadContext, { id }: { id: string }): Pr
 /** For a repeated write: the task may have been handed to someone else since. */
 export async function recheckTask(context: ReadContext, input: { id: string }): Promise<void> {
   if (!can(context.actor.role, 'manageTasks')) await readTask(context, input);
-}
-
-interface Listing extends Omit<TaskFilter, 'search'> {
-  workspaceId: string;
-  /** Set for a caller who sees only their own tasks. */
-  holderId?: string;
-  urgencyNow: string;
-  patterns: string[];
-}
-
-function selectListed(db: Sql, listing: Slots<Listing>) {
-  const { holderId, projectId, assigneeId, status, priority, open, overdue, unassigned } = listing;
-  let rows = selectTasks(db, listing.workspaceId).where(
-    'tasks.archived',
-    '=',
-    Number(listing.archived ?? false),
-  );
-
-  if (holderId) rows = rows.where('assigneeId', '=', holderId);
-  if (projectId) rows = rows.where('projectId', '=', projectId);
-  if (assigneeId) rows = rows.where('assigneeId', '=', assigneeId);
-  if (status) rows = rows.where('status', '=', status);
-  if (priority) rows = rows.where('priority', '=', priority);
-  if (unassigned !== undefined) rows = rows.where('assigneeId', unassigned ? 'is' : 'is not', null);
-  if (overdue !== undefined) rows = rows.where('urgency', overdue ? '<' : '>=', listing.urgencyNow);
-  if (open !== undefined) rows = rows.where('urgency', open ? '<' : '>=', firstDoneUrgency);
-  for (const pattern of listing.patterns) {
-    rows = rows.where(sql<boolean>`"searchedText" like ${pattern} escape '!'`);
-  }
-  return rows;
-}
-
-const readListed = compiledPage(selectListed, ['urgency', 'tasks.id']);
-
-export async function listTasks(
-  { db, actor, now }: ReadContext,
-  { limit, cursor, search, ...filter }: TaskFilter & PageQuery,
-): Promise<Page<Task>> {
-  const words = search ? foldForSearch(search).split(' ') : [];
-  const listing: Listing = {
-    ...filter,
-    workspaceId: actor.workspaceId,
-    holderId: can(actor.role, 'manageTasks') ? undefined : ownEmployeeId(actor),
-    // A status also names a range of the index, so finished tasks are never read to find open ones.
-    open: filter.open ?? (filter.status && filter.status !== 'done'),
-    urgencyNow: urgencyDueAt(now),
-    patterns: words.map((word) => `%${word.replace(/[%_!]/g, '!$&')}%`),
-  };
-  return mapPage(await readListed(db, listing, { limit, cursor }), toTask);
 }

@@ -1,27 +1,40 @@
-import type { Project, ProjectDay } from '@ttpm/domain/projects/schemas';
 import type { Activity, Task } from '@ttpm/domain/tasks/schemas';
+import type { Generated } from 'kysely';
+import type { ProjectTables } from '../projects/tables';
 
 /** What the server keeps about a task and never sends. */
 export interface TaskLineage {
   creatorId: string | null;
-  /** Set on a monthly task's successors; otherwise the day is that of `dueAt`. */
-  repeatDay: number | null;
-  /** Stays when the successor is deleted, so that a task never has a second one. */
-  successorId: string | null;
+  /** When the status last changed; null if it never has. */
+  statusAt: string | null;
+  /** When it last moved its project's counts; null if only its creation did. */
+  countedAt: string | null;
+  /** The bell has said that its present deadline passed. */
+  overdueTold: boolean;
 }
 
-export interface TaskTables {
-  /** The counts follow every change to a task. `peopleIds` is a JSON array. */
-  projects: Omit<Project, 'archived' | 'peopleIds' | 'overdue' | 'progress' | 'nextDueAt'> & {
-    archived: number;
-    peopleIds: string;
+type Flag = 'archived' | 'needsPhoto' | 'overdueTold';
+type JsonList = 'steps' | 'photos';
+
+/** A task with its names, as the database gives it. */
+export type TaskRow = Omit<Task & TaskLineage, Flag | JsonList> &
+  Record<Flag, number> &
+  Record<JsonList, string>;
+
+export interface TaskTables extends ProjectTables {
+  tasks: Omit<TaskRow, 'projectName' | 'assigneeName'> & { urgency: string; searchedText: string };
+  /** `size` is that of both pictures, in bytes. */
+  taskPhotos: {
+    id: string;
+    taskId: string;
+    workspaceId: string;
+    size: number;
+    thumbnail: Buffer | null;
+    bytes: Buffer;
   };
-  /** A row for each day on which the counts moved. */
-  projectDays: ProjectDay & { projectId: string };
-  tasks: Omit<Task, 'archived' | 'projectName' | 'assigneeName'> &
-    TaskLineage & { archived: number; urgency: string; searchedText: string };
   /** `changes` is a JSON object. `position` orders entries, also within one millisecond. */
-  taskActivity: Omit<Activity, 'changes' | 'taskTitle' | 'authorName'> & {
+  taskActivity: Omit<Activity, 'changes' | 'taskTitle' | 'authorName' | 'waited'> & {
+    waited: Generated<number>;
     projectId: string | null;
     changes: string;
     position: string;

@@ -1,17 +1,24 @@
 import { describeChanges } from '@ttpm/domain/tasks/activity';
 import type { Task } from '@ttpm/domain/tasks/schemas';
+import { notStuck } from '@ttpm/domain/tasks/task';
 import type { ExpressionBuilder } from 'kysely';
 import type { Tables } from '../database/tables';
 import type { WriteContext } from '../http/context';
 import { recountPeople } from '../projects/counts';
 import { recordActivity } from './activity';
 import { publishTask } from './events';
+import { withdraw } from './notices';
 import { selectTasks, toTask } from './queries';
 
 const nameOf = { assigneeId: 'assigneeName', projectId: 'projectName' } as const;
 
-/** Clears one link on any number of tasks in a few statements. Returns the tasks as they now are. */
-async function unlink(context: WriteContext, link: keyof typeof nameOf, id: string) {
+/** Clears one link on all its tasks, or on `limit` of them. Returns the tasks as they now are. */
+async function unlink(
+  context: WriteContext,
+  link: keyof typeof nameOf,
+  id: string,
+  limit?: number,
+) {
   const { db, now } = context;
   // Finished work keeps the name of whoever did it.
   const affected = (task: ExpressionBuilder<Tables, 'tasks'>) =>
@@ -20,19 +27,37 @@ async function unlink(context: WriteContext, link: keyof typeof nameOf, id: stri
       ...(link === 'assigneeId' ? [task('status', '!=', 'done')] : []),
     ]);
 
-  const rows = await selectTasks(context.db, context.actor.workspaceId).where(affected).execute();
+  const cleared = { [link]: null, ...(link === 'assigneeId' && notStuck) };
+  const found = selectTasks(db, context.actor.workspaceId).where(affected);
+  const rows = await (limit ? found.limit(limit) : found).execute();
+  if (rows.length === 0) return [];
   await db
     .updateTable('tasks')
-    .set((column) => ({ [link]: null, updatedAt: now, version: column('version', '+', 1) }))
+    .set((column) => ({
+      ...cleared,
+      updatedAt: now,
+      version: column('version', '+', 1),
+      revision: column('revision', '+', 1),
+    }))
     .where(affected)
+    .$if(limit !== undefined, (batch) =>
+      batch.where(
+        'id',
+        'in',
+        rows.map((row) => row.id),
+      ),
+    )
     .execute();
   const entries = rows.map(toTask).map((before) => {
-    const cleared = { [link]: null, [nameOf[link]]: null };
-    const task: Task = { ...before, ...cleared, updatedAt: now, version: before.version + 1 };
+    const raised = { version: before.version + 1, revision: before.revision + 1 };
+    const task: Task = { ...before, ...cleared, ...raised, [nameOf[link]]: null, updatedAt: now };
     publishTask(context, before, task);
     return { task, kind: 'changed', changes: describeChanges(before, task) } as const;
   });
   await recordActivity(context, entries);
+  for (const row of link === 'assigneeId' ? rows : []) {
+    if (row.stuckAt) await withdraw(context, toTask(row), ['task_stuck']);
+  }
   return entries.map(({ task }) => task);
 }
 
@@ -44,7 +69,11 @@ export async function unassignOpenTasks(context: WriteContext, employeeId: strin
   }
 }
 
-/** For a project that is being deleted: its tasks stay, outside any project. */
-export async function releaseProjectTasks(context: WriteContext, projectId: string): Promise<void> {
-  await unlink(context, 'projectId', projectId);
+/** For a project that is being deleted: its tasks stay, outside any project. Returns how many. */
+export async function releaseProjectTasks(
+  context: WriteContext,
+  projectId: string,
+  limit?: number,
+) {
+  return (await unlink(context, 'projectId', projectId, limit)).length;
 }

@@ -31,28 +31,48 @@ function selectLoads({ db, actor, now }: ReadContext) {
     .groupBy('assigneeId');
 }
 
-/** Everyone who can be given a task, then the unassigned; for other roles, their own row alone. */
+async function countStuck({ db, actor }: ReadContext): Promise<Map<string | null, number>> {
+  const counts = await db
+    .selectFrom('tasks')
+    .select(({ fn }) => ['assigneeId', fn.countAll<number>().as('stuck')])
+    .where('workspaceId', '=', actor.workspaceId)
+    .where('stuckAt', 'is not', null)
+    .groupBy('assigneeId')
+    .execute();
+  return new Map(counts.map(({ assigneeId, stuck }) => [assigneeId, stuck]));
+}
+
+/**
+ * Everyone who can be given a task or who finished one this week, then the unassigned. For other
+ * roles, their own row alone.
+ */
 export async function listWorkload(context: ReadContext): Promise<Workload[]> {
   const { db, actor } = context;
+  const stuck = await countStuck(context);
+  const person = (employeeId: string | null, name: string | null, hasLeft = false) => ({
+    employeeId,
+    name,
+    hasLeft,
+    stuck: stuck.get(employeeId) ?? 0,
+  });
   if (!can(actor.role, 'manageTasks')) {
     const employeeId = ownEmployeeId(actor);
     const load = await selectLoads(context).where('assigneeId', '=', employeeId).executeTakeFirst();
-    return [{ ...idle, ...load, employeeId, name: actor.name }];
+    return [{ ...idle, ...load, ...person(employeeId, actor.name) }];
   }
-  const people = await selectPeople(db, actor.workspaceId)
-    .where('status', '!=', 'removed')
-    .orderBy('name')
-    .execute();
+
+  const people = await selectPeople(db, actor.workspaceId).orderBy('name').execute();
   // Naming the people lets the index hand over their tasks already grouped.
   const ids = people.map(({ id }) => id);
   const loads = await selectLoads(context)
     .where('assigneeId', 'in', ids)
     .unionAll(selectLoads(context).where('assigneeId', 'is', null))
     .execute();
-  return [...people, { id: null, name: null }].map(({ id, name }) => ({
-    ...idle,
-    ...loads.find(({ assigneeId }) => assigneeId === id),
-    employeeId: id,
-    name,
-  }));
+  const loadOf = new Map(loads.map((load) => [load.assigneeId, load]));
+  return [
+    ...people.map(({ id, name, status }) => person(id, name, status === 'removed')),
+    person(null, null),
+  ]
+    .filter(({ employeeId, hasLeft }) => !hasLeft || loadOf.has(employeeId))
+    .map((each) => ({ ...idle, ...loadOf.get(each.employeeId), ...each }));
 }

@@ -8,6 +8,7 @@ export interface AnyCall {
   route: RouteName;
   input?: object;
   idempotencyKey?: string;
+  timeoutMs?: number;
 }
 
 /** The one place where a reply takes its type, which the server's filter on replies makes true. */
@@ -44,7 +45,8 @@ export function createClient(parts: ClientParts) {
   }
   let session: Session | undefined;
 
-  async function send({ route, input, idempotencyKey }: AnyCall, token?: string): Promise<unknown> {
+  async function send(call: AnyCall, token?: string): Promise<unknown> {
+    const { route, input, idempotencyKey, timeoutMs = 20_000 } = call;
     const { method, path, query, body } = toRequest(route, input);
     const reply = await axios
       .request<Partial<Problem>>({
@@ -55,7 +57,7 @@ export function createClient(parts: ClientParts) {
         data: body,
         headers: { Authorization: token && `Bearer ${token}`, 'Idempotency-Key': idempotencyKey },
         withCredentials: true,
-        timeout: 20_000,
+        timeout: timeoutMs,
         validateStatus: null,
       })
       .catch(() => undefined);
@@ -117,6 +119,8 @@ export function createClient(parts: ClientParts) {
     call: typed(callAny),
     /** Calls a route that needs no sign-in. */
     callPublic,
+    /** Calls with a credential that is no user's, such as a kiosk's. */
+    callWith: (credential: string) => typed((call) => send(call, credential)),
     /** Calls under an `Idempotency-Key`, which `keyFor` gives. */
     callOnce: (keyFor: (call: AnyCall) => string) =>
       typed((call) => callAny({ ...call, idempotencyKey: keyFor(call) })),

@@ -2,10 +2,14 @@ import { z } from 'zod';
 import { deletedSchema, id, pageOf, pageQuery } from '../fields';
 import type { Routes } from '../routes';
 import { versionQuery } from '../versions';
+import { newPhoto, photoQuery, pictureSchema } from './photos';
 import {
   activitySchema,
+  maxCounted,
   newComment,
   newTask,
+  stepTick,
+  stuckReport,
   taskFilter,
   taskSchema,
   taskUpdate,
@@ -18,6 +22,12 @@ export const taskContract = {
     needs: 'ownTasks',
     input: pageQuery.extend({ workspaceId: id, ...taskFilter.shape }),
     reply: pageOf(taskSchema),
+  },
+  'GET /task-count': {
+    summary: `How many tasks a filter matches, up to ${maxCounted}`,
+    needs: 'ownTasks',
+    input: taskFilter.extend({ workspaceId: id }),
+    reply: z.object({ count: z.number() }),
   },
   'POST /tasks': {
     summary: 'Create a task',
@@ -37,10 +47,44 @@ export const taskContract = {
     reply: taskSchema,
   },
   'DELETE /tasks/:id': {
-    summary: 'Delete a task with its activity',
+    summary: 'Delete a task with its activity and photos',
     needs: 'manageTasks',
     input: versionQuery,
     reply: deletedSchema,
+  },
+  'PUT /tasks/:taskId/steps/:stepId': {
+    summary: 'Tick or untick a step',
+    needs: 'ownTasks',
+    input: stepTick,
+    reply: taskSchema,
+  },
+  'PUT /tasks/:taskId/stuck': {
+    summary: 'Say why a team task is stuck, or that it no longer is',
+    needs: 'ownRecords',
+    input: stuckReport,
+    reply: taskSchema,
+  },
+  'POST /tasks/:taskId/nudge': {
+    summary: "Ring the bell of an open task's holder",
+    needs: 'manageProjects',
+    reply: taskSchema,
+  },
+  'POST /tasks/:taskId/photos': {
+    summary: 'Add a JPEG, PNG or WebP photo to a team task',
+    needs: 'ownRecords',
+    input: newPhoto,
+    reply: taskSchema,
+  },
+  'GET /tasks/:taskId/photos/:id': {
+    summary: "One of a task's photos",
+    needs: 'ownRecords',
+    input: photoQuery,
+    reply: pictureSchema,
+  },
+  'DELETE /tasks/:taskId/photos/:id': {
+    summary: "Delete a photo; below manager, only one of the caller's own",
+    needs: 'ownRecords',
+    reply: taskSchema,
   },
   'GET /tasks/:id/activity': {
     summary: "A team task's changes and comments, newest first",

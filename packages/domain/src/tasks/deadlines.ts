@@ -1,5 +1,5 @@
 import { addDays, dayMs, hourMs, minuteMs } from '../calendar';
-import { dateIn, instantAt } from '../zones';
+import { dateIn, instantAt, wallTime } from '../zones';
 import type { Task } from './schemas';
 import { isOverdue } from './task';
 
@@ -8,15 +8,24 @@ export type DeadlineShortcut = keyof typeof deadlineShortcuts;
 
 export const lastMinuteOfDay = '23:59';
 
-/** The end of the day that a shortcut names. In a day's last minute, today is still not overdue. */
+/** A deadline moved to another date, with its time kept. One that had none takes the day's end. */
+export const deadlineOn = (date: string, current: string | null, timeZone: string) =>
+  instantAt(date, current ? wallTime(current, timeZone).time : lastMinuteOfDay, timeZone);
+
+/**
+ * The day that a shortcut names, at the time of the current deadline or else at the day's end. In a
+ * day's last minute, today is still not overdue.
+ */
 export function shortcutDeadline(
   shortcut: DeadlineShortcut,
   now: string,
   timeZone: string,
+  current: string | null = null,
 ): string {
   const date = addDays(dateIn(now, timeZone), deadlineShortcuts[shortcut]);
-  const lastMinute = instantAt(date, lastMinuteOfDay, timeZone);
-  return lastMinute > now ? lastMinute : lastMinute.replace(':00.000Z', ':59.999Z');
+  const dueAt = deadlineOn(date, current, timeZone);
+  const isLastMinute = dueAt <= now && wallTime(dueAt, timeZone).time === lastMinuteOfDay;
+  return isLastMinute ? dueAt.replace(':00.000Z', ':59.999Z') : dueAt;
 }
 
 type Pressure = 'overdue' | 'soon' | 'calm';

@@ -1,13 +1,7 @@
-import {
-  adds,
-  changes,
-  editedFields,
-  editKind,
-  removes,
-  type ById,
-  type Effects,
-} from '../editKind';
+import { adds, editedFields, editKind, removes, type ById, type Effects } from '../editKind';
 import type { Activity, Task } from './schemas';
+import { isUntouched, successorOf } from './repeats';
+import { withoutTicks } from './steps';
 import { applyTaskChanges, draftTask, movesFrom } from './task';
 
 const records = 'GET /tasks';
@@ -17,6 +11,7 @@ const fields = editedFields<Task>({
     title: 'text',
     status: 'choice',
     notes: 'longText',
+    steps: 'steps',
     assigneeId: 'person',
     projectId: 'project',
     dueAt: 'instant',
@@ -24,8 +19,10 @@ const fields = editedFields<Task>({
     repeat: 'choice',
     priority: 'choice',
     archived: 'flag',
+    needsPhoto: 'flag',
   },
   events: ['status'],
+  asInput: (task) => ({ ...task, steps: withoutTicks(task.steps) }),
   stepsBefore({ status, archived }, theirs) {
     if (!status || status === theirs.status) return [];
     if (archived ?? theirs.archived) return undefined;
@@ -36,7 +33,14 @@ const fields = editedFields<Task>({
 });
 
 const recordEdits = {
-  createTask: editKind({ route: 'POST /tasks', does: 'create', areas: ['tasks'], records, fields }),
+  createTask: editKind({
+    route: 'POST /tasks',
+    does: 'create',
+    areas: ['tasks'],
+    records,
+    fields,
+    dated: true,
+  }),
   changeTask: editKind({
     route: 'PATCH /tasks/:id',
     does: 'change',
@@ -77,9 +81,24 @@ export const taskEffects: Effects<typeof recordEdits, ById<Task>> = {
   createTask: adds(({ input, shown, recordId, at }) =>
     draftTask({ ...shown, ...input, id: recordId }, at),
   ),
-  changeTask: changes((task, { input, shown, at }) =>
-    applyTaskChanges(task, { ...shown, ...input }, at),
-  ),
+  changeTask(tasks, { input: { id, successorId, photoId, ...changes }, shown, at, timeZone }) {
+    const before = tasks.get(id);
+    if (!before) return tasks;
+    const task = applyTaskChanges(before, { ...shown, ...changes }, at);
+    task.revision += 1;
+
+    const made = successorId && successorOf(before, task, successorId, timeZone);
+    if (made) {
+      task.successorId = made.id;
+      if (!tasks.has(made.id)) tasks.set(made.id, made);
+    }
+    const next = before.completedAt && !task.completedAt && tasks.get(task.successorId ?? '');
+    if (next && isUntouched(next)) {
+      task.successorId = null;
+      tasks.delete(next.id);
+    }
+    return tasks.set(id, task);
+  },
   deleteTask: removes,
 };
 
@@ -94,6 +113,7 @@ export const commentEffects: Effects<typeof commentEdits, ById<Activity>> = {
     kind: 'comment',
     changes: {},
     createdAt: at,
+    waited: false,
   })),
   deleteComment: removes,
 };

@@ -56,6 +56,7 @@ export function matchesFilter(task: Task, filter: TaskFilter, now: string): bool
     allows(filter.open, task.status !== 'done') &&
     allows(filter.overdue, isOverdue(task, now)) &&
     allows(filter.unassigned, task.assigneeId === null) &&
+    allows(filter.stuck, task.stuckAt !== null) &&
     (!filter.search || matchesSearch(searchedTextOf(task), filter.search))
   );
 }

@@ -2,15 +2,15 @@ import { addDays, addMonths, lastDayOf, monthOf } from '../calendar';
 import { inSupportedYears } from '../fields';
 import { dateIn, instantAt, wallTime } from '../zones';
 import type { Task } from './schemas';
+import { withTicksOf } from './steps';
+import { freshAt } from './task';
 
-interface Occurrence {
+interface Occurrence extends Pick<Task, 'repeatDay'> {
   dueAt: string;
-  /** The day of the month that a monthly task returns to after a shorter month. */
-  repeatDay: number | null;
 }
 
 function followingOccurrence(
-  { repeat, dueAt, repeatDay }: Pick<Task, 'repeat' | 'dueAt'> & Pick<Occurrence, 'repeatDay'>,
+  { repeat, dueAt, repeatDay }: Pick<Task, 'repeat' | 'dueAt' | 'repeatDay'>,
   now: string,
   timeZone: string,
 ): Occurrence | undefined {
@@ -38,3 +38,30 @@ export const nextOccurrence: typeof followingOccurrence = (task, now, timeZone) 
   const next = followingOccurrence(task, now, timeZone);
   return next && inSupportedYears(next.dueAt) ? next : undefined;
 };
+
+/** The task that an edit brings round, if it finishes a repeating one that has no successor yet. */
+export function successorOf(
+  before: Task,
+  after: Task,
+  id: string,
+  timeZone: string,
+): Task | undefined {
+  const { completedAt } = after;
+  if (before.completedAt || !completedAt || after.archived || after.successorId) return undefined;
+  const next = nextOccurrence(after, completedAt, timeZone);
+  if (!next) return undefined;
+  const steps = withTicksOf([], after.steps);
+  const outsideRoutine = { routineId: null, routineDate: null };
+  return {
+    ...after,
+    ...next,
+    ...freshAt(completedAt),
+    ...outsideRoutine,
+    id,
+    status: 'todo',
+    steps,
+  };
+}
+
+/** Reopening a task takes back a successor that is still as it was made. */
+export const isUntouched = ({ version, revision }: Task) => version === 1 && revision === 0;

@@ -5,7 +5,7 @@ import type { Sql } from '../database/database';
 import { claimId } from '../database/ids';
 import type { WriteContext } from '../http/context';
 import { checkVersion, notFound } from '../http/errors';
-import { announceSchedule } from './announce';
+import { changeSchedule } from './changeSchedule';
 
 export function selectHolidays(db: Sql, orgId: string) {
   return db.selectFrom('holidays').selectAll().where('orgId', '=', orgId);
@@ -19,12 +19,18 @@ async function checkDateIsFree(db: Sql, { id, orgId, date }: Holiday) {
   });
 }
 
+const onDate = (date: string) => ({ cause: 'holiday' as const, from: date, to: date });
+
+const readHoliday = ({ db, actor }: WriteContext, id: string) =>
+  selectHolidays(db, actor.workspaceId).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+
 export async function createHoliday(context: WriteContext, input: NewHoliday): Promise<Holiday> {
   const { db } = context;
   const holiday = { ...input, id: await claimId(db, 'holidays', input.id), version: 1 };
   await checkDateIsFree(db, holiday);
-  await db.insertInto('holidays').values(holiday).execute();
-  announceSchedule(context);
+  await changeSchedule(context, [onDate(holiday.date)], () =>
+    db.insertInto('holidays').values(holiday).execute(),
+  );
   return holiday;
 }
 
@@ -32,15 +38,15 @@ export async function editHoliday(
   context: WriteContext,
   { id, version, ...edit }: HolidayEdit & { id: string },
 ): Promise<Holiday> {
-  const { db, actor } = context;
-  const before = await selectHolidays(db, actor.workspaceId)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(notFound);
+  const { db } = context;
+  const before = await readHoliday(context, id);
   checkVersion(before, version);
   const holiday = { ...before, ...edit, version: before.version + 1 };
   await checkDateIsFree(db, holiday);
-  await db.updateTable('holidays').set(holiday).where('id', '=', id).execute();
-  announceSchedule(context);
+  const dates = holiday.date === before.date ? [] : [before.date, holiday.date];
+  await changeSchedule(context, dates.map(onDate), () =>
+    db.updateTable('holidays').set(holiday).where('id', '=', id).execute(),
+  );
   return holiday;
 }
 
@@ -50,7 +56,9 @@ export async function deleteHoliday(
 ): Promise<Deleted> {
   const holidays = selectHolidays(context.db, context.actor.workspaceId);
   checkVersion(await holidays.where('id', '=', id).executeTakeFirstOrThrow(notFound), version);
-  await context.db.deleteFrom('holidays').where('id', '=', id).execute();
-  announceSchedule(context);
+  const { date } = await readHoliday(context, id);
+  await changeSchedule(context, [onDate(date)], () =>
+    context.db.deleteFrom('holidays').where('id', '=', id).execute(),
+  );
   return { id, deleted: true };
 }

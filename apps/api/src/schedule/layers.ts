@@ -1,10 +1,10 @@
-import type { DateRange, OwnLayers, SharedLayers } from '@ttpm/domain/schedule/layers';
+import type { Assignments, DateRange, OwnLayers, SharedLayers } from '@ttpm/domain/schedule/layers';
 import type { ExpressionBuilder } from 'kysely';
 import type { Sql } from '../database/database';
 import { groupsBy } from '../database/groups';
 import type { Tables } from '../database/tables';
 import { hoursColumns, hoursOfRow } from './hoursRows';
-import { readWeekendHistory } from './weekends';
+import { readWeekendHistory } from './weekendHistory';
 
 /** Any request's context is one. A job, which has no caller, makes its own. */
 export interface Reader {
@@ -36,7 +36,7 @@ export async function loadShiftHours({ db, actor }: Reader): Promise<SharedLayer
 export function selectSwaps({ db, actor }: Reader, from: string) {
   return db
     .selectFrom('shiftSwaps')
-    .select(['id', 'fromShiftId', 'toShiftId', 'startsOn', 'endsOn'])
+    .select(['id', 'fromShiftId', 'toShiftId', 'startsOn', 'endsOn', 'version'])
     .where('orgId', '=', actor.workspaceId)
     .where('endsOn', '>=', from)
     .orderBy('startsOn')
@@ -61,25 +61,30 @@ export async function loadSharedLayers(
     pastWeekends,
     holidays: Object.fromEntries(holidays.map(({ date, name }) => [date, name])),
     hours: await loadShiftHours(reader),
-    swaps: await selectSwaps(reader, from).where('startsOn', '<=', to).execute(),
+    swaps: await selectSwaps(reader, from).execute(),
   };
 }
 
-type PersonTable = 'shiftAssignments' | 'datedAssignments' | 'rotaDays';
+/** For a range with no end. */
+export const endOfTime = '2199-12-31';
 
-/** Each person's assignments and one-day entries that reach into the dates, by Employee id. */
-export async function loadOwnLayers({ db, actor }: Reader, scope: Scope) {
-  const { from, to } = scope;
-  const people = scope.employeeId ? [scope.employeeId] : scope.employeeIds;
-  const isInScope = ({ eb, or }: ExpressionBuilder<Tables, PersonTable>) => {
+type PersonTable = 'shiftAssignments' | 'datedAssignments' | 'rotaDays' | 'leaveRequests';
+
+function isAbout({ actor }: Reader, { employeeId, employeeIds }: Scope) {
+  const people = employeeId ? [employeeId] : employeeIds;
+  return ({ eb, or }: ExpressionBuilder<Tables, PersonTable>) => {
     if (!people) return eb('orgId', '=', actor.workspaceId);
     return people.length > 0 ? eb('employeeId', 'in', people) : or([]);
   };
+}
 
-  const standing = await db
+/** The rows of each layer that reach into the dates. */
+export function selectLayers(reader: Reader, scope: Scope) {
+  const { db } = reader;
+  const { from, to } = scope;
+  const standing = db
     .selectFrom('shiftAssignments')
-    .select(['employeeId', 'shiftId', 'startsOn'])
-    .where(isInScope)
+    .where(isAbout(reader, scope))
     .where('startsOn', '<=', to)
     .where(({ not, exists, selectFrom }) =>
       not(
@@ -91,31 +96,62 @@ export async function loadOwnLayers({ db, actor }: Reader, scope: Scope) {
             .where('next.startsOn', '<=', from),
         ),
       ),
-    )
-    .orderBy('startsOn')
-    .execute();
-  const dated = await db
+    );
+  const dated = db
     .selectFrom('datedAssignments')
-    .select(['employeeId', 'shiftId', 'startsOn', 'endsOn'])
-    .where(isInScope)
+    .where(isAbout(reader, scope))
     .where('endsOn', '>=', from)
-    .where('startsOn', '<=', to)
-    .orderBy('position')
-    .execute();
-  const days = await db
+    .where('startsOn', '<=', to);
+  const days = db
     .selectFrom('rotaDays')
-    .select(['employeeId', 'shiftId', 'date'])
-    .where(isInScope)
+    .where(isAbout(reader, scope))
     .where('date', '>=', from)
-    .where('date', '<=', to)
-    .execute();
+    .where('date', '<=', to);
+  return { standing, dated, days };
+}
 
-  const standingOf = groupsBy(standing, 'employeeId');
-  const datedOf = groupsBy(dated, 'employeeId');
-  const daysOf = groupsBy(days, 'employeeId');
-  return (id: string): OwnLayers => ({
+export async function loadAssignments(reader: Reader, scope: Scope) {
+  const { standing, dated } = selectLayers(reader, scope);
+  const standingOf = groupsBy(
+    await standing.select(['employeeId', 'shiftId', 'startsOn']).orderBy('startsOn').execute(),
+    'employeeId',
+  );
+  const datedOf = groupsBy(
+    await dated
+      .select(['employeeId', 'shiftId', 'startsOn', 'endsOn'])
+      .orderBy('position')
+      .execute(),
+    'employeeId',
+  );
+  return (id: string): Assignments => ({
     standing: standingOf(id).map(({ startsOn, shiftId }) => ({ startsOn, shiftId })),
     dated: datedOf(id).map(({ startsOn, endsOn, shiftId }) => ({ startsOn, endsOn, shiftId })),
+  });
+}
+
+/** Each person's assignments and one-day entries, by Employee id. */
+export async function loadOwnLayers(reader: Reader, scope: Scope) {
+  const assignmentsOf = await loadAssignments(reader, scope);
+  const daysOf = groupsBy(
+    await selectLayers(reader, scope).days.select(['employeeId', 'shiftId', 'date']).execute(),
+    'employeeId',
+  );
+  return (id: string): OwnLayers => ({
+    ...assignmentsOf(id),
     days: Object.fromEntries(daysOf(id).map(({ date, shiftId }) => [date, shiftId])),
   });
+}
+
+/** Each person's requests for leave that have a status and reach into the dates. */
+export async function loadLeave(reader: Reader, scope: Scope, status: 'approved' | 'pending') {
+  const rows = await reader.db
+    .selectFrom('leaveRequests')
+    .select(['employeeId', 'startDate', 'endDate'])
+    .where(isAbout(reader, scope))
+    .where('status', '=', status)
+    .where('endDate', '>=', scope.from)
+    .where('startDate', '<=', scope.to)
+    .execute();
+  const leaveOf = groupsBy(rows, 'employeeId');
+  return (id: string) => leaveOf(id).map(({ startDate, endDate }) => ({ startDate, endDate }));
 }

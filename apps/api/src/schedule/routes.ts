@@ -4,8 +4,11 @@ import { byOrgId, byRecord } from '../http/locate';
 import type { Handlers } from '../http/route';
 import { personToRead } from './access';
 import { createHoliday, deleteHoliday, editHoliday, selectHolidays } from './holidays';
-import { changeRoster, listRoster } from './roster';
+import { changeRoster, listRoster, removeAssignment } from './roster';
+import { repeatRota, setRotaDays } from './rotaDays';
+import { listRota, readSheet } from './rotaReads';
 import { createShift, deleteShift, editShift, listShifts } from './shifts';
+import { createSwap, deleteSwap, editSwap, listSwaps } from './swaps';
 import { loadWorkCalendar } from './workCalendar';
 
 export const scheduleRoutes: Handlers<typeof scheduleContract> = {
@@ -29,6 +32,21 @@ export const scheduleRoutes: Handlers<typeof scheduleContract> = {
     workspace: byOrgId,
     run: async (context, input) => wholePage(await changeRoster(context, input)),
   },
+  'DELETE /roster': { workspace: byOrgId, run: removeAssignment },
+  'GET /rota': { workspace: byOrgId, run: listRota },
+  'PUT /rota': {
+    workspace: byOrgId,
+    run: async (context, input) => wholePage(await setRotaDays(context, input)),
+  },
+  'POST /rota/repeat': { workspace: byOrgId, run: repeatRota },
+  'GET /rota/sheet': { workspace: byOrgId, run: readSheet },
+  'GET /shift-swaps': {
+    workspace: byOrgId,
+    run: async (context) => wholePage(await listSwaps(context)),
+  },
+  'POST /shift-swaps': { workspace: byOrgId, run: createSwap },
+  'PATCH /shift-swaps/:id': { workspace: byRecord('shiftSwaps'), run: editSwap },
+  'DELETE /shift-swaps/:id': { workspace: byRecord('shiftSwaps'), run: deleteSwap },
   'GET /holidays': {
     workspace: byOrgId,
     run({ db }, { orgId, from, to, ...page }) {

@@ -1,144 +1,156 @@
+import { addDays } from '@ttpm/domain/calendar';
 import type { Deleted } from '@ttpm/domain/fields';
-import { can } from '@ttpm/domain/permissions';
 import { Refusal } from '@ttpm/domain/refusal';
+import {
+  hoursAsOf,
+  hoursOf,
+  sinceAlways,
+  withHours,
+  type DatedHours,
+} from '@ttpm/domain/schedule/changes';
 import type { NewShift, Shift, ShiftEdit } from '@ttpm/domain/schedule/schemas';
 import { checkShiftTimes } from '@ttpm/domain/schedule/shiftTimes';
-import { foldForSearch } from '@ttpm/domain/text';
+import { compareText, foldForSearch } from '@ttpm/domain/text';
 import { dateIn } from '@ttpm/domain/zones';
 import { claimId } from '../database/ids';
-import { ownEmployeeId } from '../http/actor';
+import { insertAll } from '../database/insertAll';
 import type { ReadContext, WriteContext } from '../http/context';
 import { checkVersion, notFound } from '../http/errors';
 import { announceSchedule } from './announce';
-import { hoursColumns, hoursOfRow, hoursRow } from './hoursRows';
-import { assignShift, listRoster } from './roster';
+import { changeSchedule } from './changeSchedule';
+import { hoursRow } from './hoursRows';
+import { loadAssignments, loadShiftHours } from './layers';
+import { assignStanding } from './roster';
+import { reachOfShift } from './shiftUse';
 
 const maxShifts = 100;
 
-/** A shift's first hours hold for any date that it is assigned from. */
-const sinceAlways = '1900-01-01';
-
-export async function listShifts({ db, actor }: ReadContext): Promise<Shift[]> {
-  const rows = await db
+/** The shifts that can be given, each with all the hours that it has had or will have. */
+async function loadShifts(context: ReadContext): Promise<(Shift & { history: DatedHours[] })[]> {
+  const { db, actor, now } = context;
+  const hours = await loadShiftHours(context);
+  const shifts = await db
     .selectFrom('shifts')
-    .innerJoin('shiftHours', 'shiftHours.shiftId', 'shifts.id')
-    .select(['id', 'orgId', 'name', 'version', ...hoursColumns])
+    .select(['id', 'orgId', 'name', 'version'])
     .where('orgId', '=', actor.workspaceId)
     .where('deletedOn', 'is', null)
-    .where('startsOn', '=', ({ selectFrom }) =>
-      selectFrom('shiftHours as own')
-        .select(({ fn }) => fn.max('own.startsOn').as('latest'))
-        .whereRef('own.shiftId', '=', 'shifts.id'),
-    )
-    .orderBy('start')
     .orderBy('name')
     .execute();
-  return rows.map((row) => ({ ...row, ...hoursOfRow(row) }));
+  const today = dateIn(now, actor.timeZone);
+  return shifts.map((row) => {
+    const history = (hours[row.id] ?? []).map(({ startsOn, shift }) => ({
+      startsOn,
+      ...hoursOf(shift),
+    }));
+    return { ...row, ...hoursAsOf(history, today), history };
+  });
 }
 
-function findShift(shifts: Shift[], id: string): Shift {
+export async function listShifts(context: ReadContext): Promise<Shift[]> {
+  const shifts = (await loadShifts(context)).map(({ history, ...shift }) => shift);
+  return shifts.sort((a, b) => compareText(a.start, b.start));
+}
+
+function findShift<Found extends Shift>(shifts: Found[], id: string): Found {
   const shift = shifts.find((each) => each.id === id);
   if (!shift) throw notFound();
   return shift;
 }
 
-function checkShift(shift: Shift, shifts: Shift[]): void {
-  checkShiftTimes(shift);
-  const name = foldForSearch(shift.name);
-  if (shifts.some((other) => other.id !== shift.id && foldForSearch(other.name) === name)) {
+function checkNameIsFree({ id, name }: Pick<Shift, 'id' | 'name'>, shifts: Shift[]): void {
+  const folded = foldForSearch(name);
+  if (shifts.some((other) => other.id !== id && foldForSearch(other.name) === folded)) {
     throw new Refusal('shift_name_in_use', 'Another shift has that name.');
   }
 }
 
-async function saveHours({ db }: WriteContext, shift: Shift, startsOn: string) {
-  const hours = hoursRow(shift);
-  await db
-    .insertInto('shiftHours')
-    .values({ ...hours, shiftId: shift.id, startsOn })
-    .onConflict((conflict) => conflict.columns(['shiftId', 'startsOn']).doUpdateSet(hours))
-    .execute();
-}
-
-/** Changing the shift that one works, or is about to, is changing one's own shift. */
-async function checkNotOwn(context: WriteContext, shiftId: string) {
-  if (can(context.actor.role, 'ownOrganization')) return;
-  const [own] = await listRoster(context, { employeeId: ownEmployeeId(context.actor) });
-  if (own && [own, ...own.planned].some((entry) => entry.shiftId === shiftId)) {
-    throw new Refusal('own_shift', 'You work this shift, so someone else must change it.');
-  }
+async function saveHours({ db }: WriteContext, shiftId: string, history: DatedHours[]) {
+  await db.deleteFrom('shiftHours').where('shiftId', '=', shiftId).execute();
+  const rows = history.map((hours) => ({ ...hoursRow(hours), shiftId, startsOn: hours.startsOn }));
+  await insertAll(db, 'shiftHours', rows);
 }
 
 export async function createShift(context: WriteContext, input: NewShift): Promise<Shift> {
   const { db } = context;
-  const shifts = await listShifts(context);
+  const shifts = await loadShifts(context);
   if (shifts.length >= maxShifts) {
     throw new Refusal('too_many_shifts', `An organization has at most ${maxShifts} shifts.`, {
       most: maxShifts,
     });
   }
-  const shift = {
-    plannedBreak: null,
-    ...input,
-    id: await claimId(db, 'shifts', input.id),
-    version: 1,
-  };
-  checkShift(shift, shifts);
-  const { id, orgId, name, version } = shift;
+  const id = await claimId(db, 'shifts', input.id);
+  const shift = { ...input, id, plannedBreak: input.plannedBreak ?? null, planned: [], version: 1 };
+  checkShiftTimes(shift);
+  checkNameIsFree(shift, shifts);
+  const { orgId, name, version } = shift;
   await db.insertInto('shifts').values({ id, orgId, name, version }).execute();
-  await saveHours(context, shift, sinceAlways);
+  await saveHours(context, id, [{ ...shift, startsOn: sinceAlways }]);
   announceSchedule(context);
   return shift;
 }
 
-/** New hours hold from today. Earlier days keep theirs. */
 export async function editShift(
   context: WriteContext,
   { id, version, ...edit }: ShiftEdit & { id: string },
 ): Promise<Shift> {
   const { db, actor, now } = context;
-  const shifts = await listShifts(context);
-  const before = findShift(shifts, id);
+  const shifts = await loadShifts(context);
+  const { history: earlier, ...before } = findShift(shifts, id);
   checkVersion(before, version);
-  const shift = { ...before, ...edit, version: before.version + 1 };
-  checkShift(shift, shifts);
-  if (JSON.stringify(hoursRow(shift)) !== JSON.stringify(hoursRow(before))) {
-    await checkNotOwn(context, id);
-    await saveHours(context, shift, dateIn(now, actor.timeZone));
-  }
-  await db
-    .updateTable('shifts')
-    .set({ name: shift.name, version: shift.version })
-    .where('id', '=', id)
-    .execute();
-  announceSchedule(context);
-  return shift;
+  const today = dateIn(now, actor.timeZone);
+  const history = withHours(earlier, edit, today);
+  history.forEach((hours) => checkShiftTimes(hours));
+  const row = { id, name: edit.name ?? before.name, version: before.version + 1 };
+  checkNameIsFree(row, shifts);
+  await db.updateTable('shifts').set(row).where('id', '=', id).execute();
+
+  const from = edit.hoursFrom ?? today;
+  const next = history.find(({ startsOn }) => startsOn > from && startsOn > today);
+  const dates = { from, to: next && addDays(next.startsOn, -1) };
+  const isSame = JSON.stringify(history) === JSON.stringify(withHours(earlier, {}, today));
+  const reaches = isSame ? [] : [await reachOfShift(context, id, dates)];
+  await changeSchedule(context, reaches, () => saveHours(context, id, history));
+  return { ...before, ...row, ...hoursAsOf(history, today) };
 }
 
-/** Its people have no shift from today on, those who have left and may come back included. */
-export async function deleteShift(
-  context: WriteContext,
-  { id, version }: { id: string; version?: number },
-): Promise<Deleted> {
-  const { db, actor, now } = context;
-  checkVersion(findShift(await listShifts(context), id), version);
-  await checkNotOwn(context, id);
-  const today = dateIn(now, actor.timeZone);
-  const roster = await listRoster(context, { withFormer: true });
-  const working = roster.filter(({ shiftId }) => shiftId === id);
-  await assignShift(
-    context,
-    working.map((person) => person.id),
-    null,
-    today,
-  );
+/** Ends every use of a shift from today on, by those who have left and may come back too. */
+async function endUseOfShift(context: WriteContext, id: string, people: string[], today: string) {
+  const { db } = context;
+  const assignmentsOf = await loadAssignments(context, { from: today, to: today });
+  const working = people.filter((each) => assignmentsOf(each).standing.at(-1)?.shiftId === id);
+  await assignStanding(context, working, { shiftId: null, startsOn: today });
   await db
     .updateTable('shiftAssignments')
     .set({ shiftId: null })
-    .where('orgId', '=', actor.workspaceId)
-    .where('startsOn', '>', today)
     .where('shiftId', '=', id)
+    .where('startsOn', '>', today)
     .execute();
+  await db.deleteFrom('rotaDays').where('shiftId', '=', id).where('date', '>=', today).execute();
+
+  const spans = [
+    ['datedAssignments', 'shiftId'],
+    ['shiftSwaps', 'fromShiftId'],
+    ['shiftSwaps', 'toShiftId'],
+  ] as const;
+  for (const [table, column] of spans) {
+    await db.deleteFrom(table).where(column, '=', id).where('startsOn', '>=', today).execute();
+    await db
+      .updateTable(table)
+      .set({ endsOn: addDays(today, -1) })
+      .where(column, '=', id)
+      .where('endsOn', '>=', today)
+      .execute();
+  }
+}
+
+export async function deleteShift(context: WriteContext, { id }: { id: string }): Promise<Deleted> {
+  const { db, actor, now } = context;
+  findShift(await loadShifts(context), id);
+  const today = dateIn(now, actor.timeZone);
+  const reach = await reachOfShift(context, id, { from: today });
   await db.updateTable('shifts').set({ deletedOn: today }).where('id', '=', id).execute();
-  announceSchedule(context);
+  await changeSchedule(context, [reach], () =>
+    endUseOfShift(context, id, reach.employeeIds, today),
+  );
   return { id, deleted: true };
 }

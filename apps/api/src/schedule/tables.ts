@@ -34,6 +34,7 @@ export interface ScheduleTables {
     toShiftId: string;
     startsOn: string;
     endsOn: string;
+    version: number;
   };
   holidays: { id: string; orgId: string; date: string; name: string; version: number };
 }

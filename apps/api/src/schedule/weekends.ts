@@ -1,23 +1,12 @@
-import type { PastWeekend } from '@ttpm/domain/schedule/schemas';
 import { dateIn } from '@ttpm/domain/zones';
-import type { Sql } from '../database/database';
+import { followFacts } from '../facts';
 import type { WriteContext } from '../http/context';
-
-export async function readWeekendHistory(db: Sql, orgId: string) {
-  const { createdAt, weekend, pastWeekends } = await db
-    .selectFrom('workspaces')
-    .select(['createdAt', 'weekend', 'pastWeekends'])
-    .where('id', '=', orgId)
-    .executeTakeFirstOrThrow();
-  return {
-    createdAt,
-    weekend: JSON.parse(weekend) as number[],
-    pastWeekends: JSON.parse(pastWeekends) as PastWeekend[],
-  };
-}
+import { announceSchedule } from './announce';
+import { readWeekendHistory } from './weekendHistory';
 
 /** A new weekend holds from today. On the organization's first day it only corrects the default. */
-export async function changeWeekend({ db, actor, now }: WriteContext, weekend: number[]) {
+export async function changeWeekend(context: WriteContext, weekend: number[]) {
+  const { db, actor, now } = context;
   const { workspaceId: orgId, timeZone } = actor;
   if (weekend.join() === actor.weekend.join()) return;
   const today = dateIn(now, timeZone);
@@ -29,4 +18,7 @@ export async function changeWeekend({ db, actor, now }: WriteContext, weekend: n
     .set({ weekend: JSON.stringify(weekend), pastWeekends: JSON.stringify(pastWeekends) })
     .where('id', '=', orgId)
     .execute();
+  announceSchedule(context);
+  const from = pastWeekends.at(-1)?.before;
+  await followFacts({ ...context, actor: { ...actor, weekend } }, { cause: 'schedule', from });
 }

@@ -2,13 +2,12 @@ import { z } from 'zod';
 import { date, deletedSchema, id, pageOf, pageQuery } from '../fields';
 import type { Routes } from '../routes';
 import { versionQuery } from '../versions';
+import { rotaContract } from './rotaContract';
 import {
   holidayEdit,
   holidaySchema,
-  newAssignment,
   newHoliday,
   newShift,
-  rosterEntrySchema,
   shiftEdit,
   shiftSchema,
   workCalendarQuery,
@@ -35,7 +34,7 @@ export const scheduleContract = {
     reply: shiftSchema,
   },
   'PATCH /shifts/:id': {
-    summary: 'Change a shift from today on',
+    summary: 'Rename a shift, or change its hours from a date on',
     needs: 'manageAttendance',
     input: shiftEdit,
     reply: shiftSchema,
@@ -46,18 +45,7 @@ export const scheduleContract = {
     input: versionQuery,
     reply: deletedSchema,
   },
-  'GET /roster': {
-    summary: "Each person's shift today and the changes planned",
-    needs: 'manageAttendance',
-    input: z.object({ orgId: id }),
-    reply: pageOf(rosterEntrySchema),
-  },
-  'POST /roster': {
-    summary: 'Put people on a shift, or on none, from a date on',
-    needs: 'manageAttendance',
-    input: newAssignment,
-    reply: pageOf(rosterEntrySchema),
-  },
+  ...rotaContract,
   'GET /holidays': {
     summary: 'Holidays in date order',
     needs: 'ownRecords',

@@ -1,5 +1,6 @@
 import {
   adds,
+  changes,
   copiesInput,
   editedFields,
   editKind,
@@ -8,20 +9,32 @@ import {
   type Effects,
 } from '../editKind';
 import { dateIn } from '../zones';
-import type { Holiday, NewAssignment, RosterEntry, Shift } from './schemas';
+import {
+  hoursAsOf,
+  shiftsAsOf,
+  sinceAlways,
+  withAssignment,
+  withHours,
+  withoutAssignment,
+} from './changes';
+import type { Swap } from './layers';
+import type { NewAssignment, RosterEntry, RotaRepeat } from './rotaSchemas';
+import type { Holiday, Shift } from './schemas';
 
 const onShift = {
   areas: ['schedule' as const],
   records: 'GET /shifts' as const,
-  fields: editedFields<Shift>({
+  fields: editedFields<Shift & { hoursFrom?: string }>({
     types: {
       name: 'text',
       start: 'time',
       end: 'time',
       graceMinutes: 'number',
       workingDays: 'weekdays',
+      plannedBreak: 'timeSpan',
+      hoursFrom: 'date',
     },
-    together: [['start', 'end']],
+    together: [['start', 'end', 'graceMinutes', 'workingDays', 'plannedBreak', 'hoursFrom']],
   }),
 };
 
@@ -50,21 +63,62 @@ const rosterEdits = {
     areas: ['schedule'],
     records: 'GET /roster',
     fields: editedFields<NewAssignment>({
-      types: { employeeIds: 'people', shiftId: 'shift', startsOn: 'date' },
+      types: { employeeIds: 'people', shiftId: 'shift', startsOn: 'date', endsOn: 'date' },
     }),
+  }),
+  removeAssignment: editKind({ route: 'DELETE /roster', does: 'report', areas: ['schedule'] }),
+};
+
+const rotaEdits = {
+  setRotaDays: editKind({ route: 'PUT /rota', does: 'report', areas: ['schedule'] }),
+  repeatRota: editKind({
+    route: 'POST /rota/repeat',
+    does: 'report',
+    areas: ['schedule'],
+    fields: editedFields<RotaRepeat>({ types: { endsOn: 'date' } }),
   }),
 };
 
-export const scheduleEdits = { ...shiftEdits, ...holidayEdits, ...rosterEdits };
+const onSwap = {
+  areas: ['schedule' as const],
+  records: 'GET /shift-swaps' as const,
+  fields: editedFields<Swap>({
+    types: { fromShiftId: 'shift', toShiftId: 'shift', startsOn: 'date', endsOn: 'date' },
+    together: [['startsOn', 'endsOn']],
+  }),
+};
+
+const swapEdits = {
+  createSwap: editKind({ ...onSwap, route: 'POST /shift-swaps', does: 'create' }),
+  changeSwap: editKind({ ...onSwap, route: 'PATCH /shift-swaps/:id', does: 'change' }),
+  deleteSwap: editKind({ ...onSwap, route: 'DELETE /shift-swaps/:id', does: 'delete' }),
+};
+
+export const scheduleEdits = {
+  ...shiftEdits,
+  ...holidayEdits,
+  ...rosterEdits,
+  ...rotaEdits,
+  ...swapEdits,
+};
 
 export const shiftEffects: Effects<typeof shiftEdits, ById<Shift>> = {
   createShift: adds(({ input, recordId }) => ({
     plannedBreak: null,
+    planned: [],
     ...input,
     id: recordId,
     version: 1,
   })),
-  changeShift: copiesInput,
+  changeShift: changes((shift, { input, at, timeZone }) => {
+    const today = dateIn(at, timeZone);
+    const history = withHours(
+      [{ ...shift, startsOn: sinceAlways }, ...shift.planned],
+      input,
+      today,
+    );
+    return { ...shift, ...hoursAsOf(history, today), name: input.name ?? shift.name };
+  }),
   deleteShift: removes,
 };
 
@@ -74,18 +128,32 @@ export const holidayEffects: Effects<typeof holidayEdits, ById<Holiday>> = {
   deleteHoliday: removes,
 };
 
+export const swapEffects: Effects<typeof swapEdits, ById<Swap>> = {
+  createSwap: adds(({ input, recordId }) => ({ ...input, id: recordId, version: 1 })),
+  changeSwap: copiesInput,
+  deleteSwap: removes,
+};
+
+function changeRoster(
+  roster: ById<RosterEntry>,
+  employeeIds: string[],
+  today: string,
+  change: (entry: RosterEntry) => RosterEntry,
+) {
+  for (const entry of employeeIds.flatMap((id) => roster.get(id) ?? []).map(change)) {
+    roster.set(entry.id, { ...entry, ...shiftsAsOf(entry, today) });
+  }
+  return roster;
+}
+
 export const rosterEffects: Effects<typeof rosterEdits, ById<RosterEntry>> = {
   assignShift(roster, { input, at, timeZone }) {
     const today = dateIn(at, timeZone);
-    const { employeeIds, shiftId, startsOn = today } = input;
-    for (const entry of employeeIds.flatMap((id) => roster.get(id) ?? [])) {
-      const earlier = entry.planned.filter((change) => change.startsOn < startsOn);
-      const change =
-        startsOn <= today
-          ? { shiftId, planned: [] }
-          : { planned: [...earlier, { startsOn, shiftId }] };
-      roster.set(entry.id, { ...entry, ...change });
-    }
-    return roster;
+    const assignment = { ...input, startsOn: input.startsOn ?? today };
+    return changeRoster(roster, input.employeeIds, today, (own) => withAssignment(own, assignment));
   },
+  removeAssignment: (roster, { input, at, timeZone }) =>
+    changeRoster(roster, [input.employeeId], dateIn(at, timeZone), (own) =>
+      withoutAssignment(own, input),
+    ),
 };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDays } from '../calendar';
+import { addDays, weekdayOf } from '../calendar';
 import {
   shiftInForceSchema,
   workCalendarSchema,
@@ -22,6 +22,7 @@ export const swapSchema = z.object({
   fromShiftId: z.string(),
   toShiftId: z.string(),
   ...span,
+  version: z.number(),
 });
 export type Swap = z.infer<typeof swapSchema>;
 
@@ -58,8 +59,27 @@ export function holdingOn<Item extends Span>(items: Item[], date: string): Item 
   return items.filter(({ startsOn, endsOn = date }) => startsOn <= date && date <= endsOn).at(-1);
 }
 
-export function assignedShiftId({ dated, standing }: OwnLayers, date: string): string | null {
+export type Assignments = Pick<OwnLayers, 'standing' | 'dated'>;
+
+export function assignedShiftId({ dated, standing }: Assignments, date: string): string | null {
   return (holdingOn(dated, date) ?? holdingOn(standing, date))?.shiftId ?? null;
+}
+
+/** Stands for no one-day entry, where a shift's id or null for a day off could stand. */
+export const usual = 'usual';
+
+/** What the assignments alone give, before swaps: a shift's id, null for its day off, or `usual`. */
+export function assignedDay({ hours }: SharedLayers, own: Assignments, date: string) {
+  const shiftId = assignedShiftId(own, date);
+  const shift = shiftId && holdingOn(hours[shiftId] ?? [], date)?.shift;
+  if (!shift) return usual;
+  return shift.workingDays.includes(weekdayOf(date)) ? shiftId : null;
+}
+
+/** The same with the one-day entry laid over it. */
+export function plannedDay(shared: SharedLayers, own: OwnLayers, date: string): string | null {
+  const entry = own.days[date];
+  return entry === undefined ? assignedDay(shared, own, date) : entry;
 }
 
 /** A swap changes the hours and leaves people their own days off. Swaps never chain. */

@@ -42,13 +42,20 @@ export const workCalendarSchema = z.object({
 });
 export type WorkCalendar = z.infer<typeof workCalendarSchema>;
 
-export const workCalendarQuery = z
-  .object({ orgId: id, from: date, to: date, employeeId: id.optional() })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'ends_before_start' })
-  .refine(({ from, to }) => !(daysBetween(from, to) > 1100), {
-    path: ['to'],
-    error: 'range_too_long:1100',
+/** A check that the dates in two fields are in order, and at most so many days apart. */
+export function spanCheck<Name extends string>(first: Name, last: Name, maxDays = Infinity) {
+  return z.superRefine<{ [Each in Name]?: string | null }>((fields, context) => {
+    const [from, to] = [fields[first], fields[last]];
+    if (!from || !to) return;
+    const fault = (message: string) => context.addIssue({ code: 'custom', path: [last], message });
+    if (to < from) fault('ends_before_start');
+    else if (daysBetween(from, to) > maxDays) fault(`range_too_long:${maxDays}`);
   });
+}
+
+export const rangeQuery = z.object({ orgId: id, from: date, to: date, employeeId: id.optional() });
+
+export const workCalendarQuery = rangeQuery.check(spanCheck('from', 'to', 1100));
 
 const timeOfDay = z
   .string()
@@ -56,7 +63,12 @@ const timeOfDay = z
   .overwrite((typed) => toAsciiDigits(typed).trim().replace(/^\d:/, '0$&'))
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'not_a_time');
 
-export const shiftSchema = shiftInForceSchema.extend({ orgId: z.string(), version: z.number() });
+/** With today's hours, and the changes planned after today in date order. */
+export const shiftSchema = shiftInForceSchema.extend({
+  orgId: z.string(),
+  version: z.number(),
+  planned: z.array(shiftHoursSchema.extend({ startsOn: z.string() })).default([]),
+});
 export type Shift = z.infer<typeof shiftSchema>;
 
 export const shiftFields = z.object({
@@ -71,26 +83,11 @@ export const shiftFields = z.object({
 export const newShift = shiftFields.extend({ id: id.optional(), orgId: id });
 export type NewShift = z.infer<typeof newShift>;
 
-export const shiftEdit = shiftFields.partial().extend({ version: version.optional() });
+/** New hours hold from `hoursFrom`, or else from today. */
+export const shiftEdit = shiftFields
+  .partial()
+  .extend({ hoursFrom: date.optional(), version: version.optional() });
 export type ShiftEdit = z.infer<typeof shiftEdit>;
-
-/** With no shift, these people follow the weekend again. With no date, it starts today. */
-export const newAssignment = z.object({
-  orgId: id,
-  employeeIds: z.array(id).min(1).max(500),
-  shiftId: id.nullable(),
-  startsOn: date.optional(),
-});
-export type NewAssignment = z.infer<typeof newAssignment>;
-
-/** A person with today's shift and the changes planned after today. */
-export const rosterEntrySchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  shiftId: z.string().nullable(),
-  planned: z.array(z.object({ startsOn: z.string(), shiftId: z.string().nullable() })),
-});
-export type RosterEntry = z.infer<typeof rosterEntrySchema>;
 
 export const holidaySchema = z.object({
   id: z.string(),

@@ -18,7 +18,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('startsOn', 'text', required)
     .addColumn('endsOn', 'text', required)
     .addColumn('position', 'integer', required)
-    .addPrimaryKeyConstraint('oneShiftPerSpan', ['employeeId', 'endsOn', 'startsOn'])
+    .addPrimaryKeyConstraint('oneAssignmentPerPosition', ['employeeId', 'position'])
     .execute();
   await index('datedAssignmentsByOrg', 'datedAssignments', ['orgId', 'endsOn']);
   await index('datedAssignmentsByShift', 'datedAssignments', ['shiftId']);
@@ -38,6 +38,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('toShiftId', 'text', belongsTo('shifts'))
     .addColumn('startsOn', 'text', required)
     .addColumn('endsOn', 'text', required)
+    .addColumn('version', 'integer', required)
     .execute();
   await index('swapsByOrg', 'shiftSwaps', ['orgId', 'endsOn']);
   await index('swapsByFromShift', 'shiftSwaps', ['fromShiftId']);

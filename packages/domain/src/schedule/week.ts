@@ -1,0 +1,98 @@
+import { addDays, datesFrom, minuteMs, weekdayOf } from '../calendar';
+import { isInLeave } from './changes';
+import { calendarOf } from './layers';
+import type { RotaPerson, RotaSheet } from './rotaSchemas';
+import type { ShiftInForce } from './schemas';
+import { shiftPlan, type ShiftPlan } from './shiftTimes';
+import { calledShiftOn, isDayOff } from './workCalendar';
+
+export const leastRestHours = 11;
+const saturday = 6;
+
+/** The week starts on the day after the weekend, or on Saturday where there is none. */
+export function weekStartOf(date: string, weekend: number[]): string {
+  const lastDayOff = weekend.filter((day) => !weekend.includes((day + 1) % 7)).at(-1);
+  const firstWeekday = lastDayOff === undefined ? saturday : lastDayOff + 1;
+  return addDays(date, -((weekdayOf(date) - firstWeekday + 7) % 7));
+}
+
+/** A week with a day on each side, which the rest between shifts depends on. */
+export const sheetRangeOf = (weekStart: string) => ({
+  from: addDays(weekStart, -1),
+  to: addDays(weekStart, 7),
+});
+
+export interface RotaCell {
+  date: string;
+  state: 'shift' | 'no_shift' | 'day_off' | 'leave' | 'holiday' | 'not_employed';
+  /** Only on a day that is worked. */
+  shift: ShiftInForce | null;
+  hasAskedLeave: boolean;
+  /** The minutes of rest before or after the shift, where they are too few. */
+  shortRest: number | null;
+}
+
+export interface RotaRow {
+  id: string;
+  person: RotaPerson;
+  cells: RotaCell[];
+  minutes: number;
+}
+
+/** Many people share a shift, and working out its instants is slow. */
+function planFinder(timeZone: string) {
+  const plans = new Map<string, ShiftPlan>();
+  return (shift: ShiftInForce, date: string) => {
+    const key = `${shift.id} ${date}`;
+    const plan = plans.get(key) ?? shiftPlan(shift, date, timeZone);
+    plans.set(key, plan);
+    return plan;
+  };
+}
+
+function restBetween(earlier?: ShiftPlan | null, later?: ShiftPlan | null): number {
+  if (!earlier || !later) return Infinity;
+  return Math.max(0, Date.parse(later.startsAt) - Date.parse(earlier.endsAt)) / minuteMs;
+}
+
+/** Gives a person's row for the dates inside a sheet's first and last. */
+export function rowMaker(sheet: Omit<RotaSheet, 'people'>, timeZone: string) {
+  const dates = datesFrom(sheet.from, sheet.to);
+  const planOf = planFinder(timeZone);
+
+  return (person: RotaPerson): RotaRow => {
+    const calendar = calendarOf(sheet, person, sheet);
+    function dayOn(date: string): Pick<RotaCell, 'state' | 'shift'> {
+      const idle = (state: RotaCell['state']) => ({ state, shift: null });
+      const { hireDate, lastDay } = person;
+      if (date < (hireDate ?? date) || date > (lastDay ?? date)) return idle('not_employed');
+      const shift = calledShiftOn(calendar, date);
+      if (!shift && date in sheet.holidays) return idle('holiday');
+      if (!shift && isDayOff(calendar, date)) return idle('day_off');
+      if (isInLeave(person.leave, date)) return idle('leave');
+      return shift ? { state: 'shift', shift } : idle('no_shift');
+    }
+    const days = dates.map((date) => ({ date, ...dayOn(date) }));
+    const plans = days.map(({ shift, date }) => shift && planOf(shift, date));
+    const cells = days.map((day, at) => {
+      const rest = Math.min(
+        restBetween(plans[at - 1], plans[at]),
+        restBetween(plans[at], plans[at + 1]),
+      );
+      return {
+        ...day,
+        hasAskedLeave: isInLeave(person.askedLeave, day.date),
+        shortRest: rest < leastRestHours * 60 ? rest : null,
+      };
+    });
+    const minutes = plans
+      .slice(1, -1)
+      .reduce((sum, plan) => sum + (plan?.scheduledMinutes ?? 0), 0);
+    return { id: person.id, person, cells: cells.slice(1, -1), minutes };
+  };
+}
+
+export const headsOn = (rows: RotaRow[], date: string) =>
+  rows.filter(({ cells }) => cells.some((cell) => cell.date === date && cell.shift)).length;
+
+export const hasShortRest = ({ cells }: RotaRow) => cells.some((cell) => cell.shortRest !== null);

@@ -63,7 +63,7 @@ export function HolidaysScreen() {
     <>
       <RecordList
         title={t('holidays.title')}
-        backTo="team-attendance"
+        backTo="rota"
         action={<Button icon="plus" label={t('holidays.add')} onPress={() => setEditing({})} />}
         list={useHolidays(year)}
         empty={{ icon: 'sun', message: t('holidays.empty') }}

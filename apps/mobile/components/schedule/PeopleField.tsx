@@ -1,7 +1,8 @@
 import { matchesSearch } from '@ttpm/domain/text';
 import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Picked } from '@/components/forms/Fields';
+import { Picked, type FieldProps } from '@/components/forms/Fields';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import type { Option } from '@/components/ui/Choices';
@@ -59,7 +60,8 @@ function PeopleSheet({ options, value, onChange, onClose }: Props & { onClose: (
 export function PeopleField(props: Props) {
   const { t } = useTranslation('schedule');
   const { options, value, fault } = props;
-  const names = options.filter((option) => value.includes(option.value)).map(({ label }) => label);
+  const chosen = new Set(value);
+  const names = options.filter((option) => chosen.has(option.value)).map(({ label }) => label);
   const shown =
     names.length > maxNamed ? t('people.count', { count: names.length }) : names.join(' · ');
   return (
@@ -69,6 +71,22 @@ export function PeopleField(props: Props) {
       shown={shown || undefined}
       fault={fault}
       renderSheet={(close) => <PeopleSheet {...props} onClose={close} />}
+    />
+  );
+}
+
+/** The same, holding a form's list of Employee ids. */
+export function PeopleFormField<Values extends FieldValues, Output>({
+  options,
+  ...held
+}: Pick<FieldProps<Values, Output>, 'control' | 'name'> & Pick<Props, 'options'>) {
+  const { field, fieldState } = useController(held);
+  return (
+    <PeopleField
+      options={options}
+      value={field.value}
+      onChange={field.onChange}
+      fault={fieldState.error?.message}
     />
   );
 }

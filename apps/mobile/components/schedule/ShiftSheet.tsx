@@ -1,32 +1,48 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { date } from '@ttpm/domain/fields';
+import { hoursOf, sameHours } from '@ttpm/domain/schedule/changes';
 import { shiftFields, type Shift } from '@ttpm/domain/schedule/schemas';
 import { checkShiftTimes } from '@ttpm/domain/schedule/shiftTimes';
 import { toAsciiDigits } from '@ttpm/domain/text';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { TextField, TimeField } from '@/components/forms/Fields';
+import { DateField, SegmentsField, TextField, TimeField } from '@/components/forms/Fields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { week, WeekdaysField } from '@/components/forms/WeekdaysField';
-import { Note } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Layout';
 import { useScheduleEdits } from '@/hooks/schedule/useSchedule';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { DeleteButton } from './DeleteButton';
+import { PlannedHours } from './PlannedHours';
 
-const shiftForm = shiftFields.extend({
-  graceMinutes: z
-    .string()
-    .overwrite((typed) => toAsciiDigits(typed).trim())
-    .regex(/^\d*$/, 'not_minutes')
-    .transform(Number)
-    .pipe(shiftFields.shape.graceMinutes),
-});
+const breakKinds = ['none', 'lunch', 'gap'] as const;
+
+const shiftForm = shiftFields
+  .omit({ plannedBreak: true })
+  .extend({
+    graceMinutes: z
+      .string()
+      .overwrite((typed) => toAsciiDigits(typed).trim())
+      .regex(/^\d*$/, 'not_minutes')
+      .transform(Number)
+      .pipe(shiftFields.shape.graceMinutes),
+    breakKind: z.enum(breakKinds),
+    breakStart: shiftFields.shape.start,
+    breakEnd: shiftFields.shape.end,
+    hoursFrom: date,
+  })
+  .transform(({ breakKind: kind, breakStart: start, breakEnd: end, ...shift }) => ({
+    ...shift,
+    plannedBreak: kind === 'none' ? null : { kind, start, end },
+  }));
 
 export function ShiftSheet({ shift, onClose }: { shift?: Shift; onClose: () => void }) {
   const { t } = useTranslation('schedule');
   const { weekend } = useWorkspace();
-  const { saveShift, deleteShift } = useScheduleEdits();
+  const today = useFormat().today();
+  const { addShift, changeShift, deleteShift } = useScheduleEdits();
   const form = useForm({
     resolver: zodResolver(shiftForm),
     defaultValues: {
@@ -35,18 +51,27 @@ export function ShiftSheet({ shift, onClose }: { shift?: Shift; onClose: () => v
       end: shift?.end ?? '17:00',
       graceMinutes: String(shift?.graceMinutes ?? 10),
       workingDays: shift?.workingDays ?? week.filter((day) => !weekend.includes(day)),
+      breakKind: shift?.plannedBreak?.kind ?? 'none',
+      breakStart: shift?.plannedBreak?.start ?? '13:00',
+      breakEnd: shift?.plannedBreak?.end ?? '14:00',
+      hoursFrom: today,
     },
   });
   const { control } = form;
+  const breakKind = useWatch({ control, name: 'breakKind' });
+
+  function save({ name, hoursFrom, ...hours }: z.output<typeof shiftForm>) {
+    checkShiftTimes(hours);
+    if (!shift) return addShift({ name, ...hours });
+    const keepsHours = hoursFrom === today && sameHours(hours, shift);
+    return changeShift(shift, keepsHours ? { name } : { name, hoursFrom, ...hoursOf(hours) });
+  }
 
   return (
     <FormSheet
       title={t(shift ? 'shifts.edit' : 'shifts.add')}
       form={form}
-      onSubmit={(values) => {
-        checkShiftTimes(values);
-        return saveShift(shift, values);
-      }}
+      onSubmit={save}
       onClose={onClose}
     >
       <TextField control={control} name="name" label={t('shifts.name')} autoFocus={!shift} />
@@ -54,6 +79,20 @@ export function ShiftSheet({ shift, onClose }: { shift?: Shift; onClose: () => v
         <TimeField grow control={control} name="start" label={t('fields.start')} />
         <TimeField grow control={control} name="end" label={t('fields.end')} />
       </Row>
+      <SegmentsField
+        control={control}
+        name="breakKind"
+        label={t('fields.plannedBreak')}
+        hint={breakKind === 'none' ? undefined : t(`shifts.breakHints.${breakKind}`)}
+        options={breakKinds.map((value) => ({ value, label: t(`shifts.breakKinds.${value}`) }))}
+      />
+      {breakKind !== 'none' && (
+        <Row wrap gap="md">
+          <TimeField grow control={control} name="breakStart" label={t('shifts.breakStart')} />
+          <TimeField grow control={control} name="breakEnd" label={t('shifts.breakEnd')} />
+        </Row>
+      )}
+      <WeekdaysField control={control} name="workingDays" label={t('fields.workingDays')} />
       <TextField
         control={control}
         name="graceMinutes"
@@ -61,10 +100,15 @@ export function ShiftSheet({ shift, onClose }: { shift?: Shift; onClose: () => v
         label={t('fields.graceMinutes')}
         hint={t('shifts.graceHint')}
       />
-      <WeekdaysField control={control} name="workingDays" label={t('fields.workingDays')} />
       {shift && (
         <>
-          <Note label={t('shifts.editHint')} />
+          <DateField
+            control={control}
+            name="hoursFrom"
+            label={t('fields.hoursFrom')}
+            hint={t('shifts.editHint')}
+          />
+          <PlannedHours shift={shift} onCancelled={onClose} />
           <DeleteButton
             name={shift.name}
             message={t('shifts.deleteMessage')}

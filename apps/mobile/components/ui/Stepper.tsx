@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
-  unit: 'day' | 'month' | 'year';
+  unit: 'day' | 'week' | 'month' | 'year';
   onStep: (steps: 1 | -1) => void;
   /** Lets the label open a picker. */
   onPress?: () => void;

@@ -1,6 +1,6 @@
 import { compareNames } from '@ttpm/domain/names';
-import { holidayEffects, rosterEffects, shiftEffects } from '@ttpm/domain/schedule/edits';
-import type { Holiday, NewAssignment, NewShift, Shift } from '@ttpm/domain/schedule/schemas';
+import { holidayEffects, rosterEffects, shiftEffects, swapEffects } from '@ttpm/domain/schedule/edits';
+import type { Holiday, NewShift, Shift, ShiftEdit } from '@ttpm/domain/schedule/schemas';
 import { compareText } from '@ttpm/domain/text';
 import { useTranslation } from 'react-i18next';
 import type { Collection } from '@/hooks/data/collection';
@@ -29,10 +29,20 @@ const holidays: Collection<'GET /holidays'> = {
 const roster: Collection<'GET /roster'> = {
   records: 'GET /roster',
   scope: 'orgId',
-  follows: ['schedule', 'people'],
+  follows: ['schedule', 'people', 'leave'],
   order: compareNames,
   effects: rosterEffects,
 };
+
+const swaps: Collection<'GET /shift-swaps'> = {
+  records: 'GET /shift-swaps',
+  scope: 'orgId',
+  follows: ['schedule'],
+  order: (a, b) => compareText(a.startsOn, b.startsOn),
+  effects: swapEffects,
+};
+
+export const useSwaps = () => useRecords(swaps, {});
 
 export const useShifts = () => useRecords(shifts, {});
 
@@ -49,16 +59,23 @@ export function useScheduleEdits() {
   const { id: orgId } = useWorkspace();
   const { submit } = useEdits();
   return {
-    saveShift(seen: Shift | undefined, values: Omit<NewShift, 'id' | 'orgId'>) {
-      const label = t('queued.shift', values);
-      return seen
-        ? submit({ kind: 'changeShift', input: { ...values, id: seen.id }, seen, label })
-        : submit({ kind: 'createShift', input: { ...values, orgId, id: newId() }, label });
-    },
+    addShift: (values: Omit<NewShift, 'id' | 'orgId'>) =>
+      submit({
+        kind: 'createShift',
+        input: { ...values, orgId, id: newId() },
+        label: t('queued.shift', values),
+      }),
+    changeShift: (seen: Shift, edit: Omit<ShiftEdit, 'version'>) =>
+      submit({
+        kind: 'changeShift',
+        input: { ...edit, id: seen.id },
+        seen,
+        label: t('queued.shift', { name: edit.name ?? seen.name }),
+      }),
     saveHoliday(seen: Holiday | undefined, values: Fields<Holiday>) {
       const label = t('queued.holiday', values);
       return seen
-        ? submit({ kind: 'changeHoliday', input: { ...values, id: seen.id }, seen, label })
+        ? submit({ kind: 'changeHoliday', input: { ...values, id: seen.id }, seen, shown: seen, label })
         : submit({ kind: 'createHoliday', input: { ...values, orgId, id: newId() }, label });
     },
     deleteShift: (seen: Shift) =>
@@ -73,14 +90,8 @@ export function useScheduleEdits() {
         kind: 'deleteHoliday',
         input: { id: seen.id },
         seen,
+        shown: seen,
         label: t('queued.delete', seen),
-      }),
-    assign: (assignment: Required<Omit<NewAssignment, 'orgId'>>) =>
-      submit({
-        kind: 'assignShift',
-        input: { ...assignment, orgId },
-        label: t('assign.title'),
-        recordId: 'roster',
       }),
   };
 }

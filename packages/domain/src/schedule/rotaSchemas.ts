@@ -115,6 +115,7 @@ export type RotaPerson = z.infer<typeof rotaPersonSchema>;
 
 /** All that the app needs to draw a range of the rota, and to lay unsent edits over it. */
 export const rotaSheetSchema = sharedLayersSchema.extend({
+  timeZone: z.string(),
   from: z.string(),
   to: z.string(),
   people: z.array(rotaPersonSchema),

@@ -1,10 +1,10 @@
 import { addDays, datesFrom, minuteMs, weekdayOf } from '../calendar';
 import { isInLeave } from './changes';
+import { dayPlanned, type DayState } from './comingDays';
 import { calendarOf } from './layers';
 import type { RotaPerson, RotaSheet } from './rotaSchemas';
 import type { ShiftInForce } from './schemas';
 import { shiftPlan, type ShiftPlan } from './shiftTimes';
-import { calledShiftOn, isDayOff } from './workCalendar';
 
 export const leastRestHours = 11;
 const saturday = 6;
@@ -24,7 +24,7 @@ export const sheetRangeOf = (weekStart: string) => ({
 
 export interface RotaCell {
   date: string;
-  state: 'shift' | 'no_shift' | 'day_off' | 'leave' | 'holiday' | 'not_employed';
+  state: DayState | 'not_employed';
   /** Only on a day that is worked. */
   shift: ShiftInForce | null;
   hasAskedLeave: boolean;
@@ -56,21 +56,17 @@ function restBetween(earlier?: ShiftPlan | null, later?: ShiftPlan | null): numb
 }
 
 /** Gives a person's row for the dates inside a sheet's first and last. */
-export function rowMaker(sheet: Omit<RotaSheet, 'people'>, timeZone: string) {
+export function rowMaker(sheet: Omit<RotaSheet, 'people'>) {
   const dates = datesFrom(sheet.from, sheet.to);
-  const planOf = planFinder(timeZone);
+  const planOf = planFinder(sheet.timeZone);
 
   return (person: RotaPerson): RotaRow => {
     const calendar = calendarOf(sheet, person, sheet);
     function dayOn(date: string): Pick<RotaCell, 'state' | 'shift'> {
-      const idle = (state: RotaCell['state']) => ({ state, shift: null });
-      const { hireDate, lastDay } = person;
-      if (date < (hireDate ?? date) || date > (lastDay ?? date)) return idle('not_employed');
-      const shift = calledShiftOn(calendar, date);
-      if (!shift && date in sheet.holidays) return idle('holiday');
-      if (!shift && isDayOff(calendar, date)) return idle('day_off');
-      if (isInLeave(person.leave, date)) return idle('leave');
-      return shift ? { state: 'shift', shift } : idle('no_shift');
+      const { hireDate, lastDay, leave } = person;
+      const isEmployed = (hireDate ?? date) <= date && date <= (lastDay ?? date);
+      if (!isEmployed) return { state: 'not_employed', shift: null };
+      return dayPlanned(calendar, date, isInLeave(leave, date));
     }
     const days = dates.map((date) => ({ date, ...dayOn(date) }));
     const plans = days.map(({ shift, date }) => shift && planOf(shift, date));

@@ -76,5 +76,11 @@ export async function readSheet(context: ReadContext, query: Scope): Promise<Rot
     leave: leaveOf(person.id),
     askedLeave: askedLeaveOf(person.id),
   }));
-  return { ...(await loadSharedLayers(context, scope)), timeZone: context.actor.timeZone, from, to, people };
+  return {
+    ...(await loadSharedLayers(context, scope)),
+    timeZone: context.actor.timeZone,
+    from,
+    to,
+    people,
+  };
 }

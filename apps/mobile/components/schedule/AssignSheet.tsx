@@ -99,7 +99,9 @@ export function AssignSheet({ person, onClose }: Props) {
       </Row>
       <Note
         tone={hasLaterChange ? 'warning' : 'link'}
-        label={t(endsOn ? 'assign.datedHint' : hasLaterChange ? 'assign.laterHint' : 'assign.standingHint')}
+        label={t(
+          endsOn ? 'assign.datedHint' : hasLaterChange ? 'assign.laterHint' : 'assign.standingHint',
+        )}
       />
       {chosen.length === 1 && chosen.map((each) => <AssignmentList key={each.id} person={each} />)}
       {asking && (

@@ -209,6 +209,12 @@ const styles = StyleSheet.create({
   wideEdge: { width: 200, paddingHorizontal: space.sm },
   corner: { height: 22 },
   person: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.target },
-  day: { flex: 1, minWidth: 0, minHeight: size.target, borderBottomWidth: 2, borderColor: 'transparent' },
+  day: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.target,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
   hours: { width: 64, alignItems: 'flex-end', paddingEnd: space.sm },
 });

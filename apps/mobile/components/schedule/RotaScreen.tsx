@@ -62,7 +62,9 @@ export function RotaScreen() {
   const rows = useMemo(() => {
     const listed = onlyShortRest && tired.length > 0 ? tired : (everyone ?? []);
     if (!search) return listed;
-    return listed.filter(({ person }) => matchesSearch(`${person.name} ${person.jobTitle}`, search));
+    return listed.filter(({ person }) =>
+      matchesSearch(`${person.name} ${person.jobTitle}`, search),
+    );
   }, [everyone, tired, onlyShortRest, search]);
 
   function show(date: string) {
@@ -103,8 +105,16 @@ export function RotaScreen() {
           { icon: 'repeat', label: t('repeat.repeat'), ...opens('repeat') },
           { icon: 'user-plus', label: t('assign.title'), ...opens('assign') },
           { icon: 'shuffle', label: t('swap.title'), ...opens('swap') },
-          { icon: 'clock', label: t('shifts.title'), onPress: () => pages.open('team-attendance/shifts') },
-          { icon: 'sun', label: t('holidays.title'), onPress: () => pages.open('team-attendance/holidays') },
+          {
+            icon: 'clock',
+            label: t('shifts.title'),
+            onPress: () => pages.open('team-attendance/shifts'),
+          },
+          {
+            icon: 'sun',
+            label: t('holidays.title'),
+            onPress: () => pages.open('team-attendance/holidays'),
+          },
         ]}
       />
     </Row>
@@ -146,7 +156,13 @@ export function RotaScreen() {
         <RotaGrid {...{ weekStart, today, rows, holidays, chosen, colorOf }} onToggle={toggle} />
       )}
       {everyone && chosen.size > 0 && (
-        <GiveBar rows={everyone} chosen={chosen} shifts={shifts ?? []} colorOf={colorOf} onDone={clear} />
+        <GiveBar
+          rows={everyone}
+          chosen={chosen}
+          shifts={shifts ?? []}
+          colorOf={colorOf}
+          onDone={clear}
+        />
       )}
 
       {sheet === 'week' && (

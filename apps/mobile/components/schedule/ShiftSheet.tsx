@@ -51,7 +51,7 @@ export function ShiftSheet({ shift, onClose }: { shift?: Shift; onClose: () => v
       end: shift?.end ?? '17:00',
       graceMinutes: String(shift?.graceMinutes ?? 10),
       workingDays: shift?.workingDays ?? week.filter((day) => !weekend.includes(day)),
-      breakKind: shift?.plannedBreak?.kind ?? 'none',
+      breakKind: shift?.plannedBreak?.kind ?? ('none' as const),
       breakStart: shift?.plannedBreak?.start ?? '13:00',
       breakEnd: shift?.plannedBreak?.end ?? '14:00',
       hoursFrom: today,

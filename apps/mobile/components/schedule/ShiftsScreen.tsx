@@ -85,7 +85,12 @@ function Swaps() {
           <SyncMark recordId={swap.id} />
         </Card>
       ))}
-      <Button kind="outlined" icon="shuffle" label={t('swap.title')} onPress={() => setEditing({})} />
+      <Button
+        kind="outlined"
+        icon="shuffle"
+        label={t('swap.title')}
+        onPress={() => setEditing({})}
+      />
       {editing && <SwapSheet {...editing} onClose={() => setEditing(undefined)} />}
     </>
   );

@@ -8,7 +8,7 @@ import { usePreferences } from '@/stores/preferences';
 import { useOwnAttendance } from './useClock';
 
 export function useShiftReminders(): Reminder[] | undefined {
-  const { t } = useTranslation('attendance');
+  const { t } = useTranslation(['attendance', 'schedule']);
   const { name } = useWorkspace();
   const link = usePages().href('attendance');
   const isOff = usePreferences((preferences) => preferences.shiftRemindersOff);
@@ -18,7 +18,10 @@ export function useShiftReminders(): Reminder[] | undefined {
   return shiftReminders(person, now).map(({ kind, at, date, shiftName }) => ({
     id: `${date} ${kind}`,
     at,
-    title: t(`reminders.${kind}`),
+    title:
+      kind === 'checkIn' || kind === 'checkOut'
+        ? t(`reminders.${kind}`)
+        : t(`schedule:reminders.${kind}`),
     body: `${shiftName} · ${name}`,
     link,
   }));

@@ -41,7 +41,12 @@ export function useRotaEdits() {
     async repeat(repeat: Omit<RotaRepeat, 'orgId'>) {
       const label = t('queued.repeat', { dates: words.dates(repeat.startsOn, repeat.endsOn) });
       for (const patterns of inBatches(repeat.patterns)) {
-        await submit({ kind: 'repeatRota', input: { ...repeat, patterns, orgId }, label, recordId });
+        await submit({
+          kind: 'repeatRota',
+          input: { ...repeat, patterns, orgId },
+          label,
+          recordId,
+        });
       }
     },
     assign: (assignment: Omit<NewAssignment, 'orgId'>) =>

@@ -1,5 +1,10 @@
 import { compareNames } from '@ttpm/domain/names';
-import { holidayEffects, rosterEffects, shiftEffects, swapEffects } from '@ttpm/domain/schedule/edits';
+import {
+  holidayEffects,
+  rosterEffects,
+  shiftEffects,
+  swapEffects,
+} from '@ttpm/domain/schedule/edits';
 import type { Holiday, NewShift, Shift, ShiftEdit } from '@ttpm/domain/schedule/schemas';
 import { compareText } from '@ttpm/domain/text';
 import { useTranslation } from 'react-i18next';
@@ -75,7 +80,13 @@ export function useScheduleEdits() {
     saveHoliday(seen: Holiday | undefined, values: Fields<Holiday>) {
       const label = t('queued.holiday', values);
       return seen
-        ? submit({ kind: 'changeHoliday', input: { ...values, id: seen.id }, seen, shown: seen, label })
+        ? submit({
+            kind: 'changeHoliday',
+            input: { ...values, id: seen.id },
+            seen,
+            shown: seen,
+            label,
+          })
         : submit({ kind: 'createHoliday', input: { ...values, orgId, id: newId() }, label });
     },
     deleteShift: (seen: Shift) =>

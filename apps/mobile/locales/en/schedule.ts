@@ -63,7 +63,8 @@ export const schedule = {
     name: '{{to}} in place of {{from}}',
     hint: 'For Ramadan or a season. People keep their days off, and their usual hours come back by themselves.',
     toHint: 'If it is not here yet, add it under Shifts first.',
-    deleteMessage: 'Its past days go back to the usual hours too. To end it early, change its last day.',
+    deleteMessage:
+      'Its past days go back to the usual hours too. To end it early, change its last day.',
   },
   mine: {
     title: 'My shifts',
@@ -77,10 +78,8 @@ export const schedule = {
     empty: 'No shifts on these days. The bell will tell you when you are given one.',
   },
   reminders: {
-    start: 'Your shift starts now. Check in.',
     gapStart: 'The first part of your shift is over. Check out.',
     gapEnd: 'The second part of your shift starts. Tap Back to work.',
-    end: 'Your shift is over. Check out.',
   },
   notices: { shifts_changed: '{{by}} changed your shifts, starting {{date}}' },
   shifts: {
@@ -111,7 +110,8 @@ export const schedule = {
     deleted: 'A deleted shift',
     until: 'Until (optional)',
     standingHint: 'It becomes their usual shift. Days set on the rota stay as they are.',
-    datedHint: 'Afterwards they go back to their usual shift. Days set on the rota stay as they are.',
+    datedHint:
+      'Afterwards they go back to their usual shift. Days set on the rota stay as they are.',
     laterHint: 'A later change of shift is already set, and stays. This one holds until then.',
     withDates: '{{name}} {{dates}}',
     current: 'Assigned so far',
@@ -143,7 +143,14 @@ export const schedule = {
     empty: 'No holidays this year. On a holiday nobody is absent, and it takes no leave.',
     deleteMessage: 'It becomes an ordinary day again.',
   },
-  queued: { shift: 'Shift: {{name}}', holiday: 'Holiday: {{name}}', delete: 'Delete {{name}}', days: 'Rota: {{name}} · {{days}}', repeat: 'Fill the rota, {{dates}}', swap: 'Swap a shift, {{dates}}' },
+  queued: {
+    shift: 'Shift: {{name}}',
+    holiday: 'Holiday: {{name}}',
+    delete: 'Delete {{name}}',
+    days: 'Rota: {{name}} · {{days}}',
+    repeat: 'Fill the rota, {{dates}}',
+    swap: 'Swap a shift, {{dates}}',
+  },
   fields: {
     start: 'Start',
     end: 'End',

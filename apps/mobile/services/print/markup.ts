@@ -14,4 +14,3 @@ function write(part: Part | undefined): string {
 export function markup(template: TemplateStringsArray, ...parts: Part[]): Markup {
   return new Markup(template.map((source, index) => source + write(parts[index])).join(''));
 }
-

@@ -1,35 +1,47 @@
-import { addDays, datesFrom, hourMs } from '../calendar';
-import { shiftInstants } from '../schedule/shiftTimes';
-import { shiftOn } from '../schedule/workCalendar';
+import { addDays, hourMs } from '../calendar';
+import { comingDays } from '../schedule/comingDays';
+import type { ShiftPlan } from '../schedule/shiftTimes';
 import { dateIn } from '../zones';
-import { timeOffOn } from './day';
 import { later, type DayFacts } from './record';
-import type { Tap } from './schemas';
+import type { AttendanceRecord } from './schemas';
 
 /** A phone holds only so many scheduled notifications, and tasks need their share. */
 const daysAhead = 7;
 
-interface ShiftReminder extends Tap {
-  date: string;
-  shiftName: string;
+interface Moment {
+  kind: 'checkIn' | 'gapStart' | 'gapEnd' | 'checkOut';
+  at: string;
 }
 
-/** The coming starts and ends of shifts, and the last hour's, less days off and what is tapped. */
-export function shiftReminders(person: DayFacts, now: string): ShiftReminder[] {
-  const { calendar, timeZone, records } = person;
+/** The moments of one shift at which a tap is still to come. */
+function momentsOf(plan: ShiftPlan, record: AttendanceRecord | undefined, now: string): Moment[] {
+  const gap = plan.plannedBreak?.kind === 'gap' ? plan.plannedBreak : undefined;
+  const start: Moment = { kind: 'checkIn', at: plan.startsAt };
+  const end: Moment = { kind: 'checkOut', at: plan.endsAt };
+  const leave: Moment[] = gap ? [{ kind: 'gapStart', at: gap.startsAt }] : [];
+  const comeBack: Moment[] = gap ? [{ kind: 'gapEnd', at: gap.endsAt }] : [];
+
+  // Someone who never came in, or never came back, has nothing to check out of.
+  if (!record?.checkIn) return now < plan.startsAt ? [start, ...leave, ...comeBack, end] : [start];
+  if (record.checkOut) {
+    if (!gap || record.checkOut >= gap.endsAt) return [];
+    return now < gap.endsAt ? [...comeBack, end] : comeBack;
+  }
+  const isInFirstPart = gap && record.checkIn < gap.startsAt && now < gap.endsAt;
+  return isInFirstPart ? [...leave, ...comeBack, end] : [end];
+}
+
+/** The coming taps of a person's shifts as the rota now stands, and those of the last hour. */
+export function shiftReminders(person: DayFacts, now: string) {
+  const { calendar, leaveDates, timeZone, records } = person;
   const today = dateIn(now, timeZone);
-  return datesFrom(addDays(today, -1), addDays(today, daysAhead)).flatMap((date) => {
-    const shift = shiftOn(calendar, date);
-    if (!shift || timeOffOn(person, date)) return [];
-    const { startsAt, endsAt } = shiftInstants(shift, date, timeZone);
+  const range = { from: addDays(today, -1), to: addDays(today, daysAhead) };
+  const days = comingDays(calendar, (date) => leaveDates.includes(date), range, timeZone);
+  return days.flatMap(({ date, shift, plan }) => {
+    if (!shift || !plan) return [];
     const record = records.find((recorded) => recorded.date === date);
-    const taps: Tap[] = [];
-    if (!record?.checkIn) taps.push({ kind: 'checkIn', at: startsAt });
-    // Someone who never came in has nothing to check out of.
-    if (record?.checkIn ? !record.checkOut : now < startsAt)
-      taps.push({ kind: 'checkOut', at: endsAt });
-    return taps
+    return momentsOf(plan, record, now)
       .filter(({ at }) => at > later(now, -hourMs))
-      .map((tap) => ({ ...tap, date, shiftName: shift.name }));
+      .map((moment) => ({ ...moment, date, shiftName: shift.name }));
   });
 }

@@ -1,5 +1,5 @@
 export const stops = () => [
-  ['rota', 'Go to a week'],
+  ['rota'],
   ['my-shifts'],
   ['team-attendance/shifts', 'Add shift'],
   ['team-attendance/holidays', 'Add holiday'],

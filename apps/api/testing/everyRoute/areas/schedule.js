@@ -63,7 +63,7 @@ export function expectations(id) {
     ['DELETE /roster', managersAndHr, { ...ofEmployee, ...june }],
     ['GET /rota', [...managersAndHr, ...self], { ...ofEmployee, ...range }],
     ['GET /rota', members, { ...org, ...range }],
-    ['PUT /rota', managersAndHr, { ...org, days: [dayOff(id.employee)] }],
+    ['PUT /rota', managersAndHr, { ...org, days: [{ ...dayOff(id.employee), shiftId: id.shift }] }],
     ['POST /rota/repeat', managersAndHr, { ...org, ...july, patterns: [everyOtherDay(id.employee, id.shift)] }],
     ['GET /rota/sheet', [...managersAndHr, ...self], { ...ofEmployee, ...range }],
     ['GET /rota/sheet', members, { ...org, ...range, to: '2027-03-07' }],

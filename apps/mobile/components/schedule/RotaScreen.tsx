@@ -27,14 +27,10 @@ import { useShiftWords } from '@/hooks/schedule/useShiftWords';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { usePages, useWorkspace } from '@/hooks/workspaces/useWorkspace';
-import { sharePdf } from '@/services/device/pdf';
-import { describeError } from '@/services/language/i18n';
-import { showToast } from '@/stores/toast';
 import { AssignSheet } from './AssignSheet';
 import { GiveBar } from './GiveBar';
 import { RepeatSheet } from './RepeatSheet';
 import { RotaGrid } from './RotaGrid';
-import { rotaPage } from './rotaPage';
 import { shiftColors } from './shiftColors';
 import { ShiftSheet } from './ShiftSheet';
 import { SwapSheet } from './SwapSheet';
@@ -71,11 +67,6 @@ export function RotaScreen() {
     clear();
     setShownDate(date);
   }
-  function print() {
-    const shown = { orgName: workspace.name, weekStart, rows, holidays, colorOf };
-    const { html, title } = rotaPage(shown, format, words);
-    sharePdf(html, title).catch((error) => showToast(describeError(error)));
-  }
   const close = () => setSheet(undefined);
   const opens = (name: OpenSheet) => ({ disabled: !everyone, onPress: () => setSheet(name) });
 
@@ -97,7 +88,6 @@ export function RotaScreen() {
         label={t(search === undefined ? 'common:search' : 'rota.closeSearch')}
         onPress={() => setSearch(search === undefined ? '' : undefined)}
       />
-      <IconButton icon="printer" label={t('rota.print')} disabled={!everyone} onPress={print} />
       <Menu
         label={t('rota.more')}
         items={[

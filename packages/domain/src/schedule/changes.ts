@@ -44,12 +44,12 @@ export const shiftsAsOf = (own: Assignments, today: string) => ({
 });
 
 export function withDays<Own extends OwnLayers>(own: Own, entries: RotaDay[]): Own {
-  const days = { ...own.days };
+  const days = new Map(Object.entries(own.days));
   for (const { date, shiftId } of entries) {
-    if (shiftId === usual) delete days[date];
-    else days[date] = shiftId;
+    if (shiftId === usual) days.delete(date);
+    else days.set(date, shiftId);
   }
-  return { ...own, days };
+  return { ...own, days: Object.fromEntries(days) };
 }
 
 /** Something that ran between two dates, cut off before a third. */

@@ -215,7 +215,6 @@ test('a draft is edited and deleted, and a sent invoice voided', async ({ open, 
 test('the PDF keeps typed text as text, lays Arabic out rightly, and runs over pages', async ({
   open,
   server,
-  page: paper,
 }, testInfo) => {
   const { orgId, accountant, sentInvoice } = await openBooks(server);
   const tags = '<b>Bold</b> & "quoted"';
@@ -227,7 +226,9 @@ test('the PDF keeps typed text as text, lays Arabic out rightly, and runs over p
   });
   const page = await open(accountant, `/w/${orgId}/invoices/${id}`);
   await button(page, 'Share as PDF').click();
-  await paper.setContent(await page.getByTitle('INV-0001').getAttribute('srcdoc'));
+  await button(page, 'English').click();
+  await page.emulateMedia({ media: 'print' });
+  const paper = page.locator('#printout');
 
   await expect(paper.getByText(tags)).toBeVisible();
   await expect(paper.getByText('شركة المثال')).toHaveCSS('direction', 'rtl');
@@ -243,7 +244,7 @@ test('the PDF keeps typed text as text, lays Arabic out rightly, and runs over p
   });
   expect(leftToRight).toEqual(['A', '4', ' ', 'ق', 'ر', 'و']);
 
-  const pdf = await paper.pdf({
+  const pdf = await page.pdf({
     preferCSSPageSize: true,
     path: testInfo.outputPath('invoice.pdf'),
   });

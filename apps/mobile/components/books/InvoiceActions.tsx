@@ -1,18 +1,14 @@
 import { isUnsettled } from '@ttpm/domain/books/invoices';
 import type { Invoice } from '@ttpm/domain/books/schemas';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PdfButton } from '@/components/files/PdfButton';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { ConfirmSheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useInvoiceEdits } from '@/hooks/books/useInvoices';
-import { useMoney } from '@/hooks/money/useMoney';
-import { useFormat } from '@/hooks/ui/useFormat';
 import { usePages, useWorkspace } from '@/hooks/workspaces/useWorkspace';
-import { sharePdf } from '@/services/device/pdf';
-import { showToast } from '@/stores/toast';
-import { invoicePage } from './invoicePage';
+import { invoicePrintout } from './invoicePrintout';
 import { InvoiceSheet } from './InvoiceSheet';
 import { PaymentSheet } from './PaymentSheet';
 
@@ -25,27 +21,14 @@ export interface Opened {
 }
 
 function ShareButton({ invoice }: { invoice: Invoice }) {
-  const { t } = useTranslation(['books', 'common']);
-  const [format, money, workspace] = [useFormat(), useMoney(), useWorkspace()];
-  const [busy, setBusy] = useState(false);
-
-  async function share() {
-    setBusy(true);
-    await sharePdf(invoicePage(invoice, workspace.name, format, money), invoice.number).catch(() =>
-      showToast(t('invoices.shareFailed'), { label: t('common:retry'), onPress: share }),
-    );
-    setBusy(false);
-  }
-
+  const { t } = useTranslation('books');
+  const { name } = useWorkspace();
   return (
-    <Button
+    <PdfButton
       grow
-      kind="tinted"
-      icon="share"
       label={t('invoices.share')}
-      busy={busy}
       disabled={!invoice.number}
-      onPress={share}
+      print={(wording) => invoicePrintout(invoice, name, wording)}
     />
   );
 }

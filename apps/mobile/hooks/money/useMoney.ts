@@ -1,15 +1,17 @@
+import type { Language } from '@ttpm/domain/accounts/schemas';
 import { formatAmount } from '@ttpm/domain/money/format';
 import { useMemo } from 'react';
 import { leftToRight } from '@/hooks/ui/useFormat';
 import { useIsRtl } from '@/hooks/ui/useIsRtl';
-import { lookUp } from '@/services/language/i18n';
+import { i18n } from '@/services/language/i18n';
 
-function createMoney(isRtl: boolean) {
-  const currency = (code: string) => lookUp(`values.currency.${code}`, code);
+export function createMoney(language: Language) {
+  const currency = (code: string) =>
+    i18n.t(`money:values.currency.${code}`, { lng: language, defaultValue: code });
   const amount = (value: string, code: string) =>
-    isRtl ? leftToRight(formatAmount(value, code)) : formatAmount(value, code);
+    language === 'ar' ? leftToRight(formatAmount(value, code)) : formatAmount(value, code);
   return {
-    /** A currency's label in the user's language. */
+    /** A currency's label. */
     currency,
     /** `1,250.00` */
     amount,
@@ -22,6 +24,6 @@ export type Money = ReturnType<typeof createMoney>;
 
 /** Amounts in the user's language, always with Latin digits. */
 export function useMoney(): Money {
-  const isRtl = useIsRtl();
-  return useMemo(() => createMoney(isRtl), [isRtl]);
+  const language = useIsRtl() ? 'ar' : 'en';
+  return useMemo(() => createMoney(language), [language]);
 }

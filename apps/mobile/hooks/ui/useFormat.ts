@@ -1,3 +1,4 @@
+import type { Language } from '@ttpm/domain/accounts/schemas';
 import { addDays, firstDayOf } from '@ttpm/domain/calendar';
 import { toAsciiDigits } from '@ttpm/domain/text';
 import { dateIn, wallTime, type Instant } from '@ttpm/domain/zones';
@@ -12,7 +13,8 @@ const formats = new Map<string, Intl.DateTimeFormat>();
 /** Keeps a time range, an amount or a code in left-to-right order inside Arabic text. */
 export const leftToRight = (text: string) => `\u2066${text}\u2069`;
 
-function createFormat(locale: string, timeZone: string) {
+export function createFormat(language: Language, timeZone: string) {
+  const locale = language === 'ar' ? 'ar-IQ-u-nu-latn' : 'en-GB';
   /** Calendar dates are read and shown in UTC, so that no zone can shift them. */
   function show(date: string, options: Intl.DateTimeFormatOptions) {
     const key = locale + JSON.stringify(options);
@@ -55,6 +57,6 @@ export type Format = ReturnType<typeof createFormat>;
 /** Dates and times in the user's language and the open workspace's zone, always with Latin digits. */
 export function useFormat(): Format {
   const timeZone = use(WorkspaceContext)?.timeZone ?? deviceTimeZone();
-  const locale = useIsRtl() ? 'ar-IQ-u-nu-latn' : 'en-GB';
-  return useMemo(() => createFormat(locale, timeZone), [locale, timeZone]);
+  const language = useIsRtl() ? 'ar' : 'en';
+  return useMemo(() => createFormat(language, timeZone), [language, timeZone]);
 }

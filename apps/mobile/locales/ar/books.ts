@@ -57,7 +57,6 @@ export const books = {
     pay: 'تسجيل دفعة',
     share: 'مشاركة بصيغة PDF',
     shareWaits: 'ينتظر ملف PDF رقم الفاتورة، ويصل الرقم بعد المزامنة.',
-    shareFailed: 'تعذّرت مشاركة ملف PDF.',
     status: {
       draft: 'مسودة',
       sent: 'مرسلة',

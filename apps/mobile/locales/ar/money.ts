@@ -1,4 +1,10 @@
 export const money = {
+  files: {
+    page: 'صفحة {{page}} من {{pages}}',
+    language: 'لغة ملف PDF',
+    pdfFailed: 'تعذّرت مشاركة ملف PDF.',
+    export: 'تصدير CSV',
+  },
   values: {
     currency: { USD: 'دولار', IQD: 'د.ع' },
   },

@@ -57,7 +57,6 @@ export const books = {
     pay: 'Record payment',
     share: 'Share as PDF',
     shareWaits: 'The PDF waits for the invoice number, which comes when this syncs.',
-    shareFailed: 'The PDF could not be shared.',
     status: {
       draft: 'Draft',
       sent: 'Sent',

@@ -1,4 +1,10 @@
 export const money = {
+  files: {
+    page: 'Page {{page}} of {{pages}}',
+    language: 'Language of the PDF',
+    pdfFailed: 'The PDF could not be shared.',
+    export: 'Export CSV',
+  },
   values: {
     currency: { USD: 'USD', IQD: 'IQD' },
   },

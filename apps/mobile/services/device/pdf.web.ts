@@ -1,19 +1,37 @@
-let lastFrame: HTMLIFrameElement | undefined;
+const onPaperOnly = `
+  @media screen { #printout { display: none; } }
+  @media print {
+    html, body { height: auto !important; overflow: visible !important; background: none !important; color-scheme: light !important; }
+    body > :not(#printout) { display: none !important; }
+  }`;
 
-/** Opens the browser's print dialog, which saves PDFs, on a page of its own. */
+let removeLast: (() => void) | undefined;
+
+/**
+ * Opens the browser's print dialog, which saves PDFs. The pages join the app's own document, since
+ * some phone browsers print that whichever frame asks.
+ */
 export async function sharePdf(html: string, title: string): Promise<void> {
-  // Some browsers return from `print` before they have read the frame, so it stays until the next.
-  lastFrame?.remove();
-  const frame = (lastFrame = document.createElement('iframe'));
-  frame.title = title;
-  frame.tabIndex = -1;
-  frame.ariaHidden = 'true';
-  frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
-  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
-  frame.srcdoc = html;
-  await new Promise((resolve) => {
-    frame.onload = resolve;
-    document.body.append(frame);
-  });
-  frame.contentWindow?.print();
+  removeLast?.();
+  const printout = Object.assign(document.createElement('div'), { id: 'printout' });
+  printout.append(
+    ...new DOMParser().parseFromString(html, 'text/html').body.children,
+    Object.assign(document.createElement('style'), { textContent: onPaperOnly }),
+  );
+  document.body.append(printout);
+  const appTitle = document.title;
+  // The browser names the file after it.
+  document.title = title;
+
+  // Phones fire `afterprint` before they have read the pages, so those stay until the app is touched.
+  const listening = new AbortController();
+  removeLast = () => {
+    listening.abort();
+    printout.remove();
+    if (document.title === title) document.title = appTitle;
+  };
+  for (const event of ['pointerdown', 'keydown', 'popstate']) {
+    window.addEventListener(event, removeLast, { capture: true, signal: listening.signal });
+  }
+  window.print();
 }

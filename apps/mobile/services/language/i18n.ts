@@ -31,14 +31,17 @@ void i18n.use(initReactI18next).init({
 export const currentLanguage = (): Language => (i18n.language === 'ar' ? 'ar' : 'en');
 
 /** Arabic and its font load only for those who use them. */
+export async function loadLanguage(language: Language): Promise<void> {
+  if (language !== 'ar') return;
+  const { ar, fonts } = await import('@/locales/ar');
+  for (const [area, strings] of Object.entries(ar)) i18n.addResourceBundle('ar', area, strings);
+  await loadAsync(fonts).catch(() => undefined);
+}
+
 async function applyLanguage() {
   const { language: chosen } = usePreferences.getState();
   const language = chosen === 'device' ? deviceLanguage() : chosen;
-  if (language === 'ar') {
-    const { ar, fonts } = await import('@/locales/ar');
-    for (const [area, strings] of Object.entries(ar)) i18n.addResourceBundle('ar', area, strings);
-    await loadAsync(fonts).catch(() => undefined);
-  }
+  await loadLanguage(language);
   await i18n.changeLanguage(language);
 }
 

@@ -1,79 +1,118 @@
 import { randomUUID } from 'node:crypto';
-import { checkTimes, correct, noTimes, timesAfter } from '@ttpm/domain/attendance/corrections';
-import type { DayFacts } from '@ttpm/domain/attendance/record';
+import { setImmediate } from 'node:timers/promises';
+import { changeFor, checkTimes, correct, timesAfter } from '@ttpm/domain/attendance/corrections';
 import type {
-  AttendanceRecord,
   BulkCorrection,
-  Change,
+  CheckOutFor,
   NewCorrection,
-} from '@ttpm/domain/attendance/schemas';
+  PlannedBreaks,
+} from '@ttpm/domain/attendance/inputs';
+import { withPlannedBreak } from '@ttpm/domain/attendance/measure';
+import { recordOn, type DayFacts } from '@ttpm/domain/attendance/record';
+import type { AttendanceRecord, Change } from '@ttpm/domain/attendance/schemas';
+import { later, noTimes } from '@ttpm/domain/attendance/times';
+import { daysBetween } from '@ttpm/domain/calendar';
 import { mayActOn } from '@ttpm/domain/permissions';
 import { Refusal } from '@ttpm/domain/refusal';
-import { notify } from '../bell/notify';
+import { groupsBy } from '../database/groups';
+import { followFacts } from '../facts';
 import { ownEmployeeId } from '../http/actor';
 import type { WriteContext } from '../http/context';
-import { checkVersion, forbidden, notFound } from '../http/errors';
+import { checkVersion, forbidden, malformed } from '../http/errors';
 import { peopleToChange } from '../schedule/access';
-import { loadDayFacts, rangeAround } from './dayFacts';
-import { appendHistory, fromRow, saveRecords } from './records';
-
-/** The app's page for one's own day. */
-export const dayLink = (date: string) => `attendance/day/${date}`;
+import { checkDatesOpen } from './closedMonths';
+import { loadDayFacts, rangeOn, rangeOver, widened } from './dayFacts';
+import { appendHistory } from './history';
+import { notifyCorrected } from './notices';
+import {
+  dayChanged,
+  loadRecords,
+  readRecord,
+  readRecords,
+  recordsToChange,
+  saveRecords,
+} from './records';
 
 function planCorrection({ actor, now }: WriteContext, change: Change, person: DayFacts) {
-  const before = person.records.find(({ date }) => date === change.date);
   const records = correct(change, person, { by: ownEmployeeId(actor), now, newId: randomUUID() });
-  return { before: before ?? noTimes, after: records[0], records };
+  return { before: recordOn(person, change.date) ?? noTimes, after: records[0], records };
+}
+
+async function storeCorrections(
+  context: WriteContext,
+  entry: { kind: 'corrected' | 'approved'; reason: string },
+  plans: ReturnType<typeof planCorrection>[],
+) {
+  await saveRecords(
+    context,
+    plans.flatMap(({ records }) => records),
+  );
+  await appendHistory(context, entry, plans);
+  await followFacts(context, {
+    cause: 'attendance',
+    ...rangeOver(plans.map(({ after }) => after)),
+  });
+}
+
+export async function factsAround(context: WriteContext, date: string, employeeId: string) {
+  return (await loadDayFacts(context, widened(rangeOn(date, employeeId))))(employeeId);
 }
 
 /** Corrects one person's day and appends to its history. The caller has checked who may. */
 export async function applyCorrection(
   context: WriteContext,
-  { employeeId, version, ...change }: NewCorrection,
+  person: DayFacts,
+  change: Change,
   kind: 'corrected' | 'approved',
 ): Promise<AttendanceRecord> {
-  const factsOf = await loadDayFacts(context, rangeAround(change.date, employeeId));
-  const person = factsOf(employeeId);
-  const current = person.records.find(({ date }) => date === change.date);
-  if (current) checkVersion(current, version);
   const plan = planCorrection(context, change, person);
-  await saveRecords(context, plan.records);
-  await appendHistory(context, { kind, reason: change.reason }, [plan]);
-  return plan.after;
+  await storeCorrections(context, { kind, reason: change.reason }, [plan]);
+  return readRecord(context, plan.after.id);
 }
 
-function notifyCorrected(context: WriteContext, employeeIds: string[], { date, reason }: Change) {
-  const details = { date, reason };
-  return notify(context, employeeIds, {
-    kind: 'attendance_corrected',
-    details,
-    link: dayLink(date),
-  });
-}
-
-export async function correctDay(context: WriteContext, input: NewCorrection) {
-  if (!mayActOn(context.actor, input.employeeId)) throw forbidden();
-  const record = await applyCorrection(context, input, 'corrected');
-  await notifyCorrected(context, [input.employeeId], input);
+export async function correctDay(
+  context: WriteContext,
+  { employeeId, version, ...change }: NewCorrection,
+) {
+  if (!mayActOn(context.actor, employeeId)) throw forbidden();
+  const person = await factsAround(context, change.date, employeeId);
+  const current = recordOn(person, change.date);
+  if (current) checkVersion(current, version);
+  const record = await applyCorrection(context, person, change, 'corrected');
+  await notifyCorrected(context, [record], change.reason);
   return record;
+}
+
+/** Dated by the manager's tap. A check-out that the person made meanwhile is left as it is. */
+export async function checkOutFor(context: WriteContext, { waitedMs, ...input }: CheckOutFor) {
+  const { employeeId, date } = input;
+  if (!mayActOn(context.actor, employeeId)) throw forbidden();
+  const [current] = await loadRecords(context, rangeOn(date, employeeId));
+  if (current?.checkOut) return current;
+  return correctDay(context, { ...input, checkOut: later(context.now, -Math.round(waitedMs)) });
 }
 
 /** All or nothing. A refusal names the person that it is about. */
 export async function correctSeveral(
   context: WriteContext,
-  { orgId, people, ...change }: BulkCorrection,
+  { orgId, people, ...shared }: BulkCorrection,
 ): Promise<AttendanceRecord[]> {
-  const seen = new Map(people.map(({ employeeId, version }) => [employeeId, version]));
-  const names = await peopleToChange(context, [...seen.keys()]);
-  checkTimes(timesAfter(noTimes, change), context.now);
-  const factsOf = await loadDayFacts(context, rangeAround(change.date));
+  const byPerson = new Map(
+    people.map((own) => [own.employeeId, { ...own, ...changeFor(own, shared) }]),
+  );
+  const changes = [...byPerson.values()];
+  const names = await peopleToChange(context, [...byPerson.keys()]);
+  if (changes.some(({ date }) => Math.abs(daysBetween(date, shared.date)) > 2)) {
+    throw malformed({ people: 'malformed' });
+  }
+  await checkDatesOpen(context, changes);
+  for (const change of changes) checkTimes(timesAfter(noTimes, change), context.now);
+  const factsOf = await loadDayFacts(context, widened(rangeOver(changes)));
 
-  const plans = [...names].map(([employeeId, name]) => {
-    const person = factsOf(employeeId);
-    const version = person.records.find(({ date }) => date === change.date)?.version ?? 0;
-    if ((seen.get(employeeId) ?? version) !== version) {
-      throw new Refusal('day_changed', `${name}: that day changed since you opened it.`, { name });
-    }
+  const plans = changes.map(({ employeeId, version: seen, ...change }) => {
+    const [person, name = ''] = [factsOf(employeeId), names.get(employeeId)];
+    const version = recordOn(person, change.date)?.version ?? 0;
+    if ((seen ?? version) !== version) throw dayChanged(name);
     try {
       return planCorrection(context, change, person);
     } catch (error) {
@@ -81,40 +120,35 @@ export async function correctSeveral(
       throw new Refusal('clashes_for_person', `${name}: ${error.message}`, { name });
     }
   });
-  await saveRecords(
+  await storeCorrections(context, { kind: 'corrected', reason: shared.reason }, plans);
+  await notifyCorrected(context, changes, shared.reason);
+  return readRecords(
     context,
-    plans.flatMap(({ records }) => records),
+    plans.map(({ after }) => after.id),
   );
-  await appendHistory(context, { kind: 'corrected', reason: change.reason }, plans);
-  await notifyCorrected(context, [...names.keys()], change);
-  return plans.map(({ after }) => after);
 }
 
-/** Accepts offline check-ins as they were claimed. One already confirmed is left as it is. */
-export async function confirmCheckIns(
+export async function applyPlannedBreaks(
   context: WriteContext,
-  { ids }: { ids: string[] },
+  { records: seen, reason }: PlannedBreaks,
 ): Promise<AttendanceRecord[]> {
-  const { db, actor } = context;
-  const rows = await db
-    .selectFrom('attendanceRecords')
-    .selectAll()
-    .where('id', 'in', ids)
-    .execute();
-  const own = rows.filter(({ orgId }) => orgId === actor.workspaceId).map(fromRow);
-  if (own.length < new Set(ids).size) throw notFound();
-  if (!own.every(({ employeeId }) => mayActOn(actor, employeeId))) throw forbidden();
-
-  const changes = own
-    .filter(({ unconfirmed }) => unconfirmed)
-    .map((before) => ({
-      before,
-      after: { ...before, unconfirmed: false, version: before.version + 1 },
-    }));
-  const confirmed = changes.map(({ after }) => after);
-  if (changes.length > 0) {
-    await saveRecords(context, confirmed);
-    await appendHistory(context, { kind: 'confirmed', reason: '' }, changes);
+  const records = await recordsToChange(context, seen);
+  const recordsOn = groupsBy(records, 'date');
+  // A date at a time, since the days may lie years apart.
+  for (const date of new Set(records.map((record) => record.date))) {
+    const factsOf = await loadDayFacts(context, widened(rangeOver(recordsOn(date))));
+    const plans = recordsOn(date).map((record) => {
+      const breaks = withPlannedBreak(record);
+      if (!breaks)
+        throw new Refusal('no_planned_break', 'That day has no planned break left to apply.');
+      return planCorrection(context, { date, breaks, reason }, factsOf(record.employeeId));
+    });
+    await storeCorrections(context, { kind: 'corrected', reason }, plans);
+    await setImmediate();
   }
-  return [...confirmed, ...own.filter(({ unconfirmed }) => !unconfirmed)];
+  await notifyCorrected(context, records, reason);
+  return readRecords(
+    context,
+    records.map(({ id }) => id),
+  );
 }

@@ -1,56 +1,61 @@
-import { dayOf, momentOf, type Figures } from '@ttpm/domain/attendance/day';
-import type { DayDetail, Grid } from '@ttpm/domain/attendance/schemas';
+import { dayOf, expectationOn, momentOf } from '@ttpm/domain/attendance/day';
+import { nextChangeOf } from '@ttpm/domain/attendance/live';
+import type { Day } from '@ttpm/domain/attendance/schemas';
+import type { DayDetail } from '@ttpm/domain/attendance/sheets';
 import { datesFrom } from '@ttpm/domain/calendar';
 import { groupsBy } from '../database/groups';
 import type { ReadContext } from '../http/context';
 import { notFound } from '../http/errors';
 import { personToRead } from '../schedule/access';
-import { loadPeople } from './dayFacts';
-import { fromRow, loadRecords, readHistory, type Range } from './records';
-import { selectRequests, toRequest } from './requests';
+import { inBatches } from './batches';
+import { loadClosedDays } from './closedMonths';
+import { loadPeople, rangeOn, type Person } from './dayFacts';
+import { readHistory } from './history';
+import { loadRecords, type Range } from './records';
+import { selectRequests, toRequest } from './requestStore';
 
-/** Lays records over the range: each person who belongs on its sheet, with every one of their days. */
-export async function layOutDays<Recorded extends Figures & { employeeId: string; date: string }>(
+export const momentIn = ({ now, actor }: ReadContext) => momentOf(now, actor.timeZone);
+
+/**
+ * Each person who belongs on a sheet of the range, with every one of their days. `asPlannedNow`
+ * reads a closed month by today's leave and holidays, not as it was closed.
+ */
+export async function* eachPersonsDays(
   context: ReadContext,
   range: Range,
-  records: Recorded[],
-) {
-  const moment = momentOf(context.now, context.actor.timeZone);
+  { asPlannedNow = false } = {},
+): AsyncGenerator<{ person: Person; days: Day[] }> {
+  const moment = momentIn(context);
   const dates = datesFrom(range.from, range.to);
-  const recordsOf = groupsBy(records, 'employeeId');
-  return (await loadPeople(context, range)).flatMap((person) => {
-    const own = new Map(recordsOf(person.employeeId).map((record) => [record.date, record]));
-    if (!person.listed && own.size === 0 && !range.employeeId) return [];
-    return [{ person, days: dates.map((date) => dayOf(person, date, own.get(date), moment)) }];
-  });
+  for await (const people of inBatches(await loadPeople(context, range), range)) {
+    const batch = { ...range, employeeIds: people.map(({ employeeId }) => employeeId) };
+    const recordsOf = groupsBy(await loadRecords(context, batch), 'employeeId');
+    const closedDay = asPlannedNow ? undefined : await loadClosedDays(context, batch);
+    for (const person of people) {
+      const own = new Map(recordsOf(person.employeeId).map((record) => [record.date, record]));
+      const days = dates.map((date) => {
+        const expected = closedDay?.(person.employeeId, date) ?? expectationOn(person, date);
+        return dayOf(expected, date, own.get(date), moment);
+      });
+      const hasPart = days.some(({ state, record }) => record ?? state !== 'not_employed');
+      if (hasPart || person.isListed(range) || range.employeeIds) yield { person, days };
+    }
+  }
 }
 
-export async function loadDays(context: ReadContext, range: Range) {
-  return layOutDays(context, range, await loadRecords(context, range));
+/** The days of the one person whom the range names. */
+export async function loadOwnDays(context: ReadContext, range: Range) {
+  for await (const own of eachPersonsDays(context, range)) return own;
+  throw notFound();
 }
 
-export async function readGrid(context: ReadContext, query: { date?: string }): Promise<Grid> {
-  const { db, actor, now } = context;
-  const { today } = momentOf(now, actor.timeZone);
-  const date = query.date ?? today;
-  const sheet = await loadDays(context, { from: date, to: date });
-  const running = db
-    .selectFrom('attendanceRecords')
-    .selectAll()
-    .where('orgId', '=', actor.workspaceId)
-    .where('openUntil', '>', now)
-    .where('date', '!=', date);
-  const runningOf = groupsBy(
-    date === today ? (await running.execute()).map(fromRow) : [],
-    'employeeId',
-  );
-  return {
-    holidayName: sheet[0]?.person.calendar.holidays[date] ?? null,
-    rows: sheet.flatMap(({ person: { employeeId, name, jobTitle }, days }) => {
-      const stillWorking = runningOf(employeeId)[0] ?? null;
-      return days.map((day) => Object.assign(day, { employeeId, name, jobTitle, stillWorking }));
-    }),
-  };
+export async function loadDay(context: ReadContext, date: string, employeeId: string) {
+  const {
+    person,
+    days: [day],
+  } = await loadOwnDays(context, rangeOn(date, employeeId));
+  if (!day) throw notFound();
+  return { person, day };
 }
 
 export async function readDay(
@@ -59,9 +64,7 @@ export async function readDay(
 ): Promise<DayDetail> {
   const { db } = context;
   const employeeId = await personToRead(context, named);
-  const [sheet] = await loadDays(context, { from: date, to: date, employeeId });
-  const day = sheet?.days[0];
-  if (!day) throw notFound();
+  const { person, day } = await loadDay(context, date, employeeId);
   const requests = await selectRequests(db)
     .where((where) => where.and({ employeeId, date }))
     .orderBy('createdAt', 'desc')
@@ -70,9 +73,10 @@ export async function readDay(
   return {
     ...day,
     employeeId,
-    name: sheet.person.name,
-    holidayName: sheet.person.calendar.holidays[date] ?? null,
+    name: person.name,
+    holidayName: person.calendar.holidays[date] ?? null,
     history: day.record ? await readHistory(db, day.record.id) : [],
     requests: requests.map(toRequest),
+    changesAt: nextChangeOf([day], momentIn(context)),
   };
 }

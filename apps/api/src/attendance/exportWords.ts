@@ -1,11 +1,30 @@
 import type { Mark } from '@ttpm/domain/attendance/marks';
-import type { DayState, ExportQuery } from '@ttpm/domain/attendance/schemas';
+import type { ExportQuery } from '@ttpm/domain/attendance/inputs';
+import type { DayState } from '@ttpm/domain/attendance/schemas';
 import { stateNames } from '@ttpm/domain/attendance/stateNames';
 
 /** Each layout's column headings, and the words for states and marks. */
 type Words = Record<ExportQuery['layout'], string[]> & {
   states: Record<DayState, string>;
   marks: Record<Mark, string>;
+};
+
+/** Both layouts end in these. */
+const hourHeadings = {
+  en: [
+    'Scheduled hours',
+    'Unpaid break hours',
+    'Overtime hours',
+    'Approved overtime hours',
+    'Short hours',
+  ],
+  ar: [
+    'الساعات المجدولة',
+    'ساعات الاستراحة غير المدفوعة',
+    'الساعات الإضافية',
+    'الساعات الإضافية المعتمدة',
+    'الساعات الناقصة',
+  ],
 };
 
 export const exportWords: Record<ExportQuery['language'], Words> = {
@@ -23,6 +42,7 @@ export const exportWords: Record<ExportQuery['language'], Words> = {
       'Left early minutes',
       'Marks',
       'Correction reason',
+      ...hourHeadings.en,
     ],
     totals: [
       'Name',
@@ -32,14 +52,19 @@ export const exportWords: Record<ExportQuery['language'], Words> = {
       'Late minutes',
       'Absences',
       'Leave days',
-      'Unresolved days',
+      'Days to check',
+      ...hourHeadings.en,
     ],
     states: stateNames.en,
     marks: {
       late: 'Late',
+      late_excused: 'Late, excused',
       left_early: 'Left early',
+      overtime_waiting: 'Overtime waiting',
+      overtime_approved: 'Overtime approved',
+      overtime_declined: 'Overtime declined',
       corrected: 'Corrected',
-      voided: 'Voided',
+      voided: 'Cleared',
       recorded_offline: 'Recorded offline',
       unconfirmed: 'Unconfirmed',
       during_leave: 'During leave',
@@ -60,6 +85,7 @@ export const exportWords: Record<ExportQuery['language'], Words> = {
       'دقائق الانصراف المبكر',
       'ملاحظات',
       'سبب التصحيح',
+      ...hourHeadings.ar,
     ],
     totals: [
       'الاسم',
@@ -69,14 +95,19 @@ export const exportWords: Record<ExportQuery['language'], Words> = {
       'دقائق التأخير',
       'أيام الغياب',
       'أيام الإجازة',
-      'أيام معلّقة',
+      'أيام تحتاج مراجعة',
+      ...hourHeadings.ar,
     ],
     states: stateNames.ar,
     marks: {
       late: 'متأخر',
+      late_excused: 'متأخر بعذر',
       left_early: 'انصراف مبكر',
+      overtime_waiting: 'إضافي بانتظار الموافقة',
+      overtime_approved: 'إضافي معتمد',
+      overtime_declined: 'إضافي مرفوض',
       corrected: 'مصحَّح',
-      voided: 'ملغى',
+      voided: 'ممسوح',
       recorded_offline: 'سُجّل دون اتصال',
       unconfirmed: 'غير مؤكد',
       during_leave: 'أثناء الإجازة',

@@ -35,16 +35,30 @@ describe('a new weekend', () => {
 });
 
 describe('someone who is invited back', () => {
-  test('is absent on none of the days in between, however often they return', async () => {
+  test('is absent on no day from their leaving to their return, however often they return', async () => {
     const company = await setUp();
     await company.leaveAndReturn('02-02 17:00', '02-08 08:00');
     await company.leaveAndReturn('02-09 17:00', '02-11 08:00');
     company.at('03-01 10:00');
-    expect(await statesOn(company, '02-02', '02-03', '02-07', '02-08', '02-10', '02-11')).toEqual([
+    expect(
+      await statesOn(
+        company,
+        '02-02',
+        '02-03',
+        '02-07',
+        '02-08',
+        '02-09',
+        '02-10',
+        '02-11',
+        '02-14',
+      ),
+    ).toEqual([
       'absent',
       'not_employed',
       'not_employed',
+      'not_employed',
       'absent',
+      'not_employed',
       'not_employed',
       'absent',
     ]);
@@ -71,4 +85,36 @@ test('a waiting check-out from a night that was voided joins a request for that 
     date: '2027-03-01',
     checkOut: baghdad('03-02 06:10'),
   });
+});
+
+test('nobody is absent or a no-show on the evening on which they accept their invite', async () => {
+  const company = await setUp();
+  const { at, hire, putOnShift, day } = company;
+  at('03-01 21:00');
+  const newcomer = await hire('employee');
+  await putOnShift(dayShift, [newcomer]);
+  expect((await day('03-01', newcomer)).state).toBe('not_employed');
+  at('03-03 08:00');
+  expect((await day('03-01', newcomer)).state).toBe('not_employed');
+  expect((await day('03-02', newcomer)).state).toBe('absent');
+});
+
+test('someone who never accepted their invite is tracked from their first recorded day', async () => {
+  const { at, owner, orgId, correct } = await setUp();
+  const invite = { orgId, email: 'paper@example.com', name: 'On paper', role: 'employee' };
+  const { employeeId } = await owner.post('/invites', invite);
+  at('03-04 08:00');
+  await correct('03-02', {
+    employeeId,
+    checkIn: baghdad('03-02 09:00'),
+    checkOut: baghdad('03-02 17:00'),
+  });
+  const { days } = await owner.get(
+    `/attendance/month?orgId=${orgId}&month=2027-03&employeeId=${employeeId}`,
+  );
+  expect(days.slice(0, 3).map(({ state }) => state)).toEqual([
+    'not_employed',
+    'checked_out',
+    'absent',
+  ]);
 });

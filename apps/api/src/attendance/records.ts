@@ -1,42 +1,105 @@
-import { randomUUID } from 'node:crypto';
-import type {
-  AttendanceRecord,
-  HistoryEntry,
-  RecordQuery,
-  Times,
-} from '@ttpm/domain/attendance/schemas';
+import { setImmediate } from 'node:timers/promises';
+import type { RecordQuery, SeenRecords } from '@ttpm/domain/attendance/inputs';
+import type { AttendanceRecord, Break } from '@ttpm/domain/attendance/schemas';
 import type { Page } from '@ttpm/domain/fields';
+import { Refusal } from '@ttpm/domain/refusal';
 import { sql } from 'kysely';
-import type { Sql } from '../database/database';
 import { mapPage, readPage } from '../database/paging';
-import { publish, type ReadContext, type WriteContext } from '../http/context';
+import { announce, publish, type ReadContext, type WriteContext } from '../http/context';
+import { notFound } from '../http/errors';
 import type { Audience } from '../hub/signals';
-import { narrowedTo, personToRead } from '../schedule/access';
+import { narrowedTo, peopleToChange, personToRead } from '../schedule/access';
+import type { RecordRow } from './tables';
 
 export interface Range {
   from: string;
   to: string;
   /** Everyone, when left out. */
-  employeeId?: string;
+  employeeIds?: string[];
 }
 
-/** Turns a fresh row's flag into a boolean, in place: copying a month of rows costs as much as reading it. */
-export function fromRow<Row extends { unconfirmed: number }>(row: Row) {
-  const rest: Omit<Row, 'unconfirmed'> = row;
-  return Object.assign(rest, { unconfirmed: row.unconfirmed === 1 });
+/** Keeps one statement within both databases' limits on bound values. */
+const rowsPerSave = 250;
+/** Past this many records, one event tells everybody to fetch again. */
+const maxEventsPerSave = 50;
+
+export const toBreaks = (stored: string) => JSON.parse(stored) as Break[];
+
+/** Works in place, since copying a month of fresh rows costs as much as reading it. */
+export function fromRow<Row extends RecordRow>(row: Row) {
+  const parsed = {
+    breaks: toBreaks(row.breaks),
+    plannedBreak: JSON.parse(row.plannedBreak ?? 'null') as AttendanceRecord['plannedBreak'],
+    isAllOvertime: row.isAllOvertime === 1,
+    keepsDate: row.keepsDate === 1,
+    unconfirmed: row.unconfirmed === 1,
+  };
+  const rest: Omit<Row, keyof typeof parsed> = row;
+  return Object.assign(rest, parsed);
 }
 
-/** Selects no columns yet. The caller has made sure that a person named is of this organization. */
-export function recordsIn({ db, actor }: ReadContext, { from, to, employeeId }: Range) {
-  return db
+const toRow = (record: AttendanceRecord, orgId: string): RecordRow => ({
+  ...record,
+  orgId,
+  breaks: JSON.stringify(record.breaks),
+  plannedBreak: record.plannedBreak && JSON.stringify(record.plannedBreak),
+  isAllOvertime: Number(record.isAllOvertime),
+  keepsDate: Number(record.keepsDate),
+  unconfirmed: Number(record.unconfirmed),
+});
+
+/** Selects no columns yet. The caller has made sure that people named are of this organization. */
+export function recordsIn({ db, actor }: ReadContext, { from, to, employeeIds }: Range) {
+  const dated = db
     .selectFrom('attendanceRecords')
-    .where((where) => where.and(employeeId ? { employeeId } : { orgId: actor.workspaceId }))
     .where('date', '>=', from)
     .where('date', '<=', to);
+  return employeeIds
+    ? dated.where('employeeId', 'in', employeeIds)
+    : dated.where('orgId', '=', actor.workspaceId);
 }
 
 export async function loadRecords(context: ReadContext, range: Range): Promise<AttendanceRecord[]> {
   return (await recordsIn(context, range).selectAll().execute()).map(fromRow);
+}
+
+export async function readRecords(
+  { db, actor }: ReadContext,
+  ids: string[],
+): Promise<AttendanceRecord[]> {
+  const rows = await db
+    .selectFrom('attendanceRecords')
+    .selectAll()
+    .where('id', 'in', ids)
+    .execute();
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return [...new Set(ids)].map((id) => {
+    const row = byId.get(id);
+    if (row?.orgId !== actor.workspaceId) throw notFound();
+    return fromRow(row);
+  });
+}
+
+export async function readRecord(context: ReadContext, id: string): Promise<AttendanceRecord> {
+  const [record] = await readRecords(context, [id]);
+  if (!record) throw notFound();
+  return record;
+}
+
+export const dayChanged = (name: string) =>
+  new Refusal('day_changed', `${name}: that day changed since you opened it.`, { name });
+
+/** Records that the caller is about to decide on, if they may, and if each is as they saw it. */
+export async function recordsToChange(context: ReadContext, seen: SeenRecords['records']) {
+  const versions = new Map(seen.map(({ id, version }) => [id, version]));
+  const records = await readRecords(context, [...versions.keys()]);
+  const names = await peopleToChange(
+    context,
+    records.map(({ employeeId }) => employeeId),
+  );
+  const stale = records.find(({ id, version }) => (versions.get(id) ?? version) !== version);
+  if (stale) throw dayChanged(names.get(stale.employeeId) ?? '');
+  return records;
 }
 
 export async function listRecords(
@@ -44,66 +107,50 @@ export async function listRecords(
   { orgId, from = '1900-01-01', to = '2200-01-01', ...query }: RecordQuery,
 ): Promise<Page<AttendanceRecord>> {
   const employeeId = narrowedTo(context.actor, query.employeeId);
-  if (employeeId) await personToRead(context, employeeId);
-  const rows = recordsIn(context, { from, to, employeeId }).selectAll();
+  const employeeIds = employeeId ? [await personToRead(context, employeeId)] : undefined;
+  const rows = recordsIn(context, { from, to, employeeIds })
+    .selectAll()
+    // A record whose times moved to another date is kept only for its history.
+    .where(({ eb, or }) =>
+      or([
+        eb('checkIn', 'is not', null),
+        eb('correctedAt', 'is not', null),
+        eb('excuse', 'is not', null),
+      ]),
+    );
   return mapPage(await readPage(rows, query, ['date', 'id']), fromRow);
 }
 
-/** Inserts or replaces records in one statement, and tells their people and the managers. */
+function tellOf(context: WriteContext, records: AttendanceRecord[]) {
+  const audience = (employeeIds: string[]): Audience => ({
+    holding: 'manageAttendance',
+    employeeIds,
+  });
+  if (records.length > maxEventsPerSave) {
+    const employeeIds = new Set(records.map(({ employeeId }) => employeeId));
+    announce(context, 'attendance', audience([...employeeIds]));
+    return;
+  }
+  for (const { id, version, employeeId } of records) {
+    publish(context, 'AttendanceChanged', { id, version }, audience([employeeId]));
+  }
+}
+
+/** Inserts or replaces records, and tells their people and the managers. */
 export async function saveRecords(context: WriteContext, records: AttendanceRecord[]) {
   const { db, actor } = context;
-  const rows = records.map((record) => ({
-    ...record,
-    orgId: actor.workspaceId,
-    unconfirmed: Number(record.unconfirmed),
-  }));
+  const rows = records.map((record) => toRow(record, actor.workspaceId));
   const keys = ['id', 'orgId', 'employeeId', 'date'];
   const replaced = Object.keys(rows[0] ?? {})
     .filter((column) => !keys.includes(column))
     .map((column) => [column, sql.ref(`excluded.${column}`)]);
-  await db
-    .insertInto('attendanceRecords')
-    .values(rows)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(Object.fromEntries(replaced)))
-    .execute();
-  for (const { id, version, employeeId } of records) {
-    const audience = { holding: 'manageAttendance', employeeIds: [employeeId] } satisfies Audience;
-    publish(context, 'AttendanceChanged', { id, version }, audience);
+  for (let first = 0; first < rows.length; first += rowsPerSave) {
+    if (first > 0) await setImmediate();
+    await db
+      .insertInto('attendanceRecords')
+      .values(rows.slice(first, first + rowsPerSave))
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(Object.fromEntries(replaced)))
+      .execute();
   }
-}
-
-export async function appendHistory(
-  { db, actor, now }: WriteContext,
-  { kind, reason }: Pick<HistoryEntry, 'kind' | 'reason'>,
-  changes: { before: Times; after: AttendanceRecord }[],
-): Promise<void> {
-  const entries = changes.map(({ before, after }) => ({
-    id: randomUUID(),
-    recordId: after.id,
-    recordVersion: after.version,
-    kind,
-    reason,
-    byName: actor.name,
-    at: now,
-    checkInBefore: before.checkIn,
-    checkOutBefore: before.checkOut,
-    checkInAfter: after.checkIn,
-    checkOutAfter: after.checkOut,
-  }));
-  await db.insertInto('attendanceHistory').values(entries).execute();
-}
-
-/** Newest first. */
-export async function readHistory(db: Sql, recordId: string): Promise<HistoryEntry[]> {
-  const rows = await db
-    .selectFrom('attendanceHistory')
-    .selectAll()
-    .where('recordId', '=', recordId)
-    .orderBy('recordVersion', 'desc')
-    .execute();
-  return rows.map((row) => ({
-    ...row,
-    before: { checkIn: row.checkInBefore, checkOut: row.checkOutBefore },
-    after: { checkIn: row.checkInAfter, checkOut: row.checkOutAfter },
-  }));
+  tellOf(context, records);
 }

@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { changeAskedBy, checkChange } from '@ttpm/domain/attendance/corrections';
-import type {
-  CorrectionRequest,
-  Decision,
-  NewRequest,
-  RequestQuery,
-  Tap,
-} from '@ttpm/domain/attendance/schemas';
-import { joinTap } from '@ttpm/domain/attendance/taps';
+import { checkChange } from '@ttpm/domain/attendance/corrections';
+import type { Decision, NewRequest, RequestQuery } from '@ttpm/domain/attendance/inputs';
+import { recordOn } from '@ttpm/domain/attendance/record';
+import { askingFor, joinTap, timesAsked } from '@ttpm/domain/attendance/requests';
+import type { CorrectionRequest, Tap } from '@ttpm/domain/attendance/schemas';
 import { mayActOn } from '@ttpm/domain/permissions';
 import { Refusal } from '@ttpm/domain/refusal';
 import { notify } from '../bell/notify';
@@ -15,44 +11,20 @@ import type { Sql } from '../database/database';
 import { claimId } from '../database/ids';
 import { mapPage, readPage } from '../database/paging';
 import { ownEmployeeId } from '../http/actor';
-import { announce, type ReadContext, type WriteContext } from '../http/context';
+import type { ReadContext, WriteContext } from '../http/context';
 import { checkVersion, forbidden, notFound } from '../http/errors';
 import { membersWhoCan } from '../organizations/members';
 import { narrowedTo } from '../schedule/access';
-import { loadDayFacts, rangeAround } from './dayFacts';
-import { applyCorrection, dayLink } from './corrections';
-import type { Range } from './records';
+import { applyCorrection, factsAround } from './corrections';
+import { rangeOn } from './dayFacts';
+import { dayLink } from './notices';
+import { loadPendingRequests, saveRequest, selectRequests, toRequest } from './requestStore';
 
 /** Keeps one request's row small, whatever a faulty client sends. */
-const maxTapsPerRequest = 50;
+const maxTapsPerRequest = 100;
 
-export function selectRequests(db: Sql) {
-  return db
-    .selectFrom('correctionRequests')
-    .innerJoin('employees', 'employees.id', 'correctionRequests.employeeId')
-    .selectAll('correctionRequests')
-    .select('employees.name as employeeName');
-}
-
-export function toRequest<Row extends { voidsDay: number; taps: string }>({
-  voidsDay,
-  taps,
-  ...row
-}: Row) {
-  return { ...row, voidsDay: voidsDay === 1, taps: JSON.parse(taps) as Tap[] };
-}
-
-export async function loadPendingRequests(
-  { db }: ReadContext,
-  { from, to, employeeId }: Required<Range>,
-): Promise<CorrectionRequest[]> {
-  const rows = await selectRequests(db)
-    .where((where) => where.and({ employeeId, status: 'pending' }))
-    .where('date', '>=', from)
-    .where('date', '<=', to)
-    .execute();
-  return rows.map(toRequest);
-}
+const requestPending = () =>
+  new Refusal('request_pending', 'That day already has a request. Withdraw it first.');
 
 export async function listRequests({ db, actor }: ReadContext, query: RequestQuery) {
   const employeeId = narrowedTo(actor, query.employeeId);
@@ -62,27 +34,7 @@ export async function listRequests({ db, actor }: ReadContext, query: RequestQue
   return mapPage(await readPage(rows, query, ['date', 'correctionRequests.id'], 'desc'), toRequest);
 }
 
-async function saveRequest(context: WriteContext, request: CorrectionRequest) {
-  const { employeeName, ...fields } = request;
-  const row = {
-    ...fields,
-    orgId: context.actor.workspaceId,
-    voidsDay: Number(request.voidsDay),
-    taps: JSON.stringify(request.taps),
-  };
-  await context.db
-    .insertInto('correctionRequests')
-    .values(row)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
-    .execute();
-  announce(context, 'requests', { holding: 'manageAttendance', employeeIds: [request.employeeId] });
-  return request;
-}
-
-type Asked = Pick<
-  CorrectionRequest,
-  'id' | 'date' | 'checkIn' | 'checkOut' | 'voidsDay' | 'reason' | 'taps'
->;
+type Asked = ReturnType<typeof askingFor> & Pick<CorrectionRequest, 'id' | 'date' | 'reason'>;
 
 async function openRequest(context: WriteContext, asked: Asked) {
   const { actor, now } = context;
@@ -105,17 +57,13 @@ async function openRequest(context: WriteContext, asked: Asked) {
 
 export async function requestCorrection(context: WriteContext, input: NewRequest) {
   const { db, actor, now } = context;
-  const { date, reason, checkIn, checkOut = null } = input;
+  const { date, reason } = input;
   const employeeId = ownEmployeeId(actor);
   const id = await claimId(db, 'correctionRequests', input.id);
-  const pending = await loadPendingRequests(context, { from: date, to: date, employeeId });
-  if (pending.length > 0) {
-    throw new Refusal('request_pending', 'That day already has a request. Withdraw it first.');
-  }
-  const asked = { checkIn: checkIn ?? null, checkOut, voidsDay: checkIn === null };
-  const factsOf = await loadDayFacts(context, rangeAround(date, employeeId));
-  checkChange({ ...changeAskedBy(asked), date, reason }, factsOf(employeeId), now);
-  return openRequest(context, { ...asked, id, date, reason, taps: [] });
+  const pending = await loadPendingRequests(context, rangeOn(date, employeeId));
+  if (pending.length > 0) throw requestPending();
+  checkChange(input, await factsAround(context, date, employeeId), now);
+  return openRequest(context, { ...askingFor(input), id, date, reason });
 }
 
 export function addTapToRequest(
@@ -125,10 +73,16 @@ export function addTapToRequest(
   pending: CorrectionRequest | undefined,
 ): Promise<CorrectionRequest> {
   const joined = joinTap(pending, tap);
-  if (!pending) return openRequest(context, { ...joined, id: randomUUID(), date, voidsDay: false });
-  if (pending.taps.length >= maxTapsPerRequest) {
-    throw new Refusal('request_pending', 'That day already has a request. Withdraw it first.');
+  if (!pending) {
+    return openRequest(context, {
+      ...askingFor({}),
+      ...joined,
+      id: randomUUID(),
+      date,
+      reason: '',
+    });
   }
+  if (pending.taps.length >= maxTapsPerRequest) throw requestPending();
   return saveRequest(context, { ...pending, ...joined, version: pending.version + 1 });
 }
 
@@ -161,8 +115,10 @@ export async function decideRequest(
   checkPending(request);
   checkVersion(request, version);
   if (status === 'approved') {
-    const change = { ...changeAskedBy(request), employeeId, date, reason: request.reason || note };
-    await applyCorrection(context, change, 'approved');
+    const person = await factsAround(context, date, employeeId);
+    const times = timesAsked(request, recordOn(person, date));
+    const change = { ...times, date, reason: request.reason || note };
+    await applyCorrection(context, person, change, 'approved');
   }
   await notify(context, [employeeId], {
     kind: `correction_${status}`,

@@ -1,26 +1,40 @@
 import type { attendanceContract } from '@ttpm/domain/attendance/contract';
 import { wholePage } from '../database/paging';
-import { byOrgId, byRecord } from '../http/locate';
+import { byOrgId, byRecord, type Locate } from '../http/locate';
 import type { Handlers } from '../http/route';
 import { countAttention, readAttention } from './attention';
-import { confirmCheckIns, correctDay, correctSeveral } from './corrections';
-import { readDay, readGrid } from './days';
+import { setBreakRules } from './breakRules';
+import { closeMonth, readMonthStatus, reopenMonth } from './closing';
+import { applyPlannedBreaks, checkOutFor, correctDay, correctSeveral } from './corrections';
+import { readDay } from './days';
+import { confirmCheckIns, decideOvertime, excuseDay } from './decisions';
 import { exportTimesheet } from './export';
+import { readGrid } from './grid';
 import { listRecords } from './records';
 import { decideRequest, listRequests, requestCorrection, withdrawRequest } from './requests';
-import { readClock, recordTap } from './taps';
+import { readClock, takeOwnTap } from './taps';
 import { readPersonMonth, readTimesheet } from './timesheet';
 
-const byEmployee = byRecord('employees');
+const byEmployeeRecord = byRecord('employees');
+const byEmployeeId: Locate<{ employeeId: string }> = ({ employeeId }, db, caller) =>
+  byEmployeeRecord({ id: employeeId }, db, caller);
 
 export const attendanceRoutes: Handlers<typeof attendanceContract> = {
   'POST /attendance/check-in': {
     workspace: byOrgId,
-    run: (context, input) => recordTap(context, 'checkIn', input),
+    run: (context, { waitedMs }) => takeOwnTap(context, 'checkIn', waitedMs),
   },
   'POST /attendance/check-out': {
     workspace: byOrgId,
-    run: (context, input) => recordTap(context, 'checkOut', input),
+    run: (context, { waitedMs }) => takeOwnTap(context, 'checkOut', waitedMs),
+  },
+  'POST /attendance/break': {
+    workspace: byOrgId,
+    run: (context, { kind, waitedMs }) => takeOwnTap(context, kind, waitedMs),
+  },
+  'POST /attendance/resume': {
+    workspace: byOrgId,
+    run: (context, { waitedMs }) => takeOwnTap(context, 'resume', waitedMs),
   },
   'GET /attendance/clock': { workspace: byOrgId, run: readClock },
   'GET /attendance': { workspace: byOrgId, run: listRecords },
@@ -40,9 +54,16 @@ export const attendanceRoutes: Handlers<typeof attendanceContract> = {
     workspace: byRecord('correctionRequests'),
     run: (context, input) => decideRequest(context, 'rejected', input),
   },
-  'POST /attendance/corrections': {
-    workspace: ({ employeeId }, db, caller) => byEmployee({ id: employeeId }, db, caller),
-    run: correctDay,
+  'POST /attendance/corrections': { workspace: byEmployeeId, run: correctDay },
+  'POST /attendance/corrections/check-out': { workspace: byEmployeeId, run: checkOutFor },
+  'POST /attendance/corrections/planned-breaks': {
+    workspace: byOrgId,
+    run: async (context, input) => wholePage(await applyPlannedBreaks(context, input)),
+  },
+  'POST /attendance/excuse': { workspace: byEmployeeId, run: excuseDay },
+  'POST /attendance/overtime': {
+    workspace: byOrgId,
+    run: async (context, input) => wholePage(await decideOvertime(context, input)),
   },
   'POST /attendance/corrections/bulk': {
     workspace: byOrgId,
@@ -57,4 +78,8 @@ export const attendanceRoutes: Handlers<typeof attendanceContract> = {
   'GET /attendance/attention/count': { workspace: byOrgId, run: countAttention },
   'GET /attendance/timesheet': { workspace: byOrgId, run: readTimesheet },
   'GET /attendance/timesheet/export': { workspace: byOrgId, run: exportTimesheet },
+  'GET /attendance/month-status': { workspace: byOrgId, run: readMonthStatus },
+  'POST /attendance/close': { workspace: byOrgId, run: closeMonth },
+  'POST /attendance/reopen': { workspace: byOrgId, run: reopenMonth },
+  'PUT /attendance/break-rules': { workspace: byOrgId, run: setBreakRules },
 };

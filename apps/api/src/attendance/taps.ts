@@ -1,45 +1,107 @@
 import { randomUUID } from 'node:crypto';
-import { later } from '@ttpm/domain/attendance/record';
-import type { Clock, Tap, TapAnswer, TapInput } from '@ttpm/domain/attendance/schemas';
+import { recordOn } from '@ttpm/domain/attendance/record';
+import type { Tap, TapAnswer, TapKind } from '@ttpm/domain/attendance/schemas';
+import type { Clock } from '@ttpm/domain/attendance/sheets';
 import { judgeTap } from '@ttpm/domain/attendance/taps';
-import { addDays } from '@ttpm/domain/calendar';
+import { later, noTimes } from '@ttpm/domain/attendance/times';
+import { addDays, monthOf } from '@ttpm/domain/calendar';
 import { dateIn } from '@ttpm/domain/zones';
+import { groupsBy } from '../database/groups';
+import { followFacts } from '../facts';
 import { ownEmployeeId } from '../http/actor';
 import type { ReadContext, WriteContext } from '../http/context';
-import { loadDayFacts, rangeAround } from './dayFacts';
-import { saveRecords } from './records';
-import { addTapToRequest, loadPendingRequests } from './requests';
+import { notFound } from '../http/errors';
+import { checkMayTapOnPhone, isKioskOnly } from '../kiosks/kioskOnly';
+import { loadDayFacts, rangeOn, widened } from './dayFacts';
+import { appendHistory } from './history';
+import { fromRow, readRecord, saveRecords, type Range } from './records';
+import { addTapToRequest } from './requests';
+import { loadPendingRequests } from './requestStore';
 
 /** How far ahead the app can remind of shifts and judge taps without hearing from the server. */
 const daysAhead = 21;
+/** The clock asks about one forgotten check-out at a time, so it needs only the latest few. */
+const maxLeftOpen = 10;
 
 export async function readClock(context: ReadContext): Promise<Clock> {
-  const { actor, now } = context;
+  const { db, actor, now } = context;
   const today = dateIn(now, actor.timeZone);
   const employeeId = ownEmployeeId(actor);
-  const range = { ...rangeAround(today, employeeId), to: addDays(today, daysAhead) };
-  return { ...(await loadDayFacts(context, range))(employeeId), now };
+  const range = { ...widened(rangeOn(today, employeeId)), to: addDays(today, daysAhead) };
+  const person = (await loadDayFacts(context, range))(employeeId);
+  const lapsed = await db
+    .selectFrom('attendanceRecords')
+    .selectAll()
+    .where('employeeId', '=', employeeId)
+    .where('openUntil', '<=', now)
+    .orderBy('openUntil', 'desc')
+    .limit(maxLeftOpen)
+    .execute();
+  const older = lapsed.filter(({ date }) => date < range.from).map(fromRow);
+  const records = [...older, ...person.records];
+  const months = [monthOf(range.from), ...older.map(({ date }) => monthOf(date))];
+  const closedMonths = person.closedMonths.filter((month) => months.includes(month));
+  return { ...person, records, closedMonths, now, kioskOnly: await isKioskOnly(db, employeeId) };
 }
 
-/** The server's clock decides: the app only says how long ago the tap was. */
-export async function recordTap(
+/** What `judgeTap` and `clockFace` need for any instant on the range's dates, by Employee id. */
+export async function loadTapFacts(context: ReadContext, dates: Range) {
+  const range = widened(dates);
+  const factsOf = await loadDayFacts(context, range);
+  const requestsOf = groupsBy(await loadPendingRequests(context, range), 'employeeId');
+  return (employeeId: string) => ({ ...factsOf(employeeId), requests: requestsOf(employeeId) });
+}
+
+interface IncomingTap {
+  kind: TapKind;
+  /** How long ago the tap was. The server's clock decides the rest. */
+  waitedMs: number;
+  source?: Pick<Tap, 'kioskName' | 'unconfirmed'>;
+}
+
+const tappedAt = ({ now }: ReadContext, waitedMs: number) => later(now, -Math.round(waitedMs));
+
+/** Takes a tap of the context's own actor. */
+async function take(
   context: WriteContext,
-  kind: Tap['kind'],
-  { waitedMs }: TapInput,
+  { kind, waitedMs, source }: IncomingTap,
 ): Promise<TapAnswer> {
   const { actor, now } = context;
-  const at = later(now, -Math.round(waitedMs));
   const employeeId = ownEmployeeId(actor);
-  const range = { ...rangeAround(dateIn(at, actor.timeZone)), employeeId };
-  const factsOf = await loadDayFacts(context, range);
-  const requests = await loadPendingRequests(context, range);
-  const person = { ...factsOf(employeeId), requests };
-  const outcome = judgeTap({ kind, at, receivedAt: now, newId: randomUUID() }, person);
-  if ('records' in outcome) {
-    await saveRecords(context, outcome.records);
-    return outcome.records[0];
+  const tap = { ...source, kind, at: tappedAt(context, waitedMs) };
+  const factsOf = await loadTapFacts(context, rangeOn(dateIn(tap.at, actor.timeZone), employeeId));
+  const person = factsOf(employeeId);
+  const outcome = judgeTap({ ...tap, receivedAt: now, newId: randomUUID() }, person);
+  if ('requestFor' in outcome) {
+    const date = outcome.requestFor;
+    const pending = person.requests.find((request) => request.date === date);
+    return { request: await addTapToRequest(context, tap, date, pending) };
   }
-  const date = outcome.requestFor;
-  const pending = person.requests.find((request) => request.date === date);
-  return { request: await addTapToRequest(context, { kind, at }, date, pending) };
+
+  const [after] = outcome.records;
+  const before = recordOn(person, after.date) ?? noTimes;
+  await saveRecords(context, outcome.records);
+  if (tap.kioskName)
+    await appendHistory(context, { kind: 'tapped' }, [{ before, after, details: { tap } }]);
+  // A break changes no figure until the day is checked out of.
+  if (before.checkIn && before.checkOut === after.checkOut) return after;
+  await followFacts(context, { cause: 'attendance', ...rangeOn(after.date, employeeId) });
+  return readRecord(context, after.id);
+}
+
+export async function takeOwnTap(context: WriteContext, kind: TapKind, waitedMs: number) {
+  await checkMayTapOnPhone(context, tappedAt(context, waitedMs));
+  return take(context, { kind, waitedMs });
+}
+
+/** Takes a tap in a person's name, as a kiosk does. The caller has checked that it may. */
+export async function takeTapFor(context: WriteContext, employeeId: string, tap: IncomingTap) {
+  const { db, actor } = context;
+  const { name } = await db
+    .selectFrom('employees')
+    .select('name')
+    .where('id', '=', employeeId)
+    .where('orgId', '=', actor.workspaceId)
+    .executeTakeFirstOrThrow(notFound);
+  return take({ ...context, actor: { ...actor, employeeId, name } }, tap);
 }

@@ -1,98 +1,117 @@
-import type { Day, Tap } from '@ttpm/domain/attendance/schemas';
+import { isAtWork } from '@ttpm/domain/attendance/day';
+import type { TapKind } from '@ttpm/domain/attendance/schemas';
+import { undoWithinMs } from '@ttpm/domain/attendance/tapping';
+import { later } from '@ttpm/domain/attendance/times';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Note } from '@/components/ui/Badge';
+import { KioskOnlyNote } from '@/components/kiosks/KioskOnlyNote';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { ConfirmSheet, Sheet } from '@/components/ui/Sheet';
-import { ErrorNote } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
-import type { OwnClock } from '@/hooks/attendance/useClock';
-import { useTaps } from '@/hooks/attendance/useTaps';
-import { useFormat } from '@/hooks/ui/useFormat';
+import { useServerNow, type OwnClock } from '@/hooks/attendance/useClock';
+import { useTaps, type Taps } from '@/hooks/attendance/useTaps';
+import { TapQuestions } from './TapQuestions';
 
-const icons = { checkIn: 'log-in', checkOut: 'log-out' } as const;
+type Look = Pick<ComponentProps<typeof Button>, 'label' | 'icon' | 'kind' | 'tone'>;
+
+function useTapLook(kind: TapKind, { nextTaps, stance, leftOpen, hasJustRunOver }: OwnClock): Look {
+  const { t } = useTranslation('attendance');
+  const label = t(`taps.${kind}`);
+  const usual = { kind: kind === nextTaps[0] ? 'gold' : 'outlined', tone: 'text' } as const;
+  switch (kind) {
+    case 'checkIn':
+      return { ...usual, label, icon: 'log-in' };
+    case 'checkOut': {
+      const looksForgotten = leftOpen && isAtWork(leftOpen) && !hasJustRunOver;
+      return { ...usual, label: looksForgotten ? t('clock.checkOutNow') : label, icon: 'log-out' };
+    }
+    case 'lunch':
+      return { label, icon: 'sun', kind: 'tinted', tone: 'lunch' };
+    case 'short':
+      return { label, icon: 'coffee', kind: 'tinted', tone: 'leave' };
+    case 'resume': {
+      const isOnBreak = stance === 'lunch' || stance === 'short';
+      return {
+        label: isOnBreak ? t(`clock.end.${stance}`) : label,
+        icon: 'play',
+        kind: 'tinted',
+        tone: 'good',
+      };
+    }
+  }
+}
+
+interface ButtonProps {
+  clock: OwnClock;
+  taps: Taps;
+}
+
+export function TapButton({
+  kind,
+  clock,
+  taps,
+  ...size
+}: ButtonProps & { kind: TapKind; large?: boolean; grow?: boolean }) {
+  return <Button {...useTapLook(kind, clock)} {...size} onPress={() => taps.tap(kind)} />;
+}
+
+/** Shows for as long as going back to work leaves no gap. */
+function UndoButton({ leftAt, taps }: { leftAt: string; taps: Taps }) {
+  const { t } = useTranslation('attendance');
+  if (useServerNow(5000) >= later(leftAt, undoWithinMs - 5000)) return null;
+  return (
+    <Button
+      kind="plain"
+      icon="rotate-ccw"
+      label={t('clock.undo')}
+      onPress={() => taps.tap('resume')}
+    />
+  );
+}
+
+const isInOrOut = (kind: TapKind) => kind === 'checkIn' || kind === 'checkOut';
 
 interface Props {
   clock: OwnClock;
-  /** Shows only the next action. Otherwise both buttons show, with the reason if one is blocked. */
+  /** Shows only what can be tapped. Otherwise Check in and Check out both show, and say why not. */
   onlyNext?: boolean;
-  onForgot: (day: Day) => void;
 }
 
-export function ClockButtons({ clock, onlyNext, onForgot }: Props) {
-  const { t } = useTranslation('attendance');
-  const format = useFormat();
-  const { tap, send, error, question, dismiss } = useTaps(clock);
-  const { leftOpen, isOvertime, nextTap } = clock;
-  const isStillRunning = leftOpen?.state === 'working';
-  const openSince = leftOpen?.record?.checkIn;
-  const openNote = openSince && t('clock.leftOpen', { time: format.dateTime(openSince) });
-  const tapToConfirm = question === 'justLeft' ? 'checkIn' : 'checkOut';
-
-  const tapButton = (kind: Tap['kind']) => (
-    <Button
-      key={kind}
-      grow
-      large={!onlyNext}
-      kind={kind === nextTap ? 'gold' : 'outlined'}
-      tone="text"
-      icon={icons[kind]}
-      label={t(
-        kind === 'checkOut' && isStillRunning && !isOvertime
-          ? 'clock.checkOutNow'
-          : `clock.${kind}`,
-      )}
-      onPress={() => tap(kind)}
-    />
-  );
-
+export function ClockButtons({ clock, onlyNext }: Props) {
+  const taps = useTaps(clock);
+  const { nextTaps, times } = clock;
+  const inOrOut: TapKind[] = onlyNext ? nextTaps.filter(isInOrOut) : ['checkIn', 'checkOut'];
+  const others = nextTaps.filter((kind) => !isInOrOut(kind));
+  if (clock.kioskOnly) {
+    return (
+      <>
+        <KioskOnlyNote />
+        <TapQuestions clock={clock} taps={taps} />
+      </>
+    );
+  }
+  const rows = nextTaps[0] === 'resume' ? [others, inOrOut] : [inOrOut, others];
   return (
     <>
-      {onlyNext ? (
-        nextTap && <Row>{tapButton(nextTap)}</Row>
-      ) : (
-        <Row wrap gap="md">
-          {[tapButton('checkIn'), tapButton('checkOut')]}
-        </Row>
+      {rows
+        .filter((kinds) => kinds.length > 0)
+        .map((kinds, index) => (
+          <Row wrap key={kinds.join()}>
+            {kinds.map((kind) => (
+              <TapButton
+                grow
+                key={kind}
+                kind={kind}
+                clock={clock}
+                taps={taps}
+                large={index === 0}
+              />
+            ))}
+          </Row>
+        ))}
+      {times.checkOut && nextTaps.includes('resume') && (
+        <UndoButton leftAt={times.checkOut} taps={taps} />
       )}
-      <ErrorNote error={error} />
-      {leftOpen && openNote && !isOvertime && (
-        <>
-          <Note tone="warning" icon="alert-triangle" label={openNote} />
-          <Button kind="tinted" label={t('clock.forgot')} onPress={() => onForgot(leftOpen)} />
-        </>
-      )}
-
-      {question === 'forgot' && (
-        <Sheet
-          title={t('ask.forgot.title')}
-          onClose={dismiss}
-          footer={
-            <>
-              <Button label={t('ask.forgot.checkIn')} onPress={() => send('checkIn')} />
-              {isStillRunning && (
-                <Button
-                  kind="tinted"
-                  label={t('clock.checkOutNow')}
-                  onPress={() => send('checkOut')}
-                />
-              )}
-            </>
-          }
-        >
-          <Text>{openNote}</Text>
-          <Text tone="secondary">{t('ask.forgot.message')}</Text>
-        </Sheet>
-      )}
-      {question && question !== 'forgot' && (
-        <ConfirmSheet
-          title={t(`ask.${question}.title`)}
-          message={t(`ask.${question}.message`)}
-          confirmLabel={t(`clock.${tapToConfirm}`)}
-          onConfirm={() => send(tapToConfirm)}
-          onClose={dismiss}
-        />
-      )}
+      <TapQuestions clock={clock} taps={taps} />
     </>
   );
 }

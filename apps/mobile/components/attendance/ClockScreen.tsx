@@ -1,23 +1,27 @@
-import { minutesBetween } from '@ttpm/domain/attendance/record';
-import type { Day } from '@ttpm/domain/attendance/schemas';
-import { useState } from 'react';
+import { breakRulesOn } from '@ttpm/domain/attendance/plan';
+import { lengthsUntil } from '@ttpm/domain/attendance/times';
 import { useTranslation } from 'react-i18next';
+import { NextShiftCard } from '@/components/schedule/NextShiftCard';
 import { Card, Figure } from '@/components/ui/Card';
 import { Toggle } from '@/components/ui/Choices';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { QueryView } from '@/components/ui/States';
 import { SectionLabel, Text } from '@/components/ui/Text';
-import { useClock, useOwnAttendance, useServerNow } from '@/hooks/attendance/useClock';
+import {
+  useClock,
+  useOwnAttendance,
+  useServerNow,
+  type OwnClock,
+} from '@/hooks/attendance/useClock';
 import { useToday } from '@/hooks/attendance/useDays';
 import { usePendingRequests } from '@/hooks/attendance/useRequests';
-import { useTimeWords } from '@/hooks/attendance/useTimeWords';
+import { clockLength, useTimeWords } from '@/hooks/attendance/useTimeWords';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { usePreferences } from '@/stores/preferences';
 import { ClockButtons } from './ClockButtons';
 import { ClockStatus } from './ClockStatus';
-import { RequestSheet } from './CorrectionSheets';
 import { DayBadges } from './DayBadges';
 import { MonthCalendar } from './MonthCalendar';
 import { RequestCard } from './RequestCard';
@@ -33,13 +37,43 @@ function WallClock() {
   );
 }
 
-/** Hours and minutes, which tick while the record runs. */
-function WorkedTime({ state, record }: Day) {
+/** Hours and minutes, which tick while the day runs. */
+function WorkedTime({ day, times, nextTaps, person }: OwnClock) {
   const now = useServerNow(secondMs);
-  const since = state === 'working' && record?.checkIn;
-  const minutes = since ? Math.max(0, minutesBetween(since, now)) : record?.minutes;
-  if (typeof minutes !== 'number') return '—';
-  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+  const until = times.checkOut ?? (nextTaps.includes('checkOut') ? now : undefined);
+  if (!until) return day.record?.earlierMinutes ? clockLength(day.record.earlierMinutes) : '—';
+  const { paidBreakMinutes } = breakRulesOn(person, day.date);
+  return clockLength(lengthsUntil(times, paidBreakMinutes, until).worked);
+}
+
+function Today({ clock }: { clock: OwnClock }) {
+  const { t } = useTranslation('attendance');
+  const format = useFormat();
+  const { breakLine } = useTimeWords();
+  const { day, times, stance } = clock;
+  const timeOf = (instant: string | null) => (instant ? format.time(instant) : '—');
+  return (
+    <>
+      <ClockStatus clock={clock}>
+        {times.breaks.length > 0 && (
+          <Text variant="caption" tone="secondary">
+            {times.breaks.map(breakLine).join(' · ')}
+          </Text>
+        )}
+        <DayBadges day={day} />
+      </ClockStatus>
+      <Row wrap>
+        <Figure label={t('clock.in')} value={timeOf(times.checkIn)} />
+        <Figure label={t('clock.out')} value={timeOf(times.checkOut)} />
+        <Figure
+          label={t('clock.worked')}
+          tone={stance === 'working' ? 'gold' : undefined}
+          value={<WorkedTime {...clock} />}
+        />
+      </Row>
+      <ClockButtons clock={clock} />
+    </>
+  );
 }
 
 function OwnRequests() {
@@ -76,43 +110,18 @@ function ReminderSwitch() {
 export function ClockScreen() {
   const { t } = useTranslation(['attendance', 'common']);
   const format = useFormat();
-  const words = useTimeWords();
-  const [forgotten, setForgotten] = useState<Day>();
   return (
     <Screen
       title={t('common:destinations.attendance')}
       subtitle={format.day(useToday())}
       action={<WallClock />}
     >
-      <QueryView query={useClock()}>
-        {(clock) => {
-          const { day } = clock;
-          const tapped = day.record?.checkIn ? day.record : clock.request;
-          return (
-            <>
-              <Card edge="gold">
-                <ClockStatus clock={clock} />
-                <DayBadges day={day} />
-              </Card>
-              <Row wrap>
-                <Figure label={t('clock.in')} value={words.time(day.date, tapped?.checkIn)} />
-                <Figure label={t('clock.out')} value={words.time(day.date, tapped?.checkOut)} />
-                <Figure
-                  label={t('clock.worked')}
-                  tone={day.state === 'working' ? 'gold' : undefined}
-                  value={<WorkedTime {...day} />}
-                />
-              </Row>
-              <ClockButtons clock={clock} onForgot={setForgotten} />
-            </>
-          );
-        }}
-      </QueryView>
+      <QueryView query={useClock()}>{(clock) => <Today clock={clock} />}</QueryView>
+      <NextShiftCard />
       <OwnRequests />
       <SectionLabel>{t('month.yours')}</SectionLabel>
       <MonthCalendar />
       <ReminderSwitch />
-      {forgotten && <RequestSheet day={forgotten} onClose={() => setForgotten(undefined)} />}
     </Screen>
   );
 }

@@ -1,24 +1,31 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { withReason } from '@ttpm/domain/attendance/inputs';
 import type { Day } from '@ttpm/domain/attendance/schemas';
-import { Refusal } from '@ttpm/domain/refusal';
-import { useState } from 'react';
+import type { PersonDay } from '@ttpm/domain/attendance/sheets';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PeopleField } from '@/components/schedule/PeopleField';
-import { Note } from '@/components/ui/Badge';
-import { useCorrections, type PersonDay } from '@/hooks/attendance/useCorrections';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { ConfirmSheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useServerNow } from '@/hooks/attendance/useClock';
+import { useCorrections } from '@/hooks/attendance/useCorrections';
 import { useRequestEdits } from '@/hooks/attendance/useRequests';
-import { useTimeWords } from '@/hooks/attendance/useTimeWords';
+import { useFormat } from '@/hooks/ui/useFormat';
 import { DayEditor } from './DayEditor';
+import { ReasonField } from './ReasonField';
 
-interface SheetProps {
+interface Props<Shown = PersonDay> {
+  day: Shown;
   onClose: () => void;
 }
 
-export function RequestSheet(sheet: SheetProps & { day: Day }) {
+export function RequestSheet(sheet: Props<Day>) {
   const { t } = useTranslation('attendance');
   const { request } = useRequestEdits();
   return (
     <DayEditor
       {...sheet}
+      purpose="request"
       title={t('request.open')}
       submitLabel={t('request.send')}
       onSubmit={request}
@@ -26,12 +33,12 @@ export function RequestSheet(sheet: SheetProps & { day: Day }) {
   );
 }
 
-export function CorrectionSheet({ day, onClose }: SheetProps & { day: PersonDay }) {
+export function CorrectionSheet({ day, onClose }: Props) {
   const { t } = useTranslation('attendance');
   const { correct } = useCorrections();
   return (
     <DayEditor
-      mayReopen
+      purpose="correction"
       day={day}
       title={t('correct.title', { name: day.name })}
       submitLabel={t('correct.save')}
@@ -41,43 +48,34 @@ export function CorrectionSheet({ day, onClose }: SheetProps & { day: PersonDay 
   );
 }
 
-/** `days` are those of the people whom the user may correct, all on one date. */
-export function BulkCorrectionSheet({
-  date,
-  days,
-  onClose,
-}: SheetProps & { date: string; days: PersonDay[] }) {
+export function CheckOutSheet({ day, onClose }: Props) {
   const { t } = useTranslation('attendance');
-  const { span } = useTimeWords();
-  const { correctSeveral } = useCorrections();
-  const [ids, setIds] = useState<string[]>([]);
-  const chosen = days.filter(({ employeeId }) => ids.includes(employeeId));
-  const replaced = chosen.filter(({ record }) => record?.checkIn);
-  const shift = chosen[0]?.shift ?? null;
+  const { checkOut } = useCorrections();
   return (
-    <DayEditor
-      forSeveral
-      day={{ date, shift, state: 'absent', timeOff: null, record: null }}
-      title={t('correct.several')}
-      submitLabel={t('correct.saveSeveral')}
-      onSubmit={(change) => {
-        if (chosen.length === 0) throw new Refusal('nobody_chosen', 'Choose at least one person.');
-        return correctSeveral(chosen, change);
-      }}
+    <ConfirmSheet
+      title={t('checkOutFor.title', { name: day.name })}
+      message={t('checkOutFor.message', { time: useFormat().time(useServerNow()) })}
+      confirmLabel={t('taps.checkOut')}
+      onConfirm={() => checkOut(day)}
+      onClose={onClose}
+    />
+  );
+}
+
+export function ExcuseSheet({ day, onClose }: Props) {
+  const { t } = useTranslation('attendance');
+  const { excuse } = useCorrections();
+  const form = useForm({ resolver: zodResolver(withReason), defaultValues: { reason: '' } });
+  return (
+    <FormSheet
+      title={t('excuse.title', { name: day.name })}
+      submitLabel={t('excuse.save')}
+      form={form}
+      onSubmit={({ reason }) => excuse(day, reason)}
       onClose={onClose}
     >
-      <PeopleField
-        value={ids}
-        onChange={setIds}
-        options={days.map(({ employeeId, name, record, state }) => ({
-          value: employeeId,
-          label: name,
-          caption: record?.checkIn ? span(date, record) : t(`states.${state}`),
-        }))}
-      />
-      {replaced.length > 0 && (
-        <Note tone="warning" label={t('correct.replaces', { number: replaced.length })} />
-      )}
-    </DayEditor>
+      <Text tone="secondary">{t('excuse.explains', { date: useFormat().day(day.date) })}</Text>
+      <ReasonField control={form.control} name="reason" offers="excuse" />
+    </FormSheet>
   );
 }

@@ -15,6 +15,7 @@ export function DayBadges({ day, withState }: { day: Day; withState?: boolean })
   const lengths = {
     late: duration(day.record?.lateMinutes ?? 0),
     early: duration(day.record?.leftEarlyMinutes ?? 0),
+    overtime: duration(day.record?.overtimeMinutes ?? 0),
   };
   return (
     <Row wrap gap="xs">

@@ -1,69 +1,113 @@
+import { minOvertimeToApprove } from '@ttpm/domain/attendance/measure';
 import type { DayState } from '@ttpm/domain/attendance/schemas';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { tones } from '@/constants/attendance';
-import { radius, size, space, tint } from '@/constants/theme';
+import { radius, size, space, tint, type Tone } from '@/constants/theme';
 import { useTimeWords } from '@/hooks/attendance/useTimeWords';
 import { useColors } from '@/hooks/ui/useColors';
 
-const statesWithLetter = [
-  'checked_out',
-  'working',
-  'late',
-  'absent',
-  'missing_check_out',
-  'on_leave',
-  'holiday',
-  'day_off',
-] as const;
+const letterTones = {
+  working: tones.working,
+  late: tones.late,
+  overtime: 'good',
+  absent: tones.absent,
+  excused: tones.excused,
+  missing_check_out: tones.missing_check_out,
+  on_leave: tones.on_leave,
+  holiday: tones.holiday,
+  day_off: tones.day_off,
+} satisfies Record<string, Tone>;
+type Letter = keyof typeof letterTones;
 
-/** A late day gets the late letter, unless it also lacks a check-out. */
-function letterKey(state: DayState, lateMinutes: number) {
-  const shown = lateMinutes > 0 && state !== 'missing_check_out' ? 'late' : state;
-  return statesWithLetter.find((key) => key === shown);
+const letterOfState: Record<DayState, Letter | undefined> = {
+  working: 'working',
+  on_break: 'working',
+  checked_out: undefined,
+  missing_check_out: 'missing_check_out',
+  not_in_yet: undefined,
+  no_show: 'absent',
+  absent: 'absent',
+  excused: 'excused',
+  on_leave: 'on_leave',
+  holiday: 'holiday',
+  day_off: 'day_off',
+  upcoming: undefined,
+  not_employed: undefined,
+};
+
+export interface CellFigures {
+  state: DayState;
+  minutes: number;
+  lateMinutes: number;
+  overtimeMinutes: number;
 }
 
-interface Props {
+/** What a day's cell shows and says: hours to one decimal, and letters for the rest. */
+export function useCellWords() {
+  const { t } = useTranslation('attendance');
+  const { duration } = useTimeWords();
+  return useCallback(
+    ({ state, minutes, lateMinutes, overtimeMinutes }: CellFigures) => {
+      const ofState = letterOfState[state];
+      const isLate = lateMinutes > 0;
+      const hasOvertime = overtimeMinutes >= minOvertimeToApprove;
+      const letters = [
+        ofState,
+        isLate && ('late' as const),
+        hasOvertime && ('overtime' as const),
+      ].filter((letter) => letter !== undefined && letter !== false);
+      const hasHours = minutes > 0 || state === 'checked_out';
+      const [first] = letters;
+      const said = [
+        t(`states.${state}`),
+        minutes > 0 && duration(minutes),
+        hasOvertime && t('legend.overtime'),
+        isLate && t('legend.late'),
+      ];
+      return {
+        hours: hasHours ? String(Math.round(minutes / 6) / 10) : '',
+        letters: letters.map((letter) => t(`letters.${letter}`)).join('\u200c'),
+        tone: first ? letterTones[first] : hasHours ? tones.checked_out : undefined,
+        isTinted: first !== 'day_off' && Boolean(first ?? hasHours),
+        description: said.filter(Boolean).join(', '),
+      };
+    },
+    [t, duration],
+  );
+}
+
+interface Props extends CellFigures {
   date: string;
-  state: DayState;
-  lateMinutes: number;
-  minutes: number;
   isToday: boolean;
-  /** The person or date that a screen reader says before the state. */
+  /** The date as a screen reader says it, before the state. */
   name: string;
   onPress: () => void;
 }
 
-/** One day of a calendar or a timesheet, coloured and lettered by its state. */
-export function DayCell({ date, state, lateMinutes, minutes, isToday, name, onPress }: Props) {
-  const { t } = useTranslation('attendance');
+/** One day of a person's calendar. */
+export function DayCell({ date, isToday, name, onPress, ...figures }: Props) {
   const colors = useColors();
-  const { duration } = useTimeWords();
-  const key = letterKey(state, lateMinutes);
-  const tone = key && tones[key];
-  const description = [
-    t(`states.${state}`),
-    minutes > 0 && duration(minutes),
-    lateMinutes > 0 && t('states.late'),
-  ];
+  const { hours, letters, tone, isTinted, description } = useCellWords()(figures);
   return (
     <Touchable
       onPress={onPress}
       style={[
         styles.cell,
-        tone && key !== 'day_off' && { backgroundColor: tint(colors[tone]) },
+        tone && isTinted && { backgroundColor: tint(colors[tone]) },
         isToday && { borderWidth: 1, borderColor: colors.gold },
       ]}
     >
-      <View role="img" aria-label={`${name}: ${description.filter(Boolean).join(', ')}`}>
-        <Text center variant="caption" tone={key === 'day_off' ? 'secondary' : 'text'}>
+      <View role="img" aria-label={`${name}: ${description}`}>
+        <Text center variant="caption" tone={isTinted ? 'text' : 'secondary'}>
           {Number(date.slice(8))}
         </Text>
         <Text center variant="label" tone={tone}>
-          {key ? t(`letters.${key}`) : '\u00a0'}
+          {`${hours} ${letters}`.trim() || '\u00a0'}
         </Text>
       </View>
     </Touchable>
@@ -72,23 +116,31 @@ export function DayCell({ date, state, lateMinutes, minutes, isToday, name, onPr
 
 export function Legend() {
   const { t } = useTranslation('attendance');
+  const entry = (sign: string, tone: Tone, meaning: string) => (
+    <Row key={sign} gap="xs" style={styles.entry}>
+      <Text variant="label" tone={tone}>
+        {sign}
+      </Text>
+      <Text variant="caption" tone="secondary">
+        {meaning}
+      </Text>
+    </Row>
+  );
   return (
-    <Row wrap gap="xs">
-      {statesWithLetter.map((key) => (
-        <Row key={key} gap="xs" style={styles.entry}>
-          <Text variant="label" tone={tones[key]}>
-            {t(`letters.${key}`)}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {t(key === 'checked_out' ? 'month.present' : `states.${key}`)}
-          </Text>
-        </Row>
-      ))}
+    <Row wrap gap="none">
+      {entry('7.5', tones.checked_out, t('totals.minutes'))}
+      {(Object.keys(letterTones) as Letter[]).map((key) =>
+        entry(
+          t(`letters.${key}`),
+          letterTones[key],
+          t(key === 'late' || key === 'overtime' ? `legend.${key}` : `states.${key}`),
+        ),
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   cell: { minHeight: size.target, justifyContent: 'center', borderRadius: radius.control },
-  entry: { marginEnd: space.sm },
+  entry: { marginEnd: space.md },
 });

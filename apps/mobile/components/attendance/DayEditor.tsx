@@ -1,76 +1,74 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { noTimes } from '@ttpm/domain/attendance/corrections';
-import { changeOfPicked, dayAfter, looksLikeSlip } from '@ttpm/domain/attendance/editing';
-import { correctionReason, type Change, type Day } from '@ttpm/domain/attendance/schemas';
+import {
+  changeOfPicked,
+  dayAfter,
+  pickedFrom,
+  plannedTimes,
+  scheduledTimes,
+  startDatesOf,
+} from '@ttpm/domain/attendance/editing';
+import type { Change, Day, Times, TimesChange } from '@ttpm/domain/attendance/schemas';
+import { noTimes } from '@ttpm/domain/attendance/times';
 import { Refusal } from '@ttpm/domain/refusal';
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { SegmentsField, TextField, TimeField } from '@/components/forms/Fields';
+import { SegmentsField } from '@/components/forms/Fields';
 import { FormSheet } from '@/components/forms/FormSheet';
-import { Card, Fact } from '@/components/ui/Card';
-import { Toggle } from '@/components/ui/Choices';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useServerClock } from '@/hooks/attendance/useClock';
-import { useTimeWords } from '@/hooks/attendance/useTimeWords';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { describeError } from '@/services/language/i18n';
 import { BeforeAfter } from './BeforeAfter';
 import { DayBadges } from './DayBadges';
-
-const timesForm = z
-  .object({
-    voids: z.boolean(),
-    checkIn: z.string().nullable(),
-    checkOut: z.string().nullable(),
-    longDay: z.boolean(),
-    reason: correctionReason,
-  })
-  .refine(({ voids, checkIn }) => voids || checkIn, { path: ['checkIn'], error: 'required' });
-type Values = z.infer<typeof timesForm>;
+import { DayBar } from './DayBar';
+import { ReasonField } from './ReasonField';
+import { TimesFields } from './TimesFields';
+import { filledIn, useTimesForm, type TimesValues } from './timesForm';
 
 interface Props {
   title: string;
   submitLabel: string;
   /** The day as it was when the sheet opened. */
   day: Day;
-  /** Whether the recorded check-out may be cleared. */
-  mayReopen?: boolean;
-  /** The times are for several people, so there is no one record to compare them with. */
-  forSeveral?: boolean;
+  purpose: 'correction' | 'request';
   onSubmit: (change: Change) => Promise<unknown>;
   onClose: () => void;
-  children?: ReactNode;
+}
+
+/** A day that only lacks its check-out keeps what was tapped. */
+function completed(recorded: Times, scheduled: Times): Times {
+  const { checkIn, checkOut, breaks } = recorded;
+  if (!checkIn || checkOut || !scheduled.checkOut) return scheduled;
+  const kept = breaks.length > 0 ? breaks : scheduled.breaks.filter(({ start }) => start > checkIn);
+  return { checkIn, checkOut: scheduled.checkOut, breaks: kept };
 }
 
 /** The form for corrections and requests: the times, a preview of the day, and the reason. */
-export function DayEditor({ day, mayReopen, forSeveral, onSubmit, children, ...sheet }: Props) {
+export function DayEditor({ day, purpose, onSubmit, ...sheet }: Props) {
   const { t } = useTranslation('attendance');
-  const { timeZone, day: dayName, time } = useFormat();
-  const { span } = useTimeWords();
+  const format = useFormat();
+  const { timeZone } = format;
   const serverNow = useServerClock();
   const { date, record } = day;
   const recorded = record ?? noTimes;
-  const recordedTimes = {
-    checkIn: recorded.checkIn && time(recorded.checkIn),
-    checkOut: recorded.checkOut && time(recorded.checkOut),
-  };
-  const form = useForm({
-    resolver: zodResolver(timesForm),
-    defaultValues: {
-      ...recordedTimes,
-      voids: false,
-      longDay: looksLikeSlip(recordedTimes),
-      reason: '',
-    },
-  });
-  const { control } = form;
-  const values = form.watch();
+  const form = useTimesForm(pickedFrom(recorded, timeZone));
+  const values = filledIn(form.watch());
+  const planned = plannedTimes(day, timeZone);
+  const scheduled = scheduledTimes(day, timeZone, serverNow());
 
-  function attempt(picked: Values) {
-    const change = picked.voids ? noTimes : changeOfPicked(day, picked, timeZone);
+  function fillAsScheduled(times: Times) {
+    const reason =
+      values.reason || t(purpose === 'request' ? 'reasons.forgot' : 'reasons.asScheduled');
+    const picked = pickedFrom(completed(recorded, times), timeZone);
+    form.reset({ ...picked, source: 'picked', reason }, { keepDefaultValues: true });
+  }
+
+  function attempt(picked: TimesValues) {
+    const change: TimesChange =
+      picked.source === 'cleared'
+        ? { checkIn: null, checkOut: null }
+        : changeOfPicked(day, picked, timeZone);
     if (Object.keys(change).length === 0) return undefined;
     try {
       return { change, after: dayAfter(day, change, timeZone, serverNow()) };
@@ -79,7 +77,7 @@ export function DayEditor({ day, mayReopen, forSeveral, onSubmit, children, ...s
     }
   }
 
-  function save(picked: Values) {
+  function save(picked: TimesValues) {
     const outcome = attempt(picked);
     if (!outcome) throw new Refusal('times_unchanged', 'Change a time first.');
     if (outcome.refusal) throw outcome.refusal;
@@ -89,36 +87,36 @@ export function DayEditor({ day, mayReopen, forSeveral, onSubmit, children, ...s
   const { after, refusal } = attempt(values) ?? {};
   return (
     <FormSheet {...sheet} form={form} onSubmit={save}>
-      <Text tone="secondary">{dayName(date)}</Text>
-      {children}
+      <Row spread wrap>
+        <Text tone="secondary">{format.day(date)}</Text>
+        {scheduled && (
+          <Button
+            kind="tinted"
+            icon="calendar"
+            label={t('correct.asScheduled')}
+            onPress={() => fillAsScheduled(scheduled)}
+          />
+        )}
+      </Row>
       {recorded.checkIn && (
         <SegmentsField
-          control={control}
-          name="voids"
+          control={form.control}
+          name="source"
           label={t('correct.what')}
           options={[
-            { value: false, label: t('correct.changeTimes') },
-            { value: true, label: t('correct.void') },
+            { value: 'picked', label: t('correct.changeTimes') },
+            { value: 'cleared', label: t('correct.clear') },
           ]}
         />
       )}
-      {!values.voids && (
-        <Row wrap gap="md">
-          <TimeField grow control={control} name="checkIn" label={t('fields.checkIn')} />
-          <TimeField
-            grow
-            control={control}
-            name="checkOut"
-            label={t('fields.checkOut')}
-            clearable={mayReopen || !recorded.checkOut}
-          />
-        </Row>
-      )}
-      {!values.voids && looksLikeSlip(values) && (
-        <Toggle
-          label={t('correct.longDay')}
-          value={values.longDay}
-          onChange={(longDay) => form.setValue('longDay', longDay)}
+      {values.source === 'picked' && (
+        <TimesFields
+          form={form}
+          usual={planned && pickedFrom(planned, timeZone)}
+          startDates={startDatesOf(day, values, timeZone).map((value) => ({
+            value,
+            label: format.day(value),
+          }))}
         />
       )}
       {refusal ? (
@@ -128,17 +126,17 @@ export function DayEditor({ day, mayReopen, forSeveral, onSubmit, children, ...s
       ) : null}
       {after && (
         <Card>
-          {forSeveral ? (
-            <Fact label={t('correct.after')} value={span(date, after.record)} />
-          ) : (
-            <>
-              <BeforeAfter date={date} before={record} after={after.record} />
-              <DayBadges withState day={after} />
-            </>
-          )}
+          <BeforeAfter
+            date={date}
+            before={record}
+            after={after.record}
+            paidBreakMinutes={after.record?.paidBreakMinutes}
+          />
+          <DayBar day={after} />
+          <DayBadges withState day={after} />
         </Card>
       )}
-      <TextField multiline control={control} name="reason" label={t('fields.reason')} />
+      <ReasonField control={form.control} name="reason" offers={purpose} />
     </FormSheet>
   );
 }

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { decision, type CorrectionRequest } from '@ttpm/domain/attendance/schemas';
+import { decision } from '@ttpm/domain/attendance/inputs';
+import type { CorrectionRequest } from '@ttpm/domain/attendance/schemas';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

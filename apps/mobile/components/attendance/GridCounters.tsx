@@ -1,8 +1,8 @@
 import { counters, type Counter } from '@ttpm/domain/attendance/counters';
-import type { GridRow } from '@ttpm/domain/attendance/schemas';
+import type { GridRow } from '@ttpm/domain/attendance/sheets';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Row } from '@/components/ui/Layout';
+import { ChipRow } from '@/components/ui/Choices';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { withText } from '@/components/ui/textScale';
@@ -12,24 +12,23 @@ import { useColors } from '@/hooks/ui/useColors';
 
 interface Props {
   rows: GridRow[];
-  isPast: boolean;
   chosen: Counter | undefined;
   onChoose: (counter: Counter | undefined) => void;
 }
 
-export function GridCounters({ rows, isPast, chosen, onChoose }: Props) {
+const alwaysShown: Counter[] = ['working', 'on_break', 'late', 'missing'];
+
+export function GridCounters({ rows, chosen, onChoose }: Props) {
   const { t } = useTranslation('attendance');
   const colors = useColors();
-  // "Not in yet" applies to today and "absent" to past days. The other one is hidden at zero.
-  const hiddenAtZero = isPast ? 'not_in_yet' : 'absent';
   return (
-    <Row wrap>
+    <ChipRow>
       {(Object.keys(counters) as Counter[]).map((counter) => {
         const count = rows.filter(counters[counter]).length;
         const isChosen = counter === chosen;
-        if (counter === hiddenAtZero && count === 0 && !isChosen) return null;
+        if (!alwaysShown.includes(counter) && count === 0 && !isChosen) return null;
         const color = colors[tones[counter]];
-        const label = t(`states.${counter}`);
+        const label = t(`counters.${counter}`);
         return (
           <Touchable
             key={counter}
@@ -52,19 +51,17 @@ export function GridCounters({ rows, isPast, chosen, onChoose }: Props) {
           </Touchable>
         );
       })}
-    </Row>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
   counter: {
-    flexGrow: 1,
-    flexBasis: withText(88),
-    alignSelf: 'stretch',
+    minWidth: withText(72),
     borderRadius: radius.card,
     borderWidth: 1,
     borderStartWidth: 4,
     paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
+    paddingVertical: 2,
   },
 });

@@ -1,23 +1,54 @@
+import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { tones } from '@/constants/attendance';
-import { dayPage } from '@/hooks/attendance/paths';
-import { useClock } from '@/hooks/attendance/useClock';
-import { usePages } from '@/hooks/workspaces/useWorkspace';
-import { ClockButtons } from './ClockButtons';
-import { ClockStatus } from './ClockStatus';
+import { Column, Row } from '@/components/ui/Layout';
+import { Menu } from '@/components/ui/Menu';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useClock, type OwnClock } from '@/hooks/attendance/useClock';
+import { useTaps } from '@/hooks/attendance/useTaps';
+import { ClockButtons, TapButton } from './ClockButtons';
+import { ClockStatus, LastTapStatus, useStanceWords } from './ClockStatus';
+import { TapQuestions } from './TapQuestions';
 
+/** A worker's status card, with what they can tap next. */
 export function HomeClock() {
-  const pages = usePages();
   const { data: clock } = useClock();
   if (!clock) return null;
   return (
-    <Card edge={tones[clock.day.state]}>
-      <ClockStatus clock={clock} />
-      <ClockButtons
-        onlyNext
-        clock={clock}
-        onForgot={({ date }) => pages.open(dayPage(undefined, date))}
-      />
+    <ClockStatus clock={clock}>
+      <ClockButtons onlyNext clock={clock} />
+    </ClockStatus>
+  );
+}
+
+function ClockLine({ clock }: { clock: OwnClock }) {
+  const { t } = useTranslation('attendance');
+  const taps = useTaps(clock);
+  const { label, tone } = useStanceWords(clock);
+  const [usual, ...others] = clock.kioskOnly ? [] : clock.nextTaps;
+  return (
+    <Card edge={tone} style={{ padding: space.sm, paddingStart: space.md }}>
+      <Row>
+        <Column grow gap="none" aria-live="polite" style={{ alignItems: 'flex-start' }}>
+          <Text variant="strong">{label}</Text>
+          <LastTapStatus {...clock} />
+        </Column>
+        {usual && <TapButton kind={usual} clock={clock} taps={taps} />}
+        <Menu
+          label={t('clock.more')}
+          items={others.map((kind) => ({
+            label: t(`taps.${kind}`),
+            onPress: () => taps.tap(kind),
+          }))}
+        />
+      </Row>
+      <TapQuestions clock={clock} taps={taps} />
     </Card>
   );
+}
+
+/** A manager's own check-in on one line, with breaks in its menu. */
+export function HomeClockLine() {
+  const { data: clock } = useClock();
+  return clock ? <ClockLine clock={clock} /> : null;
 }

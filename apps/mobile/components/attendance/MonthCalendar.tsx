@@ -1,7 +1,11 @@
+import { countedMinutes } from '@ttpm/domain/attendance/measure';
+import { lateMinutesOf } from '@ttpm/domain/attendance/totals';
 import type { Totals } from '@ttpm/domain/attendance/schemas';
 import { monthOf } from '@ttpm/domain/calendar';
+import { month as monthField } from '@ttpm/domain/fields';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Note } from '@/components/ui/Badge';
 import { Card, Fact } from '@/components/ui/Card';
 import { MonthGrid } from '@/components/ui/MonthGrid';
 import { QueryView } from '@/components/ui/States';
@@ -32,12 +36,13 @@ function MonthTotals({ totals }: { totals: Totals }) {
 }
 
 /** A colleague's month, or the user's own. */
-export function MonthCalendar({ employeeId }: { employeeId?: string }) {
+export function MonthCalendar({ employeeId, opensAt }: { employeeId?: string; opensAt?: string }) {
+  const { t } = useTranslation('attendance');
   const format = useFormat();
   const pages = usePages();
   const today = useToday();
   const ownId = useWorkspace().employeeId ?? '';
-  const [month, setMonth] = useState(monthOf(today));
+  const [month, setMonth] = useState(monthField.safeParse(opensAt).data ?? monthOf(today));
   return (
     <>
       <MonthStepper month={month} onChange={setMonth} />
@@ -53,8 +58,9 @@ export function MonthCalendar({ employeeId }: { employeeId?: string }) {
                     <DayCell
                       date={date}
                       state={day.state}
-                      minutes={day.record?.minutes ?? 0}
-                      lateMinutes={day.record?.lateMinutes ?? 0}
+                      minutes={day.record ? countedMinutes(day.record) : 0}
+                      lateMinutes={lateMinutesOf(day)}
+                      overtimeMinutes={day.record?.overtimeMinutes ?? 0}
                       isToday={date === today}
                       name={format.day(date)}
                       onPress={() => pages.open(dayPage(employeeId, date))}
@@ -64,6 +70,7 @@ export function MonthCalendar({ employeeId }: { employeeId?: string }) {
               }}
             />
             <Legend />
+            {days[0]?.isClosed && <Note icon="lock" label={t('closing.isClosed')} />}
             <MonthTotals totals={totals} />
           </>
         )}

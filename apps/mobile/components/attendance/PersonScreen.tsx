@@ -3,13 +3,13 @@ import { Screen } from '@/components/ui/Screen';
 import { usePeople } from '@/hooks/people/usePeople';
 import { MonthCalendar } from './MonthCalendar';
 
-export function PersonScreen({ employeeId }: { employeeId: string }) {
+export function PersonScreen({ employeeId, month }: { employeeId: string; month?: string }) {
   const { t } = useTranslation();
   const name = usePeople().data?.find(({ id }) => id === employeeId)?.name;
   const area = t('destinations.attendance');
   return (
     <Screen title={name ?? area} subtitle={name && area} backTo="team-attendance">
-      <MonthCalendar employeeId={employeeId} />
+      <MonthCalendar key={month} employeeId={employeeId} opensAt={month} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
-import { changeAskedBy, timesAfter } from '@ttpm/domain/attendance/corrections';
-import type { CorrectionRequest, Times } from '@ttpm/domain/attendance/schemas';
+import { timesAsked } from '@ttpm/domain/attendance/requests';
+import type { CorrectionRequest, CurrentTimes } from '@ttpm/domain/attendance/schemas';
 import { mayActOn } from '@ttpm/domain/permissions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,27 +16,37 @@ import { useTimeWords } from '@/hooks/attendance/useTimeWords';
 import { useIsOnline } from '@/hooks/data/useOnline';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useCan, useWorkspace } from '@/hooks/workspaces/useWorkspace';
-import { BeforeAfter } from './BeforeAfter';
+import { BeforeAfter, TimesFact } from './BeforeAfter';
 import { DecisionSheet } from './DecisionSheet';
+import { TapLine } from './DayHistory';
 
 interface Props {
   request: CorrectionRequest;
   /** The day's times as they stand, to show what approving would change. */
-  current?: Times;
+  current?: CurrentTimes | null;
   /** Shows the person's name, for a list of several people's requests. */
   named?: boolean;
 }
 
 function RequestedChange({ request, current }: Props) {
   const { t } = useTranslation('attendance');
-  const { span } = useTimeWords();
-  const { date, status, voidsDay } = request;
-  if (current && status === 'pending') {
-    const after = timesAfter(current, changeAskedBy(request));
-    return <BeforeAfter date={date} before={current} after={after} />;
+  const { breakLine } = useTimeWords();
+  const { date, status, voidsDay, reopensDay, checkIn, checkOut, breaks } = request;
+  const label = t('request.asked');
+  if (current !== undefined && status === 'pending') {
+    return <BeforeAfter date={date} before={current} after={timesAsked(request, current)} />;
   }
+  if (voidsDay) return <Fact label={label} value={t('correct.clear')} />;
+  if (checkIn ?? checkOut) {
+    return (
+      <TimesFact label={label} date={date} times={{ checkIn, checkOut, breaks: breaks ?? [] }} />
+    );
+  }
+  if (reopensDay) return <Fact label={label} value={t('request.noCheckOut')} />;
   return (
-    <Fact label={t('request.asked')} value={voidsDay ? t('correct.void') : span(date, request)} />
+    breaks && (
+      <Fact label={label} value={breaks.map(breakLine).join(' · ') || t('request.noBreaks')} />
+    )
   );
 }
 
@@ -92,10 +102,8 @@ export function RequestCard(props: Props) {
       />
       <RequestedChange {...props} />
       {reason ? <Text>{reason}</Text> : null}
-      {taps.map(({ kind, at }, index) => (
-        <Text key={index} variant="caption" tone="secondary">
-          {t(`request.tapped.${kind}`, { time: format.dateTime(at) })}
-        </Text>
+      {taps.map((tap, index) => (
+        <TapLine key={index} tap={tap} />
       ))}
       {reviewerName ? (
         <Text tone="secondary">{reviewNote ? `${reviewerName}: ${reviewNote}` : reviewerName}</Text>

@@ -10,7 +10,12 @@ interface TotalColumn {
 
 export const totalColumns: TotalColumn[] = [
   { name: 'daysPresent' },
+  { name: 'scheduledMinutes', isTime: true },
   { name: 'minutes', isTime: true },
+  { name: 'breakMinutes', isTime: true },
+  { name: 'overtimeMinutes', isTime: true, warns: 'gold' },
+  { name: 'approvedOvertimeMinutes', isTime: true, warns: 'good' },
+  { name: 'shortMinutes', isTime: true, warns: 'warning' },
   { name: 'lateMinutes', isTime: true, warns: 'warning' },
   { name: 'absences', warns: 'danger' },
   { name: 'unresolved', warns: 'danger' },

@@ -8,3 +8,6 @@ export const dayKey = (employeeId: string, date: string) => `${employeeId}/${dat
 
 export const dayPage = (employeeId: string | undefined, date: string) =>
   employeeId ? `team-attendance/${employeeId}/${date}` : `attendance/day/${date}`;
+
+export const monthPage = (employeeId: string, month: string) =>
+  `team-attendance/${employeeId}?month=${month}`;

@@ -65,10 +65,12 @@ export function useOwnAttendance() {
       timeZone,
       calendar: clock?.calendar ?? { weekend, holidays: {}, periods: [] },
       leaveDates: clock?.leaveDates ?? [],
+      breakRules: clock?.breakRules,
+      closedMonths: clock?.closedMonths,
       records: [...known.values()].filter((record) => record.employeeId === employeeId),
       requests: requests ?? [],
     };
-    return { person: withUnsentTaps(confirmed, unsent), unsent };
+    return { person: withUnsentTaps(confirmed, unsent), unsent, kioskOnly: clock?.kioskOnly };
   }, [employeeId, timeZone, weekend, clock, fetchedAt, isBlind, recent, withTaps, requests]);
   return { data, error, refetch };
 }

@@ -1,7 +1,8 @@
 import { clockFace, judgeOnDevice } from '@ttpm/domain/attendance/clock';
-import { minutesBetween } from '@ttpm/domain/attendance/record';
-import type { Tap } from '@ttpm/domain/attendance/schemas';
-import { useRef, useState } from 'react';
+import { editOfTap } from '@ttpm/domain/attendance/edits';
+import type { TapKind } from '@ttpm/domain/attendance/schemas';
+import { minutesBetween } from '@ttpm/domain/attendance/times';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEdits } from '@/hooks/data/useEdits';
 import { useIsOnline } from '@/hooks/data/useOnline';
@@ -9,11 +10,30 @@ import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { useServerClock, type OwnClock } from './useClock';
 
-/** A check-out this soon is probably a slip of the thumb, and the day cannot be started again. */
+/** A check-out this soon is probably a slip of the thumb. */
 const tooSoonMinutes = 10;
-const doubleTapMs = 600;
 
 export type Question = 'forgot' | 'justLeft' | 'tooSoon' | 'noCheckIn';
+
+function questionBefore(
+  kind: TapKind,
+  { times, leftOpen, nextTaps }: ReturnType<typeof clockFace>,
+  at: string,
+): Question | undefined {
+  switch (kind) {
+    case 'checkIn':
+      if (leftOpen) return 'forgot';
+      return nextTaps.includes('checkIn') ? undefined : 'justLeft';
+    case 'checkOut':
+      return times.checkIn && minutesBetween(times.checkIn, at) < tooSoonMinutes
+        ? 'tooSoon'
+        : undefined;
+    case 'lunch':
+    case 'short':
+    case 'resume':
+      return undefined;
+  }
+}
 
 /** Takes a tap: explains a blocked one, asks about a doubtful one, and queues the rest. */
 export function useTaps({ person }: OwnClock) {
@@ -25,33 +45,31 @@ export function useTaps({ person }: OwnClock) {
   const serverNow = useServerClock();
   const [error, setError] = useState<unknown>();
   const [question, setQuestion] = useState<Question>();
-  const lastSentAt = useRef({ checkIn: -Infinity, checkOut: -Infinity });
 
-  function send(kind: Tap['kind']) {
+  function send(kind: TapKind) {
     setQuestion(undefined);
-    if (performance.now() - lastSentAt.current[kind] < doubleTapMs) return;
-    lastSentAt.current[kind] = performance.now();
-    const label = t(`queued.${kind}`, { time: format.dateTime(serverNow()) });
-    submit({ kind, input: { orgId }, label, recordId: 'clock' }).catch(setError);
+    const label = t('queued.tap', { tap: t(`taps.${kind}`), time: format.dateTime(serverNow()) });
+    submit({ ...editOfTap(kind, orgId), label, recordId: 'clock' }).catch(setError);
   }
 
-  function tap(kind: Tap['kind']) {
+  function tap(kind: TapKind) {
     const at = serverNow();
-    const { day, leftOpen } = clockFace(person, at);
+    const face = clockFace(person, at);
     const outcome = judgeOnDevice({ kind, at }, person);
-    const refusal = 'refusal' in outcome ? outcome.refusal : undefined;
-    const checkIn = day.record?.checkIn;
     setError(undefined);
-
-    // A phone that is offline cannot know of a check-in made elsewhere.
-    if (refusal?.code === 'not_checked_in' && !isOnline && !checkIn) setQuestion('noCheckIn');
-    else if (refusal) setError(refusal);
-    else if (kind === 'checkIn' && leftOpen) setQuestion('forgot');
-    else if (kind === 'checkIn' && day.record?.checkOut) setQuestion('justLeft');
-    else if (kind === 'checkOut' && checkIn && minutesBetween(checkIn, at) < tooSoonMinutes) {
-      setQuestion('tooSoon');
-    } else send(kind);
+    if ('refusal' in outcome) {
+      // A phone that is offline cannot know of a check-in made elsewhere.
+      const mayBeIn = !isOnline && !face.times.checkIn && kind === 'checkOut';
+      if (mayBeIn && outcome.refusal.code === 'not_checked_in') setQuestion('noCheckIn');
+      else setError(outcome.refusal);
+      return;
+    }
+    const asked = questionBefore(kind, face, at);
+    if (asked) setQuestion(asked);
+    else send(kind);
   }
 
   return { tap, send, error, question, dismiss: () => setQuestion(undefined) };
 }
+
+export type Taps = ReturnType<typeof useTaps>;

@@ -7,8 +7,10 @@ import {
   type EditKind,
   type Effects,
 } from '../editKind';
-import { dayAfter } from './editing';
-import type { Change, CorrectionRequest, Day, Tap } from './schemas';
+import { changeFor } from './corrections';
+import { dayAfter, dayExcused } from './editing';
+import { askingFor } from './requests';
+import type { Change, CorrectionRequest, Day, Tap, TapKind } from './schemas';
 
 const onRecords = { areas: ['attendance' as const], records: 'GET /attendance' as const };
 const onRequests = { areas: ['requests' as const], records: 'GET /attendance/requests' as const };
@@ -23,9 +25,25 @@ const asTap = {
 const tapEdits = {
   checkIn: editKind({ ...asTap, route: 'POST /attendance/check-in' }),
   checkOut: editKind({ ...asTap, route: 'POST /attendance/check-out' }),
-} satisfies Record<Tap['kind'], EditKind>;
+  startBreak: editKind({ ...asTap, route: 'POST /attendance/break' }),
+  resumeWork: editKind({ ...asTap, route: 'POST /attendance/resume' }),
+};
 
-const times = { checkIn: 'instant', checkOut: 'instant' } as const;
+/** The queued edit that carries a tap. */
+export function editOfTap(kind: TapKind, orgId: string) {
+  switch (kind) {
+    case 'checkIn':
+    case 'checkOut':
+      return { kind, input: { orgId } };
+    case 'lunch':
+    case 'short':
+      return { kind: 'startBreak', input: { orgId, kind } } as const;
+    case 'resume':
+      return { kind: 'resumeWork', input: { orgId } } as const;
+  }
+}
+
+const times = { checkIn: 'instant', checkOut: 'instant', breaks: 'breaks' } as const;
 const fields = editedFields<Change>({ types: { date: 'date', ...times, reason: 'longText' } });
 
 const correctionEdits = {
@@ -40,6 +58,18 @@ const correctionEdits = {
     route: 'POST /attendance/corrections/bulk',
     does: 'report',
     fields,
+  }),
+  checkOutFor: editKind({
+    ...onRecords,
+    route: 'POST /attendance/corrections/check-out',
+    does: 'report',
+    dated: true,
+  }),
+  excuseDay: editKind({
+    ...onRecords,
+    route: 'POST /attendance/excuse',
+    does: 'report',
+    fields: editedFields<Change>({ types: { reason: 'longText' } }),
   }),
 };
 
@@ -63,6 +93,8 @@ export const attendanceEdits = { ...tapEdits, ...correctionEdits, ...requestEdit
 export const tapEffects: Effects<typeof tapEdits, Tap[]> = {
   checkIn: (taps, { at }) => [...taps, { kind: 'checkIn', at }],
   checkOut: (taps, { at }) => [...taps, { kind: 'checkOut', at }],
+  startBreak: (taps, { at, input }) => [...taps, { kind: input.kind, at }],
+  resumeWork: (taps, { at }) => [...taps, { kind: 'resume', at }],
 };
 
 /** On one person's day. */
@@ -70,15 +102,22 @@ export function dayEffects<Shown extends Day>(
   employeeId: string,
   now: string,
 ): Effects<typeof correctionEdits, Shown> {
-  const corrected = (day: Shown, { date, checkIn, checkOut }: Change, timeZone: string) =>
-    date === day.date ? dayAfter(day, { checkIn, checkOut }, timeZone, now) : day;
+  const isAbout = (day: Shown, input: { employeeId: string; date: string }) =>
+    input.employeeId === employeeId && input.date === day.date;
   return {
     correctDay: (day, { input, timeZone }) =>
-      input.employeeId === employeeId ? corrected(day, input, timeZone) : day,
-    correctSeveral: (day, { input, timeZone }) =>
-      input.people.some((person) => person.employeeId === employeeId)
-        ? corrected(day, input, timeZone)
+      isAbout(day, input) ? dayAfter(day, input, timeZone, now) : day,
+    correctSeveral(day, { input, timeZone }) {
+      const own = input.people.find((person) => person.employeeId === employeeId);
+      const change = own && changeFor(own, input);
+      return change?.date === day.date ? dayAfter(day, change, timeZone, now) : day;
+    },
+    checkOutFor: (day, { input, timeZone, at }) =>
+      isAbout(day, input) && !day.record?.checkOut
+        ? dayAfter(day, { checkOut: at }, timeZone, at)
         : day,
+    excuseDay: (day, { input, timeZone }) =>
+      isAbout(day, input) ? dayExcused(day, input.reason, timeZone, now) : day,
   };
 }
 
@@ -88,11 +127,8 @@ export const requestEffects: Effects<typeof requestEdits, ById<CorrectionRequest
     employeeId: shown.employeeId ?? '',
     employeeName: '',
     date: input.date,
-    checkIn: input.checkIn ?? null,
-    checkOut: input.checkOut ?? null,
-    voidsDay: input.checkIn === null,
+    ...askingFor(input),
     reason: input.reason,
-    taps: [],
     status: 'pending',
     reviewerName: null,
     reviewNote: null,

@@ -2,7 +2,11 @@ import type { Day } from './schemas';
 
 export type Mark =
   | 'late'
+  | 'late_excused'
   | 'left_early'
+  | 'overtime_waiting'
+  | 'overtime_approved'
+  | 'overtime_declined'
   | 'corrected'
   | 'voided'
   | 'recorded_offline'
@@ -12,13 +16,14 @@ export type Mark =
 
 /** What is worth saying about a day beside its state. */
 export function marksOf({ record, timeOff }: Pick<Day, 'record' | 'timeOff'>): Mark[] {
-  if (!record) return [];
-  if (!record.checkIn) return ['voided'];
+  if (!record?.checkIn) return record?.correctedAt ? ['voided'] : [];
+  const { checkInReceivedAt, checkOutReceivedAt, breakReceivedAt, overtimeStatus } = record;
   const marks: [Mark, unknown][] = [
-    ['late', record.lateMinutes],
+    [record.excuse ? 'late_excused' : 'late', record.lateMinutes],
     ['left_early', record.leftEarlyMinutes],
+    [`overtime_${overtimeStatus ?? 'waiting'}`, overtimeStatus],
     ['corrected', record.correctedAt],
-    ['recorded_offline', record.checkInReceivedAt ?? record.checkOutReceivedAt],
+    ['recorded_offline', checkInReceivedAt ?? checkOutReceivedAt ?? breakReceivedAt],
     ['unconfirmed', record.unconfirmed],
     [timeOff === 'on_leave' ? 'during_leave' : 'on_day_off', timeOff],
   ];

@@ -1,56 +1,55 @@
-import { hourMs, minuteMs } from '../calendar';
-import type { WorkCalendar } from '../schedule/schemas';
-import { maxShiftHours, shiftInstants } from '../schedule/shiftTimes';
-import { isWorkingDay, shiftOn } from '../schedule/workCalendar';
-import type { AttendanceRecord, Times } from './schemas';
+import { hourMs, monthOf } from '../calendar';
+import { maxShiftHours } from '../schedule/shiftTimes';
+import { planOn, type Schedule } from './plan';
+import type { AttendanceRecord, Plan, Times } from './schemas';
+import { lastAway, later, noTimes } from './times';
+
+export { later } from './times';
 
 /** What the rules know of one person around a date. */
-export interface DayFacts {
+export interface DayFacts extends Schedule {
   employeeId: string;
-  timeZone: string;
-  calendar: WorkCalendar;
-  leaveDates: string[];
   records: AttendanceRecord[];
+  closedMonths?: string[];
 }
 
-export type Started = AttendanceRecord & { checkIn: string };
+export const isClosedOn = ({ closedMonths }: Pick<DayFacts, 'closedMonths'>, date: string) =>
+  closedMonths?.includes(monthOf(date)) ?? false;
 
-export const hasStarted = (record: AttendanceRecord): record is Started => record.checkIn !== null;
+export const recordOn = ({ records }: Pick<DayFacts, 'records'>, date: string) =>
+  records.find((record) => record.date === date);
 
-export function later(instant: string, ms: number): string {
-  return new Date(Date.parse(instant) + ms).toISOString();
-}
-
-/** Seconds are dropped from both ends first, so a total always agrees with the times shown. */
-export function minutesBetween(from: string, to: string): number {
-  return Math.floor(Date.parse(to) / minuteMs) - Math.floor(Date.parse(from) / minuteMs);
-}
+export const hasStarted = <Day extends Times>(day: Day): day is Day & { checkIn: string } =>
+  day.checkIn !== null;
 
 export function isRunning({ openUntil }: Pick<AttendanceRecord, 'openUntil'>, now: string) {
   return openUntil !== null && now < openUntil;
 }
 
-/** A day before anything is recorded on it. It takes the shift along for good, if one is due. */
-export function blankRecord(person: DayFacts, date: string, id: string): AttendanceRecord {
-  const { employeeId, calendar, leaveDates, timeZone } = person;
-  const due = isWorkingDay(calendar, date) && !leaveDates.includes(date);
-  const shift = due ? shiftOn(calendar, date) : null;
-  const instants = shift && shiftInstants(shift, date, timeZone);
+/** A day before anything is recorded on it. */
+export function blankRecord(
+  known: Pick<AttendanceRecord, 'id' | 'employeeId' | 'date'>,
+  plan: Plan,
+): AttendanceRecord {
   return {
-    id,
-    employeeId,
-    date,
-    checkIn: null,
-    checkOut: null,
+    ...known,
+    ...noTimes,
+    ...plan,
     minutes: null,
-    openUntil: null,
-    shiftStart: instants?.startsAt ?? null,
-    shiftEnd: instants?.endsAt ?? null,
-    graceMinutes: shift?.graceMinutes ?? 0,
+    earlierMinutes: 0,
+    breakMinutes: 0,
+    overtimeMinutes: 0,
+    shortMinutes: 0,
     lateMinutes: 0,
     leftEarlyMinutes: 0,
+    openUntil: null,
+    overtimeStatus: null,
+    overtimeDecidedAt: null,
+    excuse: null,
+    keepsDate: false,
     checkInReceivedAt: null,
     checkOutReceivedAt: null,
+    breakReceivedAt: null,
     unconfirmed: false,
     correctedBy: null,
     correctedAt: null,
@@ -59,27 +58,27 @@ export function blankRecord(person: DayFacts, date: string, id: string): Attenda
   };
 }
 
-/** Gives a record new times and works out its figures. Lateness past the grace counts in full. */
-export function withTimes(record: AttendanceRecord, times: Times): AttendanceRecord {
-  const { checkIn, checkOut } = times;
-  const { shiftStart, shiftEnd, graceMinutes } = record;
-  const late = checkIn && shiftStart ? minutesBetween(shiftStart, checkIn) : 0;
-  return {
-    ...record,
-    checkIn,
-    checkOut,
-    minutes: checkIn && checkOut ? minutesBetween(checkIn, checkOut) : null,
-    lateMinutes: late > graceMinutes ? late : 0,
-    leftEarlyMinutes: checkOut && shiftEnd ? Math.max(0, minutesBetween(checkOut, shiftEnd)) : 0,
-  };
+export function recordOrBlank(person: DayFacts, date: string, id: string): AttendanceRecord {
+  const { employeeId } = person;
+  return recordOn(person, date) ?? blankRecord({ id, employeeId, date }, planOn(person, date));
 }
 
-function openUntilOf({ checkIn, checkOut }: Times, all: AttendanceRecord[]): string | null {
-  if (!checkIn || checkOut) return null;
-  const nextCheckIns = all.flatMap((other) =>
-    other.checkIn && other.checkIn > checkIn ? [other.checkIn] : [],
+/** When work last began: the last Back to work, or else the check-in. */
+export const workBeganAt = (times: Times & { checkIn: string }) =>
+  lastAway(times)?.end ?? times.checkIn;
+
+/** When open times become a missing check-out, given the person's other days. */
+export function openUntilOf(times: Times, all: Times[]): string | null {
+  if (!hasStarted(times) || times.checkOut) return null;
+  const nextCheckIns = all.flatMap(({ checkIn }) =>
+    checkIn && checkIn > times.checkIn ? [checkIn] : [],
   );
-  return [later(checkIn, maxShiftHours * hourMs), ...nextCheckIns].sort()[0] ?? null;
+  return [later(workBeganAt(times), maxShiftHours * hourMs), ...nextCheckIns].sort()[0] ?? null;
+}
+
+export function replaceRecords(records: AttendanceRecord[], saved: AttendanceRecord[]) {
+  const kept = records.filter(({ date }) => !saved.some((record) => record.date === date));
+  return [...kept, ...saved];
 }
 
 /**
@@ -104,16 +103,4 @@ export function settle(
       moved.some(({ checkIn }) => checkIn && other.checkIn && checkIn > other.checkIn),
   );
   return [next(changed), ...affected.map(next)];
-}
-
-/** An open record has no length, so only its check-in can collide. */
-export function overlaps(a: Times, b: Times): boolean {
-  if (!a.checkIn || !b.checkIn) return false;
-  if (a.checkIn === b.checkIn) return true;
-  return a.checkIn < b.checkIn ? b.checkIn < (a.checkOut ?? '') : a.checkIn < (b.checkOut ?? '');
-}
-
-export function replaceRecords(records: AttendanceRecord[], saved: AttendanceRecord[]) {
-  const kept = records.filter(({ date }) => !saved.some((record) => record.date === date));
-  return [...kept, ...saved];
 }

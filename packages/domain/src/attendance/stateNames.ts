@@ -5,10 +5,13 @@ import type { DayState } from './schemas';
 export const stateNames: Record<Language, Record<DayState, string>> = {
   en: {
     working: 'Working',
+    on_break: 'On a break',
     checked_out: 'Checked out',
     missing_check_out: 'Missing check-out',
     not_in_yet: 'Not in yet',
+    no_show: 'No-show',
     absent: 'Absent',
+    excused: 'Excused',
     on_leave: 'On leave',
     holiday: 'Holiday',
     day_off: 'Day off',
@@ -17,10 +20,13 @@ export const stateNames: Record<Language, Record<DayState, string>> = {
   },
   ar: {
     working: 'في العمل',
+    on_break: 'في استراحة',
     checked_out: 'انصرف',
     missing_check_out: 'انصراف غير مسجّل',
     not_in_yet: 'لم يحضر بعد',
+    no_show: 'تخلّف عن الحضور',
     absent: 'غائب',
+    excused: 'غائب بعذر',
     on_leave: 'في إجازة',
     holiday: 'عطلة رسمية',
     day_off: 'يوم راحة',

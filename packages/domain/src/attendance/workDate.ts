@@ -3,10 +3,12 @@ import type { ShiftHours, WorkCalendar } from '../schedule/schemas';
 import { minuteOfDay, minutesInDay, shiftMinutes } from '../schedule/shiftTimes';
 import { shiftOn } from '../schedule/workCalendar';
 import { dateIn, wallTime, type Instant } from '../zones';
-import { later } from './record';
+import type { Schedule } from './plan';
+import { later } from './times';
 
 const earliestArrivalMinutes = 4 * 60;
-const latestLeavingMs = 4 * hourMs;
+/** How long a day stays the current one after its shift or its check-out. */
+export const lingerMs = 4 * hourMs;
 
 /** Whether a time, some days after the date on which a shift starts, is an arrival for that shift. */
 export function arrivesFor(shift: ShiftHours, time: string, daysLater: number): boolean {
@@ -34,6 +36,15 @@ export function workDateOf(instant: Instant, calendar: WorkCalendar, timeZone: s
 
 /** The date that a check-out with no check-in counts for: a shift keeps it a while past its end. */
 export function leavingDateOf(instant: string, calendar: WorkCalendar, timeZone: string): string {
-  const shiftJustEnded = shiftDateOf(later(instant, -latestLeavingMs), calendar, timeZone);
+  const shiftJustEnded = shiftDateOf(later(instant, -lingerMs), calendar, timeZone);
   return shiftJustEnded ?? workDateOf(instant, calendar, timeZone);
+}
+
+/** Whether starting again at an instant goes on with a day that was checked out of. */
+export function isBackToWork(
+  at: string,
+  { date, checkOut }: { date: string; checkOut: string },
+  { calendar, timeZone }: Schedule,
+): boolean {
+  return at <= later(checkOut, lingerMs) || workDateOf(at, calendar, timeZone) === date;
 }

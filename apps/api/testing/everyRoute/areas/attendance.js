@@ -1,4 +1,4 @@
-import { managersAndHr, members, self } from '../callers';
+import { hr, leaders, managersAndHr, members, self } from '../callers';
 
 export const marks = {
   correction: {
@@ -15,6 +15,9 @@ const workedDay = (date, reason) => ({
   reason,
 });
 const day = workedDay('2027-03-10', 'Forgot');
+const excuse = { date: '2027-03-11', reason: 'Unwell' };
+const leaving = { date: '2027-03-14', reason: 'Went home' };
+const breakRules = { paidBreakMinutes: 20, lunchMinutes: 45 };
 
 /** Everyone is still at work from last night, after a check-in that was sent late. */
 export async function addRowsLastNight({ members: { employee, ...others }, ids }) {
@@ -25,12 +28,26 @@ export async function addRowsLastNight({ members: { employee, ...others }, ids }
   return { record: record.id };
 }
 
-export async function addRows({ members: { employee, manager }, marks, ids }) {
+export async function addRows({ server, members: { employee, manager, owner }, marks, ids }) {
   const [corrected, requested] = ['2027-03-08', '2027-03-09'].map((date) =>
     workedDay(date, marks.correction),
   );
   await manager.post('/attendance/corrections', { ...corrected, employeeId: ids.employee });
+  const org = { orgId: ids.org };
+  const holiday = workedDay('2027-03-03', 'Stocktaking');
+  await manager.post('/holidays', { ...org, date: holiday.date, name: 'Stocktaking day' });
+  const extra = await manager.post('/attendance/corrections', {
+    ...holiday,
+    employeeId: ids.employee,
+  });
+  await owner.post('/attendance/close', { ...org, month: '2027-01' });
+  await owner.send('PUT', '/attendance/break-rules', { ...org, ...breakRules });
+  await server.services.database.db
+    .insertInto('reportedNoShows')
+    .values({ employeeId: ids.employee, date: '2027-03-11' })
+    .execute();
   return {
+    overtimeRecord: extra.id,
     request: (await employee.post('/attendance/requests', { orgId: ids.org, ...requested })).id,
   };
 }
@@ -44,6 +61,8 @@ export function expectations(id) {
   return [
     ['POST /attendance/check-in', members, org],
     ['POST /attendance/check-out', members, org],
+    ['POST /attendance/break', members, { ...org, kind: 'lunch' }],
+    ['POST /attendance/resume', members, org, 422],
     ['GET /attendance/clock', members, org],
     ['GET /attendance', members, { ...org, ...range }],
     ['GET /attendance', [...managersAndHr, ...self], { ...ofEmployee, ...range }],
@@ -57,16 +76,27 @@ export function expectations(id) {
     ['POST /attendance/requests/{id}/reject', managersAndHr, { id: id.request }],
     ['POST /attendance/corrections', managersAndHr, { ...day, employeeId: id.employee }],
     ['POST /attendance/corrections/bulk', managersAndHr, { ...org, ...day, people: [{ employeeId: id.employee }] }],
+    ['POST /attendance/corrections/check-out', managersAndHr, { ...leaving, employeeId: id.employee }],
+    ['POST /attendance/corrections/planned-breaks', managersAndHr, { ...org, reason: 'Lunch', records: [{ id: id.overtimeRecord }] }, 422],
+    ['POST /attendance/excuse', managersAndHr, { ...excuse, employeeId: id.employee }],
+    ['POST /attendance/overtime', managersAndHr, { ...org, status: 'approved', records: [{ id: id.overtimeRecord }] }],
+    ['GET /attendance/month-status', managersAndHr, { ...org, ...month }],
+    ['POST /attendance/close', hr, { ...org, month: '2027-02' }],
+    ['POST /attendance/reopen', hr, { ...org, month: '2027-01', reason: 'A missed day' }],
+    ['PUT /attendance/break-rules', leaders, { ...org, ...breakRules }],
     ['POST /attendance/confirm', managersAndHr, { ...org, ids: [id.record] }],
     ['GET /attendance/grid', managersAndHr, org],
     ['GET /attendance/attention', managersAndHr, org],
     ['GET /attendance/attention/count', managersAndHr, org],
     ['GET /attendance/timesheet', managersAndHr, { ...org, ...month }],
     ['GET /attendance/timesheet/export', managersAndHr, { ...org, ...month }],
+    ['GET /attendance/timesheet/export', managersAndHr, { ...ofEmployee, ...month }],
   ];
 }
 
 export const ownRecordChanges = (id, { employeeId }) => [
   ['POST /attendance/corrections', { ...day, employeeId }],
+  ['POST /attendance/corrections/check-out', { ...leaving, employeeId }],
+  ['POST /attendance/excuse', { ...excuse, employeeId }],
   ['POST /attendance/corrections/bulk', { orgId: id.org, ...day, people: [{ employeeId }] }],
 ];

@@ -3,10 +3,10 @@ import { PersonScreen } from '@/components/attendance/PersonScreen';
 import { Guard } from '@/components/ui/Screen';
 
 export default function PersonMonth() {
-  const { employeeId } = useLocalSearchParams<{ employeeId: string }>();
+  const { employeeId, month } = useLocalSearchParams<{ employeeId: string; month?: string }>();
   return (
     <Guard needs="manageAttendance">
-      <PersonScreen employeeId={employeeId} />
+      <PersonScreen employeeId={employeeId} month={month} />
     </Guard>
   );
 }

@@ -1,10 +1,11 @@
 import { addDays } from '@ttpm/domain/calendar';
 import type { Page, PageQuery } from '@ttpm/domain/fields';
-import { burnUp, progressOf } from '@ttpm/domain/projects/progress';
+import { paceDays } from '@ttpm/domain/projects/forecast';
+import { countsByDay, progressOf } from '@ttpm/domain/projects/progress';
 import type { Project, ProjectDay } from '@ttpm/domain/projects/schemas';
 import { dueAtIn, firstUndatedUrgency, urgencyDueAt } from '@ttpm/domain/tasks/listing';
 import { dateIn } from '@ttpm/domain/zones';
-import type { ExpressionBuilder } from 'kysely';
+import type { ExpressionBuilder, Selectable } from 'kysely';
 import type { Operand, Slots } from '../database/compiled';
 import type { Sql } from '../database/database';
 import { compiledPage, mapPage } from '../database/paging';
@@ -19,14 +20,19 @@ const countedTasks = (project: ExpressionBuilder<Tables, 'projects'>) =>
     .whereRef('tasks.workspaceId', '=', 'projects.orgId')
     .where('tasks.archived', '=', 0);
 
+const recordedDays = (project: ExpressionBuilder<Tables, 'projects'>) =>
+  project.selectFrom('projectDays').whereRef('projectDays.projectId', '=', 'projects.id');
+
 const scopeOf = ({ actor, now }: ReadContext) => ({
   orgId: actor.workspaceId,
   urgencyNow: urgencyDueAt(now),
+  paceFrom: addDays(dateIn(now, actor.timeZone), 1 - paceDays),
 });
 type Scope = ReturnType<typeof scopeOf>;
 
-/** What depends on the clock can't be kept, and comes from two short ranges of an index. */
-function selectProjects(db: Sql, { orgId, urgencyNow }: Record<keyof Scope, Operand<string>>) {
+/** What depends on the clock can't be kept, and comes from short ranges of indexes. */
+function selectProjects(db: Sql, scope: Record<keyof Scope, Operand<string>>) {
+  const { orgId, urgencyNow, paceFrom } = scope;
   return db
     .selectFrom('projects')
     .selectAll()
@@ -44,12 +50,21 @@ function selectProjects(db: Sql, { orgId, urgencyNow }: Record<keyof Scope, Oper
         .limit(1)
         .select('urgency')
         .as('nextUrgency'),
+      recordedDays(project)
+        .where('date', '>=', paceFrom)
+        .select(({ fn }) => fn.sum<number | null>('finished').as('sum'))
+        .as('finishedLately'),
     ])
-    .where('orgId', '=', orgId);
+    .where('orgId', '=', orgId)
+    .where('deletedAt', 'is', null);
 }
 
 function toProject(
-  row: Tables['projects'] & { overdue: number; nextUrgency: string | null },
+  row: Selectable<Tables['projects']> & {
+    overdue: number;
+    nextUrgency: string | null;
+    finishedLately: number | null;
+  },
 ): Project {
   return {
     nextDueAt: row.nextUrgency && dueAtIn(row.nextUrgency),
@@ -57,6 +72,7 @@ function toProject(
     // After the new fields: adding fields behind a spread is ten times slower on Node 20.
     ...row,
     archived: row.archived === 1,
+    finishedLately: row.finishedLately ?? 0,
     peopleIds: JSON.parse(row.peopleIds) as string[],
   };
 }
@@ -105,5 +121,5 @@ export async function readHistory(
     .orderBy('date', 'desc')
     .limit(days + 1)
     .execute();
-  return burnUp(recorded.reverse(), eve > earliest ? eve : earliest, today);
+  return countsByDay(recorded.reverse(), eve > earliest ? eve : earliest, today);
 }

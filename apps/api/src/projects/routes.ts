@@ -2,6 +2,7 @@ import type { projectContract } from '@ttpm/domain/projects/contract';
 import { wholePage } from '../database/paging';
 import { byOrgId, byRecord } from '../http/locate';
 import type { Handlers } from '../http/route';
+import { routineRoutes } from '../routines/routes';
 import { listActivity } from '../tasks/activity';
 import { createProject, deleteProject, updateProject } from './commands';
 import { listProjects, readHistory, readProject } from './queries';
@@ -20,4 +21,5 @@ export const projectRoutes: Handlers<typeof projectContract> = {
     workspace: byRecord('projects'),
     run: (context, input) => listActivity(context, 'projectId', input),
   },
+  ...routineRoutes,
 };

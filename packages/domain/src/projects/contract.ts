@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { deletedSchema, id, pageOf, pageQuery } from '../fields';
 import type { Routes } from '../routes';
+import { routineContract } from '../routines/contract';
 import { activitySchema } from '../tasks/schemas';
 import { versionQuery } from '../versions';
 import { newProject, projectDaySchema, projectSchema, projectUpdate } from './schemas';
@@ -13,7 +14,8 @@ export const projectContract = {
     reply: pageOf(projectSchema),
   },
   'POST /projects': {
-    summary: 'Create a project',
+    summary:
+      'Create a project, empty or as a copy of another with its tasks moved to a new deadline',
     needs: 'manageProjects',
     input: newProject,
     reply: projectSchema,
@@ -24,7 +26,7 @@ export const projectContract = {
     reply: projectSchema,
   },
   'PATCH /projects/:id': {
-    summary: 'Rename, archive or restore a project',
+    summary: 'Edit, archive or restore a project',
     needs: 'manageProjects',
     input: projectUpdate,
     reply: projectSchema,
@@ -47,4 +49,5 @@ export const projectContract = {
     input: pageQuery,
     reply: pageOf(activitySchema),
   },
+  ...routineContract,
 } satisfies Routes;

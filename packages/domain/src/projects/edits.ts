@@ -7,12 +7,15 @@ import {
   type ById,
   type Effects,
 } from '../editKind';
+import { routineEdits } from '../routines/edits';
 import type { Project } from './schemas';
 
 const records = 'GET /projects';
-const fields = editedFields<Project>({ types: { name: 'text', archived: 'flag' } });
+const fields = editedFields<Project>({
+  types: { name: 'text', brief: 'longText', deadline: 'date', leadId: 'person', archived: 'flag' },
+});
 
-export const projectEdits = {
+const recordEdits = {
   createProject: editKind({
     route: 'POST /projects',
     does: 'create',
@@ -36,8 +39,13 @@ export const projectEdits = {
   }),
 };
 
-export const projectEffects: Effects<typeof projectEdits, ById<Project>> = {
+export const projectEdits = { ...recordEdits, ...routineEdits };
+
+export const projectEffects: Effects<typeof recordEdits, ById<Project>> = {
   createProject: adds(({ input, recordId, at }) => ({
+    brief: '',
+    deadline: null,
+    leadId: null,
     ...input,
     id: recordId,
     archived: false,
@@ -46,6 +54,8 @@ export const projectEffects: Effects<typeof projectEdits, ById<Project>> = {
     inProgress: 0,
     overdue: 0,
     progress: 0,
+    finishedLately: 0,
+    startedOn: null,
     nextDueAt: null,
     peopleIds: [],
     peopleCount: 0,

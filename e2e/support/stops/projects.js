@@ -1,4 +1,8 @@
 export async function stops(first) {
   const project = await first('/projects');
-  return [['projects', 'New project'], [`projects/${project.id}`]];
+  return [
+    ['projects', 'New project'],
+    [`projects/${project.id}`, 'Duplicate project'],
+    [`projects/${project.id}?view=history`],
+  ];
 }

@@ -1,3 +1,4 @@
+import type { Project } from '@ttpm/domain/projects/schemas';
 import { useTranslation } from 'react-i18next';
 import { ActivityEntry, ActivityFeed } from '@/components/tasks/ActivityFeed';
 import { Card } from '@/components/ui/Card';
@@ -7,18 +8,20 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useProjectHistory } from '@/hooks/projects/useProjects';
 import { useActivity } from '@/hooks/tasks/useActivity';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
-import { BurnUpChart } from './BurnUpChart';
+import { ProgressChart } from './ProgressChart';
 
-export function ProjectHistory({ projectId }: { projectId: string }) {
+export function ProjectHistory({ project }: { project: Project }) {
   const { t } = useTranslation('projects');
   const pages = usePages();
-  const history = useProjectHistory(projectId);
-  const feed = useActivity('projects', projectId);
+  const history = useProjectHistory(project.id);
+  const feed = useActivity('projects', project.id);
   return (
     <>
       <SectionLabel>{t('chart.title')}</SectionLabel>
       <Card>
-        <QueryView query={history}>{({ items }) => <BurnUpChart days={items} />}</QueryView>
+        <QueryView query={history}>
+          {({ items }) => <ProgressChart project={project} days={items} />}
+        </QueryView>
       </Card>
       <SectionLabel>{t('recentActivity')}</SectionLabel>
       <Card>

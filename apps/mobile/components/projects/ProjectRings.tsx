@@ -1,56 +1,69 @@
+import { atRiskFirst } from '@ttpm/domain/projects/forecast';
+import type { Project } from '@ttpm/domain/projects/schemas';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { ChipRow } from '@/components/ui/Choices';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { SectionLabel, Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, space } from '@/constants/theme';
 import { useProjects } from '@/hooks/projects/useProjects';
+import { useFormat } from '@/hooks/ui/useFormat';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
-import { ProjectRing } from './ProjectCard';
+import { useForecastWords } from './forecastWords';
+import { ProjectRing } from './ProjectParts';
 
-const maxShown = 8;
-
-/** Home's row of rings. Unfinished projects come first. */
-export function ProjectRings() {
+function RingButton({ project }: { project: Project }) {
   const { t } = useTranslation(['projects', 'tasks']);
   const pages = usePages();
-  const projects = (useProjects().data ?? [])
-    .filter(({ archived, total }) => !archived && total > 0)
-    .sort((a, b) => Number(a.done === a.total) - Number(b.done === b.total));
-  if (projects.length === 0) return null;
+  const { brief, tone, isRisky } = useForecastWords()(project);
+  const { done, total, overdue } = project;
+  const state =
+    !isRisky && overdue > 0
+      ? ({ words: t('tasks:overdueCount', { number: overdue }), tone: 'danger' } as const)
+      : { words: brief || t('doneOf', { done, total }), tone };
   return (
-    <Column gap="sm">
+    <Touchable onPress={() => pages.open(`projects/${project.id}`)} style={styles.button}>
+      <ProjectRing project={project} size={48} />
+      <Column gap="none" style={styles.words}>
+        <Text center variant="label" numberOfLines={1}>
+          {project.name}
+        </Text>
+        <Text center variant="caption" tone={state.tone} numberOfLines={2}>
+          {state.words}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+}
+
+/** For a manager's Home: the projects most in trouble, on one line. Nothing if there are none. */
+export function ProjectRings() {
+  const { t } = useTranslation('projects');
+  const today = useFormat().today();
+  const maxShown = useIsWide() ? 5 : 3;
+  const running = (useProjects().data ?? []).filter(
+    ({ archived, total }) => !archived && total > 0,
+  );
+  if (running.length === 0) return null;
+  return (
+    <Card style={styles.card}>
       <SectionLabel>{t('progress')}</SectionLabel>
-      <ChipRow>
-        {projects.slice(0, maxShown).map((project) => (
-          <Card
-            key={project.id}
-            onPress={() => pages.open(`projects/${project.id}`)}
-            style={styles.card}
-          >
-            <ProjectRing project={project} size={72} />
-            <Column gap="none" style={styles.words}>
-              <Text center variant="strong" numberOfLines={2}>
-                {project.name}
-              </Text>
-              <Text center variant="caption" tone="secondary">
-                {t('doneOf', { done: project.done, total: project.total })}
-              </Text>
-              {project.overdue > 0 && (
-                <Text center variant="label" tone="danger">
-                  {t('tasks:overdueCount', { number: project.overdue })}
-                </Text>
-              )}
-            </Column>
-          </Card>
-        ))}
-      </ChipRow>
-    </Column>
+      <Row gap="xs" style={styles.rings}>
+        {atRiskFirst(running, today)
+          .slice(0, maxShown)
+          .map((project) => (
+            <RingButton key={project.id} project={project} />
+          ))}
+      </Row>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { width: 140, alignItems: 'center', padding: space.md },
+  card: { padding: space.md },
+  rings: { alignItems: 'flex-start' },
+  button: { flex: 1, alignItems: 'center', gap: space.xs, borderRadius: radius.control },
   words: { alignSelf: 'stretch' },
 });

@@ -25,18 +25,27 @@ function OpenProject({ project }: { project: Project }) {
   const params = useLocalSearchParams();
   const view = views.find((name) => name === params.view) ?? 'list';
   const list = useTasks({ projectId: project.id });
-  const [editing, setEditing] = useState<Project>();
+  const [editing, setEditing] = useState<{ project: Project; isCopy?: boolean }>();
 
   const page = {
     title: project.name,
     backTo: 'projects',
     action: (
-      <IconButton
-        icon="edit-3"
-        tone="link"
-        label={t('editProject')}
-        onPress={() => setEditing(project)}
-      />
+      <Row gap="none">
+        {view !== 'list' && <LiveMark />}
+        <IconButton
+          icon="copy"
+          tone="link"
+          label={t('duplicate.title')}
+          onPress={() => setEditing({ project, isCopy: true })}
+        />
+        <IconButton
+          icon="edit-3"
+          tone="link"
+          label={t('editProject')}
+          onPress={() => setEditing({ project })}
+        />
+      </Row>
     ),
   };
   const overview = (
@@ -62,17 +71,14 @@ function OpenProject({ project }: { project: Project }) {
       ) : (
         <Screen {...page}>
           {overview}
-          <Row>
-            <LiveMark />
-          </Row>
           {view === 'board' ? (
             <Board projectId={project.id} />
           ) : (
-            <ProjectHistory projectId={project.id} />
+            <ProjectHistory project={project} />
           )}
         </Screen>
       )}
-      {editing && <ProjectEditor project={editing} onClose={() => setEditing(undefined)} />}
+      {editing && <ProjectEditor {...editing} onClose={() => setEditing(undefined)} />}
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { compareNames } from '@ttpm/domain/names';
 import { projectEffects } from '@ttpm/domain/projects/edits';
-import type { Project } from '@ttpm/domain/projects/schemas';
+import type { Project, ProjectFields } from '@ttpm/domain/projects/schemas';
 import { useTranslation } from 'react-i18next';
 import type { Collection } from '@/hooks/data/collection';
 import { useEdits } from '@/hooks/data/useEdits';
@@ -33,18 +33,22 @@ export function useProjectEdits() {
   const { id: orgId } = useWorkspace();
   const { queue, submit } = useEdits();
   return {
-    create: (name: string) =>
-      submit({
+    /** Resolves to the new project's id. With `copyOf`, it starts with that project's tasks. */
+    async create(fields: ProjectFields, copyOf?: string) {
+      const id = newId();
+      await submit({
         kind: 'createProject',
-        input: { id: newId(), orgId, name },
-        label: t('edits.create', { name }),
-      }),
-    rename: (seen: Project, name: string) =>
+        input: { ...fields, ...(copyOf && { copyOf }), id, orgId },
+        label: t('edits.create', { name: fields.name }),
+      });
+      return id;
+    },
+    change: (seen: Project, changes: Partial<ProjectFields>) =>
       submit({
         kind: 'changeProject',
-        input: { id: seen.id, name },
+        input: { ...changes, id: seen.id },
         seen,
-        label: t('edits.rename', { name }),
+        label: t('edits.change', { name: seen.name }),
       }),
     setArchived(seen: Project, archived: boolean) {
       const label = t(archived ? 'edits.archive' : 'edits.restore', { name: seen.name });

@@ -8,7 +8,10 @@ export async function bundleServer(outdir) {
   rmSync(join(root, outdir), { recursive: true, force: true });
   await build({
     absWorkingDir: root,
-    entryPoints: ['apps/api/src/main.ts'],
+    entryPoints: {
+      main: 'apps/api/src/main.ts',
+      importThread: 'apps/api/src/people/import/importThread.ts',
+    },
     outdir,
     bundle: true,
     splitting: true,

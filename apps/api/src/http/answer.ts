@@ -5,8 +5,10 @@ import { z } from 'zod';
 import type { Caller } from '../accounts/signer';
 import type { Services } from '../services';
 import { admit } from './actor';
+import type { ReadContext } from './context';
 import { malformed, notFound, notSignedIn } from './errors';
-import type { CommandHandler, PublicHandler, QueryHandler } from './route';
+import type { Locate } from './locate';
+import type { CommandHandler, PreparedHandler, PublicHandler, QueryHandler } from './route';
 import { runWrite } from './writePath';
 
 /** Returns the answer's body. */
@@ -45,16 +47,24 @@ const answerAnyone =
   async (services, request, reply) =>
     toJson(await handler.run({ ...services, request, reply }, inputOf(request)));
 
+async function admitToRead(
+  { database: { db }, clock }: Services,
+  request: FastifyRequest,
+  locate: Locate<object>,
+  needs: Capability,
+): Promise<ReadContext> {
+  const caller = callerOf(request);
+  const workspaceId = await locate(inputOf(request), db, caller);
+  if (!workspaceId) throw notFound();
+  const actor = await admit(db, caller, workspaceId, needs);
+  return { db, actor, now: new Date(clock()).toISOString() };
+}
+
 const answerQuery =
   (handler: QueryHandler<object, unknown>, needs: Capability, toJson: ToJson): Answer =>
-  async ({ database: { db }, clock, settings }, request) => {
-    const caller = callerOf(request);
-    const input = inputOf(request);
-    const workspaceId = await handler.workspace(input, db, caller);
-    if (!workspaceId) throw notFound();
-    const actor = await admit(db, caller, workspaceId, needs);
-    const now = new Date(clock()).toISOString();
-    return toJson(await handler.run({ db, actor, now }, input, settings));
+  async (services, request) => {
+    const context = await admitToRead(services, request, handler.workspace, needs);
+    return toJson(await handler.run(context, inputOf(request), services.settings));
   };
 
 const answerCommand =
@@ -72,11 +82,26 @@ const answerCommand =
     });
   };
 
-/** `Handlers` has matched each handler to its declaration, by the same two tests as here. */
+const answerPrepared =
+  (
+    { workspace, prepare }: PreparedHandler<object, unknown>,
+    needs: Capability,
+    toJson: ToJson,
+  ): Answer =>
+  async (services, request, reply) => {
+    const context = await admitToRead(services, request, workspace, needs);
+    const run = await prepare(context, inputOf(request));
+    return answerCommand({ workspace, run }, needs, toJson)(services, request, reply);
+  };
+
+/** `Handlers` has matched each handler to its declaration, by the same tests as here. */
 export function answerWith(handler: object, method: string, route: RouteDeclaration): Answer {
   const { needs } = route;
   const toJson = jsonWriter(route.reply);
   if (needs === 'public') return answerAnyone(handler as PublicHandler<object, unknown>, toJson);
+  if ('prepare' in handler) {
+    return answerPrepared(handler as PreparedHandler<object, unknown>, needs, toJson);
+  }
   return method === 'GET'
     ? answerQuery(handler as QueryHandler<object, unknown>, needs, toJson)
     : answerCommand(handler as CommandHandler<object, unknown>, needs, toJson);

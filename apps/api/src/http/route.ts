@@ -29,11 +29,21 @@ export interface CommandHandler<Input, Reply> extends QueryHandler<Input, Reply,
   endsWorkspace?: true;
 }
 
+/** A command that starts with slow work, which is done before the write so that no other waits. */
+export interface PreparedHandler<Input, Reply> {
+  workspace: Locate<Input>;
+  prepare: (
+    context: ReadContext,
+    input: Input,
+  ) => Promise<(context: WriteContext) => Promise<Reply>>;
+}
+
 type Handler<Route extends RouteName> = Contract[Route]['needs'] extends 'public'
   ? PublicHandler<ParsedInputOf<Route>, ReplyOf<Route>>
   : Route extends `GET ${string}`
     ? QueryHandler<ParsedInputOf<Route>, ReplyOf<Route>>
-    : CommandHandler<ParsedInputOf<Route>, ReplyOf<Route>>;
+    : | CommandHandler<ParsedInputOf<Route>, ReplyOf<Route>>
+      | PreparedHandler<ParsedInputOf<Route>, ReplyOf<Route>>;
 
 /** One handler for each route of a contract, and none besides. */
 export type Handlers<Declared> = { [Route in keyof Declared & RouteName]: Handler<Route> };

@@ -51,14 +51,16 @@ export async function readEntry(context: ReadContext, id: string): Promise<Direc
 }
 
 /** Former members stay listed. Someone whose invite was withdrawn never worked here. */
+export const selectDirectory = ({ db, actor }: ReadContext) =>
+  selectEmployees(db)
+    .where('employees.orgId', '=', actor.workspaceId)
+    .where((row) => row.or([row('status', '!=', 'removed'), row('joinedOn', 'is not', null)]));
+
 export async function listEmployees(
   context: ReadContext,
   paging: PageQuery,
 ): Promise<Page<DirectoryEntry>> {
-  const { db, actor } = context;
-  const rows = selectEmployees(db)
-    .where('employees.orgId', '=', actor.workspaceId)
-    .where((row) => row.or([row('status', '!=', 'removed'), row('joinedOn', 'is not', null)]));
+  const rows = selectDirectory(context);
   const page = await readPage(rows, paging, ['employees.name', 'employees.id']);
   return mapPage(page, await entryMaker(context, page.items));
 }

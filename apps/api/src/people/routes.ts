@@ -4,11 +4,13 @@ import type { Handlers } from '../http/route';
 import { deleteEmployee } from '../organizations/departures';
 import { addEmployee, bringBack } from './addPeople';
 import { listEmployees, readEmployee, updateEmployee } from './employees';
+import { prepareImport } from './import/importPeople';
 import { listPortraits, readPhoto, setPhoto } from './photos';
 
 export const peopleRoutes: Handlers<typeof peopleContract> = {
   'GET /employees': { workspace: byOrgId, run: listEmployees },
   'POST /employees': { workspace: byOrgId, run: addEmployee },
+  'POST /employees/import': { workspace: byOrgId, prepare: prepareImport },
   'GET /employees/:id': { workspace: byRecord('employees'), run: readEmployee },
   'PATCH /employees/:id': { workspace: byRecord('employees'), run: updateEmployee },
   'DELETE /employees/:id': { workspace: byRecord('employees'), run: deleteEmployee },

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { userSchema } from '../accounts/schemas';
 import { deletedSchema, id, pageOf, pageQuery } from '../fields';
 import type { Routes } from '../routes';
+import { maxImportBytes } from './importLimits';
 import {
   directoryEntrySchema,
   employeeChanges,
@@ -12,6 +13,7 @@ import {
   photoSchema,
   portraitSchema,
 } from './schemas';
+import { importResult, staffImport } from './staffImport';
 
 export const peopleContract = {
   'GET /employees': {
@@ -25,6 +27,13 @@ export const peopleContract = {
     needs: 'invite',
     input: newEmployee,
     reply: directoryEntrySchema,
+  },
+  'POST /employees/import': {
+    summary: 'Add everyone in a spreadsheet, or nobody if it has a problem. Sends no mail',
+    needs: 'invite',
+    input: staffImport,
+    bodyLimit: maxImportBytes * 1.5,
+    reply: importResult,
   },
   'GET /employees/:id': {
     summary: 'An employee, with only the fields that the caller may see',

@@ -36,6 +36,7 @@ export function expectations(id) {
     ['GET /photos/{id}', [...managersAndHr, ...self], { id: id.photo, workspaceId: id.org }],
     ['GET /employees', hr, org],
     ['POST /employees', hr, { ...org, name: 'No account' }],
+    ['POST /employees/import', hr, { ...org, fileName: 'staff.csv', base64: btoa('Name\nImported') }],
     ['DELETE /employees/{id}', hr, { id: id.listedPerson }],
     ['POST /employees/{id}/return', hr, { id: id.formerPerson }],
     ['GET /employees/{id}', [...managersAndHr, ...self], { id: id.employee }],

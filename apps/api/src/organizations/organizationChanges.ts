@@ -9,6 +9,7 @@ import { booksUseLocalCurrency } from '../books/currencyInUse';
 import type { WriteContext } from '../http/context';
 import { checkVersion, forbidden, malformed, notFound } from '../http/errors';
 import { releasePayCurrency } from '../payroll/rates';
+import { followTimeZone } from '../schedule/timeZone';
 import { changeWeekend } from '../schedule/weekends';
 import { changeMembership } from './memberChanges';
 import { selectMemberships } from './members';
@@ -58,6 +59,9 @@ export async function updateOrganization(
     .set({ ...changes, version: current.version + 1 })
     .where('id', '=', id)
     .execute();
+  if (changes.timeZone && changes.timeZone !== current.timeZone) {
+    await followTimeZone(context, changes.timeZone);
+  }
   await tellEveryone(context);
   return readOrganization(db, id);
 }

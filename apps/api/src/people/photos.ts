@@ -3,25 +3,11 @@ import type { User } from '@ttpm/domain/accounts/schemas';
 import type { Page, PageQuery } from '@ttpm/domain/fields';
 import type { Photo, Portrait } from '@ttpm/domain/people/schemas';
 import { can } from '@ttpm/domain/permissions';
-import { Refusal } from '@ttpm/domain/refusal';
 import { shareProfile } from '../accounts/users';
 import { readPage } from '../database/paging';
 import type { ReadContext, WriteContext } from '../http/context';
 import { forbidden, notFound } from '../http/errors';
-
-/** How each kind of file begins, in hexadecimal. SVG is left out, since it can hold scripts. */
-const signatures = {
-  'image/jpeg': /^ffd8ff/,
-  'image/png': /^89504e470d0a1a0a/,
-  'image/webp': /^52494646.{8}57454250/,
-};
-
-function toDataUri(base64: string): string {
-  const start = Buffer.from(base64.slice(0, 16), 'base64').toString('hex');
-  const [type] = Object.entries(signatures).find(([, signature]) => signature.test(start)) ?? [];
-  if (!type) throw new Refusal('not_a_picture', 'A photo is a JPEG, PNG or WebP picture.');
-  return `data:${type};base64,${base64}`;
-}
+import { toDataUri } from '../http/pictures';
 
 /** With no picture, removes the photo. */
 export async function setPhoto(context: WriteContext, base64?: string): Promise<User> {
@@ -29,7 +15,7 @@ export async function setPhoto(context: WriteContext, base64?: string): Promise<
   const { userId } = actor;
   await db.deleteFrom('photos').where('userId', '=', userId).execute();
   if (base64) {
-    const photo = { id: randomUUID(), userId, uri: toDataUri(base64) };
+    const photo = { id: randomUUID(), userId, uri: toDataUri(Buffer.from(base64, 'base64')) };
     await db.insertInto('photos').values(photo).execute();
   }
   return shareProfile(context);

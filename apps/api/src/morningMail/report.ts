@@ -2,7 +2,7 @@ import { addDays } from '@ttpm/domain/calendar';
 import { urgencyDueAt } from '@ttpm/domain/tasks/listing';
 import { dateIn } from '@ttpm/domain/zones';
 import type { SelectQueryBuilder } from 'kysely';
-import { readGrid } from '../attendance/days';
+import { eachPersonsDays } from '../attendance/days';
 import type { ReadContext } from '../http/context';
 
 const linesPerSection = 15;
@@ -48,8 +48,10 @@ async function readSection<Schema, From extends keyof Schema>(
 }
 
 async function readAbsent(context: ReadContext, date: string): Promise<Section<string>> {
-  const { rows } = await readGrid(context, { date });
-  const names = rows.filter(({ state }) => state === 'absent').map(({ name }) => name);
+  const names: string[] = [];
+  for await (const { person, days } of eachPersonsDays(context, { from: date, to: date })) {
+    if (days[0]?.state === 'absent') names.push(person.name);
+  }
   return { count: names.length, lines: names.slice(0, linesPerSection) };
 }
 

@@ -6,13 +6,17 @@ const vacationLeft = (page) => text(page, 'Vacation days left').locator('..');
 const pickDay = (page, date) =>
   page.getByRole('radio', { name: new RegExp(`^${Number(date.slice(8))} `) }).click();
 
-async function fillRequest(page, startDate, endDate) {
-  await button(page, 'Request leave').click();
+async function pickDates(page, startDate, endDate) {
   await button(page, /^First day/).click();
   await button(page, 'Next month').click();
   await pickDay(page, startDate);
   await button(page, /^Last day/).click();
   await pickDay(page, endDate);
+}
+
+async function fillRequest(page, startDate, endDate) {
+  await button(page, 'Request leave').click();
+  await pickDates(page, startDate, endDate);
 }
 
 test('check 6: three approved days of five leave two, and three more are blocked', async ({
@@ -100,4 +104,31 @@ test('the assignee picker marks who is on leave today', async ({ open, server })
   await button(page, 'New task').click();
   await button(page, /^Assignee:/).click();
   await expect(page.getByRole('radio', { name: /On leave to/ })).toHaveText(/Test employee/);
+});
+
+test('a manager enters leave for someone with no account, and then shortens it', async ({
+  open,
+  server,
+}) => {
+  const { home, orgId, owner, manager } = await staffedCompany(server, ['manager']);
+  const porter = await owner.post('/employees', {
+    orgId,
+    name: 'Porter',
+    leaveBalances: { vacation: 10 },
+  });
+  const balance = async () => (await owner.get(`/employees/${porter.id}`)).leaveBalances.vacation;
+  const page = await open(manager, `${home}/leave-approvals`);
+  await button(page, 'Enter for someone').click();
+  await page.getByRole('radio', { name: 'Porter' }).click();
+  await pickDates(page, nextMonth(0), nextMonth(4));
+  await button(page, 'Save and approve').click();
+  await expect.poll(balance).toBe(5);
+
+  await page.getByRole('radio', { name: 'Approved' }).click();
+  await button(page, 'Shorten').click();
+  await button(page, /^Last day/).click();
+  await pickDay(page, nextMonth(1));
+  await confirm(page, 'Shorten');
+  await expect(text(page, /2 working days/)).toBeVisible();
+  await expect.poll(balance).toBe(8);
 });

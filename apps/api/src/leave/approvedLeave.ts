@@ -5,25 +5,35 @@ export interface LeaveDay {
   employeeId: string;
   date: string;
   type: LeaveType;
+  /** False for a working day that the rota added beyond the days approved, which costs nothing. */
+  isCounted: boolean;
 }
 
-/** Every working day of approved leave between two dates, both included. */
+interface Wanted {
+  orgId: string;
+  from: string;
+  to: string;
+  employeeId?: string;
+}
+
+/** Every date that is still approved leave between two dates, both included. */
 export async function readLeaveDays(
   db: Sql,
-  { orgId, from, to, employeeId }: { orgId: string; from: string; to: string; employeeId?: string },
+  { orgId, from, to, employeeId }: Wanted,
 ): Promise<LeaveDay[]> {
-  let approved = db
+  const approved = await db
     .selectFrom('leaveRequests')
-    .select(['employeeId', 'type', 'countedDates'])
-    .where('orgId', '=', orgId)
+    .select(['employeeId', 'type', 'leaveDates', 'countedDates'])
+    .where((where) => where.and(employeeId ? { employeeId, orgId } : { orgId }))
     .where('status', '=', 'approved')
     .where('endDate', '>=', from)
     .where('startDate', '<=', to)
-    .orderBy('startDate');
-  if (employeeId) approved = approved.where('employeeId', '=', employeeId);
-  return (await approved.execute()).flatMap(({ countedDates, ...request }) =>
-    (JSON.parse(countedDates) as string[])
+    .orderBy('startDate')
+    .execute();
+  return approved.flatMap(({ leaveDates, countedDates, ...request }) => {
+    const counted = JSON.parse(countedDates) as string[];
+    return (JSON.parse(leaveDates) as string[])
       .filter((date) => date >= from && date <= to)
-      .map((date) => ({ ...request, date })),
-  );
+      .map((date) => ({ ...request, date, isCounted: counted.includes(date) }));
+  });
 }

@@ -41,7 +41,7 @@ export async function readRequest(
   { db, actor }: ReadContext,
   { id }: { id: string },
 ): Promise<LeaveRequest> {
-  const { countedDates, ...request } = await selectRequests(db)
+  const request = await selectRequests(db)
     .where('leaveRequests.id', '=', id)
     .executeTakeFirstOrThrow(notFound);
   checkMaySee(actor, request.employeeId);

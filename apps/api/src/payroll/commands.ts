@@ -1,69 +1,61 @@
 import type { Deleted } from '@ttpm/domain/fields';
-import { editFigures, editsOf } from '@ttpm/domain/payroll/pay';
+import { editLine, isEdited } from '@ttpm/domain/payroll/lines';
+import { overtimeOnOffer } from '@ttpm/domain/payroll/pay';
 import type { PayrollRun, Payslip, PayslipEdit } from '@ttpm/domain/payroll/schemas';
 import { mayActOn } from '@ttpm/domain/permissions';
 import { Refusal } from '@ttpm/domain/refusal';
-import { notify } from '../bell/notify';
 import { announce, type WriteContext } from '../http/context';
 import { checkVersion, forbidden } from '../http/errors';
-import { readPayslip, readRun } from './queries';
+import { readLines, toRow } from './lines';
+import { readPayslip, readRun, readRunRow } from './queries';
+import { inTurns } from './turns';
 
 export function checkDraft({ status, month }: Pick<PayrollRun, 'status' | 'month'>): void {
   if (status === 'draft') return;
   throw new Refusal('payroll_processed', `Payroll for ${month} is already processed.`, { month });
 }
 
+async function storeEdit({ db }: WriteContext, line: Payslip, edit: PayslipEdit): Promise<Payslip> {
+  const edited = { ...line, ...editLine(line, edit), version: line.version + 1 };
+  await db.updateTable('payslips').set(toRow(edited)).where('id', '=', line.id).execute();
+  return edited;
+}
+
+async function noteLinesChanged(context: WriteContext, runId: string): Promise<void> {
+  await context.db
+    .updateTable('payrollRuns')
+    .set((run) => ({ version: run('version', '+', 1) }))
+    .where('id', '=', runId)
+    .execute();
+  announce(context, 'payroll', { holding: 'managePay' });
+}
+
 export async function editPayslip(
   context: WriteContext,
   { id, version, ...edit }: PayslipEdit & { id: string },
 ): Promise<Payslip> {
-  const { db, actor } = context;
   const line = await readPayslip(context, { id });
-  if (!mayActOn(actor, line.employeeId)) throw forbidden();
+  if (!mayActOn(context.actor, line.employeeId)) throw forbidden();
   checkDraft(line);
   checkVersion(line, version);
-
-  const changes = { ...editFigures(line, edit), version: line.version + 1 };
-  await db.updateTable('payslips').set(changes).where('id', '=', id).execute();
-  await db
-    .updateTable('payrollRuns')
-    .set((run) => ({ version: run('version', '+', 1) }))
-    .where('id', '=', line.runId)
-    .execute();
-  announce(context, 'payroll', { holding: 'managePay' });
-  return { ...line, ...changes };
+  await noteLinesChanged(context, line.runId);
+  return storeEdit(context, line, edit);
 }
 
-/** `version` names the lines that the caller was looking at when they agreed to the totals. */
-export async function processPayroll(
+export async function addAllOvertime(
   context: WriteContext,
   { id, version }: { id: string; version?: number },
 ): Promise<PayrollRun> {
-  const run = await readRun(context, { id });
+  const run = await readRunRow(context.db, id);
   checkDraft(run);
-  checkVersion(run, version);
-  if (run.outdated) {
-    throw new Refusal(
-      'payroll_outdated',
-      'People, salaries or unpaid leave have changed. Calculate the draft again.',
-    );
+  if (version !== undefined && version !== run.version) {
+    checkVersion(await readRun(context, { id }), version);
   }
-  if (run.payslips.length === 0) {
-    throw new Refusal('payroll_empty', 'Nobody was employed in that month.');
-  }
-
-  await context.db
-    .updateTable('payrollRuns')
-    .set({ status: 'processed', processedAt: context.now, version: run.version + 1 })
-    .where('id', '=', id)
-    .execute();
-  const paid = run.payslips.map(({ employeeId }) => employeeId);
-  await notify(context, paid, {
-    kind: 'payslip_ready',
-    details: { month: run.month },
-    link: 'payslips',
-  });
-  announce(context, 'payroll', { holding: 'ownRecords' });
+  const lines = (await readLines(context.db, id)).filter(
+    (line) => mayActOn(context.actor, line.employeeId) && overtimeOnOffer(line).minutes > 0,
+  );
+  await inTurns(lines, (line) => storeEdit(context, line, { withOvertime: true }));
+  await noteLinesChanged(context, id);
   return readRun(context, { id });
 }
 
@@ -71,13 +63,13 @@ export async function discardDraft(
   context: WriteContext,
   { id }: { id: string },
 ): Promise<Deleted> {
-  const run = await readRun(context, { id });
-  checkDraft(run);
+  const { db, actor } = context;
+  checkDraft(await readRunRow(db, id));
   // Starting afresh would otherwise undo what somebody else entered on one's own line.
-  const ownLine = run.payslips.find(({ employeeId }) => !mayActOn(context.actor, employeeId));
-  if (ownLine && Object.keys(editsOf(ownLine)).length > 0) throw forbidden();
+  const ownLine = (await readLines(db, id)).find(({ employeeId }) => !mayActOn(actor, employeeId));
+  if (ownLine && isEdited(ownLine)) throw forbidden();
 
-  await context.db.deleteFrom('payrollRuns').where('id', '=', id).execute();
+  await db.deleteFrom('payrollRuns').where('id', '=', id).execute();
   announce(context, 'payroll', { holding: 'managePay' });
   return { id, deleted: true };
 }

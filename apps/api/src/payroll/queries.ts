@@ -1,59 +1,74 @@
 import type { Page } from '@ttpm/domain/fields';
+import { calculateLine, paymentOf } from '@ttpm/domain/payroll/lines';
 import { totalsOf } from '@ttpm/domain/payroll/pay';
 import type {
   LeftOut,
+  Missed,
   PayrollRun,
   Payslip,
   PayslipQuery,
   RunQuery,
-  Unpaid,
+  RunSummary,
 } from '@ttpm/domain/payroll/schemas';
 import { can } from '@ttpm/domain/permissions';
+import { isMonthClosed } from '../attendance/closedMonths';
 import type { Sql } from '../database/database';
 import { mapPage, readPage } from '../database/paging';
 import { ownEmployeeId } from '../http/actor';
 import type { ReadContext } from '../http/context';
 import { forbidden, notFound } from '../http/errors';
-import { isOutdated } from './records';
+import { readLines, selectPayslips, toPayslip } from './lines';
+import { readMissed } from './missedMonths';
+import { readPayRecords } from './records';
+import { inTurns } from './turns';
 
-function selectPayslips(db: Sql) {
-  return db
-    .selectFrom('payslips')
-    .innerJoin('payrollRuns', 'payrollRuns.id', 'payslips.runId')
-    .innerJoin('employees', 'employees.id', 'payslips.employeeId')
-    .selectAll('payslips')
-    .select(['status', 'employees.name as employeeName']);
+export const readRunRow = (db: Sql, id: string) =>
+  db.selectFrom('payrollRuns').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
+
+/** A draft is out of date if calculating it again would change whom it pays, what or why. */
+async function checkAgainstRecords(context: ReadContext, month: string, lines: Payslip[]) {
+  const ticked = lines.filter(({ unpaid }) => unpaid.absenceDates.length > 0);
+  const absencesFor = ticked.map(({ employeeId }) => employeeId);
+  const { records, leftOut } = await readPayRecords(context, month, absencesFor);
+  const drafted = new Map(lines.map((line) => [line.employeeId, line]));
+  const areCurrent = await inTurns(records, (record) => {
+    const line = drafted.get(record.employeeId);
+    return line !== undefined && paymentOf(calculateLine(record, line)) === paymentOf(line);
+  });
+  return { leftOut, outdated: records.length !== lines.length || areCurrent.includes(false) };
 }
 
-type PayslipRow = Omit<Payslip, 'unpaid'> & { unpaid: string; period: string };
-
-function toPayslip({ period, unpaid, ...row }: PayslipRow): Payslip {
-  return { ...row, unpaid: JSON.parse(unpaid) as Unpaid };
-}
-
-export async function readLines(db: Sql, runId: string): Promise<Payslip[]> {
-  const rows = await selectPayslips(db)
-    .where('runId', '=', runId)
-    .orderBy('employees.name')
-    .orderBy('employees.id')
-    .execute();
-  return rows.map(toPayslip);
+export async function describeDraft(
+  context: ReadContext,
+  run: RunSummary,
+  payslips: Payslip[],
+  checked: Pick<PayrollRun, 'leftOut' | 'outdated'>,
+): Promise<PayrollRun> {
+  return {
+    ...run,
+    ...checked,
+    payslips,
+    totals: totalsOf(payslips),
+    missed: await readMissed(context),
+    isAttendanceOpen: !(await isMonthClosed(context, run.month)),
+  };
 }
 
 export async function readRun(context: ReadContext, { id }: { id: string }): Promise<PayrollRun> {
-  const { db } = context;
-  const run = await db
-    .selectFrom('payrollRuns')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(notFound);
-  const payslips = await readLines(db, id);
+  const run = await readRunRow(context.db, id);
+  const payslips = await readLines(context.db, id);
+  if (run.status === 'draft') {
+    const checked = await checkAgainstRecords(context, run.month, payslips);
+    return describeDraft(context, run, payslips, checked);
+  }
   return {
     ...run,
     payslips,
     totals: totalsOf(payslips),
     leftOut: JSON.parse(run.leftOut) as LeftOut[],
-    outdated: run.status === 'draft' && (await isOutdated(context, run.month, payslips)),
+    missed: JSON.parse(run.missed) as Missed[],
+    outdated: false,
+    isAttendanceOpen: false,
   };
 }
 

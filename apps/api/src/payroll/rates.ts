@@ -5,16 +5,12 @@ import type { Sql } from '../database/database';
 import { groupsBy } from '../database/groups';
 import type { ReadContext } from '../http/context';
 
-/** Past this many people, reading everyone's rows is quicker than naming each. */
-const fewPeople = 200;
-
 /** Salaries and standing allowances, by Employee id. */
 export async function loadRates({ db, actor }: ReadContext, employeeIds?: string[]) {
   let rates = db.selectFrom('payRates').selectAll();
-  rates =
-    employeeIds?.length && employeeIds.length <= fewPeople
-      ? rates.where('employeeId', 'in', employeeIds)
-      : rates.where('orgId', '=', actor.workspaceId);
+  rates = employeeIds?.length
+    ? rates.where('employeeId', 'in', employeeIds)
+    : rates.where('orgId', '=', actor.workspaceId);
   return groupsBy(await rates.execute(), 'employeeId');
 }
 

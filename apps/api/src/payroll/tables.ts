@@ -1,5 +1,6 @@
 import type { PayRate } from '@ttpm/domain/payroll/rateSchemas';
-import type { PayrollRun, Payslip } from '@ttpm/domain/payroll/schemas';
+import type { Payslip, RunSummary, Workings } from '@ttpm/domain/payroll/schemas';
+import type { Generated } from 'kysely';
 
 export interface RateRow extends PayRate {
   enteredOn: string;
@@ -7,16 +8,59 @@ export interface RateRow extends PayRate {
   isUsed: number;
 }
 
+export interface PayslipRow extends Omit<Payslip, keyof Workings | 'status' | 'unpaid'> {
+  /** JSON: how the unpaid days came about. */
+  unpaid: string;
+  /** JSON `Workings`. Those that are left out have their defaults. */
+  workings: string;
+}
+
+/** An `Account`, with its lists as JSON. */
+export interface DifferenceRow {
+  id: string;
+  orgId: string;
+  employeeId: string;
+  month: string;
+  currency: string;
+  shortfall: string;
+  amount: string;
+  /** Whether the amount is other than zero. */
+  isOpen: number;
+  causes: string;
+  waived: string;
+  waivedCauses: string;
+}
+
 export interface PayrollTables {
   payRates: RateRow;
-  payrollRuns: Omit<PayrollRun, 'payslips' | 'totals' | 'leftOut' | 'outdated'> & {
-    /** JSON: who had no line when it was last calculated. */
+  paySettings: { orgId: string; overtimeRate: string };
+  payrollRuns: RunSummary & {
+    /** JSON, written when it is processed: who had no line, and the missed months that it named. */
     leftOut: string;
+    missed: Generated<string>;
   };
-  payslips: Omit<Payslip, 'status' | 'employeeName' | 'unpaid'> & {
-    /** JSON: how the unpaid days came about. */
-    unpaid: string;
-    /** JSON: the pay period, kept so that later leave is judged against the month as it was paid. */
-    period: string;
+  payslips: PayslipRow;
+  /** A processed month whose pay to one person follows later changes. */
+  paidMonths: {
+    orgId: string;
+    employeeId: string;
+    month: string;
+    /** JSON `Paid`. Empty for the month of a hire that was entered after it was processed. */
+    paid: string | null;
+    /** Minutes of its approved overtime that a run has offered, and those approved since. */
+    offeredOvertime: number;
+    lateOvertime: number;
+  };
+  payDifferences: DifferenceRow;
+  /** JSON lists of the processed months in which a person had no line but now would. */
+  missedMonths: { orgId: string; employeeId: string; toName: string; named: string };
+  /** What the accountant may see of a processed run. */
+  payrollTotals: {
+    id: string;
+    orgId: string;
+    month: string;
+    currency: string;
+    amount: string;
+    sentAt: string;
   };
 }

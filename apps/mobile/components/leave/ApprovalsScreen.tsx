@@ -15,7 +15,9 @@ import { RecordList } from '@/components/ui/RecordList';
 import { useIsOnline } from '@/hooks/data/useOnline';
 import { useDecideLeave, useTeamLeave, type Verdict } from '@/hooks/leave/useLeave';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
-import { CancelLeaveSheet, LeaveCard, useLeaveSpan } from './LeaveCard';
+import { ChangeSheet } from './ChangeSheet';
+import { EnterLeaveButton } from './EnterLeaveButton';
+import { LeaveCard, useLeaveSpan, type LeaveChange } from './LeaveCard';
 
 const statuses = ['pending', 'approved', 'rejected', 'cancelled'] as const;
 
@@ -55,7 +57,7 @@ export function ApprovalsScreen() {
   const isOnline = useIsOnline();
   const [status, setStatus] = useState<LeaveRequest['status']>('pending');
   const [deciding, setDeciding] = useState<DecisionDraft>();
-  const [cancelling, setCancelling] = useState<LeaveRequest>();
+  const [change, setChange] = useState<LeaveChange>();
 
   function actionsFor(request: LeaveRequest) {
     if (request.status !== 'pending') return undefined;
@@ -77,18 +79,14 @@ export function ApprovalsScreen() {
     <>
       <RecordList
         title={t('common:destinations.leave-approvals')}
+        action={<EnterLeaveButton />}
         list={useTeamLeave(status)}
         empty={{
           icon: 'inbox',
           message: t(status === 'pending' ? 'nothingWaits' : 'common:nothingFound'),
         }}
         renderItem={(request) => (
-          <LeaveCard
-            named
-            request={request}
-            onCancel={setCancelling}
-            actions={actionsFor(request)}
-          />
+          <LeaveCard named request={request} onChange={setChange} actions={actionsFor(request)} />
         )}
       >
         <Chips
@@ -100,9 +98,7 @@ export function ApprovalsScreen() {
         {!isOnline && <Note tone="warning" icon="wifi-off" label={t('decideOnline')} />}
       </RecordList>
       {deciding && <DecisionSheet {...deciding} onClose={() => setDeciding(undefined)} />}
-      {cancelling && (
-        <CancelLeaveSheet request={cancelling} onClose={() => setCancelling(undefined)} />
-      )}
+      {change && <ChangeSheet {...change} onClose={() => setChange(undefined)} />}
     </>
   );
 }

@@ -7,9 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
-import { ConfirmSheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useLeaveEdits } from '@/hooks/leave/useLeave';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 
@@ -28,16 +26,21 @@ export function useLeaveSpan({ startDate, endDate, days }: LeaveRequest): string
   return `${dates} · ${t('workingDays', { count: days })}`;
 }
 
+export interface LeaveChange {
+  request: LeaveRequest;
+  step: 'shorten' | 'cancel';
+}
+
 interface Props {
   request: LeaveRequest;
   /** Shows whose request it is. */
   named?: boolean;
-  onCancel: (request: LeaveRequest) => void;
-  /** Takes the place of the Cancel button. */
+  onChange: (change: LeaveChange) => void;
+  /** Takes the place of the Shorten and Cancel buttons. */
   actions?: ReactNode;
 }
 
-export function LeaveCard({ request, named, onCancel, actions }: Props) {
+export function LeaveCard({ request, named, onChange, actions }: Props) {
   const { t } = useTranslation('leave');
   const { id, type, status, reason, balance, employeeName, reviewerName, reviewNote } = request;
   const isCancellable =
@@ -66,35 +69,24 @@ export function LeaveCard({ request, named, onCancel, actions }: Props) {
       <SyncMark recordId={id} />
       {actions ||
         (isCancellable && (
-          <Button
-            kind="outlined"
-            tone="danger"
-            label={t('cancelLeave')}
-            onPress={() => onCancel(request)}
-          />
+          <Row wrap>
+            {request.startDate < request.endDate && (
+              <Button
+                grow
+                kind="outlined"
+                label={t('shorten')}
+                onPress={() => onChange({ request, step: 'shorten' })}
+              />
+            )}
+            <Button
+              grow
+              kind="outlined"
+              tone="danger"
+              label={t('cancelLeave')}
+              onPress={() => onChange({ request, step: 'cancel' })}
+            />
+          </Row>
         ))}
     </Card>
-  );
-}
-
-export function CancelLeaveSheet({
-  request,
-  onClose,
-}: {
-  request: LeaveRequest;
-  onClose: () => void;
-}) {
-  const { t } = useTranslation('leave');
-  const { cancel } = useLeaveEdits();
-  return (
-    <ConfirmSheet
-      danger
-      title={t('cancelTitle')}
-      message={useLeaveSpan(request)}
-      confirmLabel={t('cancelLeave')}
-      cancelLabel={t('keep')}
-      onConfirm={() => cancel(request)}
-      onClose={onClose}
-    />
   );
 }

@@ -6,23 +6,36 @@ import {
   type LeaveForm,
   type LeaveRequest,
 } from '@ttpm/domain/leave/schemas';
-import { checkBalance, checkNoOverlap, countLeave, daysAvailable } from '@ttpm/domain/leave/rules';
+import { checkBalance, checkNoOverlap, daysAvailable } from '@ttpm/domain/leave/rules';
+import { calendarOnly, countRequest } from '@ttpm/domain/leave/counting';
 import { workingDates } from '@ttpm/domain/schedule/workCalendar';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField, SegmentsField, TextField } from '@/components/forms/Fields';
 import { FormSheet } from '@/components/forms/FormSheet';
+import { Note } from '@/components/ui/Badge';
 import { Card, Fact } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
-import { useLeaveEdits, useOwnBalances, useOwnCalendar } from '@/hooks/leave/useLeave';
+import { useBalances, useLeaveCalendar, useLeaveEdits } from '@/hooks/leave/useLeave';
 import { useFormat } from '@/hooks/ui/useFormat';
+import { useCan } from '@/hooks/workspaces/useWorkspace';
+import { showToast } from '@/stores/toast';
 
-export function RequestSheet({ others, onClose }: { others: LeaveRequest[]; onClose: () => void }) {
+interface Props {
+  /** Whose leave it is, if not one's own. */
+  person?: { id: string; name: string };
+  /** Their requests that this device knows of. */
+  others?: LeaveRequest[];
+  onClose: () => void;
+}
+
+export function RequestSheet({ person, others = [], onClose }: Props) {
   const { t } = useTranslation('leave');
   const today = useFormat().today();
   const { request } = useLeaveEdits();
-  const balances = useOwnBalances();
+  const balances = useBalances(person?.id);
+  const approves = useCan('decideLeave') && person !== undefined;
   const form = useForm({
     resolver: zodResolver(leaveForm),
     defaultValues: { type: 'vacation', startDate: today, endDate: today, reason: '' },
@@ -34,22 +47,24 @@ export function RequestSheet({ others, onClose }: { others: LeaveRequest[]; onCl
   }, [startDate, endDate, setValue]);
 
   const isSpan = spanProblem(startDate, endDate) === undefined;
-  const { calendar, isExact } = useOwnCalendar(startDate, endDate, isSpan);
+  const { calendar, isExact } = useLeaveCalendar({ startDate, endDate }, person?.id);
   const days = isSpan ? workingDates(calendar, startDate, endDate).length : 0;
   const available = balances ? daysAvailable(balances, type) : null;
 
   /** Checks the rules on the device first, so that an offline request is not refused hours later. */
-  function save(values: LeaveForm) {
+  async function save(values: LeaveForm) {
     checkNoOverlap(values, others);
-    if (isExact) checkBalance(countLeave(calendar, values).length, available);
-    return request(values, days);
+    if (isExact) checkBalance(countRequest(values, calendarOnly(calendar)).length, available);
+    await request(values, days, person);
+    if (person) showToast(t('entered', { name: person.name }));
   }
 
   const types = leaveType.options.map((value) => ({ value, label: t(`values.type.${value}`) }));
   return (
     <FormSheet
-      title={t('request')}
-      submitLabel={t('submit')}
+      needsConnection={approves}
+      title={person ? t('enterFor', { name: person.name }) : t('request')}
+      submitLabel={t(approves ? 'saveApproved' : 'submit')}
       form={form}
       onSubmit={save}
       onClose={onClose}
@@ -79,6 +94,7 @@ export function RequestSheet({ others, onClose }: { others: LeaveRequest[]; onCl
         )}
       </Card>
       <TextField multiline control={control} name="reason" label={t('fields.reason')} />
+      {person && !approves && <Note label={t('waitsForManager')} />}
     </FormSheet>
   );
 }

@@ -1,61 +1,76 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fewestUnpaidDays, netPay } from '@ttpm/domain/payroll/pay';
+import { editFromForm, formOf } from '@ttpm/domain/payroll/lineForm';
+import { editLine, isSameAmount } from '@ttpm/domain/payroll/lines';
+import { roundMoney } from '@ttpm/domain/money/amounts';
+import { amountsOnRecord, leftOver } from '@ttpm/domain/payroll/pay';
 import { payslipForm, type Payslip } from '@ttpm/domain/payroll/schemas';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/forms/Fields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { AmountField } from '@/components/money/AmountField';
+import { Note } from '@/components/ui/Badge';
 import { Card, Fact } from '@/components/ui/Card';
-import { useMoney } from '@/hooks/money/useMoney';
-import { useSavePayslip } from '@/hooks/payroll/usePayroll';
-import { UnpaidReasons, Warnings } from './Breakdown';
+import { useLineEdits } from '@/hooks/payroll/usePayroll';
+import { useWording } from './explain';
 
+/** Its allowances and deductions come on top of the records', so typing never wipes out back pay. */
 export function LineSheet({ line, onClose }: { line: Payslip; onClose: () => void }) {
-  const { t } = useTranslation('payroll');
-  const money = useMoney();
-  const save = useSavePayslip();
-  const { currency, base, allowances, deductions, unpaidDays } = line;
+  const { t, money } = useWording();
+  const { save } = useLineEdits(line);
+  const { currency } = line;
   const schema = payslipForm(currency);
+  const shown = formOf(line);
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { base, allowances, deductions, unpaidDays: String(unpaidDays) },
+    defaultValues: { ...shown, unpaidDays: String(shown.unpaidDays) },
   });
+  const { control } = form;
   const typed = schema.safeParse(form.watch()).data;
+  const result = typed && editLine(line, editFromForm(line, typed));
+  const left = result ? leftOver(result, currency) : '0';
+
+  function labelOf(name: 'allowances' | 'deductions') {
+    const onRecord = roundMoney(amountsOnRecord(line)[name], currency);
+    return isSameAmount(onRecord, '0')
+      ? t(`fields.${name}`)
+      : t(`besides.${name}`, { amount: money.amount(onRecord, currency) });
+  }
 
   return (
     <FormSheet
       title={t('editLine', { name: line.employeeName })}
       form={form}
-      onSubmit={(figures) => save(line, figures)}
+      onSubmit={(values) => save(editFromForm(line, values))}
       onClose={onClose}
     >
-      <Warnings line={line} />
-      {(['base', 'allowances', 'deductions'] as const).map((name) => (
+      <AmountField control={control} name="base" label={t('fields.base')} currency={currency} />
+      {(['allowances', 'deductions'] as const).map((name) => (
         <AmountField
           key={name}
-          control={form.control}
+          control={control}
           name={name}
-          label={t(`fields.${name}`)}
+          label={labelOf(name)}
           currency={currency}
         />
       ))}
       <TextField
-        control={form.control}
+        control={control}
         name="unpaidDays"
         label={t('fields.unpaidDays')}
-        hint={t('unpaidHint')}
-        // A number pad has no minus sign.
-        inputMode={fewestUnpaidDays(line) < 0 ? 'text' : 'numeric'}
+        hint={t('unpaidHint', { days: line.unpaid.total })}
+        inputMode="numeric"
       />
-      <UnpaidReasons line={line} />
+      <TextField control={control} name="note" label={t('fields.note')} hint={t('noteHint')} />
       <Card>
         <Fact
           label={t('net')}
-          value={typed ? money.show(netPay(typed, currency), currency) : '—'}
+          value={result ? money.show(result.net, currency) : '—'}
           tone="gold"
         />
       </Card>
+      {!isSameAmount(left, '0') && (
+        <Note tone="warning" label={t('why.leftOver', { amount: money.show(left, currency) })} />
+      )}
     </FormSheet>
   );
 }

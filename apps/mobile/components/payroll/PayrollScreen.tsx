@@ -1,128 +1,103 @@
 import { monthOf } from '@ttpm/domain/calendar';
 import type { PayrollRun, Payslip } from '@ttpm/domain/payroll/schemas';
-import { mayActOn } from '@ttpm/domain/permissions';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SyncMark } from '@/components/sync/SyncMark';
-import { Avatar } from '@/components/ui/Avatar';
-import { Badge, Note } from '@/components/ui/Badge';
-import { Button, IconButton } from '@/components/ui/Button';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
+import { IconButton } from '@/components/ui/Button';
 import { Card, Line } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { RecordList } from '@/components/ui/RecordList';
-import { ErrorNote } from '@/components/ui/States';
+import { Sheet } from '@/components/ui/Sheet';
 import { MonthStepper } from '@/components/ui/Stepper';
-import { useCalculate, useHasUnsentPay, usePayrollRun } from '@/hooks/payroll/usePayroll';
-import { useFormat } from '@/hooks/ui/useFormat';
-import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
-import { Breakdown, Warnings } from './Breakdown';
+import { Text } from '@/components/ui/Text';
+import { usePayrollRun } from '@/hooks/payroll/usePayroll';
+import { useIsWide } from '@/hooks/ui/useIsWide';
+import { useWording } from './explain';
+import { LineDetails } from './LineDetails';
+import { LineRow, totalsInWords, useLineColumns } from './LineRows';
 import { LineSheet } from './LineSheet';
-import { ExcludedPeople, ProcessSheet, Totals } from './RunSummary';
+import { RunActions } from './RunActions';
 
-function LineCard({ line, onEdit }: { line: Payslip; onEdit: (line: Payslip) => void }) {
-  const { t } = useTranslation('payroll');
-  const { id, employeeId, employeeName: name, status } = line;
-  const isOwn = !mayActOn(useWorkspace(), employeeId);
-  return (
-    <Card>
-      <Line
-        title={name}
-        caption={isOwn && status === 'draft' ? t('ownLine') : undefined}
-        start={<Avatar name={name} employeeId={employeeId} />}
-        end={
-          <IconButton
-            icon="edit-2"
-            tone="link"
-            label={t('editLine', { name })}
-            disabled={isOwn || status !== 'draft'}
-            onPress={() => onEdit(line)}
-          />
-        }
-      />
-      <Warnings line={line} />
-      <Breakdown line={line} />
-      <SyncMark recordId={id} />
-    </Card>
-  );
-}
-
-function RunActions({ month, run }: { month: string; run: PayrollRun | null | undefined }) {
-  const { t } = useTranslation('payroll');
-  const calculate = useCalculate();
-  const hasUnsentPay = useHasUnsentPay();
-  const [isProcessing, setProcessing] = useState(false);
-  const isBlocked = !calculate.isOnline || hasUnsentPay;
-  // A refusal shows below the buttons.
-  const onCalculate = () => calculate.run(month).catch(() => undefined);
+function Status({ run: { status, sentToBooksAt } }: { run: PayrollRun }) {
+  const { t } = useWording();
+  const isFinal = status === 'processed';
   return (
     <>
-      <Row wrap>
-        <Button
-          grow
-          kind={run && !run.outdated ? 'tinted' : 'filled'}
-          icon="refresh-cw"
-          label={t('calculate')}
-          busy={calculate.isRunning}
-          disabled={isBlocked}
-          onPress={onCalculate}
-        />
-        {run?.status === 'draft' && (
-          <Button
-            grow
-            icon="check"
-            label={t('process')}
-            disabled={isBlocked || run.outdated}
-            onPress={() => setProcessing(true)}
-          />
-        )}
-      </Row>
-      <ErrorNote error={calculate.error} />
-      {isBlocked && (
-        <Note tone="warning" label={t(calculate.isOnline ? 'waitsForEdits' : 'needsConnection')} />
-      )}
-      {run?.outdated && <Note tone="warning" label={t('errors.payroll_outdated')} />}
-      {run && isProcessing && <ProcessSheet run={run} onClose={() => setProcessing(false)} />}
+      <Badge
+        tone={isFinal ? 'good' : 'warning'}
+        icon={isFinal ? 'lock' : 'edit-3'}
+        label={t(`status.${status}`)}
+      />
+      {sentToBooksAt && <Badge tone="link" label={t('books.sent')} />}
     </>
   );
 }
 
 export function PayrollScreen() {
   const { t } = useTranslation(['payroll', 'common']);
-  const format = useFormat();
-  const [month, setMonth] = useState(monthOf(format.today()));
+  const wording = useWording();
+  const isWide = useIsWide();
+  const [month, setMonth] = useState(monthOf(wording.format.today()));
+  const [openId, setOpenId] = useState<string>();
   const [editing, setEditing] = useState<Payslip>();
   const query = usePayrollRun(month);
   const run = query.data;
-  const isFinal = run?.status === 'processed';
+  const open = run?.payslips.find(({ id }) => id === openId);
+  const columns = useLineColumns(run, open !== undefined);
+
+  const onOpen = useCallback(({ id }: Payslip) => setOpenId(id), []);
+  const close = () => setOpenId(undefined);
+  const renderItem = useCallback(
+    (line: Payslip) => <LineRow line={line} onOpen={onOpen} onEdit={setEditing} />,
+    [onOpen],
+  );
+  const details = open && <LineDetails line={open} onEdit={() => setEditing(open)} />;
+  const editor = editing && <LineSheet line={editing} onClose={() => setEditing(undefined)} />;
+  const aside = open && (
+    <Card>
+      <Line
+        title={open.employeeName}
+        end={<IconButton icon="x" label={t('common:close')} onPress={close} />}
+      />
+      {details}
+    </Card>
+  );
 
   return (
     <>
       <RecordList
+        dense
         title={t('common:destinations.payroll')}
-        subtitle={
-          run?.processedAt
-            ? t('processedAt', { time: format.dateTime(run.processedAt) })
-            : undefined
-        }
         action={
-          run && (
-            <Badge
-              tone={isFinal ? 'good' : 'warning'}
-              icon={isFinal ? 'lock' : 'edit-3'}
-              label={t(`status.${run.status}`)}
-            />
-          )
+          <Row>
+            {run && isWide && <Status run={run} />}
+            <View style={{ width: 220 }}>
+              <MonthStepper month={month} onChange={setMonth} />
+            </View>
+          </Row>
         }
         list={{ ...query, data: run === null ? [] : run?.payslips }}
         empty={{ icon: 'dollar-sign', message: t(run ? 'errors.payroll_empty' : 'notCalculated') }}
-        renderItem={(line) => <LineCard line={line} onEdit={setEditing} />}
+        renderItem={renderItem}
+        table={{ columns, onOpen, openId, aside }}
       >
-        <MonthStepper month={month} onChange={setMonth} />
         <RunActions key={month} month={month} run={run} />
-        {run && <Totals run={run} />}
-        {run && <ExcludedPeople run={run} />}
+        {run && !isWide && (
+          <Row wrap>
+            <Status run={run} />
+            <Text variant="strong">{totalsInWords(run, wording).join(' · ')}</Text>
+          </Row>
+        )}
       </RecordList>
-      {editing && <LineSheet line={editing} onClose={() => setEditing(undefined)} />}
+      {open && !isWide ? (
+        <Sheet title={open.employeeName} onClose={close}>
+          {details}
+          {editor}
+        </Sheet>
+      ) : (
+        editor
+      )}
     </>
   );
 }

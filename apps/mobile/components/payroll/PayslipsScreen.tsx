@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useOwnPayslips } from '@/hooks/payroll/usePayroll';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { Breakdown } from './Breakdown';
+import { SharePayslip } from './SharePayslip';
 
 export function PayslipsScreen() {
   const { t } = useTranslation(['payroll', 'common']);
@@ -18,6 +19,7 @@ export function PayslipsScreen() {
         <Card>
           <Text variant="cardTitle">{format.month(line.month)}</Text>
           <Breakdown line={line} />
+          <SharePayslip line={line} />
         </Card>
       )}
     />

@@ -1,5 +1,12 @@
 import { balanceEffects, leaveEffects } from '@ttpm/domain/leave/edits';
-import type { LeaveBalances, LeaveForm, LeaveRequest, TimeAway } from '@ttpm/domain/leave/schemas';
+import {
+  spanProblem,
+  type LeaveBalances,
+  type LeaveForm,
+  type LeaveRequest,
+  type Span,
+  type TimeAway,
+} from '@ttpm/domain/leave/schemas';
 import { compareText } from '@ttpm/domain/text';
 import { useTranslation } from 'react-i18next';
 import type { Collection } from '@/hooks/data/collection';
@@ -46,20 +53,25 @@ export function useAwayToday(): Map<string, string> {
   return new Map(current.map(({ employeeId, endDate }) => [employeeId, endDate]));
 }
 
-/** Requests that are still unsent count as pending too. */
-export function useOwnBalances(): LeaveBalances | undefined {
+/** One's own, unless somebody is named. One's own unsent requests count as pending too. */
+export function useBalances(employeeId?: string): LeaveBalances | undefined {
   const { id: orgId } = useWorkspace();
-  const { data } = useServer('GET /leave/balances', { orgId }, { follows: ['leave', 'people'] });
+  const { data } = useServer(
+    'GET /leave/balances',
+    { orgId, ...(employeeId && { employeeId }) },
+    { follows: ['leave', 'people'] },
+  );
   const withUnsent = useWithUnsent(balanceEffects);
-  return data && withUnsent(data);
+  return data && (employeeId ? data : withUnsent(data));
 }
 
-/** One's own days off between two dates. Until they are known, the weekend stands in. */
-export function useOwnCalendar(from: string, to: string, enabled: boolean) {
+/** Someone's days off in a span, one's own by default. Until they are known, the weekend stands in. */
+export function useLeaveCalendar({ startDate: from, endDate: to }: Span, employeeId?: string) {
+  const enabled = spanProblem(from, to) === undefined;
   const { id: orgId, weekend } = useWorkspace();
   const { data } = useServer(
     'GET /work-calendar',
-    { orgId, from, to },
+    { orgId, from, to, ...(employeeId && { employeeId }) },
     { follows: ['schedule', 'workspaces'], enabled },
   );
   return { calendar: data ?? { weekend, holidays: {}, periods: [] }, isExact: data !== undefined };
@@ -70,12 +82,24 @@ export function useLeaveEdits() {
   const { id: orgId, employeeId } = useWorkspace();
   const { submit } = useEdits();
   return {
-    request: (form: LeaveForm, days: number) =>
+    /** For oneself, unless a person is given. */
+    request: (form: LeaveForm, days: number, person?: { id: string; name: string }) =>
       submit({
         kind: 'requestLeave',
-        input: { ...form, orgId, id: newId() },
-        shown: { days, employeeId: employeeId ?? '' },
-        label: t('request'),
+        input: { ...form, orgId, id: newId(), ...(person && { employeeId: person.id }) },
+        shown: {
+          days,
+          employeeId: person?.id ?? employeeId ?? '',
+          employeeName: person?.name ?? '',
+        },
+        label: t(person ? 'enter' : 'request'),
+      }),
+    shorten: ({ id }: LeaveRequest, span: Span, days: number) =>
+      submit({
+        kind: 'shortenLeave',
+        input: { ...span, id },
+        shown: { days },
+        label: t('shortenTitle'),
       }),
     cancel: ({ id }: LeaveRequest) =>
       submit({ kind: 'cancelLeave', input: { id }, label: t('cancelLeave') }),
@@ -91,7 +115,7 @@ export const useDecideLeave = ({ id, version }: LeaveRequest, verdict: Verdict) 
 
 export function useLeaveFigure() {
   const { t } = useTranslation('leave');
-  return { figure: useOwnBalances()?.vacation.balance, caption: t('vacationLeft') };
+  return { figure: useBalances()?.vacation.balance, caption: t('vacationLeft') };
 }
 
 export function useApprovalsFigure() {

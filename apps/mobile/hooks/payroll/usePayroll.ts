@@ -1,6 +1,11 @@
 import { payslipEffects } from '@ttpm/domain/payroll/edits';
-import { changedFigures, editFigures, totalsOf } from '@ttpm/domain/payroll/pay';
-import type { PayrollRun, Payslip, PayslipFigures } from '@ttpm/domain/payroll/schemas';
+import { totalsOf } from '@ttpm/domain/payroll/pay';
+import type {
+  OpenDifference,
+  PayrollRun,
+  Payslip,
+  PayslipEdit,
+} from '@ttpm/domain/payroll/schemas';
 import { compareText } from '@ttpm/domain/text';
 import { useTranslation } from 'react-i18next';
 import type { Collection } from '@/hooks/data/collection';
@@ -9,6 +14,7 @@ import { useOnlineAction } from '@/hooks/data/useOnline';
 import { useRecent } from '@/hooks/data/useRecent';
 import { useRecords } from '@/hooks/data/useRecords';
 import { useServer, type Loaded } from '@/hooks/data/useServer';
+import { useCsvExport } from '@/hooks/files/useCsvExport';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { withRecent } from '@/services/cache/overlay';
@@ -50,19 +56,23 @@ export function usePayrollRun(month: string): Loaded<PayrollRun | null> {
   return { ...run, data: { ...run.data, payslips: lines, totals: totalsOf(lines) } };
 }
 
-export function useSavePayslip() {
+type Tick = Pick<PayslipEdit, 'absence' | 'difference' | 'withOvertime'>;
+
+export function useLineEdits(line: Payslip) {
   const { t } = useTranslation('payroll');
-  const { submit } = useEdits();
-  return (line: Payslip, typed: PayslipFigures) => {
-    const figures = editFigures(line, typed);
-    const label = t('editLine', { name: line.employeeName });
-    return submit({
-      kind: 'changePayslip',
-      input: { ...changedFigures(line, figures), id: line.id },
-      seen: line,
-      shown: { currency: line.currency },
-      label,
-    });
+  const { submit, queue } = useEdits();
+  const { id, currency } = line;
+  const label = t('editLine', { name: line.employeeName });
+  return {
+    save: (figures: Omit<PayslipEdit, keyof Tick | 'version'>) =>
+      submit({
+        kind: 'changePayslip',
+        input: { ...figures, id },
+        seen: line,
+        shown: { currency },
+        label,
+      }),
+    tick: (tick: Tick) => queue({ kind: 'tickPayslip', input: { ...tick, id }, label }),
   };
 }
 
@@ -81,6 +91,43 @@ export function useCalculate() {
   return useOnlineAction((call, month: string) =>
     call('POST /payroll/calculate', { orgId, month }),
   );
+}
+
+export const useAddAllOvertime = ({ id, version }: PayrollRun) =>
+  useOnlineAction((call) => call('POST /payroll/:id/overtime', { id, version }));
+
+export const useDiscard = ({ id }: PayrollRun) =>
+  useOnlineAction((call) => call('DELETE /payroll/:id', { id }));
+
+export const useSendToBooks = ({ id }: PayrollRun) =>
+  useOnlineAction((call) => call('POST /payroll/:id/send-to-books', { id }));
+
+export const useExport = (id = '') =>
+  useCsvExport((call, language) => call('GET /payroll/:id/export', { id, language }));
+
+const differences: Collection<'GET /pay-differences'> = {
+  records: 'GET /pay-differences',
+  scope: 'orgId',
+  follows: ['payroll'],
+  order: (a, b) => compareText(a.month + a.id, b.month + b.id),
+};
+
+/** What no run has carried yet, for one month or one person. */
+export const useDifferences = (
+  filter: { month: string } | { employeeId: string },
+  enabled = true,
+) => useRecords(differences, filter, { pageSize: 200, enabled });
+
+export const useWaive = ({ id, amount }: OpenDifference) =>
+  useOnlineAction((call) => call('POST /pay-differences/:id/waive', { id, amount }));
+
+export function useOvertimeRate() {
+  const { id: orgId } = useWorkspace();
+  const { data } = useServer('GET /pay-settings', { orgId }, { follows: ['payroll'] });
+  const save = useOnlineAction((call, overtimeRate: string) =>
+    call('PUT /pay-settings', { orgId, overtimeRate }),
+  );
+  return { rate: data?.overtimeRate, save: save.run };
 }
 
 export const useProcess = ({ id, version }: PayrollRun) =>

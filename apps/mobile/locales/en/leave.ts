@@ -2,6 +2,16 @@ export const leave = {
   subtitle: 'Your balances and requests',
   request: 'Request leave',
   submit: 'Submit',
+  enter: 'Enter leave',
+  enterForSomeone: 'Enter for someone',
+  enterFor: 'Leave for {{name}}',
+  whoseLeave: 'Whose leave is it?',
+  saveApproved: 'Save and approve',
+  waitsForManager: 'It then waits for a manager to approve it.',
+  entered: 'Leave entered for {{name}}',
+  shorten: 'Shorten',
+  shortenTitle: 'Shorten this leave',
+  shortenHint: 'The days cut off are given back, and can be requested as other leave.',
   empty: 'You have not requested any leave.',
   nothingWaits: 'No request is waiting.',
   takes: 'This takes',
@@ -33,6 +43,7 @@ export const leave = {
     cancelled: 'Cancelled',
   },
   fields: {
+    employeeId: 'Person',
     type: 'Type',
     startDate: 'First day',
     endDate: 'Last day',
@@ -48,7 +59,10 @@ export const leave = {
   errors: {
     no_working_days: 'Those dates hold no working day.',
     not_enough_leave: 'Not enough leave. Days needed: {{days}}. Days available: {{available}}.',
-    leave_overlaps: 'Those dates overlap your request from {{startDate}} to {{endDate}}.',
+    leave_overlaps: 'Those dates overlap the request from {{startDate}} to {{endDate}}.',
+    leave_outside_employment: 'Leave must lie between the hire date and the last day.',
+    leave_already_worked: 'At least half of each of those days was worked.',
+    leave_not_shorter: 'The new dates must lie inside the leave.',
     leave_already_approved: 'That request was already approved.',
     leave_already_rejected: 'That request was already rejected.',
     leave_already_cancelled: 'That request was already cancelled.',
@@ -57,6 +71,13 @@ export const leave = {
     leave_pending: '{{by}} asks for leave from {{startDate}} to {{endDate}}',
     leave_approved: '{{by}} approved your leave from {{startDate}} to {{endDate}}',
     leave_rejected: '{{by}} rejected your leave from {{startDate}} to {{endDate}}',
+    leave_entered:
+      '{{by}} entered leave for {{name}} from {{startDate}} to {{endDate}}. It waits for approval',
+    leave_shortened: '{{by}} shortened the leave, which now runs from {{startDate}} to {{endDate}}',
+    leave_recounted:
+      'Your leave from {{startDate}} to {{endDate}} was counted again. Days before: {{before}}. Days now: {{days}}',
+    leave_closed:
+      'Your request from {{startDate}} to {{endDate}} was closed, as it lies outside your employment',
     leave_cancelled: '{{by}} cancelled the leave from {{startDate}} to {{endDate}}',
   },
 } as const;

@@ -7,12 +7,13 @@ import {
   leaveQuery,
   leaveRequestSchema,
   newLeaveRequest,
+  shorterLeave,
   timeAwaySchema,
 } from './schemas';
 
 export const leaveContract = {
   'POST /leave': {
-    summary: 'Request leave for oneself',
+    summary: "Request leave, or enter someone's. What a manager enters for another is approved",
     needs: 'ownRecords',
     input: newLeaveRequest,
     reply: leaveRequestSchema,
@@ -50,6 +51,12 @@ export const leaveContract = {
     summary: 'Reject a request',
     needs: 'decideLeave',
     input: leaveDecision,
+    reply: leaveRequestSchema,
+  },
+  'POST /leave/:id/shorten': {
+    summary: 'End leave earlier or start it later, refunding the days cut off',
+    needs: 'ownRecords',
+    input: shorterLeave,
     reply: leaveRequestSchema,
   },
   'POST /leave/:id/cancel': {

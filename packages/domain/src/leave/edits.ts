@@ -10,8 +10,21 @@ export const leaveEdits = {
     areas: ['leave'],
     records,
     fields: editedFields<LeaveRequest>({
-      types: { type: 'choice', startDate: 'date', endDate: 'date', reason: 'longText' },
+      types: {
+        employeeId: 'person',
+        type: 'choice',
+        startDate: 'date',
+        endDate: 'date',
+        reason: 'longText',
+      },
     }),
+  }),
+  shortenLeave: editKind({
+    route: 'POST /leave/:id/shorten',
+    does: 'action',
+    areas: ['leave'],
+    records,
+    fields: editedFields<LeaveRequest>({ types: { startDate: 'date', endDate: 'date' } }),
   }),
   cancelLeave: editKind({
     route: 'POST /leave/:id/cancel',
@@ -38,13 +51,19 @@ export const leaveEffects: Effects<typeof leaveEdits, ById<LeaveRequest>> = {
     createdAt: at,
     version: 1,
   })),
+  shortenLeave: changes((request, { input, shown }) => ({
+    ...request,
+    startDate: input.startDate ?? request.startDate,
+    endDate: input.endDate ?? request.endDate,
+    days: shown.days ?? request.days,
+  })),
   cancelLeave: changes((request) => ({ ...request, status: 'cancelled' })),
 };
 
-/** A request that is still unsent counts as pending too. */
+/** One's own request that is still unsent counts as pending too. */
 export const balanceEffects: Effects<Pick<typeof leaveEdits, 'requestLeave'>, LeaveBalances> = {
-  requestLeave(balances, { input: { type }, shown: { days = 0 } }) {
-    if (type === 'unpaid') return balances;
+  requestLeave(balances, { input: { type, employeeId }, shown: { days = 0 } }) {
+    if (type === 'unpaid' || employeeId) return balances;
     return { ...balances, [type]: { ...balances[type], pending: balances[type].pending + days } };
   },
 };

@@ -1,21 +1,10 @@
 import { can, mayActOn, type Standing } from '../permissions';
 import { Refusal } from '../refusal';
-import type { WorkCalendar } from '../schedule/schemas';
-import { workingDates } from '../schedule/workCalendar';
-import type { LeaveBalances, LeaveRequest, LeaveType } from './schemas';
-
-type Span = Pick<LeaveRequest, 'startDate' | 'endDate'>;
+import type { LeaveBalances, LeaveRequest, LeaveType, Span } from './schemas';
 
 interface Member {
   role: Standing;
   employeeId: string | null;
-}
-
-/** The working days that a request takes, of which there must be one at least. */
-export function countLeave(calendar: WorkCalendar, { startDate, endDate }: Span): string[] {
-  const dates = workingDates(calendar, startDate, endDate);
-  if (dates.length > 0) return dates;
-  throw new Refusal('no_working_days', 'Those dates hold no working day.');
 }
 
 /** The days that a new request may take. Unpaid leave has no limit. */
@@ -46,7 +35,7 @@ export function checkNoOverlap(wanted: Span, others: (Span & Pick<LeaveRequest, 
   const { startDate, endDate } = clash;
   throw new Refusal(
     'leave_overlaps',
-    `Those dates overlap your request from ${startDate} to ${endDate}.`,
+    `Those dates overlap the request from ${startDate} to ${endDate}.`,
     { startDate, endDate },
   );
 }
@@ -55,7 +44,7 @@ export function mayDecide(member: Member, { employeeId }: Pick<LeaveRequest, 'em
   return can(member.role, 'decideLeave') && mayActOn(member, employeeId);
 }
 
-/** Everyone may take back their own request, except approved leave that has begun. */
+/** Everyone may take back or shorten their own request, except approved leave that has begun. */
 export function mayCancel(
   member: Member,
   request: Pick<LeaveRequest, 'employeeId' | 'status' | 'startDate'>,
@@ -63,4 +52,16 @@ export function mayCancel(
 ): boolean {
   const begun = request.status === 'approved' && request.startDate <= today;
   return mayDecide(member, request) || (request.employeeId === member.employeeId && !begun);
+}
+
+/** The request's dates once it starts later or ends earlier. */
+export function shortened(request: Span, wanted: Partial<Span>): Span {
+  const { startDate = request.startDate, endDate = request.endDate } = wanted;
+  if (request.startDate <= startDate && startDate <= endDate && endDate <= request.endDate) {
+    return { startDate, endDate };
+  }
+  throw new Refusal('leave_not_shorter', 'The new dates must lie inside the leave.', {
+    startDate: request.startDate,
+    endDate: request.endDate,
+  });
 }

@@ -15,10 +15,11 @@ export const leaveRequestSchema = z.object({
   type: leaveType,
   startDate: z.string(),
   endDate: z.string(),
+  /** What it costs now, which a holiday or a day worked lowers. */
   days: z.number(),
   reason: z.string(),
   status: leaveStatus,
-  /** The Employee who last approved, rejected or cancelled it. */
+  /** The Employee who last approved, rejected, shortened or cancelled it. */
   reviewerId: z.string().nullable(),
   reviewerName: z.string().nullable(),
   reviewNote: z.string().nullable(),
@@ -29,6 +30,8 @@ export const leaveRequestSchema = z.object({
 });
 export type LeaveRequest = z.infer<typeof leaveRequestSchema>;
 
+export type Span = Pick<LeaveRequest, 'startDate' | 'endDate'>;
+
 const maxLeaveDays = 366;
 
 /** What is wrong with a request's dates, as a field's message. */
@@ -38,19 +41,32 @@ export function spanProblem(startDate: string, endDate: string): string | undefi
   return span >= maxLeaveDays ? `range_too_long:${maxLeaveDays}` : undefined;
 }
 
-export const leaveForm = z
-  .object({ type: leaveType, startDate: date, endDate: date, reason: text(500).default('') })
+export const spanForm = z
+  .object({ startDate: date, endDate: date })
   .superRefine(({ startDate, endDate }, context) => {
     const problem = spanProblem(startDate, endDate);
     if (problem) context.addIssue({ code: 'custom', path: ['endDate'], message: problem });
   });
+
+export const leaveForm = spanForm.safeExtend({ type: leaveType, reason: text(500).default('') });
 export type LeaveForm = z.infer<typeof leaveForm>;
 
-export const newLeaveRequest = leaveForm.safeExtend({ orgId: id, id: id.optional() });
+export const newLeaveRequest = leaveForm.safeExtend({
+  orgId: id,
+  id: id.optional(),
+  /** Left out for oneself. */
+  employeeId: id.optional(),
+});
 export type NewLeaveRequest = z.infer<typeof newLeaveRequest>;
 
 export const leaveDecision = z.object({ note: text(500).nullish(), version: version.optional() });
 export type LeaveDecision = z.infer<typeof leaveDecision>;
+
+export const shorterLeave = leaveDecision.extend({
+  startDate: date.optional(),
+  endDate: date.optional(),
+});
+export type ShorterLeave = z.infer<typeof shorterLeave>;
 
 export const leaveQuery = pageQuery.extend({
   orgId: id,

@@ -1,19 +1,30 @@
+// The arithmetic of one line.
 import Big from 'big.js';
-import { amountIn, roundMoney, sumMoney } from '../money/amounts';
-import { Refusal } from '../refusal';
-import { daysInPayMonth, type PayrollRun, type Payslip, type PayslipFigures } from './schemas';
+import { roundMoney, sumMoney } from '../money/amounts';
+import {
+  daysInPayMonth,
+  type Difference,
+  type OvertimeOffer,
+  type PayrollRun,
+  type Payslip,
+  type PayslipFigures,
+} from './schemas';
 
-/** What the records say of one person's month. */
-type Records = Pick<Payslip, 'salary' | 'currency'> & { unpaid: { total: number } };
+const minutesInPayDay = 8 * 60;
 
-type Line = PayslipFigures & Records;
+export const atLeastZero = (amount: Big) => (amount.lt(0) ? new Big(0) : amount);
+
+export const lesserOf = (a: Big, b: Big) => (a.lt(b) ? a : b);
+
+export const sumOf = (amounts: (Big | string)[]) =>
+  amounts.reduce<Big>((sum, amount) => sum.plus(amount), new Big(0));
 
 /** The base less its unpaid days, not yet rounded. */
 function baseEarned({ base, unpaidDays }: PayslipFigures): Big {
   return new Big(base).times(daysInPayMonth - unpaidDays).div(daysInPayMonth);
 }
 
-/** What the unpaid days take or pay back, rounded so that a payslip's rows add up to its net. */
+/** What the unpaid days take, rounded so that a payslip's rows add up to its net. */
 export function unpaidAmount(figures: PayslipFigures, currency: string): string {
   const earned = roundMoney(baseEarned(figures), currency);
   return roundMoney(new Big(figures.base).minus(earned).abs(), currency);
@@ -21,70 +32,62 @@ export function unpaidAmount(figures: PayslipFigures, currency: string): string 
 
 export function netPay(figures: PayslipFigures, currency: string): string {
   const net = baseEarned(figures).plus(figures.allowances).minus(figures.deductions);
-  return roundMoney(net.lt(0) ? '0' : net, currency);
+  return roundMoney(atLeastZero(net), currency);
 }
 
-function figuresOnRecord({ salary, currency, unpaid }: Records): PayslipFigures {
+/** The part of the deductions that the pay does not cover. */
+export function leftOver(figures: PayslipFigures, currency: string): string {
+  const available = netPay({ ...figures, deductions: '0' }, currency);
+  return roundMoney(atLeastZero(new Big(figures.deductions).minus(available)), currency);
+}
+
+/** An hour is an eighth of a day's pay, times the rate. */
+export function overtimePay(base: string, minutes: number, rate: string, currency: string): string {
+  const pay = new Big(base).times(minutes).times(rate);
+  return roundMoney(pay.div(daysInPayMonth * minutesInPayDay), currency);
+}
+
+type WithOvertime = Pick<Payslip, 'base' | 'currency' | 'overtime'>;
+
+export const offerPay = (line: WithOvertime, offer: OvertimeOffer, minutes: number) =>
+  overtimePay(offer.base ?? line.base, minutes, line.overtime.rate, line.currency);
+
+/** Approved overtime that is not in the line's allowances, and what adding it would pay. */
+export function overtimeOnOffer(line: WithOvertime) {
+  const { offers } = line.overtime;
+  const pay = (key: 'minutes' | 'addedMinutes') =>
+    sumOf(offers.map((offer) => offerPay(line, offer, offer[key])));
   return {
-    base: roundMoney(salary ?? '0', currency),
-    allowances: roundMoney('0', currency),
-    deductions: roundMoney('0', currency),
-    unpaidDays: unpaid.total,
+    minutes: offers.reduce((sum, offer) => sum + offer.minutes - offer.addedMinutes, 0),
+    amount: roundMoney(pay('minutes').minus(pay('addedMinutes')), line.currency),
   };
 }
 
-/** Those of the figures that are not what they were before. */
-export function changedFigures(
-  before: PayslipFigures,
-  after: PayslipFigures,
-): Partial<PayslipFigures> {
-  const changed: Partial<PayslipFigures> = {};
-  for (const name of ['base', 'allowances', 'deductions'] as const) {
-    if (!new Big(after[name]).eq(before[name])) changed[name] = after[name];
-  }
-  if (after.unpaidDays !== before.unpaidDays) changed.unpaidDays = after.unpaidDays;
-  return changed;
-}
+export const isOwedToPerson = ({ amount }: Pick<Difference, 'amount'>) => new Big(amount).gt(0);
 
-/** A figure counts as edited for as long as it differs from what the records give. */
-export function editsOf(line: Line): Partial<PayslipFigures> {
-  return changedFigures(figuresOnRecord(line), line);
-}
-
-/** A line's figures from the records. An earlier draft's edits stay unless the currency changed. */
-export function calculateFigures(records: Records, earlier?: Line) {
-  const edits = earlier?.currency === records.currency ? editsOf(earlier) : {};
-  const figures = { ...figuresOnRecord(records), ...edits };
-  // An edit may pay back days that another month has paid back since.
-  figures.unpaidDays = Math.max(figures.unpaidDays, fewestUnpaidDays(records));
-  return { ...figures, net: netPay(figures, records.currency) };
-}
-
-/** Unpaid days go below zero only to pay back leave that was cancelled after its month was paid. */
-export function fewestUnpaidDays({ unpaid }: Records): number {
-  return Math.min(0, unpaid.total);
-}
-
-export function editFigures(line: Line, edit: Partial<PayslipFigures>) {
-  const { currency } = line;
-  const fewest = fewestUnpaidDays(line);
-  if (edit.unpaidDays !== undefined && edit.unpaidDays < fewest) {
-    throw new Refusal('too_few_unpaid_days', `Unpaid days can't be below ${fewest}.`, { fewest });
-  }
-  const figures = {
-    base: amountIn(edit.base ?? line.base, currency),
-    allowances: amountIn(edit.allowances ?? line.allowances, currency),
-    deductions: amountIn(edit.deductions ?? line.deductions, currency),
-    unpaidDays: edit.unpaidDays ?? line.unpaidDays,
+/** The differences from earlier months that are part of a line's allowances or deductions. */
+export function carriedIn({ differences }: Pick<Payslip, 'differences'>) {
+  const carried = differences.filter(({ byHand, isWaived }) => !byHand && !isWaived);
+  return {
+    allowances: carried.filter(isOwedToPerson),
+    deductions: carried.filter((difference) => !isOwedToPerson(difference)),
   };
-  return { ...figures, net: netPay(figures, currency) };
 }
 
-export type Amounts = PayslipFigures & Pick<Payslip, 'currency'>;
-
-/** The same text for two lines that pay alike. */
-export const amountsOf = (line: Amounts) =>
-  [line.base, line.allowances, line.deductions, line.unpaidDays, line.currency].join();
+/** The allowances and deductions that the records give, before anything that HR types. */
+export function amountsOnRecord(
+  line: WithOvertime & Pick<Payslip, 'standingAllowance' | 'differences'>,
+) {
+  const { allowances, deductions } = carriedIn(line);
+  return {
+    allowances: sumOf([
+      line.standingAllowance,
+      ...allowances.map(({ amount }) => amount),
+      ...line.overtime.offers.map((offer) => offerPay(line, offer, offer.addedMinutes)),
+    ]),
+    deductions: sumOf(deductions.map(({ amount }) => amount)).abs(),
+  };
+}
 
 export function totalsOf(payslips: Pick<Payslip, 'currency' | 'net'>[]): PayrollRun['totals'] {
   const currencies = [...new Set(payslips.map(({ currency }) => currency))].sort();

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { currencyCode, date, id, version } from '../fields';
-import { positiveAmount } from '../money/schemas';
+import { roundMoney } from '../money/amounts';
+import { checkAmount, positiveAmount } from '../money/schemas';
 
 const rateKind = z.enum(['salary', 'allowance']);
 export type RateKind = z.infer<typeof rateKind>;
@@ -25,6 +26,23 @@ const rateFields = z.object({
   currency: currencyCode,
   startsOn: date.nullable(),
 });
+
+/** The same fields as a person types them. An empty amount ends the salary or allowance. */
+export const payRateForm = rateFields
+  .extend({
+    amount: z
+      .string()
+      .transform((typed) => typed.trim() || null)
+      .pipe(rateFields.shape.amount),
+  })
+  .superRefine(({ amount, currency }, context) => {
+    if (amount) checkAmount(context, ['amount'], amount, currency);
+  })
+  .transform((rate) => ({
+    ...rate,
+    amount: rate.amount && roundMoney(rate.amount, rate.currency),
+  }));
+export type PayRateForm = z.output<typeof payRateForm>;
 
 export const newPayRate = rateFields.extend({
   orgId: id,

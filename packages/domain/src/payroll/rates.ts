@@ -57,3 +57,17 @@ export function checkCurrencyChanges(salaries: Rate[]): void {
     );
   });
 }
+
+/** An allowance in another currency than the salary beside it would never be paid. */
+export function checkAllowanceCurrency(allowance: Rate, rates: Rate[]): void {
+  const salary = rateOn(historyOf(rates, 'salary'), allowance.startsOn ?? '');
+  if (!allowance.amount || !salary?.amount || salary.currency === allowance.currency) return;
+  const { currency } = salary;
+  throw new Refusal(
+    'allowance_currency',
+    `The allowance must be in ${currency}, as the salary is.`,
+    {
+      currency,
+    },
+  );
+}

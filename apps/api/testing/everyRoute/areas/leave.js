@@ -25,6 +25,7 @@ export function expectations(id) {
   const ofEmployee = { orgId: id.org, employeeId: id.employee };
   return [
     ['POST /leave', members, { ...org, type: 'unpaid', startDate: '2027-04-05', endDate: '2027-04-06' }],
+    ['POST /leave', [...managersAndHr, ...self], { ...ofEmployee, type: 'unpaid', startDate: '2027-04-12', endDate: '2027-04-13' }],
     ['GET /leave', members, org],
     ['GET /leave', [...managersAndHr, ...self], ofEmployee],
     ['GET /leave/balances', [...managersAndHr, ...self], ofEmployee],
@@ -32,6 +33,7 @@ export function expectations(id) {
     ['GET /leave/{id}', [...managersAndHr, ...self], { id: id.leave }],
     ['POST /leave/{id}/approve', managers, { id: id.leave }],
     ['POST /leave/{id}/reject', managers, { id: id.leave }],
+    ['POST /leave/{id}/shorten', [...managers, ...self], { id: id.leave, endDate: '2027-03-23' }],
     ['POST /leave/{id}/cancel', [...managers, ...self], { id: id.leave }],
   ];
 }

@@ -1,0 +1,110 @@
+import { monthOf } from '@ttpm/domain/calendar';
+import { isSameAmount } from '@ttpm/domain/payroll/lines';
+import { historyOf, ratesIn } from '@ttpm/domain/payroll/rates';
+import type { PayrollRun, Payslip } from '@ttpm/domain/payroll/schemas';
+import { outcomesOf, paidBy } from '@ttpm/domain/payroll/settling';
+import { Refusal } from '@ttpm/domain/refusal';
+import { dateIn } from '@ttpm/domain/zones';
+import { notify } from '../bell/notify';
+import { insertAll } from '../database/insertAll';
+import { announce, type WriteContext } from '../http/context';
+import { checkVersion } from '../http/errors';
+import { checkDraft } from './commands';
+import { settleDifference } from './differences';
+import { markMissedNamed } from './missedMonths';
+import { readRun } from './queries';
+import { loadRates } from './rates';
+import { inTurns } from './turns';
+
+function checkReady({ actor, now }: WriteContext, run: PayrollRun): void {
+  const { month } = run;
+  if (month > monthOf(dateIn(now, actor.timeZone))) {
+    throw new Refusal('payroll_not_begun', `${month} has not begun.`, { month });
+  }
+  if (run.outdated) {
+    throw new Refusal('payroll_outdated', 'The records have changed. Calculate the draft again.');
+  }
+  if (run.payslips.length === 0) {
+    throw new Refusal('payroll_empty', 'Nobody with a salary was employed in that month.');
+  }
+}
+
+/** What a line took over from earlier months is not carried or offered again. */
+async function settleEarlierMonths({ db }: WriteContext, line: Payslip): Promise<void> {
+  for (const [id, outcome] of outcomesOf(line)) await settleDifference(db, id, outcome);
+  for (const { month, minutes } of line.overtime.offers.filter(({ isLate }) => isLate)) {
+    await db
+      .updateTable('paidMonths')
+      .set((row) => ({ offeredOvertime: row('offeredOvertime', '+', minutes), lateOvertime: 0 }))
+      .where((where) => where.and({ employeeId: line.employeeId, month }))
+      .execute();
+  }
+}
+
+/** Keeps what each line paid and why, so that a later change can be measured against it. */
+async function recordPaidMonth(context: WriteContext, { orgId, month, payslips }: PayrollRun) {
+  const { db } = context;
+  const salaried = payslips.filter(({ salary }) => salary !== null);
+  const rows = await inTurns(salaried, (line) => ({
+    ...{ orgId, month, employeeId: line.employeeId },
+    paid: JSON.stringify(paidBy(line)),
+    offeredOvertime: line.overtime.offers.find(({ isLate }) => !isLate)?.minutes ?? 0,
+    lateOvertime: 0,
+  }));
+  await insertAll(db, 'paidMonths', rows);
+
+  const ratesOf = await loadRates(context);
+  const usedIds = payslips.flatMap(({ employeeId, differences }) => {
+    const salaries = historyOf(ratesOf(employeeId), 'salary');
+    const months = [month, ...differences.map((difference) => difference.month)];
+    const used = months.flatMap((each) => ratesIn(salaries, each));
+    return used.filter(({ rate }) => !rate.isUsed).map(({ rate }) => rate.id);
+  });
+  if (usedIds.length === 0) return;
+  await db.updateTable('payRates').set({ isUsed: 1 }).where('id', 'in', usedIds).execute();
+}
+
+/** A line that was there only to offer a leaver's overtime, and added none, is no payslip. */
+const paysNothing = ({ salary, differences, net }: Payslip) =>
+  salary === null && differences.length === 0 && isSameAmount(net, '0');
+
+/** `version` names the lines that the caller was looking at when they agreed to the totals. */
+export async function processPayroll(
+  context: WriteContext,
+  { id, version }: { id: string; version?: number },
+): Promise<PayrollRun> {
+  const { db, now } = context;
+  const run = await readRun(context, { id });
+  checkDraft(run);
+  checkVersion(run, version);
+  checkReady(context, run);
+
+  await inTurns(run.payslips, (line) => settleEarlierMonths(context, line));
+  await recordPaidMonth(context, run);
+  await markMissedNamed(context);
+  const emptyIds = run.payslips.filter(paysNothing).map((line) => line.id);
+  if (emptyIds.length > 0) await db.deleteFrom('payslips').where('id', 'in', emptyIds).execute();
+  await db
+    .updateTable('payslips')
+    .set((line) => ({
+      employeeName: line
+        .selectFrom('employees')
+        .select('name')
+        .whereRef('employees.id', '=', 'payslips.employeeId'),
+    }))
+    .where('runId', '=', id)
+    .execute();
+  const named = { leftOut: JSON.stringify(run.leftOut), missed: JSON.stringify(run.missed) };
+  await db
+    .updateTable('payrollRuns')
+    .set({ ...named, status: 'processed', processedAt: now, version: run.version + 1 })
+    .where('id', '=', id)
+    .execute();
+
+  const processed = await readRun(context, { id });
+  const paid = processed.payslips.map(({ employeeId }) => employeeId);
+  const details = { month: run.month };
+  await notify(context, paid, { kind: 'payslip_ready', details, link: 'payslips' });
+  announce(context, 'payroll', { holding: 'ownRecords' });
+  return processed;
+}

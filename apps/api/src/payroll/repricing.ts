@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import { rangeOfMonth } from '@ttpm/domain/calendar';
+import type { Rate } from '@ttpm/domain/payroll/rates';
+import type { Cause } from '@ttpm/domain/payroll/schemas';
+import { emptyAccount, shortfallOf, withShortfall, type Paid } from '@ttpm/domain/payroll/settling';
+import { countUnpaid } from '@ttpm/domain/payroll/unpaidDays';
+import Big from 'big.js';
+import { loadAbsences, loadApprovedOvertime } from '../attendance/figures';
+import { groupsBy } from '../database/groups';
+import { announce, type ReadContext, type WriteContext } from '../http/context';
+import { accountColumns, toAccount } from './differences';
+import { loadMonthOfWork, minutesOf, termsIn } from './monthFacts';
+import type { Person } from './staff';
+import type { DifferenceRow } from './tables';
+import { inTurns } from './turns';
+
+export async function readPaidMonths(
+  { db, actor }: ReadContext,
+  month: string,
+  employeeIds?: string[],
+) {
+  let rows = db.selectFrom('paidMonths').selectAll().where('month', '=', month);
+  rows = employeeIds
+    ? rows.where('employeeId', 'in', employeeIds)
+    : rows.where('orgId', '=', actor.workspaceId);
+  return (await rows.execute()).map((row) => ({
+    ...row,
+    paid: JSON.parse(row.paid ?? 'null') as Paid | null,
+  }));
+}
+
+interface Repricing {
+  month: string;
+  cause: Cause;
+  /** Left out where `staff` is everybody. */
+  employeeIds?: string[];
+  staff: Person[];
+  ratesOf: (employeeId: string) => Rate[];
+}
+
+/** Moves a person's open differences by however much the month's shortfall has moved. */
+async function storeShortfall(
+  context: WriteContext,
+  { month, cause, employeeId }: { month: string; cause: Cause; employeeId: string },
+  stored: DifferenceRow[],
+  shortfall: Map<string, Big>,
+): Promise<void> {
+  const currencies = new Set([...shortfall.keys(), ...stored.map(({ currency }) => currency)]);
+  for (const currency of currencies) {
+    const row = stored.find((each) => each.currency === currency);
+    const account = row ? toAccount(row) : emptyAccount(currency);
+    const now = shortfall.get(currency) ?? new Big(0);
+    if (now.eq(account.shortfall)) continue;
+    const columns = accountColumns(withShortfall(account, now, cause));
+    const identity = { id: row?.id ?? randomUUID(), orgId: context.actor.workspaceId };
+    await context.db
+      .insertInto('payDifferences')
+      .values({ ...columns, ...identity, employeeId, month })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
+      .execute();
+  }
+}
+
+/** Works out what one processed month owes now. Returns the Employee ids of those with a line in it. */
+export async function priceMonthAgain(
+  context: WriteContext,
+  { month, cause, employeeIds, staff, ratesOf }: Repricing,
+): Promise<Set<string>> {
+  const { db } = context;
+  const lines = await readPaidMonths(context, month, employeeIds);
+  const hadLine = new Set(lines.map(({ employeeId }) => employeeId));
+  if (lines.length === 0) return hadLine;
+
+  const range = { ...rangeOfMonth(month), employeeIds };
+  const personOf = groupsBy(staff, 'id');
+  const workOf = await loadMonthOfWork(context, month, employeeIds);
+  const overtimeOf = groupsBy(await loadApprovedOvertime(context, range), 'employeeId');
+  const ticked = lines.filter(({ paid }) => paid?.absenceDates.length).map((row) => row.employeeId);
+  const absences =
+    ticked.length > 0 ? await loadAbsences(context, { ...range, employeeIds: ticked }) : [];
+  const absencesOf = groupsBy(absences, 'employeeId');
+  const stored = await db
+    .selectFrom('payDifferences')
+    .selectAll()
+    .where('employeeId', 'in', [...hadLine])
+    .where('month', '=', month)
+    .execute();
+  const storedOf = groupsBy(stored, 'employeeId');
+
+  await inTurns(lines, async ({ employeeId, paid, offeredOvertime, lateOvertime }) => {
+    const [person] = personOf(employeeId);
+    if (!person) return;
+    const work = workOf(person);
+    const stillAbsent = absencesOf(employeeId)
+      .map(({ date }) => date)
+      .filter((date) => paid?.absenceDates.includes(date));
+    const shortfall = shortfallOf(paid, {
+      ...termsIn(ratesOf(employeeId), month),
+      isEmployed: work.daysEmployed > 0,
+      unpaidDays: countUnpaid(work, stillAbsent).total,
+    });
+    await storeShortfall(context, { month, cause, employeeId }, storedOf(employeeId), shortfall);
+
+    const late = Math.max(0, minutesOf(overtimeOf(employeeId)) - offeredOvertime);
+    if (late === lateOvertime) return;
+    await db
+      .updateTable('paidMonths')
+      .set({ lateOvertime: late })
+      .where((where) => where.and({ employeeId, month }))
+      .execute();
+  });
+  if (cause === 'attendance') announce(context, 'payroll', { holding: 'managePay' });
+  return hadLine;
+}

@@ -1,0 +1,180 @@
+// A processed run never changes. When the facts of its month do, the month is priced again, and
+// the difference waits until a later run carries it or HR waives it.
+import Big from 'big.js';
+import { roundMoney } from '../money/amounts';
+import { isSameAmount, typedOn, type Line } from './lines';
+import { atLeastZero, carriedIn, leftOver, lesserOf, netPay, overtimePay } from './pay';
+import { daysInPayMonth, type Cause, type PayslipFigures } from './schemas';
+import { withinMonth } from './unpaidDays';
+
+/** What a processed line paid and why. Its deductions leave out those of earlier months. */
+export interface Paid extends PayslipFigures {
+  currency: string;
+  salary: string | null;
+  standingAllowance: string;
+  typedUnpaidDays: number;
+  absenceDates: string[];
+  overtimeMinutes: number;
+  overtimeRate: string;
+}
+
+export function paidBy(line: Line): Paid {
+  const { currency, salary, standingAllowance, base, allowances, unpaidDays, overtime } = line;
+  const typed = typedOn(line);
+  return {
+    ...{ currency, salary, standingAllowance, base, allowances, unpaidDays },
+    deductions: roundMoney(atLeastZero(typed.deductions), currency),
+    typedUnpaidDays: typed.unpaidDays,
+    absenceDates: line.unpaid.absenceDates,
+    overtimeMinutes: overtime.offers.find(({ isLate }) => !isLate)?.addedMinutes ?? 0,
+    overtimeRate: overtime.rate,
+  };
+}
+
+/** The same month as the records have it now. */
+export interface Due {
+  isEmployed: boolean;
+  currency: string;
+  salary: string | null;
+  standingAllowance: string;
+  unpaidDays: number;
+}
+
+/** The processed line with today's salary and days in it, and HR's other edits as they were. */
+function pricedAgain(paid: Paid, due: Omit<Due, 'isEmployed' | 'currency'>): string {
+  const keepsBase = paid.salary === null || isSameAmount(paid.salary, due.salary);
+  const base = keepsBase ? paid.base : (due.salary ?? '0');
+  const overtimeAt = (salary: string) =>
+    overtimePay(salary, paid.overtimeMinutes, paid.overtimeRate, paid.currency);
+  const allowances = new Big(paid.allowances)
+    .plus(due.standingAllowance)
+    .minus(paid.standingAllowance)
+    .plus(overtimeAt(base))
+    .minus(overtimeAt(paid.base));
+  const figures = {
+    base,
+    allowances: atLeastZero(allowances).toFixed(),
+    unpaidDays: due.unpaidDays,
+  };
+  return netPay({ ...figures, deductions: paid.deductions }, paid.currency);
+}
+
+/** What a month should have paid less what it did, by currency. `paid` is empty if it had no line. */
+export function shortfallOf(paid: Paid | null, due: Due): Map<string, Big> {
+  const terms = due.isEmployed
+    ? { ...due, unpaidDays: withinMonth(due.unpaidDays + (paid?.typedUnpaidDays ?? 0)) }
+    : { ...due, standingAllowance: '0', unpaidDays: daysInPayMonth };
+  const shortfall = new Map<string, Big>();
+  const changedCurrency = paid?.currency !== due.currency && paid?.salary !== null;
+  if (paid) {
+    const nothing = { salary: paid.salary, standingAllowance: '0', unpaidDays: daysInPayMonth };
+    const sameCurrency =
+      paid.currency === due.currency ? terms : { ...terms, standingAllowance: '0' };
+    const now = pricedAgain(paid, changedCurrency ? nothing : sameCurrency);
+    shortfall.set(paid.currency, new Big(now).minus(netPay(paid, paid.currency)));
+  }
+  if (changedCurrency) {
+    const { salary, standingAllowance: allowances, unpaidDays } = terms;
+    const figures = { base: salary ?? '0', allowances, deductions: '0', unpaidDays };
+    shortfall.set(due.currency, new Big(netPay(figures, due.currency)));
+  }
+  return shortfall;
+}
+
+/** How one processed month stands with one person, in one currency. */
+export interface Account {
+  currency: string;
+  /** The shortfall when the month was last priced. */
+  shortfall: string;
+  /** The part of it that no run has carried and nobody has waived. */
+  amount: string;
+  causes: Cause[];
+  waived: string;
+  waivedCauses: Cause[];
+}
+
+export const emptyAccount = (currency: string): Account => ({
+  currency,
+  shortfall: '0',
+  amount: '0',
+  causes: [],
+  waived: '0',
+  waivedCauses: [],
+});
+
+const joined = (a: Cause[], b: Cause[]) => [...new Set([...a, ...b])];
+
+/** A change of salary undoes another, and any change of days undoes another. */
+const canUndo = (cause: Cause, earlier: Cause) => (cause === 'salary') === (earlier === 'salary');
+
+function withAmounts(account: Account, amount: Big, waived: Big): Account {
+  return {
+    ...account,
+    amount: roundMoney(amount, account.currency),
+    causes: amount.eq(0) ? [] : account.causes,
+    waived: roundMoney(waived, account.currency),
+    waivedCauses: waived.eq(0) ? [] : account.waivedCauses,
+  };
+}
+
+/** Undoing what HR waived moves no money, since none moved the first time. */
+export function withShortfall(account: Account, shortfall: Big, cause: Cause): Account {
+  const change = shortfall.minus(account.shortfall);
+  const [amount, waived] = [new Big(account.amount).plus(change), new Big(account.waived)];
+  const undoes =
+    [change, amount].every((each) => each.times(waived).lt(0)) &&
+    account.waivedCauses.some((earlier) => canUndo(cause, earlier));
+  const undone = undoes
+    ? lesserOf(lesserOf(change.abs(), amount.abs()), waived.abs()).times(waived.s)
+    : new Big(0);
+  const causes = joined(account.causes, [cause]);
+  const priced = { ...account, causes, shortfall: roundMoney(shortfall, account.currency) };
+  return withAmounts(priced, amount.plus(undone), waived.minus(undone));
+}
+
+/** Of a difference, the part that stays open and the part that was waived. The rest was carried. */
+export interface Outcome {
+  open: Big;
+  waived: Big;
+}
+
+export function withOutcome(account: Account, { open, waived }: Outcome): Account {
+  const waivedCauses = joined(account.waivedCauses, waived.eq(0) ? [] : account.causes);
+  return withAmounts({ ...account, waivedCauses }, open, waived.plus(account.waived));
+}
+
+/** Hands out an amount to one taker after another, each up to what they ask. */
+function sharing(total: Big) {
+  let rest = atLeastZero(total);
+  return (asked: Big) => {
+    const share = lesserOf(rest, asked);
+    rest = rest.minus(share);
+    return share;
+  };
+}
+
+/**
+ * What processing a line does to each of its differences, by id. A total typed below the records
+ * waives the rest, and a deduction that the pay can't cover waits. One for HR to enter stays open
+ * until it is ticked.
+ */
+export function outcomesOf(line: Line): Map<string, Outcome> {
+  const none = new Big(0);
+  const outcomes = new Map<string, Outcome>();
+  for (const { id, amount, byHand, isWaived } of line.differences) {
+    if (isWaived) outcomes.set(id, { open: none, waived: byHand ? none : new Big(amount) });
+  }
+  const [typed, carried] = [typedOn(line), carriedIn(line)];
+  const cutAllowance = sharing(typed.allowances.neg());
+  for (const { id, amount } of carried.allowances) {
+    outcomes.set(id, { open: none, waived: cutAllowance(new Big(amount)) });
+  }
+  const cutDeduction = sharing(typed.deductions.neg());
+  const uncovered = sharing(new Big(leftOver(line, line.currency)));
+  for (const { id, amount } of [...carried.deductions].reverse()) {
+    const debt = new Big(amount).abs();
+    const waived = cutDeduction(debt);
+    outcomes.set(id, { open: uncovered(debt.minus(waived)).neg(), waived: waived.neg() });
+  }
+  return outcomes;
+}

@@ -1,4 +1,4 @@
-import { taskEffects } from '@ttpm/domain/tasks/edits';
+import { taskEffects } from '@ttpm/domain/tasks/effects';
 import { randomUUID } from 'node:crypto';
 import { compareTasks } from '@ttpm/domain/tasks/listing';
 import { afterAll, afterEach, expect, onTestFinished, vi } from 'vitest';
@@ -20,12 +20,18 @@ export async function standInForTests() {
 }
 
 /** A fresh copy of the app's services, with only the device's own modules replaced. */
-async function loadApp(url, { storage, keychain, build = 'today' }) {
+async function loadApp(url, { storage, keychain, photos, build = 'today' }) {
   const device = {
     '@react-native-async-storage/async-storage': { default: storage },
     '@/services/device/about': { deviceName: () => 'Test phone' },
     '@/services/device/build': { buildId: () => build },
     '@/services/device/ids': { newId: randomUUID },
+    '@/services/device/photoStore': {
+      photoStore: {
+        read: async (_userId, id) => photos.get(id),
+        remove: async (_userId, id) => void photos.delete(id),
+      },
+    },
     '@/services/device/server': { canChooseServer: false, defaultServerUrl: () => url },
     '@/services/device/vault': {
       usesCookie: false,
@@ -100,6 +106,7 @@ export async function launch(standIn, workspaceId, device, tokens) {
         app.conflictsIn(unsent()).map(({ command, conflict }) => [command, choice, conflict]),
       ),
     task,
+    tasks,
     titles: () =>
       tasks()
         .map(({ title }) => title)
@@ -121,7 +128,12 @@ export async function launch(standIn, workspaceId, device, tokens) {
 export async function openPhone(standIn, person, workspaceId, device) {
   const { storage = memoryStorage(), keychain = { read: () => undefined } } = device ?? {};
   const tokens = await standIn.signIn(person.email);
-  const phone = await launch(standIn, workspaceId, { storage, keychain }, tokens);
+  const phone = await launch(
+    standIn,
+    workspaceId,
+    { storage, keychain, photos: new Map() },
+    tokens,
+  );
   await phone.settle();
   return phone;
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { invoiceEffects, transactionEffects } from '@ttpm/domain/books/edits';
-import { taskEffects } from '@ttpm/domain/tasks/edits';
+import { taskEffects } from '@ttpm/domain/tasks/effects';
 import { compareText } from '@ttpm/domain/text';
 import { createClient } from '@/services/api/createClient';
 import { assembleList } from '@/services/cache/assembleList';

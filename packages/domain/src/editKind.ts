@@ -70,6 +70,10 @@ export interface EditKind<
   fields?: AnyFields;
   /** Sends `waitedMs`, so that the server dates it by the tap. */
   dated?: true;
+  /** The input that names a record which this edit makes on the way, such as a repeat's next task. */
+  alsoCreates?: string;
+  /** Its `upload` input waits in the device's file store, and it is sent in a lane of its own. */
+  upload?: true;
 }
 
 export const editKind = <Route extends WriteRoute, Records extends ReadRoute = never>(
@@ -78,7 +82,7 @@ export const editKind = <Route extends WriteRoute, Records extends ReadRoute = n
 
 export type EditInput<Kind extends EditKind> = Omit<
   ValuesOf<Kind['route']>,
-  'version' | 'waitedMs'
+  'version' | 'waitedMs' | 'upload'
 >;
 
 /** What the server will add to the record and only the screen knows now, such as a name. */

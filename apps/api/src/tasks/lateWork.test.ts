@@ -98,3 +98,22 @@ test.each([
   const change = { version: task.version, status: 'done', ...hours(waited) };
   expect((await employee.send('PATCH', `/tasks/${task.id}`, change)).body).toMatchObject(result);
 });
+
+test("a late Done counts on its own day of the project's chart, and on every day since", async () => {
+  const { orgId, assign, edit, employee, manager } = await start();
+  const { id: projectId } = await manager.post('/projects', { orgId, name: 'Wedding' });
+  const [first, second] = [await assign({ projectId }), await assign()];
+  at('03T09:00');
+  await edit(manager, second, { projectId });
+  at('04T09:00');
+  // Both were tapped on the 2nd, when only the first was in the project.
+  for (const task of [first, second]) await edit(employee, task, { status: 'done', ...hours(48) });
+
+  const days = await manager.list(`/projects/${projectId}/history`);
+  expect(days.slice(-4).map(({ done, total }) => `${done}/${total}`)).toEqual([
+    '0/1',
+    '1/1',
+    '2/2',
+    '2/2',
+  ]);
+});

@@ -141,7 +141,8 @@ export async function notifyOfChange(
   } else if (task.completedAt) {
     if (before.completedAt) return;
     await withdraw(context, task, ['task_reopened']);
-    await tell('task_finished', [task.creatorId]);
+    // A routine's tasks would fill the bell every day, and its page already shows them.
+    if (!task.routineId) await tell('task_finished', [task.creatorId]);
   } else if (keepsHolder && before.archived) {
     await tell('task_assigned', [task.assigneeId]);
   } else if (keepsHolder && before.dueAt !== task.dueAt) {

@@ -9,8 +9,13 @@ const { manager, employee, hr, assign, edit, feedOf } = await teamWithTasks(serv
 
 const jpegOf = (bytes) =>
   Buffer.concat([Buffer.from('ffd8ff', 'hex'), randomBytes(bytes - 3)]).toString('base64');
-const send = (who, task, fields?, headers?) =>
-  who.send('POST', `/tasks/${task.id}/photos`, { base64: tinyPicture, ...fields }, headers);
+const send = (who, task, { id, ...upload } = {}, headers?) =>
+  who.send(
+    'POST',
+    `/tasks/${task.id}/photos`,
+    { id, upload: { base64: tinyPicture, ...upload } },
+    headers,
+  );
 
 test('a photo comes back as it was sent, once, to readers of its task alone', async () => {
   const [task, id, base64] = [await assign(), randomUUID(), jpegOf(3000)];
@@ -38,7 +43,7 @@ test('a file is judged by its bytes and its size', async () => {
   expect((await send(employee, task, { base64: svg })).body.code).toBe('not_a_picture');
   expect((await send(employee, task, { thumbnail: svg })).body.code).toBe('not_a_picture');
   const { body } = await send(employee, task, { base64: jpegOf(700_010) });
-  expect(body.fields).toEqual({ base64: 'photo_too_large' });
+  expect(body.fields).toEqual({ 'upload.base64': 'photo_too_large' });
 });
 
 test('a task holds twenty photos', async () => {

@@ -44,8 +44,8 @@ export async function addPhoto(
 ): Promise<Task> {
   const { db, actor, now } = context;
   const task = await readTask(context, { id: input.taskId });
-  const bytes = decodePicture(input.base64);
-  const thumbnail = input.thumbnail ? decodePicture(input.thumbnail) : null;
+  const bytes = decodePicture(input.upload.base64);
+  const thumbnail = input.upload.thumbnail ? decodePicture(input.upload.thumbnail) : null;
   const size = bytes.length + (thumbnail?.length ?? 0);
   await checkRoom(context, task, size, photoStorageMb);
 

@@ -8,7 +8,7 @@ import type { Updateable } from 'kysely';
 import { compiled, type Slots } from '../database/compiled';
 import { insertAll } from '../database/insertAll';
 import { publish, type WriteContext } from '../http/context';
-import { countTaskChange } from '../projects/counts';
+import { countNewTasks, countTaskChange } from '../projects/counts';
 import { recordActivity } from './activity';
 import { publishTask, readersOf } from './events';
 import { withdraw } from './notices';
@@ -59,7 +59,7 @@ export async function insertTasks(
   tap: Tap,
 ): Promise<void> {
   await insertAll(context.db, 'tasks', tasks.map(toTaskRow));
-  for (const task of tasks) await countTaskChange(context, undefined, task, tap.at);
+  await countNewTasks(context, tasks, tap.at);
   const entries = tasks.map((task) => ({
     task,
     kind: task.routineId ? ('scheduled' as const) : kind,

@@ -12,7 +12,7 @@ import { usePages } from '@/hooks/workspaces/useWorkspace';
 import { lookUp } from '@/services/language/i18n';
 
 export function BellScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'tasks']);
   const format = useFormat();
   const pages = usePages();
   const unread = useUnreadCount();
@@ -50,10 +50,11 @@ export function BellScreen() {
           <Text variant={isUnread(notice) ? 'strong' : 'body'} numberOfLines={4}>
             {sentence(notice)}
           </Text>
-          <Row spread>
-            <Text variant="caption" tone="secondary">
+          <Row>
+            <Text grow variant="caption" tone="secondary">
               {format.dateTime(notice.createdAt)}
             </Text>
+            {notice.details.waited ? <Badge icon="wifi-off" label={t('tasks:sentLater')} /> : null}
             {isUnread(notice) && <Badge tone="gold" label={t('bell.new')} />}
           </Row>
         </Card>

@@ -1,8 +1,10 @@
 import type { Activity } from '@ttpm/domain/tasks/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PartialNote } from '@/components/sync/PartialNote';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/States';
@@ -22,7 +24,7 @@ function useSentences({ kind, changes }: Activity): string[] {
   if (kind !== 'changed') return [t(`feed.${kind}`)];
 
   const { status, title, notes, dueAt, assigneeName, projectName } = changes;
-  const { priority, repeat, reminderMinutes, archived } = changes;
+  const { priority, repeat, reminderMinutes, archived, stepCount, needsPhoto } = changes;
   const set = (field: 'priority' | 'repeat' | 'reminderMinutes', value: string) =>
     t('feed.set', { field: t(`fields.${field}`), value });
   return [
@@ -38,6 +40,8 @@ function useSentences({ kind, changes }: Activity): string[] {
     priority && set('priority', t(`values.priority.${priority}`)),
     repeat && set('repeat', t(`values.repeat.${repeat}`)),
     reminderMinutes !== undefined && set('reminderMinutes', reminderText(reminderMinutes)),
+    stepCount !== undefined && t('feed.steps', { number: stepCount }),
+    needsPhoto !== undefined && t(needsPhoto ? 'feed.needsPhoto' : 'feed.needsNoPhoto'),
     archived !== undefined && t(archived ? 'feed.archived' : 'feed.restored'),
   ].flatMap((sentence) => sentence || []);
 }
@@ -47,11 +51,14 @@ interface EntryProps {
   /** Names the task, in a feed that covers several. */
   showsTask?: boolean;
   end?: ReactNode;
+  /** Its photos. Without them, the entry only says that there was one. */
+  photos?: ReactNode;
 }
 
-export function ActivityEntry({ entry, showsTask, end }: EntryProps) {
+export function ActivityEntry({ entry, showsTask, end, photos }: EntryProps) {
+  const { t } = useTranslation('tasks');
   const format = useFormat();
-  const sentences = useSentences(entry);
+  const sentences = useSentences(entry).filter(() => entry.kind !== 'photo' || !photos);
   const bubble = {
     backgroundColor: useColors().border,
     borderRadius: radius.control,
@@ -62,16 +69,24 @@ export function ActivityEntry({ entry, showsTask, end }: EntryProps) {
       <Avatar name={entry.authorName} employeeId={entry.authorId} size={32} />
       <Column gap="xs" grow style={{ alignItems: 'flex-start' }}>
         <Row wrap style={{ rowGap: 0, alignSelf: 'stretch' }}>
-          <Text variant="strong">{entry.authorName}</Text>
+          <Text variant="strong" numberOfLines={1}>
+            {entry.authorName}
+          </Text>
           <Text variant="caption" tone="secondary">
             {format.dateTime(entry.createdAt)}
           </Text>
+          {entry.waited && <Badge icon="wifi-off" label={t('sentLater')} />}
         </Row>
         {showsTask && (
           <Text tone="link" numberOfLines={1} style={{ alignSelf: 'stretch' }}>
             {entry.taskTitle}
           </Text>
         )}
+        {sentences.map((sentence) => (
+          <Text key={sentence} tone="secondary" style={{ alignSelf: 'stretch' }}>
+            {sentence}
+          </Text>
+        ))}
         {entry.text !== '' && (
           <Text
             selectable
@@ -81,11 +96,7 @@ export function ActivityEntry({ entry, showsTask, end }: EntryProps) {
             {entry.text}
           </Text>
         )}
-        {sentences.map((sentence) => (
-          <Text key={sentence} tone="secondary" style={{ alignSelf: 'stretch' }}>
-            {sentence}
-          </Text>
-        ))}
+        {photos}
         <SyncMark recordId={entry.id} />
       </Column>
       {end}
@@ -104,7 +115,10 @@ export function ActivityFeed({ feed, renderEntry }: Props) {
     <QueryView query={feed}>
       {(entries) => (
         <Column gap="lg">
-          {entries.length === 0 && <Text tone="secondary">{t('feed.empty')}</Text>}
+          {feed.isPartial && <PartialNote />}
+          {entries.length === 0 && !feed.isPartial && (
+            <Text tone="secondary">{t('feed.empty')}</Text>
+          )}
           {entries.map(renderEntry)}
           {feed.hasMore && (
             <Button kind="plain" label={t('feed.earlier')} onPress={() => feed.loadMore?.()} />

@@ -1,4 +1,5 @@
 import {
+  deadlineOn,
   deadlineShortcuts,
   lastMinuteOfDay,
   shortcutDeadline,
@@ -9,6 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Picked } from '@/components/forms/Fields';
 import { Button } from '@/components/ui/Button';
+import { Checkbox } from '@/components/ui/Checkbox';
 import { Chip } from '@/components/ui/Choices';
 import { Column, Row } from '@/components/ui/Layout';
 import { DatePicker, TimePicker } from '@/components/ui/Pickers';
@@ -21,12 +23,12 @@ interface Props {
   onChange: (dueAt: string | null) => void;
 }
 
-/** Tapping the selected shortcut clears the deadline. */
+/** A shortcut changes the date and keeps the time. Tapping the selected one clears the deadline. */
 export function DeadlineChips({ value, onChange }: Props) {
   const { t } = useTranslation('tasks');
   const { timeZone } = useFormat();
   const dueAt = (shortcut: DeadlineShortcut) =>
-    shortcutDeadline(shortcut, new Date().toISOString(), timeZone);
+    shortcutDeadline(shortcut, new Date().toISOString(), timeZone, value);
   return (Object.keys(deadlineShortcuts) as DeadlineShortcut[]).map((shortcut) => {
     const isOn = value !== null && dateIn(value, timeZone) === dateIn(dueAt(shortcut), timeZone);
     return (
@@ -96,24 +98,36 @@ export function DeadlineField({
   );
 }
 
-export function DeadlineSheet({
-  onPick,
-  onClose,
-}: {
-  onPick: Props['onChange'];
+interface SheetProps {
+  /** Is given what each task's deadline becomes. */
+  onPick: (change: (current: string | null) => string | null) => void;
   onClose: () => void;
-}) {
+}
+
+/** A new deadline for several tasks. */
+export function DeadlineSheet({ onPick, onClose }: SheetProps) {
   const { t } = useTranslation('tasks');
+  const { timeZone } = useFormat();
   const [dueAt, setDueAt] = useState<string | null>(null);
+  const [keepsTimes, setKeepsTimes] = useState(true);
+
+  function change(picked: string | null) {
+    if (picked && wallTime(picked, timeZone).time !== lastMinuteOfDay) setKeepsTimes(false);
+    setDueAt(picked);
+  }
+
+  const moved = (current: string | null) =>
+    dueAt && keepsTimes && current ? deadlineOn(dateIn(dueAt, timeZone), current, timeZone) : dueAt;
   const footer = (
     <>
-      <Button label={t('setDeadline')} disabled={!dueAt} onPress={() => onPick(dueAt)} />
-      <Button kind="plain" label={t('removeDeadline')} onPress={() => onPick(null)} />
+      <Button label={t('setDeadline')} disabled={!dueAt} onPress={() => onPick(moved)} />
+      <Button kind="plain" label={t('removeDeadline')} onPress={() => onPick(() => null)} />
     </>
   );
   return (
     <Sheet title={t('deadline')} onClose={onClose} footer={footer}>
-      <DeadlineField label={t('deadline')} value={dueAt} onChange={setDueAt} />
+      <DeadlineField label={t('deadline')} value={dueAt} onChange={change} />
+      <Checkbox label={t('keepsTime')} value={keepsTimes} onChange={setKeepsTimes} />
     </Sheet>
   );
 }

@@ -1,8 +1,10 @@
 import { progressOf } from '@ttpm/domain/projects/progress';
 import { useTranslation } from 'react-i18next';
 import { ProjectRings } from '@/components/projects/ProjectRings';
+import { PartialNote } from '@/components/sync/PartialNote';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card, Fact, Line } from '@/components/ui/Card';
+import { HeldRow } from '@/components/ui/HeldRow';
 import { Column } from '@/components/ui/Layout';
 import { Bar } from '@/components/ui/Progress';
 import { SectionLabel } from '@/components/ui/Text';
@@ -24,6 +26,7 @@ export function TeamTaskSummary() {
   const loads = useWorkload().data;
   if (!isManager || !loads) return null;
   const [busiest] = loads;
+  const stuck = totalOf(loads, 'stuck');
   const team = {
     open: totalOf(loads, 'open'),
     inProgress: totalOf(loads, 'inProgress'),
@@ -33,6 +36,15 @@ export function TeamTaskSummary() {
     <Column gap="sm">
       <SectionLabel>{t('home.team')}</SectionLabel>
       <LoadFigures load={team} name={t('home.team')} />
+      {stuck > 0 && (
+        <Card edge="warning" style={{ padding: space.md }}>
+          <Line
+            icon="alert-triangle"
+            title={t('stuck.count', { number: stuck })}
+            onPress={() => pages.open('team-tasks?stuck=true')}
+          />
+        </Card>
+      )}
       {busiest?.name && busiest.open > 0 ? (
         <Card style={{ padding: space.md }}>
           <Line
@@ -64,14 +76,18 @@ function WeekCard() {
 function NextTasks() {
   const { t } = useTranslation('tasks');
   const { isResting, touch } = useThumbRest();
-  const next = useHeldRows(useOwnTasks().data, isResting, ({ id }) => id);
+  const { data, isPartial } = useOwnTasks();
+  const next = useHeldRows(data, isResting, ({ id }) => id);
   if (!next?.length) return null;
   return (
     <Column {...touch}>
       <SectionLabel>{t('home.next')}</SectionLabel>
       {next.slice(0, nextTasksShown).map((task) => (
-        <OwnTaskCard key={task.id} task={task} />
+        <HeldRow key={task.id} hasLeft={!data?.includes(task)}>
+          <OwnTaskCard task={task} />
+        </HeldRow>
       ))}
+      {isPartial && <PartialNote />}
     </Column>
   );
 }

@@ -15,18 +15,14 @@ const counts = [
   { count: 'overdue', filter: 'overdue=true', label: 'sections.overdue', tone: 'danger' },
 ] as const;
 
-export const filterOfLoad = ({ employeeId }: Workload) =>
-  employeeId ? `assigneeId=${employeeId}` : 'unassigned=true';
-
 interface Props {
   load: Pick<Workload, 'open' | 'inProgress' | 'overdue'>;
-  /** Whose tasks these are, in words and as a Team Tasks filter. Without a filter, everyone's. */
+  /** Whose tasks these are. */
   name: string;
-  filter?: string;
 }
 
 /** Open, started and overdue counts, each of which opens its tasks. */
-export function LoadFigures({ load, name, filter: whose }: Props) {
+export function LoadFigures({ load, name }: Props) {
   const { t } = useTranslation('tasks');
   const pages = usePages();
   return (
@@ -38,7 +34,7 @@ export function LoadFigures({ load, name, filter: whose }: Props) {
           name={`${name}, ${t(label)}: ${load[count]}`}
           value={load[count]}
           tone={load[count] > 0 ? tone : 'secondary'}
-          onPress={() => pages.open(`team-tasks?${whose ? `${whose}&` : ''}${filter}`)}
+          onPress={() => pages.open(`team-tasks?${filter}`)}
         />
       ))}
     </Row>

@@ -1,12 +1,13 @@
 import { shortcutDeadline } from '@ttpm/domain/tasks/deadlines';
 import type { Task } from '@ttpm/domain/tasks/schemas';
-import { lazy, Suspense, useEffect, useRef, useState } from 'react';
+import { lazy, Suspense, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Choices';
 import { useOpenTasks, useTasks } from '@/hooks/tasks/useTasks';
 import { useFormat } from '@/hooks/ui/useFormat';
+import { usePages } from '@/hooks/workspaces/useWorkspace';
 import { PersonalTaskRow } from './PersonalTaskRow';
 import { QuickAdd } from './QuickAdd';
 import { TaskList } from './TaskList';
@@ -21,8 +22,15 @@ export function PersonalHome() {
   const quickAdd = useRef<TextInput>(null);
   const [showsFinished, setShowsFinished] = useState(false);
   const [editing, setEditing] = useState<Task | 'new'>();
-  const [open, finished] = [useOpenTasks(), useTasks({ status: 'done' })];
+  const [unfinished, finished] = [useOpenTasks(), useTasks({ status: 'done' })];
   useEffect(() => void loadEditor().catch(() => undefined), []);
+
+  const pages = usePages();
+  // Steps are ticked on the task's own page.
+  const open = useCallback(
+    (task: Task) => (task.steps.length > 0 ? pages.open(`tasks/${task.id}`) : setEditing(task)),
+    [pages],
+  );
 
   const nothingOpen = {
     icon: 'check-square',
@@ -49,9 +57,9 @@ export function PersonalHome() {
             onPress={() => setEditing('new')}
           />
         }
-        list={showsFinished ? finished : open}
+        list={showsFinished ? finished : unfinished}
         empty={showsFinished ? { icon: 'check-circle', message: t('empty.finished') } : nothingOpen}
-        renderItem={(task) => <PersonalTaskRow task={task} onOpen={setEditing} />}
+        renderItem={(task) => <PersonalTaskRow task={task} onOpen={open} />}
       >
         <QuickAdd ref={quickAdd} label={t('addForToday')} fields={dueToday} />
         <Chips

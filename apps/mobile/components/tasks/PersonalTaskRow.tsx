@@ -12,7 +12,7 @@ import { space } from '@/constants/theme';
 import { useTaskEdits } from '@/hooks/tasks/useTaskEdits';
 import { Deadline } from './Deadline';
 import { SwipeToMove } from './SwipeToMove';
-import { HighlightingCard, PriorityBadge, StatusBadge } from './TaskParts';
+import { HighlightingCard, PriorityBadge, StatusBadge, TaskMarks } from './TaskParts';
 
 interface Props {
   task: Task;
@@ -57,6 +57,7 @@ export const PersonalTaskRow = memo(function PersonalTaskRow({ task, onOpen }: P
           <Row wrap style={styles.marks}>
             {Boolean(task.dueAt || isDone) && <Deadline task={task} />}
             {task.status === 'in_progress' && <StatusBadge task={task} />}
+            <TaskMarks task={task} />
             <PriorityBadge task={task} />
             {task.repeat !== 'none' && (
               <Badge icon="repeat" label={t(`values.repeat.${task.repeat}`)} />

@@ -1,11 +1,13 @@
 import { maxTitleLength, type TaskChanges } from '@ttpm/domain/tasks/schemas';
-import { useState, type Ref } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useDraft } from '@/hooks/tasks/useDraft';
 import { useTaskEdits } from '@/hooks/tasks/useTaskEdits';
 import { describeFault } from '@/services/language/i18n';
 
@@ -20,7 +22,9 @@ interface Props {
 export function QuickAdd({ label, fields, ref }: Props) {
   const { t } = useTranslation();
   const { add } = useTaskEdits();
-  const [typed, setTyped] = useState('');
+  const { workspaceId, projectId } = useLocalSearchParams();
+  const [{ text: typed }, changeDraft] = useDraft(`add ${workspaceId} ${projectId}`);
+  const setTyped = (text: string) => changeDraft(() => ({ text }));
   const title = typed.trim();
   const isTooLong = title.length > maxTitleLength;
 
@@ -28,7 +32,7 @@ export function QuickAdd({ label, fields, ref }: Props) {
     if (!title || isTooLong) return;
     setTyped('');
     const isStored = await add({ ...fields(), title });
-    if (!isStored) setTyped((next) => `${title} ${next}`.trim());
+    if (!isStored) changeDraft(({ text }) => ({ text: `${title} ${text}`.trim() }));
   }
 
   return (

@@ -6,6 +6,7 @@ import {
   type Task,
   type TaskChanges,
 } from '@ttpm/domain/tasks/schemas';
+import { withoutTicks } from '@ttpm/domain/tasks/steps';
 import { blankFields } from '@ttpm/domain/tasks/task';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -14,14 +15,21 @@ import { SegmentsField, SelectField, TextField } from '@/components/forms/Fields
 import { FormSheet } from '@/components/forms/FormSheet';
 import { ReminderHint } from '@/components/reminders/ReminderHint';
 import { Button } from '@/components/ui/Button';
+import { Checkbox } from '@/components/ui/Checkbox';
 import { ConfirmSheet } from '@/components/ui/Sheet';
 import { useTaskEdits } from '@/hooks/tasks/useTaskEdits';
 import { useCan } from '@/hooks/workspaces/useWorkspace';
 import { DeadlineField } from './DeadlineField';
 import { useAssigneeOptions, useProjectOptions } from './options';
+import { StepsField } from './StepsField';
 import { useReminderText } from './useReminderText';
 
-const taskForm = taskFields.omit({ status: true, archived: true });
+const taskForm = taskFields
+  .omit({ status: true, archived: true })
+  .refine(({ dueAt, reminderMinutes }) => dueAt !== null || reminderMinutes === null, {
+    path: ['reminderMinutes'],
+    error: 'reminder_needs_date',
+  });
 const defaultReminderMinutes = [null, 0, 10, 30, 60, 180, 1440];
 
 interface Props {
@@ -42,12 +50,20 @@ export function TaskEditor({ task, initial, onClose, onDeleted }: Props) {
   const [isDeleting, setDeleting] = useState(false);
   const form = useForm({
     resolver: zodResolver(taskForm),
-    defaultValues: task ?? { ...blankFields, ...initial },
+    defaultValues: task
+      ? { ...task, steps: withoutTicks(task.steps) }
+      : { ...blankFields, ...initial },
   });
   const { control } = form;
   const due = useController({ control, name: 'dueAt' });
+  const needsPhoto = useController({ control, name: 'needsPhoto' }).field;
   const reminders = [...new Set([...defaultReminderMinutes, task?.reminderMinutes ?? null])];
   const needsDate = !due.field.value && form.watch('reminderMinutes') !== null;
+
+  function changeDeadline(dueAt: string | null) {
+    due.field.onChange(dueAt);
+    if (form.formState.isSubmitted) void form.trigger('reminderMinutes');
+  }
 
   async function deleteTask(deleted: Task) {
     await remove(deleted);
@@ -84,8 +100,17 @@ export function TaskEditor({ task, initial, onClose, onDeleted }: Props) {
         label={t(isTeam ? 'deadline' : 'fields.dueAt')}
         fault={due.fieldState.error?.message}
         value={due.field.value}
-        onChange={due.field.onChange}
+        onChange={changeDeadline}
       />
+      <StepsField control={control} name="steps" />
+      {isTeam && (
+        <Checkbox
+          label={t('fields.needsPhoto')}
+          caption={t('photos.neededHint')}
+          value={needsPhoto.value}
+          onChange={needsPhoto.onChange}
+        />
+      )}
       <SegmentsField
         control={control}
         name="priority"

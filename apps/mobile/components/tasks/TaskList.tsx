@@ -3,6 +3,7 @@ import { urgencyOf } from '@ttpm/domain/tasks/listing';
 import type { Task } from '@ttpm/domain/tasks/schemas';
 import { useMemo, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HeldRow } from '@/components/ui/HeldRow';
 import { Column } from '@/components/ui/Layout';
 import { RecordList } from '@/components/ui/RecordList';
 import { SectionLabel } from '@/components/ui/Text';
@@ -48,14 +49,19 @@ export function TaskList({
   const rows = useHeldRows(list.data, isResting, ({ id }) => id);
   const sectionStarts = useSectionStarts(sectioned ? rows : undefined);
 
-  function renderUnderSection(task: Task) {
+  const listedIds = useMemo(
+    () => (rows === list.data ? undefined : new Set(list.data?.map(({ id }) => id))),
+    [rows, list.data],
+  );
+
+  function renderRow(task: Task) {
     const section = sectionStarts.get(task.id);
     return (
       <Column gap="sm">
         {section && (
           <SectionLabel tone={sectionTones[section]}>{t(`sections.${section}`)}</SectionLabel>
         )}
-        {renderItem(task)}
+        <HeldRow hasLeft={listedIds?.has(task.id) === false}>{renderItem(task)}</HeldRow>
       </Column>
     );
   }
@@ -64,7 +70,7 @@ export function TaskList({
     <RecordList
       {...page}
       list={{ ...list, data: rows }}
-      renderItem={sectioned ? renderUnderSection : renderItem}
+      renderItem={renderRow}
       listProps={{
         ...touch,
         ...drag,

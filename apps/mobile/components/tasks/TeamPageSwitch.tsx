@@ -2,18 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { Segments } from '@/components/ui/Choices';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
 
-const teamPages = ['projects', 'team-tasks', 'workload'] as const;
+const teamPages = ['team-tasks', 'routines', 'projects', 'workload'] as const;
 
-/** Switches between Team Tasks, Projects and Workload. */
+/** Switches between Team Tasks, Routines, Projects and Workload. */
 export function TeamPageSwitch({ current }: { current: (typeof teamPages)[number] }) {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation(['tasks', 'common']);
   const pages = usePages();
   return (
     <Segments
       label={t('view')}
       value={current}
       onChange={(page) => page !== current && pages.replace(page)}
-      options={teamPages.map((value) => ({ value, label: t(`pages.${value}`) }))}
+      options={teamPages.map((value) => ({
+        value,
+        label: t(value === 'team-tasks' ? 'tasksTab' : `common:destinations.${value}`),
+      }))}
     />
   );
 }

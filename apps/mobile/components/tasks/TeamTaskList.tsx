@@ -1,66 +1,91 @@
 import type { Task } from '@ttpm/domain/tasks/schemas';
-import { useCallback, useState } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LiveMark } from '@/components/sync/LiveMark';
-import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
-import { size } from '@/constants/theme';
+import { Text } from '@/components/ui/Text';
+import { size, space } from '@/constants/theme';
+import { useSelection } from '@/hooks/tasks/useSelection';
+import type { TaskTotal } from '@/hooks/tasks/useTasks';
 import { SelectionBar } from './SelectionBar';
-import { TeamTaskCard } from './TaskCard';
+import { TaskAside } from './TaskDetails';
 import { TaskList, type TaskListProps } from './TaskList';
+import { TeamTaskRow } from './TeamTaskRow';
+import { useTaskColumns } from './useTaskColumns';
 
-/** Limits "select all", because each selected task is queued and sent as a separate edit. */
-const maxSelected = 200;
+interface Props extends Omit<TaskListProps, 'renderItem' | 'list'> {
+  list: TaskListProps['list'] & { total?: TaskTotal };
+  /** For a list of every project's tasks, which has the page to itself and is a table when wide. */
+  showsProject?: boolean;
+  /** Buttons for the line above the rows, and what they open below it. */
+  tools?: ReactNode;
+  belowTools?: ReactNode;
+}
+
+function Total({ count, isExact }: TaskTotal) {
+  const { t } = useTranslation('tasks');
+  return (
+    <Text variant="label" tone="secondary" aria-live="polite">
+      {isExact ? t('total', { count }) : t('totalAtLeast', { number: count })}
+    </Text>
+  );
+}
 
 /** A manager's list, in which several tasks can be selected and changed together. */
-export function TeamTaskList({
-  showsProject = false,
-  children,
-  ...page
-}: Omit<TaskListProps, 'renderItem'> & { showsProject?: boolean }) {
+export function TeamTaskList(props: Props) {
+  const { showsProject = false, list, tools, belowTools, children, ...page } = props;
   const { t } = useTranslation('tasks');
-  const [selectedIds, setSelectedIds] = useState<string[]>();
-  const listed = page.list.data ?? [];
+  const selection = useSelection(list);
+  const { ids, toggle } = selection;
+  const [openId, setOpenId] = useState<string>();
+  const columns = useTaskColumns(ids, openId !== undefined);
 
-  const toggle = useCallback((id: string) => {
-    setSelectedIds((ids = []) =>
-      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
-    );
-  }, []);
   const renderItem = useCallback(
     (task: Task) => (
-      <TeamTaskCard
+      <TeamTaskRow
         task={task}
         showsProject={showsProject}
-        selected={selectedIds?.includes(task.id)}
+        selected={ids?.has(task.id)}
         onToggle={toggle}
       />
     ),
-    [selectedIds, showsProject, toggle],
+    [ids, showsProject, toggle],
   );
-  const selectAll = () => setSelectedIds(listed.slice(0, maxSelected).map(({ id }) => id));
+  const table = {
+    columns,
+    openId,
+    onOpen: ({ id }: Task) => (ids ? toggle(id) : setOpenId(id)),
+    aside: openId && <TaskAside key={openId} id={openId} onClose={() => setOpenId(undefined)} />,
+  };
 
   return (
     <Column gap="none" grow>
-      <TaskList {...page} renderItem={renderItem}>
+      <TaskList
+        {...page}
+        dense
+        list={{ ...list, data: selection.rows }}
+        renderItem={renderItem}
+        table={showsProject ? table : undefined}
+      >
         {children}
-        <Row spread style={{ minHeight: size.target, marginVertical: -8 }}>
-          <LiveMark />
-          {listed.length > 0 && (
-            <Button
-              kind="plain"
-              label={t(selectedIds ? 'selection.all' : 'selection.start')}
-              onPress={selectedIds ? selectAll : () => setSelectedIds([])}
-            />
-          )}
+        <Row gap="none" style={{ minHeight: size.target, marginVertical: -space.sm }}>
+          <Row grow wrap style={{ rowGap: 0 }}>
+            {list.total && <Total {...list.total} />}
+            <LiveMark />
+          </Row>
+          {tools}
+          <IconButton
+            icon="check-square"
+            tone={ids ? 'link' : undefined}
+            label={t('selection.start')}
+            disabled={!ids && !list.data?.length}
+            onPress={ids ? selection.stop : selection.start}
+          />
         </Row>
+        {belowTools}
       </TaskList>
-      {selectedIds && (
-        <SelectionBar
-          tasks={listed.filter(({ id }) => selectedIds.includes(id))}
-          onClose={() => setSelectedIds(undefined)}
-        />
-      )}
+      {ids && <SelectionBar selection={selection} />}
     </Column>
   );
 }

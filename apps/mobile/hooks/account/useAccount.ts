@@ -4,9 +4,8 @@ import { createContext, use, useEffect, useMemo } from 'react';
 import { useWithUnsent } from '@/hooks/data/useEdits';
 import { useRecent } from '@/hooks/data/useRecent';
 import { useServer } from '@/hooks/data/useServer';
-import { api } from '@/services/api/api';
+import { followDeviceZone } from '@/services/account/timeZone';
 import { withRecent } from '@/services/cache/overlay';
-import { deviceTimeZone } from '@/services/device/about';
 
 export const UserContext = createContext<User | undefined>(undefined);
 
@@ -35,17 +34,11 @@ export function useAccount(): User {
   );
 }
 
-/** Personal tasks follow the device's zone. Checked once per start, so two devices never take turns. */
+/** Personal tasks follow the user as they travel. Another device's zone is offered, never imposed. */
 export function useKeepTimeZone(): void {
   const userId = useUserId();
   useEffect(() => {
-    const timeZone = deviceTimeZone();
-    api
-      .call('GET /account')
-      .then(async (user) => {
-        if (user.timeZone !== timeZone) await api.call('PATCH /account', { timeZone });
-      })
-      // Offline, the next start tries again.
-      .catch(() => undefined);
+    // Offline, the next start tries again.
+    followDeviceZone(userId).catch(() => undefined);
   }, [userId]);
 }

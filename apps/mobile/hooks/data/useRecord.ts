@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReadRouteFor, ReplyOf } from '@ttpm/domain/contract';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { ApiError, isWithdrawn } from '@/services/api/ApiError';
 import type { Stored } from '@/services/cache/overlay';
 import { recordQuery } from '@/services/cache/queries';
 import { findCached } from '@/services/cache/records';
-import { kindOf } from '@/services/queue/command';
 import { withUnsent } from '@/services/queue/effects';
+import { idsCreatedBy } from '@/services/queue/order';
 import type { RecordSource } from './collection';
 import { usePendingEdits } from './useEdits';
 import { useRecent } from './useRecent';
@@ -25,9 +25,14 @@ export function useRecord<One extends ReadRouteFor<Stored> & `${string}/:id`>(
   const { one, records, effects = noEffects } = source;
   const recent = useRecent(workspaceId, records);
   const edits = usePendingEdits(effects);
-  const isUnsent = edits.some((edit) => edit.recordId === id && kindOf(edit).does === 'create');
+  const isUnsent = edits.some((edit) => idsCreatedBy(edit).includes(id));
   const query = recordQuery(source, workspaceId, id);
   const { data, error, refetch } = useQuery({ ...query, enabled: !isUnsent });
+
+  // A record that arrives after it was refused has been handed back.
+  const arrived = recent.find((entry) => entry.id === id)?.record;
+  const askAgain = useEffectEvent(() => isWithdrawn(error) && refetch());
+  useEffect(() => void (arrived && askAgain()), [arrived]);
 
   return useMemo(() => {
     const ids = new Set([id, ...edits.map(({ recordId }) => recordId)]);

@@ -14,10 +14,10 @@ function useOpenCaption() {
 export function useMyTasksFigure(): TileFigure {
   const caption = useOpenCaption();
   const now = useMinute();
-  const { data, hasMore } = useOwnTasks();
+  const { data, hasMore, isPartial } = useOwnTasks();
   if (!data) return {};
   return {
-    figure: hasMore ? `${data.length}+` : data.length,
+    figure: hasMore || isPartial ? `${data.length}+` : data.length,
     caption: caption(data.filter((task) => isOverdue(task, now)).length),
   };
 }

@@ -1,4 +1,4 @@
-import { commentEffects } from '@ttpm/domain/tasks/edits';
+import { feedEffects } from '@ttpm/domain/tasks/effects';
 import type { Activity, Task } from '@ttpm/domain/tasks/schemas';
 import { compareText } from '@ttpm/domain/text';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ const feeds: Record<
     follows: ['tasks', 'comments'],
     matches: ({ taskId }, { id }) => taskId === id,
     order: newestFirst,
-    effects: commentEffects,
+    effects: feedEffects,
   },
   projects: {
     records: 'GET /projects/:id/activity',

@@ -1,5 +1,6 @@
 import type { Task, TaskChanges } from '@ttpm/domain/tasks/schemas';
-import { type Status, type TaskNames } from '@ttpm/domain/tasks/task';
+import { countTicked } from '@ttpm/domain/tasks/steps';
+import { applyTaskChanges, lacksPhoto, type Status, type TaskNames } from '@ttpm/domain/tasks/task';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEdits } from '@/hooks/data/useEdits';
@@ -8,6 +9,7 @@ import { nameOfRecord } from '@/services/cache/names';
 import { tapFeedback } from '@/services/device/haptics';
 import { newId } from '@/services/device/ids';
 import type { Edit } from '@/services/queue/command';
+import { askBeforeFinishing } from '@/stores/finishing';
 import { celebrate } from '@/stores/flourish';
 import { showToast } from '@/stores/toast';
 
@@ -27,9 +29,22 @@ function namesFor({ assigneeId, projectId }: TaskChanges, before?: Task): TaskNa
   return names;
 }
 
+/** The id of a repeat's next task, so that it shows at once, and the photo that the Done waits for. */
+const idsForDone = ({ repeat, needsPhoto, photos }: Task) => ({
+  ...(repeat !== 'none' && { successorId: newId() }),
+  ...(needsPhoto && photos.length > 0 && { photoId: photos.at(-1)?.id }),
+});
+
+/** The edit that puts back what another changed. Removing a date also removes its reminder. */
+function reversalOf(task: Task, changes: TaskChanges): TaskChanges {
+  const fields = Object.keys(changes) as (keyof TaskChanges)[];
+  if (changes.dueAt === null) fields.push('reminderMinutes');
+  return Object.fromEntries(fields.map((field) => [field, task[field]]));
+}
+
 export function useTaskEdits() {
   const { t } = useTranslation('tasks');
-  const { id: workspaceId } = useWorkspace();
+  const { id: workspaceId, employeeId } = useWorkspace();
   const { queue, submit } = useEdits();
 
   return useMemo(() => {
@@ -42,7 +57,7 @@ export function useTaskEdits() {
 
     const change = (seen: Task, changes: TaskChanges): Edit => ({
       kind: 'changeTask',
-      input: { ...changes, id: seen.id },
+      input: { ...changes, ...(changes.status === 'done' && idsForDone(seen)), id: seen.id },
       seen,
       shown: namesFor(changes, seen),
       label: t(`edits.${changes.status ?? 'update'}`, { title: seen.title }),
@@ -56,8 +71,34 @@ export function useTaskEdits() {
       if (isReopened) await update({ ...task, status: 'todo' }, { status: task.status });
     }
 
+    async function finish(task: Task) {
+      if (!(await update(task, { status: 'done' }))) return;
+      celebrate();
+      const undo = { label: t('undo'), onPress: () => void undoFinish(task) };
+      showToast(t('moved.done', { title: task.title }), undo);
+    }
+
+    async function undoAll(changed: [Task, TaskChanges][]) {
+      for (const [task, changes] of changed) {
+        const seen = applyTaskChanges(
+          task,
+          { ...changes, ...namesFor(changes, task) },
+          task.updatedAt,
+        );
+        if (!(await update(seen, reversalOf(task, changes)))) return;
+      }
+    }
+
     return {
       update,
+      finish,
+      /** Changes each task separately, so that a conflict on one holds up no other. */
+      async updateAll(tasks: Task[], changesTo: (task: Task) => TaskChanges) {
+        const changed = tasks.map((task): [Task, TaskChanges] => [task, changesTo(task)]);
+        for (const [task, changes] of changed) if (!(await update(task, changes))) return;
+        const undo = { label: t('undo'), onPress: () => void undoAll(changed) };
+        showToast(t('selection.changed', { count: tasks.length }), undo);
+      },
       add: (fields: NewTaskFields) => queue(creation(fields)),
       save: (task: Task | undefined, fields: NewTaskFields) =>
         submit(task ? change(task, fields) : creation(fields)),
@@ -68,12 +109,16 @@ export function useTaskEdits() {
           seen,
           label: t('edits.delete', { title: seen.title }),
         }),
+      /** Done asks first while steps are open, or a photo is missing. */
       async move(task: Task, status: Status) {
         tapFeedback();
-        if (!(await update(task, { status })) || status !== 'done') return;
-        celebrate();
-        showToast(t('finishedToast'), { label: t('undo'), onPress: () => void undoFinish(task) });
+        if (status !== 'done') {
+          if (await update(task, { status }))
+            showToast(t(`moved.${status}`, { title: task.title }));
+        } else if (countTicked(task.steps) < task.steps.length || lacksPhoto(task, employeeId)) {
+          askBeforeFinishing(task.id);
+        } else await finish(task);
       },
     };
-  }, [t, workspaceId, queue, submit]);
+  }, [t, workspaceId, employeeId, queue, submit]);
 }

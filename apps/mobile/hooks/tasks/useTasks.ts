@@ -1,13 +1,17 @@
-import { taskEffects } from '@ttpm/domain/tasks/edits';
+import { taskEffects } from '@ttpm/domain/tasks/effects';
 import { compareTasks, matchesFilter } from '@ttpm/domain/tasks/listing';
-import type { Task, TaskFilter } from '@ttpm/domain/tasks/schemas';
+import { maxCounted, type Task, type TaskFilter } from '@ttpm/domain/tasks/schemas';
 import { isOverdue, type Status } from '@ttpm/domain/tasks/task';
 import { useMemo } from 'react';
 import type { Collection } from '@/hooks/data/collection';
+import { useWithUnsent } from '@/hooks/data/useEdits';
+import { useRecent } from '@/hooks/data/useRecent';
 import { useRecord } from '@/hooks/data/useRecord';
 import { useRecords, type LoadedList } from '@/hooks/data/useRecords';
+import { useServer } from '@/hooks/data/useServer';
 import { useNow } from '@/hooks/ui/useNow';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { findCached } from '@/services/cache/records';
 
 const urgentTasks = { filter: { open: true }, pageSize: 600 };
 
@@ -30,7 +34,7 @@ const tasks = {
 export const useMinute = () => new Date(useNow()).toISOString();
 
 /** Overdue tasks head the open ones. Cutting that list by the clock keeps it right with no request. */
-export function useTasks({ overdue, ...filter }: TaskFilter, pageSize?: number): LoadedList<Task> {
+function useFiltered({ overdue, ...filter }: TaskFilter, pageSize?: number): LoadedList<Task> {
   const now = useMinute();
   const list = useRecords(tasks, overdue ? { ...filter, open: true } : filter, { pageSize });
   const { data } = list;
@@ -40,6 +44,31 @@ export function useTasks({ overdue, ...filter }: TaskFilter, pageSize?: number):
   );
   if (!overdue) return list;
   return { ...list, data: late, hasMore: list.hasMore && late?.length === data?.length };
+}
+
+export interface TaskTotal {
+  count: number;
+  /** Otherwise there are at least this many. */
+  isExact: boolean;
+}
+
+/** The tasks that match a filter, with their total. The server counts only a list that has more pages. */
+export function useTasks(
+  filter: TaskFilter,
+  pageSize?: number,
+): LoadedList<Task> & { total?: TaskTotal } {
+  const { id: workspaceId } = useWorkspace();
+  const list = useFiltered(filter, pageSize);
+  const { data, hasMore = false, isPartial } = list;
+  const counted = useServer(
+    'GET /task-count',
+    { ...filter, workspaceId },
+    { follows: ['tasks'], enabled: hasMore },
+  );
+  if (!data) return list;
+  if (!hasMore) return { ...list, total: { count: data.length, isExact: !isPartial } };
+  const count = Math.max(counted.data?.count ?? 0, data.length);
+  return { ...list, total: { count, isExact: Boolean(counted.data) && count < maxCounted } };
 }
 
 /** The open tasks that the user may read. Every other filter works from these while offline. */
@@ -55,3 +84,17 @@ export function useOwnTasks(status?: Status, search?: string) {
 }
 
 export const useTask = (id: string) => useRecord(tasks, id);
+
+/** Tasks that were on screen, as they now stand, whether or not any list still holds them. */
+export function useTasksById(ids: ReadonlySet<string> | undefined): Task[] {
+  const { id: workspaceId } = useWorkspace();
+  const recent = useRecent(workspaceId, 'GET /tasks');
+  const withUnsent = useWithUnsent(taskEffects);
+  return useMemo(() => {
+    if (!ids?.size) return [];
+    const cached = findCached<Task>(workspaceId, tasks, new Set(ids));
+    const byId = withUnsent(new Map(cached.map((task) => [task.id, task])));
+    return [...ids].flatMap((id) => byId.get(id) ?? []);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `findCached` reads `recent` itself.
+  }, [workspaceId, ids, withUnsent, recent]);
+}

@@ -19,7 +19,7 @@ export function useWorkload(): Loaded<Workload[]> {
   return { ...query, data };
 }
 
-type Count = 'open' | 'inProgress' | 'overdue' | 'doneInLastWeek';
+type Count = 'open' | 'inProgress' | 'overdue' | 'stuck' | 'doneInLastWeek';
 
 export const totalOf = (loads: Workload[], count: Count) =>
   loads.reduce((total, load) => total + load[count], 0);

@@ -4,6 +4,8 @@ import type { Problem } from '../api/ApiError';
 export interface Stored {
   id: string;
   version?: number;
+  /** Orders copies of one version, for a record that also takes reports, such as ticks. */
+  revision?: number;
 }
 
 export interface FetchedPage<Item> extends Page<Item> {

@@ -25,11 +25,16 @@ export function markConnected(): void {
   connectedAt = nextMoment();
 }
 
+function isNewer(known: Recent, news: Omit<Recent, 'at'>): boolean {
+  if (known.version !== news.version) return known.version > news.version;
+  return (known.record?.revision ?? 0) > (news.record?.revision ?? Infinity);
+}
+
 export function remember(workspaceId: string, records: ReadRoute, news: Omit<Recent, 'at'>): void {
   const { queryKey } = recentQuery(workspaceId, records);
   const kept = queryClient.getQueryData(queryKey) ?? [];
   const known = kept.find(({ id }) => id === news.id);
-  if (known && !known.problem && known.version > news.version && known.at > connectedAt) return;
+  if (known && !known.problem && isNewer(known, news) && known.at > connectedAt) return;
   const entries = [...kept.filter((other) => other !== known), { ...news, at: nextMoment() }];
   if (entries.length > maxKept) {
     // The lists take over what is about to be forgotten.

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Notifier, Permission, Reminder } from '@/services/reminders/reminder';
@@ -13,12 +14,17 @@ Notifications.setNotificationHandler({
   }),
 });
 
-function toPermission({
-  granted,
-  status,
-}: Notifications.NotificationPermissionsStatus): Permission {
-  if (granted) return 'granted';
-  return status === Notifications.PermissionStatus.UNDETERMINED ? 'unasked' : 'denied';
+const askedKey = 'reminders/asked';
+
+/**
+ * Android 13 and later says `denied` both before the first question and after one refusal, each time
+ * with `canAskAgain`. Only the app can remember which it is.
+ */
+async function toPermission(
+  answer: Notifications.NotificationPermissionsStatus,
+): Promise<Permission> {
+  if (answer.status === Notifications.PermissionStatus.GRANTED) return 'granted';
+  return answer.canAskAgain && !(await AsyncStorage.getItem(askedKey)) ? 'unasked' : 'denied';
 }
 
 /** Holds all that the notification shows, so one that is unchanged can be left where it is. */
@@ -29,7 +35,9 @@ export const notifier: Notifier = {
 
   async askPermission(channelName) {
     await makeChannel(channelName);
-    return toPermission(await Notifications.requestPermissionsAsync());
+    const answer = await Notifications.requestPermissionsAsync();
+    await AsyncStorage.setItem(askedKey, 'yes');
+    return toPermission(answer);
   },
 
   async schedule(reminders, channelName) {

@@ -1,17 +1,9 @@
 import { isRetryable, problemOf, type Problem } from '../api/ApiError';
 import type { AnyCall } from '../api/createClient';
-import {
-  isConflict,
-  isRefused,
-  isSetAside,
-  kindOf,
-  type Command,
-  type Edit,
-  type Fields,
-} from './command';
+import { isConflict, kindOf, type Command, type Edit, type Fields } from './command';
 import { afterChoice, type Choice, type Conflict } from './conflicts';
 import { isEmpty, startingFrom, withFields } from './fields';
-import { unheld } from './order';
+import { createLane, type LaneName } from './lane';
 import { afterAdding, afterConfirming, afterDiscarding, afterFailing } from './revisions';
 import { createCommandStore, type QueueStorage } from './store';
 import { createStopwatch, type Clocks } from './waiting';
@@ -28,14 +20,16 @@ interface QueueParts {
   newId: () => string;
   clocks: Clocks;
   /** Lets one browser tab send at a time. */
-  exclusively: (work: () => Promise<void>) => Promise<void>;
+  exclusively: (work: () => Promise<void>, lane: LaneName) => Promise<void>;
+  /** The bytes of each upload, by its record's id. */
+  uploads: { read: (id: string) => Promise<object>; remove: (id: string) => Promise<void> };
   onChange: (commands: Command[]) => void;
   /** Runs before the commands leave storage, so that an edit never blinks out of sight. */
   onConfirmed: (confirmed: Confirmed[]) => Promise<void>;
 }
 
-/** A long queue is drawn and stored this often as it drains, and not after every edit. */
-const batchMs = 1000;
+/** Long enough for a photo on a poor connection. */
+const uploadTimeoutMs = 120_000;
 
 /** No record reaches this version, so sending it only fetches the server's latest copy. */
 const unreachableVersion = 2 ** 31 - 1;
@@ -51,8 +45,6 @@ export function createQueue(parts: QueueParts) {
   const confirmed = new Map<string, Confirmed>();
   let isStopped = false;
   let lastStep: Promise<unknown> = Promise.resolve();
-  let lastFlush: Promise<unknown> = Promise.resolve();
-  let nextFlush: Promise<Problem | undefined> | undefined;
 
   const unconfirmed = () => store.all().filter(({ id }) => !confirmed.has(id));
   const editsOf = (recordId: string) => unconfirmed().filter((each) => each.recordId === recordId);
@@ -65,13 +57,20 @@ export function createQueue(parts: QueueParts) {
     return result;
   }
 
+  /** The bytes go second, so that a crash never leaves an upload without them. */
+  async function remove(command: Command) {
+    await store.remove(command.id);
+    if (kindOf(command).upload) await parts.uploads.remove(command.recordId);
+  }
+
   /** Later edits are written first, so a crash part-way leaves the earliest to be sent again. */
   async function replace(before: Command[], after: Command[]) {
     const untouched = new Set(before);
     for (const command of [...after].reverse())
       if (!untouched.has(command)) await store.save(command);
     const keptIds = new Set(after.map(({ id }) => id));
-    for (const { id } of before) if (!keptIds.has(id) && !confirmed.has(id)) await store.remove(id);
+    for (const command of before)
+      if (!keptIds.has(command.id) && !confirmed.has(command.id)) await remove(command);
   }
 
   /** Rewrites the edits of a command's record, unless the command was discarded meanwhile. */
@@ -85,14 +84,15 @@ export function createQueue(parts: QueueParts) {
     });
 
   async function deliver(command: Command) {
-    const { route, dated } = kindOf(command);
+    const { route, dated, upload } = kindOf(command);
     const { id, base } = command;
     const input = {
       ...command.input,
       ...(base && { version: isConflict(command) ? unreachableVersion : base.version }),
+      ...(upload && { upload: await parts.uploads.read(command.recordId) }),
       ...(dated && { waitedMs: await stopwatch.waitedMs(command) }),
     };
-    return parts.call({ route, input, idempotencyKey: id });
+    return parts.call({ route, input, idempotencyKey: id, timeoutMs: upload && uploadTimeoutMs });
   }
 
   /** Returns the problem, if it is one that holds every edit up. */
@@ -101,7 +101,10 @@ export function createQueue(parts: QueueParts) {
       (reply) => ({ reply, problem: undefined }),
       (error) => ({ reply: undefined, problem: problemOf(error) }),
     );
-    if (problem && problem.status !== 500 && isRetryable(problem)) return problem;
+    if (problem && problem.status !== 500 && isRetryable(problem)) {
+      stopwatch.doubt();
+      return problem;
+    }
     if (problem && problem.code !== 'already_applied') {
       await revise(command.id, (_stored, onRecord) =>
         afterFailing(command, problem, onRecord, newId),
@@ -117,49 +120,30 @@ export function createQueue(parts: QueueParts) {
   }
 
   async function endBatch() {
-    if (confirmed.size > 0 && !isStopped) await parts.onConfirmed([...confirmed.values()]);
+    // The other lane may confirm more meanwhile.
+    const batch = [...confirmed.values()];
+    if (batch.length > 0 && !isStopped) await parts.onConfirmed(batch);
     await inTurn(async () => {
-      for (const id of confirmed.keys()) {
-        await store.remove(id);
-        confirmed.delete(id);
+      for (const { command } of batch) {
+        await remove(command);
+        confirmed.delete(command.id);
       }
     });
     report();
   }
 
-  /** An edit that was set aside, or that waits for a choice, is sent once in each flush. */
-  async function nextToSend(tried: Set<string>): Promise<Command | undefined> {
-    const isStuck = (command: Command) =>
-      isRefused(command) || (command.problem !== undefined && tried.has(command.id));
-    for (const command of unheld(unconfirmed(), isStuck)) {
-      if (isStuck(command)) continue;
-      await store.reread([command.id]);
-      return store.get(command.id) === command ? command : nextToSend(tried);
-    }
-    return undefined;
-  }
-
-  async function sendAll(): Promise<Problem | undefined> {
-    let holdUp: Problem | undefined;
-    nextFlush = undefined;
-    await parts.exclusively(async () => {
-      await inTurn(store.findOthers);
-      const tried = new Set<string>();
-      let batchEnd = clocks.steady() + batchMs;
-      while (!holdUp && !isStopped) {
-        const next = await inTurn(() => nextToSend(tried));
-        if (!next) break;
-        tried.add(next.id);
-        holdUp = await send(next);
-        if (clocks.steady() < batchEnd) continue;
-        await endBatch();
-        batchEnd = clocks.steady() + batchMs;
-      }
-      await endBatch();
+  const laneNamed = (name: LaneName) =>
+    createLane(name, {
+      unconfirmed,
+      send,
+      endBatch,
+      exclusively: parts.exclusively,
+      steady: clocks.steady,
+      isStopped: () => isStopped,
+      catchUp: () => inTurn(store.findOthers),
+      isCurrent: (command) =>
+        inTurn(() => store.reread([command.id]).then(() => store.get(command.id) === command)),
     });
-    if (holdUp) stopwatch.doubt();
-    return holdUp ?? store.all().find(isSetAside)?.problem;
-  }
 
   return {
     /** Reads what is new in storage, and the commands named again. */
@@ -195,12 +179,8 @@ export function createQueue(parts: QueueParts) {
       return { isOwn, id: isOwn ? command.id : editsOf(command.recordId)[0]?.id };
     },
 
-    /** Sends what can be sent. Resolves with the problem to try again after, if there is one. */
-    flush(): Promise<Problem | undefined> {
-      nextFlush ??= lastFlush.then(sendAll, sendAll);
-      lastFlush = nextFlush;
-      return nextFlush;
-    },
+    flush: laneNamed('edits'),
+    flushUploads: laneNamed('uploads'),
 
     /** Makes a refused edit sendable again, with these fields mended. */
     retry: (id: string, mended: Fields = {}) =>

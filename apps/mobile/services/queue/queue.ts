@@ -6,7 +6,9 @@ import { backoffMs } from '@/services/api/backoff';
 import { eraseStoredCache, storeCacheNow } from '@/services/cache/persistence';
 import { rememberReply } from '@/services/cache/recent';
 import { refresh } from '@/services/cache/refresh';
+import { keepInRotaSheets } from '@/services/cache/rotaSheets';
 import { newId } from '@/services/device/ids';
+import { photoStore } from '@/services/device/photoStore';
 import { inOneTab } from '@/services/device/tabs';
 import { useConnection } from '@/stores/connection';
 import { reviewQueue, useQueue } from '@/stores/queue';
@@ -14,6 +16,7 @@ import { noteServerTime, useServerClockLead } from '@/stores/serverClock';
 import { isConflict, isRefused, kindOf, type Command, type Edit, type Fields } from './command';
 import type { Choice, Conflict } from './conflicts';
 import { createQueue, type Confirmed, type Queue } from './createQueue';
+import { laneOf } from './lane';
 import type { QueueStorage } from './store';
 import type { Clocks } from './waiting';
 
@@ -26,6 +29,8 @@ let queue: Queue | undefined;
 let failures = 0;
 let lastCounted: unknown;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
+let uploadFailures = 0;
+let uploadTimer: ReturnType<typeof setTimeout> | undefined;
 let reviewTimer: ReturnType<typeof setTimeout> | undefined;
 
 const storage: QueueStorage = {
@@ -48,6 +53,14 @@ const clocks: Clocks = {
   askLead: async () => noteServerTime((await api.callPublic('GET /health')).now),
 };
 
+const lostPhoto = new ApiError({ status: 422, code: 'photo_lost', message: 'The photo has gone.' });
+
+const uploadsOf = (userId: string) => ({
+  read: async (id: string) => (await photoStore.read(userId, id)) ?? Promise.reject(lostPhoto),
+  // A file that is left behind does no harm.
+  remove: (id: string) => photoStore.remove(userId, id).catch(() => undefined),
+});
+
 function refreshAfter(command: Command, isReplyEnough: boolean) {
   const { areas, records } = kindOf(command);
   for (const area of areas) refresh(command.workspaceId, area);
@@ -58,6 +71,7 @@ async function onConfirmed(confirmed: Confirmed[]) {
   const isLive = useConnection.getState().hub === 'live';
   notifyManager.batch(() => {
     for (const { command, reply } of confirmed) {
+      keepInRotaSheets(command);
       const { records, does } = kindOf(command);
       if (records)
         rememberReply(
@@ -71,6 +85,8 @@ async function onConfirmed(confirmed: Confirmed[]) {
     }
   });
   await storeCacheNow();
+  // An edit may have been waiting for its photo.
+  if (confirmed.some(({ command }) => laneOf(command) === 'uploads')) void flushQueue();
 }
 
 function onChange(commands: Command[]) {
@@ -97,7 +113,8 @@ export async function openQueue(userId: string, isNewSignIn: boolean): Promise<v
     newId,
     clocks,
     call: api.callAny,
-    exclusively: (work) => inOneTab(`queue ${userId}`, work),
+    exclusively: (work, lane) => inOneTab(`${lane === 'edits' ? 'queue' : lane} ${userId}`, work),
+    uploads: uploadsOf(userId),
     onChange,
     onConfirmed,
   });
@@ -109,9 +126,20 @@ export function closeQueue(): void {
   queue?.stop();
   queue = undefined;
   failures = 0;
+  uploadFailures = 0;
   clearTimeout(retryTimer);
+  clearTimeout(uploadTimer);
   clearTimeout(reviewTimer);
   useQueue.setState({ commands: [], holdUp: undefined, isReviewing: false });
+}
+
+async function flushUploads(own: Queue) {
+  if (!useQueue.getState().commands.some((command) => laneOf(command) === 'uploads')) return;
+  const holdUp = await own.flushUploads().catch(problemOf);
+  if (own !== queue) return;
+  uploadFailures = holdUp ? uploadFailures + 1 : 0;
+  clearTimeout(uploadTimer);
+  if (holdUp) uploadTimer = setTimeout(flushQueue, backoffMs(uploadFailures));
 }
 
 /** Sends what waits, and keeps trying for as long as something does. */
@@ -126,6 +154,8 @@ export async function flushQueue(): Promise<void> {
   failures = holdUp ? failures + 1 : 0;
   clearTimeout(retryTimer);
   if (holdUp) retryTimer = setTimeout(flushQueue, backoffMs(failures));
+  // Photos start once the rest has gone, and nothing waits here for them.
+  if (own && (!holdUp || holdUp.status === 500)) void flushUploads(own);
 }
 
 /** Keeps the other side of each conflict in a workspace up to date. */

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
@@ -11,7 +12,7 @@ jest.mock('expo-notifications', () => {
   const pending = new Map();
   return {
     pending,
-    PermissionStatus: { UNDETERMINED: 'undetermined' },
+    PermissionStatus: { GRANTED: 'granted' },
     SchedulableTriggerInputTypes: { DATE: 'date' },
     AndroidImportance: { HIGH: 6 },
     setNotificationHandler: jest.fn(),
@@ -30,7 +31,15 @@ jest.mock('expo-notifications', () => {
 });
 
 const minuteMs = 60_000;
-const permission = (status) => ({ status, granted: status === 'granted' });
+const isAndroid = Platform.OS === 'android';
+/** As the library answers. Android 13 never says `undetermined`, and allows a second question. */
+const answers = {
+  fresh: { status: isAndroid ? 'denied' : 'undetermined', granted: false, canAskAgain: true },
+  refusedOnce: { status: 'denied', granted: false, canAskAgain: isAndroid },
+  denied: { status: 'denied', granted: false, canAskAgain: false },
+  granted: { status: 'granted', granted: true, canAskAgain: true },
+};
+const permission = (state) => answers[state];
 const allow = (status) => Notifications.getPermissionsAsync.mockResolvedValue(permission(status));
 const pass = (ms = 1000) => act(() => jest.advanceTimersByTimeAsync(ms));
 const pendingTitles = () => [...Notifications.pending.values()].map(({ content }) => content.title);
@@ -45,6 +54,7 @@ const reminder = (title, minutes) => ({
 jest.useFakeTimers();
 beforeEach(async () => {
   await eraseReminders();
+  await AsyncStorage.clear();
   jest.clearAllMocks();
   allow('granted');
 });
@@ -78,7 +88,7 @@ test('only the soonest 60 are pending, and the next moves up as one passes', asy
 });
 
 test('permission is asked once there is something to remind of, after Android has its channel', async () => {
-  allow('undetermined');
+  allow('fresh');
   let channelsMade;
   Notifications.requestPermissionsAsync.mockImplementation(async () => {
     channelsMade = Notifications.setNotificationChannelAsync.mock.calls.length;
@@ -94,6 +104,18 @@ test('permission is asked once there is something to remind of, after Android ha
   await pass();
   expect(channelsMade).toBe(Platform.OS === 'android' ? 1 : 0);
   expect(pendingTitles()).toEqual(['First']);
+});
+
+test('someone who has refused once is not asked again', async () => {
+  allow('fresh');
+  Notifications.requestPermissionsAsync.mockImplementation(async () => {
+    allow('refusedOnce');
+    return permission('refusedOnce');
+  });
+  setReminders('tasks', [reminder('First', 30)]);
+  await pass(3 * minuteMs);
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(pendingTitles()).toEqual([]);
 });
 
 test('with permission denied, it shows in the app at its time, with the way to the settings', async () => {

@@ -1,8 +1,7 @@
-import { adds, editedFields, editKind, removes, type ById, type Effects } from '../editKind';
+import { editedFields, editKind } from '../editKind';
 import type { Activity, Task } from './schemas';
-import { isUntouched, successorOf } from './repeats';
 import { withoutTicks } from './steps';
-import { applyTaskChanges, draftTask, movesFrom } from './task';
+import { movesFrom } from './task';
 
 const records = 'GET /tasks';
 
@@ -22,7 +21,8 @@ const fields = editedFields<Task>({
     needsPhoto: 'flag',
   },
   events: ['status'],
-  asInput: (task) => ({ ...task, steps: withoutTicks(task.steps) }),
+  // An edit queued before tasks had steps remembers a task without them.
+  asInput: ({ steps = [], ...task }) => ({ ...task, steps: withoutTicks(steps) }),
   stepsBefore({ status, archived }, theirs) {
     if (!status || status === theirs.status) return [];
     if (archived ?? theirs.archived) return undefined;
@@ -48,6 +48,7 @@ const recordEdits = {
     records,
     fields,
     dated: true,
+    alsoCreates: 'successorId',
   }),
   deleteTask: editKind({
     route: 'DELETE /tasks/:id',
@@ -55,6 +56,43 @@ const recordEdits = {
     areas: ['tasks'],
     records,
     fields,
+  }),
+};
+
+// Each of these has a record id of its own, so that it never waits behind the task's edits.
+const reportEdits = {
+  tickStep: editKind({
+    route: 'PUT /tasks/:taskId/steps/:stepId',
+    does: 'report',
+    areas: [],
+    records,
+    dated: true,
+  }),
+  setStuck: editKind({
+    route: 'PUT /tasks/:taskId/stuck',
+    does: 'report',
+    areas: ['tasks'],
+    records,
+    fields: { types: {}, alongside: { reason: 'longText' } },
+    dated: true,
+  }),
+  nudgeTask: editKind({ route: 'POST /tasks/:taskId/nudge', does: 'report', areas: ['comments'] }),
+};
+
+const photoEdits = {
+  addTaskPhoto: editKind({
+    route: 'POST /tasks/:taskId/photos',
+    does: 'create',
+    areas: ['comments'],
+    records,
+    dated: true,
+    upload: true,
+  }),
+  deleteTaskPhoto: editKind({
+    route: 'DELETE /tasks/:taskId/photos/:id',
+    does: 'delete',
+    areas: ['comments'],
+    records,
   }),
 };
 
@@ -75,45 +113,4 @@ const commentEdits = {
   }),
 };
 
-export const taskEdits = { ...recordEdits, ...commentEdits };
-
-export const taskEffects: Effects<typeof recordEdits, ById<Task>> = {
-  createTask: adds(({ input, shown, recordId, at }) =>
-    draftTask({ ...shown, ...input, id: recordId }, at),
-  ),
-  changeTask(tasks, { input: { id, successorId, photoId, ...changes }, shown, at, timeZone }) {
-    const before = tasks.get(id);
-    if (!before) return tasks;
-    const task = applyTaskChanges(before, { ...shown, ...changes }, at);
-    task.revision += 1;
-
-    const made = successorId && successorOf(before, task, successorId, timeZone);
-    if (made) {
-      task.successorId = made.id;
-      if (!tasks.has(made.id)) tasks.set(made.id, made);
-    }
-    const next = before.completedAt && !task.completedAt && tasks.get(task.successorId ?? '');
-    if (next && isUntouched(next)) {
-      task.successorId = null;
-      tasks.delete(next.id);
-    }
-    return tasks.set(id, task);
-  },
-  deleteTask: removes,
-};
-
-export const commentEffects: Effects<typeof commentEdits, ById<Activity>> = {
-  addComment: adds(({ input, shown, recordId, at }) => ({
-    authorId: '',
-    authorName: '',
-    taskTitle: '',
-    ...shown,
-    ...input,
-    id: recordId,
-    kind: 'comment',
-    changes: {},
-    createdAt: at,
-    waited: false,
-  })),
-  deleteComment: removes,
-};
+export const taskEdits = { ...recordEdits, ...reportEdits, ...photoEdits, ...commentEdits };

@@ -15,14 +15,15 @@ const picture = (maxBytes: number) =>
 
 export const newPhoto = z.object({
   id: id.optional(),
-  base64: picture(maxPhotoBytes),
-  /** Without one, the photo serves as its own thumbnail. */
-  thumbnail: picture(maxThumbnailBytes).optional(),
+  upload: z.object({
+    base64: picture(maxPhotoBytes),
+    /** Without one, the photo serves as its own thumbnail. */
+    thumbnail: picture(maxThumbnailBytes).optional(),
+  }),
   waitedMs,
 });
-export type NewPhoto = z.infer<typeof newPhoto>;
 
-export const photoSizes = ['thumbnail', 'full'] as const;
+const photoSizes = ['thumbnail', 'full'] as const;
 export type PhotoSize = (typeof photoSizes)[number];
 
 export const photoQuery = z.object({ size: z.enum(photoSizes).default('full') });

@@ -29,8 +29,7 @@ export async function addRows({ members: { employee, manager }, marks, ids }) {
   });
   const comment = await employee.post(`/tasks/${task.id}/comments`, { text: marks.teamTask });
   const { photos } = await employee.post(`/tasks/${task.id}/photos`, {
-    base64: tinyPicture,
-    thumbnail: tinyPicture,
+    upload: { base64: tinyPicture, thumbnail: tinyPicture },
   });
   return {
     personalTask: personal.id,
@@ -68,7 +67,7 @@ export function expectations(id) {
     ['PUT /tasks/{taskId}/steps/{stepId}', [...managers, ...self], { taskId: id.task, stepId: id.step, done: true }],
     ['PUT /tasks/{taskId}/stuck', [...managers, ...self], { taskId: id.task, reason: 'No key' }],
     ['POST /tasks/{taskId}/nudge', managers, { taskId: id.task }],
-    ['POST /tasks/{taskId}/photos', [...managers, ...self], { taskId: id.task, base64: tinyPicture }],
+    ['POST /tasks/{taskId}/photos', [...managers, ...self], { taskId: id.task, upload: { base64: tinyPicture } }],
     ['GET /tasks/{taskId}/photos/{id}', [...managers, ...self], { taskId: id.task, id: id.taskPhoto }],
     ['DELETE /tasks/{taskId}/photos/{id}', [...managers, ...self], { taskId: id.task, id: id.taskPhoto }],
     ['GET /workload', members, org],

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { addDays, datesFrom } from '@ttpm/domain/calendar';
 import type { WorkCalendar } from '@ttpm/domain/schedule/schemas';
 import { calledShiftOn } from '@ttpm/domain/schedule/workCalendar';
@@ -7,6 +6,7 @@ import { followFacts } from '../facts';
 import type { FactChange, WriteContext } from '../http/context';
 import { selectPeople } from '../organizations/members';
 import { announceSchedule } from './announce';
+import { inTurns } from './inTurns';
 import { tellOfChanges, type ChangedDay } from './tellOfChanges';
 import { loadWorkCalendars } from './workCalendar';
 
@@ -15,10 +15,12 @@ type Reach = FactChange & { from: string };
 /** Shifts repeat weekly, so a change that shows at all shows within a few weeks of its start. */
 const daysCompared = 28;
 
-/** The part of a day that its worker needs to hear about. */
-function callOn(calendar: WorkCalendar, date: string): string {
-  const shift = calledShiftOn(calendar, date);
-  return JSON.stringify(shift && [shift.id, shift.start, shift.end, shift.plannedBreak]);
+/** The part of each day that its worker needs to hear about. */
+function callsOn(calendar: WorkCalendar, dates: string[]): string[] {
+  return dates.map((date) => {
+    const shift = calledShiftOn(calendar, date);
+    return JSON.stringify(shift && [shift.id, shift.start, shift.end, shift.plannedBreak]);
+  });
 }
 
 /** Notes people's coming shifts, and gives a function that finds the first that differs for each. */
@@ -30,24 +32,27 @@ async function watchShifts(context: WriteContext, reach: Reach) {
   const to = reach.to && reach.to < horizon ? reach.to : horizon;
   if (to < from) return async () => [];
 
-  const scope = { from, to, employeeIds: reach.employeeIds };
-  const named = reach.employeeIds && new Set(reach.employeeIds);
+  const dates = datesFrom(from, to);
   const staff = await selectPeople(db, actor.workspaceId)
     .where('status', '!=', 'removed')
     .execute();
-  const before = await loadWorkCalendars(context, scope);
-  await setImmediate();
-  return async (): Promise<ChangedDay[]> => {
-    const after = await loadWorkCalendars(context, scope);
-    await setImmediate();
-    const dates = datesFrom(from, to);
-    return staff.flatMap(({ id: employeeId }) => {
-      if (named && !named.has(employeeId)) return [];
-      const [was, is] = [before(employeeId), after(employeeId)];
-      const date = dates.find((each) => callOn(was, each) !== callOn(is, each));
+  const named = reach.employeeIds && new Set(reach.employeeIds);
+  const people = staff.map(({ id }) => id).filter((id) => named?.has(id) ?? true);
+
+  async function readCalls() {
+    const calls = new Map<string, string[]>();
+    for await (const employeeIds of inTurns(people)) {
+      const calendarOf = await loadWorkCalendars(context, { from, to, employeeIds });
+      for (const id of employeeIds) calls.set(id, callsOn(calendarOf(id), dates));
+    }
+    return calls;
+  }
+  const before = await readCalls();
+  return async (): Promise<ChangedDay[]> =>
+    [...(await readCalls())].flatMap(([employeeId, calls]) => {
+      const date = dates.find((_, day) => calls[day] !== before.get(employeeId)?.[day]);
       return date ? { employeeId, date } : [];
     });
-  };
 }
 
 /** Stores a change that reaches these people and dates, tells them, and has their figures follow. */

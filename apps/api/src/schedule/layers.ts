@@ -78,8 +78,8 @@ function isAbout({ actor }: Reader, { employeeId, employeeIds }: Scope) {
   };
 }
 
-/** The rows of each layer that reach into the dates. */
-export function selectLayers(reader: Reader, scope: Scope) {
+/** The standing and dated assignments that reach into the dates. */
+export function selectAssignments(reader: Reader, scope: Scope) {
   const { db } = reader;
   const { from, to } = scope;
   const standing = db
@@ -102,16 +102,11 @@ export function selectLayers(reader: Reader, scope: Scope) {
     .where(isAbout(reader, scope))
     .where('endsOn', '>=', from)
     .where('startsOn', '<=', to);
-  const days = db
-    .selectFrom('rotaDays')
-    .where(isAbout(reader, scope))
-    .where('date', '>=', from)
-    .where('date', '<=', to);
-  return { standing, dated, days };
+  return { standing, dated };
 }
 
 export async function loadAssignments(reader: Reader, scope: Scope) {
-  const { standing, dated } = selectLayers(reader, scope);
+  const { standing, dated } = selectAssignments(reader, scope);
   const standingOf = groupsBy(
     await standing.select(['employeeId', 'shiftId', 'startsOn']).orderBy('startsOn').execute(),
     'employeeId',
@@ -132,10 +127,14 @@ export async function loadAssignments(reader: Reader, scope: Scope) {
 /** Each person's assignments and one-day entries, by Employee id. */
 export async function loadOwnLayers(reader: Reader, scope: Scope) {
   const assignmentsOf = await loadAssignments(reader, scope);
-  const daysOf = groupsBy(
-    await selectLayers(reader, scope).days.select(['employeeId', 'shiftId', 'date']).execute(),
-    'employeeId',
-  );
+  const days = await reader.db
+    .selectFrom('rotaDays')
+    .select(['employeeId', 'shiftId', 'date'])
+    .where(isAbout(reader, scope))
+    .where('date', '>=', scope.from)
+    .where('date', '<=', scope.to)
+    .execute();
+  const daysOf = groupsBy(days, 'employeeId');
   return (id: string): OwnLayers => ({
     ...assignmentsOf(id),
     days: Object.fromEntries(daysOf(id).map(({ date, shiftId }) => [date, shiftId])),

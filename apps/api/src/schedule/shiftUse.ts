@@ -2,7 +2,7 @@ import { mayActOn } from '@ttpm/domain/permissions';
 import { Refusal } from '@ttpm/domain/refusal';
 import type { ReadContext } from '../http/context';
 import { notFound } from '../http/errors';
-import { endOfTime, selectLayers, selectSwaps } from './layers';
+import { endOfTime, selectAssignments, selectSwaps } from './layers';
 
 interface Dates {
   from: string;
@@ -24,13 +24,29 @@ export async function checkShiftsExist({ db, actor }: ReadContext, shiftIds: Ite
   }
 }
 
-async function peopleGiven(context: ReadContext, shiftId: string, { from, to }: Dates) {
-  const { standing, dated, days } = selectLayers(context, { from, to: to ?? endOfTime });
+async function peopleGiven(context: ReadContext, shiftId: string, { from, to = endOfTime }: Dates) {
+  const { db, actor } = context;
+  const { standing, dated } = selectAssignments(context, { from, to });
+  // Asked person by person, so that it stops at the first of a year's entries.
+  const withEntry = db
+    .selectFrom('employees')
+    .select('id as employeeId')
+    .where('orgId', '=', actor.workspaceId)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('rotaDays')
+          .select('date')
+          .where('shiftId', '=', shiftId)
+          .whereRef('employeeId', '=', 'employees.id')
+          .where('date', '>=', from)
+          .where('date', '<=', to),
+      ),
+    );
   const rows = await standing
     .select('employeeId')
     .where('shiftId', '=', shiftId)
     .union(dated.select('employeeId').where('shiftId', '=', shiftId))
-    .union(days.select('employeeId').where('shiftId', '=', shiftId))
+    .union(withEntry)
     .execute();
   return rows.map(({ employeeId }) => employeeId);
 }

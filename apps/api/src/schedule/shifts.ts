@@ -19,6 +19,7 @@ import { checkVersion, notFound } from '../http/errors';
 import { announceSchedule } from './announce';
 import { changeSchedule } from './changeSchedule';
 import { hoursRow } from './hoursRows';
+import { inTurns } from './inTurns';
 import { loadAssignments, loadShiftHours } from './layers';
 import { assignStanding } from './roster';
 import { reachOfShift } from './shiftUse';
@@ -125,7 +126,14 @@ async function endUseOfShift(context: WriteContext, id: string, people: string[]
     .where('shiftId', '=', id)
     .where('startsOn', '>', today)
     .execute();
-  await db.deleteFrom('rotaDays').where('shiftId', '=', id).where('date', '>=', today).execute();
+  for await (const employeeIds of inTurns(people)) {
+    await db
+      .deleteFrom('rotaDays')
+      .where('shiftId', '=', id)
+      .where('employeeId', 'in', employeeIds)
+      .where('date', '>=', today)
+      .execute();
+  }
 
   const spans = [
     ['datedAssignments', 'shiftId'],

@@ -5,6 +5,7 @@ import { matchesSearch } from '@ttpm/domain/text';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PdfSheet } from '@/components/files/PdfButton';
 import { LiveMark } from '@/components/sync/LiveMark';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Badge } from '@/components/ui/Badge';
@@ -31,11 +32,12 @@ import { AssignSheet } from './AssignSheet';
 import { GiveBar } from './GiveBar';
 import { RepeatSheet } from './RepeatSheet';
 import { RotaGrid } from './RotaGrid';
+import { rotaPrintout } from './rotaPrintout';
 import { shiftColors } from './shiftColors';
 import { ShiftSheet } from './ShiftSheet';
 import { SwapSheet } from './SwapSheet';
 
-type OpenSheet = 'week' | 'copy' | 'repeat' | 'assign' | 'swap' | 'shift';
+type OpenSheet = 'week' | 'copy' | 'repeat' | 'assign' | 'swap' | 'shift' | 'print';
 
 export function RotaScreen() {
   const { t } = useTranslation(['schedule', 'common']);
@@ -88,6 +90,7 @@ export function RotaScreen() {
         label={t(search === undefined ? 'common:search' : 'rota.closeSearch')}
         onPress={() => setSearch(search === undefined ? '' : undefined)}
       />
+      <IconButton icon="printer" label={t('rota.print')} {...opens('print')} />
       <Menu
         label={t('rota.more')}
         items={[
@@ -165,6 +168,15 @@ export function RotaScreen() {
           people={rows
             .filter(({ id }) => mayActOn(workspace, id))
             .map(({ id, person }) => ({ value: id, label: person.name, caption: person.jobTitle }))}
+          onClose={close}
+        />
+      )}
+      {sheet === 'print' && (
+        <PdfSheet
+          label={t('rota.print')}
+          print={(wording) =>
+            rotaPrintout({ orgName: workspace.name, weekStart, rows, holidays }, wording)
+          }
           onClose={close}
         />
       )}

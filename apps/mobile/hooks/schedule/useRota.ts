@@ -23,10 +23,11 @@ export function useWeekAtHand(weekStart: string, enabled = true) {
   return useServer('GET /rota/sheet', input, { follows: sheetAreas, enabled });
 }
 
-/** Keeps this week's rota ready for going offline, for those who may open it. */
+/** Keeps this week's rota and the shifts ready for going offline, for those who may open them. */
 export function useRotaAhead(): void {
   const enabled = useCan('manageAttendance');
   useWeekAtHand(useThisWeek(), enabled);
+  useShifts(enabled);
 }
 
 function useSheet(weekStart: string, enabled = true) {

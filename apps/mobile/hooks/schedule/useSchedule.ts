@@ -49,7 +49,7 @@ const swaps: Collection<'GET /shift-swaps'> = {
 
 export const useSwaps = () => useRecords(swaps, {});
 
-export const useShifts = () => useRecords(shifts, {});
+export const useShifts = (enabled = true) => useRecords(shifts, {}, { enabled });
 
 export const useHolidays = (year: number) =>
   useRecords(holidays, { from: `${year}-01-01`, to: `${year}-12-31` });

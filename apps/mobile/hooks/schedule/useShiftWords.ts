@@ -9,10 +9,13 @@ type Times = Pick<ShiftHours, 'start' | 'end'> & Partial<Pick<ShiftHours, 'plann
 const span = (start: string, end: string) => leftToRight(`${start}–${end}`);
 
 /** The stretches that are worked: two for a split shift, and otherwise one. */
-function stretches({ start, end, plannedBreak }: Times): string[] {
+export function stretches({ start, end, plannedBreak }: Times): string[] {
   if (plannedBreak?.kind !== 'gap') return [span(start, end)];
   return [span(start, plannedBreak.start), span(plannedBreak.end, end)];
 }
+
+/** To two decimals, which hold any quarter of an hour. */
+export const inHours = (minutes: number) => Number((minutes / 60).toFixed(2));
 
 export function useShiftWords() {
   const { t } = useTranslation('schedule');
@@ -29,7 +32,7 @@ export function useShiftWords() {
           ? t('words.lunch', { hours: span(plannedBreak.start, plannedBreak.end) })
           : undefined,
       /** `37.5 h` */
-      length: (minutes: number) => t('words.hours', { hours: Math.round(minutes / 0.6) / 100 }),
+      length: (minutes: number) => t('words.hours', { hours: inHours(minutes) }),
       weekdays: (days: number[]) => days.map((day) => format.weekday(day)).join(' · '),
       dates: (from: string, to: string) =>
         from === to
@@ -38,5 +41,3 @@ export function useShiftWords() {
     };
   }, [t, format]);
 }
-
-export type ShiftWords = ReturnType<typeof useShiftWords>;

@@ -28,7 +28,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addPrimaryKeyConstraint('oneEntryPerDate', ['employeeId', 'date'])
     .execute();
   await index('rotaDaysByOrg', 'rotaDays', ['orgId', 'date']);
-  await index('rotaDaysByShift', 'rotaDays', ['shiftId', 'date']);
+  await index('rotaDaysByShift', 'rotaDays', ['shiftId', 'employeeId', 'date']);
 
   await schema
     .createTable('shiftSwaps')

@@ -47,9 +47,10 @@ test('a change of the rota reaches its worker live, and rings once', async ({ se
 
   await give(page, [1, 2], 'Nights');
   await expect(cell(page, 3)).toHaveAccessibleName(/Only .?2.? h.? of rest/);
+  await expect(button(page, /Under .*of rest/)).toBeVisible();
   await give(page, [3], 'Day off');
   await expect.poll(() => rota(0, 4)).toBe('Days Nights Nights - Days');
-  await expect(text(page, /Under .*of rest/)).toBeHidden();
+  await expect(button(page, /Under .*of rest/)).toBeHidden();
 
   await expect(text(worker, /Nights.* · .*22:00–06:00.* next day/)).toBeVisible();
   await button(worker, /^Notifications/).click();
@@ -139,7 +140,7 @@ test('a split shift is added, swapped in for everybody and printed', async ({ se
 
   await page.goto(`${home}/rota`);
   await expect(cell(page, 0)).toHaveAccessibleName(/09:00–13:00.* and .*18:00–22:00/);
-  await button(page, 'Print').click();
+  await choose(page, 'Print');
   await button(page, 'English').click();
   await expect(page.locator('#printout')).toContainText('<b>Ramadan');
   await expect(page.locator('#printout')).toContainText('18:00–22:00');

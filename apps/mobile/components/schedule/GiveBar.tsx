@@ -10,13 +10,14 @@ import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { brand, radius, size, space } from '@/constants/theme';
+import { radius, size, space } from '@/constants/theme';
 import { useRotaEdits } from '@/hooks/schedule/useRotaEdits';
-import { useShiftWords } from '@/hooks/schedule/useShiftWords';
+import { stretches, useShiftWords } from '@/hooks/schedule/useShiftWords';
 import { useColors } from '@/hooks/ui/useColors';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { tapFeedback } from '@/services/device/haptics';
 import { LeaveQuestion } from './LeaveQuestion';
+import { fillOf } from './shiftColors';
 
 interface Props {
   rows: RotaRow[];
@@ -35,12 +36,15 @@ interface Choice {
 
 function ChoiceButton({ name, caption, color, onPress }: Choice & { onPress: () => void }) {
   const colors = useColors();
-  const text = { center: true, numberOfLines: 1, color: color ? brand.white : colors.text };
+  const text = { center: true, numberOfLines: 1 };
   return (
     <Touchable
       aria-label={name}
       onPress={onPress}
-      style={[styles.choice, { backgroundColor: color, borderColor: color ?? colors.secondary }]}
+      style={[
+        styles.choice,
+        { backgroundColor: color && fillOf(color), borderColor: color ?? colors.secondary },
+      ]}
     >
       <Text {...text} variant="strong">
         {name}
@@ -84,14 +88,14 @@ export function GiveBar({ rows, chosen, shifts, colorOf, onDone }: Props) {
   }
 
   const choices: Choice[] = [
+    { shiftId: null, name: t('states.day_off') },
+    { shiftId: usual, name: t('rota.usual') },
     ...shifts.map((shift) => ({
       shiftId: shift.id,
       name: shift.name,
-      caption: words.stretches(shift).join(' '),
+      caption: stretches(shift).join(' · '),
       color: colorOf(shift.id),
     })),
-    { shiftId: null, name: t('states.day_off') },
-    { shiftId: usual, name: t('rota.usual') },
   ];
   const look = {
     backgroundColor: colors.card,
@@ -142,8 +146,8 @@ export function GiveBar({ rows, chosen, shifts, colorOf, onDone }: Props) {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, paddingHorizontal: space.md },
-  // Three lines of choices, and enough of a fourth to show that they scroll.
-  choices: { flexGrow: 0, maxHeight: 176 },
+  // Enough of the first line that doesn't fit stays in view to show that they scroll.
+  choices: { flexGrow: 0, maxHeight: 222 },
   wrapped: { gap: 6, alignItems: 'stretch' },
   choice: {
     flexGrow: 1,

@@ -1,13 +1,15 @@
+import type { ShiftInForce } from '@ttpm/domain/schedule/schemas';
 import type { RotaCell } from '@ttpm/domain/schedule/week';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { brand, radius, size, tint, type Tone } from '@/constants/theme';
+import { radius, size, tint, type Tone } from '@/constants/theme';
 import type { IconName } from '@/constants/destinations';
-import { useShiftWords } from '@/hooks/schedule/useShiftWords';
+import { stretches, useShiftWords } from '@/hooks/schedule/useShiftWords';
 import { useColors } from '@/hooks/ui/useColors';
+import { fillOf } from './shiftColors';
 
 interface Props {
   cell: RotaCell;
@@ -24,9 +26,30 @@ const oneLine = { center: true, numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
 function Corner({ icon, color, side }: { icon: IconName; color: string; side: 'start' | 'end' }) {
   return (
-    <View style={[styles.corner, { backgroundColor: color, [side]: -3 }]}>
+    <View style={[styles.corner, { backgroundColor: color, [side]: -2 }]}>
       <Icon name={icon} size={10} color={useColors().page} />
     </View>
+  );
+}
+
+/** A narrow cell has room for the start over the end. A wide one adds the name, or the gap. */
+function ShiftLines({ shift, isWide }: { shift: ShiftInForce; isWide: boolean }) {
+  const [firstPart, secondPart] = stretches(shift);
+  const line = { backgroundColor: useColors().text };
+  return (
+    <>
+      <Text {...oneLine} variant="label">
+        {isWide ? firstPart : shift.start}
+      </Text>
+      {secondPart && !isWide && <View style={[styles.split, line]} />}
+      <Text
+        {...oneLine}
+        variant={isWide && secondPart ? 'label' : 'caption'}
+        style={!isWide && styles.small}
+      >
+        {isWide ? (secondPart ?? shift.name) : shift.end}
+      </Text>
+    </>
   );
 }
 
@@ -44,23 +67,15 @@ export function RotaCellView({ cell, name, color, isWide, isChosen, onPress }: P
   const label = `${name}: ${inWords.filter(Boolean).join(' · ')}`;
   const style = [
     styles.cell,
-    { backgroundColor: color ?? (tone && tint(colors[tone])) },
+    { backgroundColor: color ? fillOf(color) : tone && tint(colors[tone]) },
     { borderColor: isChosen ? colors.text : (color ?? (tone ? 'transparent' : colors.border)) },
+    isWide && styles.wide,
     isChosen && styles.chosen,
   ];
-  const isSplit = shift?.plannedBreak?.kind === 'gap';
   const content = (
     <>
       {shift ? (
-        <>
-          <Text {...oneLine} variant="label" color={brand.white}>
-            {isWide ? shift.name : shift.start}
-          </Text>
-          {isSplit && !isWide && <View style={styles.split} />}
-          <Text {...oneLine} variant="caption" color={brand.white} style={styles.small}>
-            {isWide ? words.stretches(shift).join(' ') : shift.end}
-          </Text>
-        </>
+        <ShiftLines shift={shift} isWide={isWide} />
       ) : (
         <Text {...oneLine} variant="caption" tone={tone ?? 'secondary'} style={styles.small}>
           {t(`cells.${state === 'shift' ? 'no_shift' : state}`)}
@@ -97,14 +112,15 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
+  wide: { paddingHorizontal: 2 },
   chosen: { borderWidth: 2 },
   small: { fontSize: 11, lineHeight: 15 },
-  split: { alignSelf: 'center', width: 16, height: 1, backgroundColor: brand.white },
+  split: { alignSelf: 'center', width: 16, height: 1 },
   corner: {
     position: 'absolute',
-    top: -4,
-    width: 16,
-    height: 16,
+    top: -6,
+    width: 15,
+    height: 15,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

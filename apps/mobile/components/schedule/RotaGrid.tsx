@@ -201,12 +201,12 @@ export function RotaGrid(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.sm, paddingVertical: 2, borderBottomWidth: 1 },
-  nameLine: { paddingHorizontal: space.xs, paddingBottom: 2 },
+  row: { paddingHorizontal: space.xs, paddingVertical: 2, borderBottomWidth: 1 },
+  nameLine: { paddingHorizontal: space.sm, paddingBottom: 2 },
   cells: { gap: 2 },
   heads: { alignItems: 'flex-end' },
   edge: { width: size.target, justifyContent: 'center' },
-  wideEdge: { width: 200, paddingHorizontal: space.sm },
+  wideEdge: { width: 200, paddingHorizontal: space.md },
   corner: { height: 22 },
   person: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.target },
   day: {

@@ -7,10 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PdfSheet } from '@/components/files/PdfButton';
 import { LiveMark } from '@/components/sync/LiveMark';
-import { SyncMark } from '@/components/sync/SyncMark';
-import { Badge } from '@/components/ui/Badge';
+import { Badge, Note } from '@/components/ui/Badge';
 import { Button, IconButton } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Choices';
 import { SearchInput } from '@/components/ui/Input';
 import { Column, Row } from '@/components/ui/Layout';
 import { Menu } from '@/components/ui/Menu';
@@ -22,7 +20,6 @@ import { space } from '@/constants/theme';
 import { useToday } from '@/hooks/attendance/useDays';
 import { useChosenDays } from '@/hooks/schedule/useChosenDays';
 import { datesOfWeek, useRotaWeek, useWeekAtHand } from '@/hooks/schedule/useRota';
-import { rotaRecordId } from '@/hooks/schedule/useRotaEdits';
 import { useShifts } from '@/hooks/schedule/useSchedule';
 import { useShiftWords } from '@/hooks/schedule/useShiftWords';
 import { useFormat } from '@/hooks/ui/useFormat';
@@ -80,8 +77,20 @@ export function RotaScreen() {
       onPress={() => setSheet('week')}
     />
   );
+  // It takes no line of its own, or the cells would move under the thumb as it comes and goes.
+  const restWarning = tired.length > 0 && (
+    <Button
+      kind={onlyShortRest ? 'gold' : 'tinted'}
+      tone="warning"
+      icon="moon"
+      label={String(tired.length)}
+      name={t('rota.shortRest', { hours: leastRestHours, people: tired.length })}
+      onPress={() => setOnlyShortRest(!onlyShortRest)}
+    />
+  );
   const actions = (
     <Row gap={isWide ? 'sm' : 'none'}>
+      {isWide && restWarning}
       <LiveMark />
       {isWide && <View style={styles.stepper}>{stepper}</View>}
       {isWide && <Button kind="tinted" icon="copy" label={t('repeat.copy')} {...opens('copy')} />}
@@ -90,12 +99,12 @@ export function RotaScreen() {
         label={t(search === undefined ? 'common:search' : 'rota.closeSearch')}
         onPress={() => setSearch(search === undefined ? '' : undefined)}
       />
-      <IconButton icon="printer" label={t('rota.print')} {...opens('print')} />
       <Menu
         label={t('rota.more')}
         items={[
           !isWide && { icon: 'copy', label: t('repeat.copy'), ...opens('copy') },
           { icon: 'repeat', label: t('repeat.repeat'), ...opens('repeat') },
+          { icon: 'printer', label: t('rota.print'), ...opens('print') },
           { icon: 'user-plus', label: t('assign.title'), ...opens('assign') },
           { icon: 'shuffle', label: t('swap.title'), ...opens('swap') },
           {
@@ -118,28 +127,32 @@ export function RotaScreen() {
     <Column grow gap="none">
       <Column gap="xs" style={styles.head}>
         <PageTitle title={t('rota.title')} action={actions} />
-        {!isWide && stepper}
+        {!isWide && (
+          <Row>
+            <Column grow>{stepper}</Column>
+            {restWarning}
+          </Row>
+        )}
         {search !== undefined && (
           <SearchInput label={t('rota.search')} value={search} onChange={setSearch} />
         )}
         {shifts?.length === 0 && (
           <Button kind="tinted" icon="plus" label={t('rota.firstShift')} {...opens('shift')} />
         )}
-        <Row wrap>
-          {tired.length > 0 && (
-            <Chip
-              role="checkbox"
-              icon="moon"
-              label={t('rota.shortRest', { hours: leastRestHours, people: tired.length })}
-              selected={onlyShortRest}
-              onPress={() => setOnlyShortRest(!onlyShortRest)}
-            />
-          )}
-          {holidayDates.map((date) => (
-            <Badge key={date} tone="gold" label={`${format.date(date)} · ${holidays[date]}`} />
-          ))}
-          <SyncMark recordId={rotaRecordId} />
-        </Row>
+        {rows === tired && (
+          <Note
+            tone="warning"
+            icon="moon"
+            label={t('rota.onlyShortRest', { hours: leastRestHours })}
+          />
+        )}
+        {holidayDates.length > 0 && (
+          <Row wrap>
+            {holidayDates.map((date) => (
+              <Badge key={date} tone="gold" label={`${format.date(date)} · ${holidays[date]}`} />
+            ))}
+          </Row>
+        )}
         {everyone ? <RefetchFailure {...week} /> : <NotLoaded {...week} />}
         {everyone && rows.length === 0 && (
           <Empty icon="users" message={t(search ? 'common:nothingFound' : 'assign.empty')} />
@@ -188,6 +201,6 @@ export function RotaScreen() {
 }
 
 const styles = StyleSheet.create({
-  head: { paddingHorizontal: space.lg, paddingTop: space.md },
+  head: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
   stepper: { width: 300 },
 });

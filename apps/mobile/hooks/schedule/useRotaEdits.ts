@@ -14,7 +14,7 @@ import { newId } from '@/services/device/ids';
 import { useShiftWords } from './useShiftWords';
 
 /** The queue keeps the edits of one record in order, so all of the rota's count as one record's. */
-export const rotaRecordId = 'roster';
+const recordId = 'roster';
 
 /** One edit names only so many people, so a larger team takes several. */
 function inBatches<Item>(items: Item[]): Item[][] {
@@ -28,7 +28,6 @@ export function useRotaEdits() {
   const words = useShiftWords();
   const { id: orgId } = useWorkspace();
   const { submit, queue } = useEdits();
-  const recordId = rotaRecordId;
   return {
     /** Takes each person's days. Resolves with whether all of them could be stored. */
     async setDays(daysByPerson: RotaDay[][], label: string, keepLeave: boolean) {

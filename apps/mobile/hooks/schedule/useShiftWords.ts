@@ -23,7 +23,6 @@ export function useShiftWords() {
   return useMemo(() => {
     const worked = (times: Times) => stretches(times).join(t('words.and'));
     return {
-      stretches,
       /** `10:00–14:00 and 18:00–22:00`, or `22:00–06:00 next day` */
       hours: (times: Times) =>
         endsNextDay(times) ? t('words.nextDay', { hours: worked(times) }) : worked(times),

@@ -40,6 +40,7 @@ export const schedule = {
     give: 'تحديد الأيام المختارة',
     usual: 'العودة إلى المعتاد',
     shortRest: 'راحة أقل من {{hours}} ساعة: {{people}}',
+    onlyShortRest: 'راحة هؤلاء بين مناوبتين أقل من {{hours}} ساعة.',
     restOf: 'الراحة بين المناوبتين {{hours}} فقط',
     askedLeave: 'طلب إجازة',
   },

@@ -29,13 +29,11 @@ const nothing = { standing: [], dated: [], days: {} };
 const anyDay = fc.integer({ min: -5, max: 38 });
 const shiftId = fc.constantFrom('a', 'b', 'c', null);
 const standing = fc.record({ startsOn: anyDay.map(day), shiftId });
-const dated = fc
-  .tuple(anyDay, fc.nat(12), shiftId)
-  .map(([first, length, id]) => ({
-    startsOn: day(first),
-    endsOn: day(first + length),
-    shiftId: id,
-  }));
+const dated = fc.tuple(anyDay, fc.nat(12), shiftId).map(([first, length, id]) => ({
+  startsOn: day(first),
+  endsOn: day(first + length),
+  shiftId: id,
+}));
 const entry = fc.record({ date: anyDay.map(day), shiftId });
 const edits = fc.array(fc.oneof(standing, dated, entry), { maxLength: 14 });
 

@@ -95,7 +95,12 @@ export const rotaRepeat = z
 export type RotaRepeat = z.infer<typeof rotaRepeat>;
 
 export const rotaQuery = rangeQuery
-  .extend({ cursor: z.string().regex(/^[0-9a-f-]{36}$/).optional() })
+  .extend({
+    cursor: z
+      .string()
+      .regex(/^[0-9a-f-]{36}$/)
+      .optional(),
+  })
   .check(spanCheck('from', 'to', 366));
 
 /** Everybody's sheet is for a week or two, and one person's for up to a year. */

@@ -77,7 +77,7 @@ export function rowMaker(sheet: Omit<RotaSheet, 'people'>) {
       );
       return {
         ...day,
-        hasAskedLeave: isInLeave(person.askedLeave, day.date),
+        hasAskedLeave: day.state !== 'day_off' && isInLeave(person.askedLeave, day.date),
         shortRest: rest < leastRestHours * 60 ? rest : null,
       };
     });

@@ -3,12 +3,12 @@ import { date } from '@ttpm/domain/fields';
 import { hoursOf, sameHours } from '@ttpm/domain/schedule/changes';
 import { shiftFields, type Shift } from '@ttpm/domain/schedule/schemas';
 import { checkShiftTimes } from '@ttpm/domain/schedule/shiftTimes';
-import { toAsciiDigits } from '@ttpm/domain/text';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DateField, SegmentsField, TextField, TimeField } from '@/components/forms/Fields';
 import { FormSheet } from '@/components/forms/FormSheet';
+import { typedMinutes } from '@/components/forms/typedMinutes';
 import { week, WeekdaysField } from '@/components/forms/WeekdaysField';
 import { Row } from '@/components/ui/Layout';
 import { useScheduleEdits } from '@/hooks/schedule/useSchedule';
@@ -22,12 +22,7 @@ const breakKinds = ['none', 'lunch', 'gap'] as const;
 const shiftForm = shiftFields
   .omit({ plannedBreak: true })
   .extend({
-    graceMinutes: z
-      .string()
-      .overwrite((typed) => toAsciiDigits(typed).trim())
-      .regex(/^\d*$/, 'not_minutes')
-      .transform(Number)
-      .pipe(shiftFields.shape.graceMinutes),
+    graceMinutes: typedMinutes(shiftFields.shape.graceMinutes),
     breakKind: z.enum(breakKinds),
     breakStart: shiftFields.shape.start,
     breakEnd: shiftFields.shape.end,

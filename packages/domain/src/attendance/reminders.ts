@@ -2,8 +2,9 @@ import { addDays, hourMs } from '../calendar';
 import { comingDays } from '../schedule/comingDays';
 import type { ShiftPlan } from '../schedule/shiftTimes';
 import { dateIn } from '../zones';
-import { later, type DayFacts } from './record';
+import type { DayFacts } from './record';
 import type { AttendanceRecord } from './schemas';
+import { later } from './times';
 
 /** A phone holds only so many scheduled notifications, and tasks need their share. */
 const daysAhead = 7;
@@ -27,8 +28,14 @@ function momentsOf(plan: ShiftPlan, record: AttendanceRecord | undefined, now: s
     if (!gap || record.checkOut >= gap.endsAt) return [];
     return now < gap.endsAt ? [...comeBack, end] : comeBack;
   }
-  const isInFirstPart = gap && record.checkIn < gap.startsAt && now < gap.endsAt;
-  return isInFirstPart ? [...leave, ...comeBack, end] : [end];
+  if (!gap || record.checkIn >= gap.startsAt) return [end];
+  const lastBreak = record.breaks.at(-1);
+  // A break can stand in for the check-out, and then only the way back is still to tap.
+  if (lastBreak?.end === null && lastBreak.start >= later(gap.startsAt, -hourMs)) {
+    return [...comeBack, end];
+  }
+  const isBack = now >= gap.endsAt || (lastBreak?.end ?? '') > gap.startsAt;
+  return isBack ? [end] : [...leave, ...comeBack, end];
 }
 
 /** The coming taps of a person's shifts as the rota now stands, and those of the last hour. */

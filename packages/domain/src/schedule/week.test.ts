@@ -104,6 +104,13 @@ describe('reminders', () => {
       'gapEnd 18:00',
       'checkOut 22:00',
     ]);
+    const away = { kind: 'away', start: at(8, '14:01'), end: at(8, '17:50') };
+    expect(split('17:51', { checkIn, checkOut: null, breaks: [away] })).toEqual(['checkOut 22:00']);
+    const lunch = { kind: 'lunch', start: at(8, '13:58'), end: null };
+    expect(split('13:59', { checkIn, checkOut: null, breaks: [lunch] })).toEqual([
+      'gapEnd 18:00',
+      'checkOut 22:00',
+    ]);
     expect(split('18:05', { checkIn, checkOut: null })).toEqual(['checkOut 22:00']);
     expect(split('21:05', { checkIn, checkOut: at(8, '21:00') })).toEqual([]);
   });

@@ -40,8 +40,8 @@ async function choose(page, action) {
 
 test('a change of the rota reaches its worker live, and rings once', async ({ server, open }) => {
   const { home, manager, employee, rota } = await rotaCompany(server);
-  const worker = await open(employee, home);
-  await expect(text(worker, /Days.* · .*08:00–16:00/)).toBeVisible();
+  const worker = await open(employee, `${home}/attendance`);
+  await expect(button(worker, /Next shift: .?Tomorrow.*Days.*08:00–16:00/)).toBeVisible();
   const page = await open(manager, `${home}/rota`);
   await expect(page.getByRole('checkbox', { name: /Test manager/ })).toHaveCount(0);
 
@@ -52,7 +52,7 @@ test('a change of the rota reaches its worker live, and rings once', async ({ se
   await expect.poll(() => rota(0, 4)).toBe('Days Nights Nights - Days');
   await expect(button(page, /Under .*of rest/)).toBeHidden();
 
-  await expect(text(worker, /Nights.* · .*22:00–06:00.* next day/)).toBeVisible();
+  await expect(button(worker, /Next shift: .?Tomorrow.*Nights.*22:00–06:00/)).toBeVisible();
   await button(worker, /^Notifications/).click();
   await expect(text(worker, /changed your shifts/)).toHaveCount(1);
   await text(worker, /changed your shifts/).click();

@@ -1,8 +1,9 @@
-import { addDays } from '@ttpm/domain/calendar';
+import { addDays, weekdayOf } from '@ttpm/domain/calendar';
 import { headsOn, type RotaCell, type RotaRow } from '@ttpm/domain/schedule/week';
 import type { Wording } from '@/hooks/files/wording';
 import { datesOfWeek } from '@/hooks/schedule/useRota';
 import { inHours, stretches } from '@/hooks/schedule/useShiftWords';
+import { isolate } from '@/services/language/direction';
 import type { Printout } from '@/services/print/printout';
 
 interface Week {
@@ -14,23 +15,28 @@ interface Week {
 
 const lines = (...texts: (string | undefined)[]) => texts.filter(Boolean).join('\n');
 
-/** A week of the rota for the wall. */
+/** A week of the rota for the wall. Cells hold only times, so that most people take one line. */
 export function rotaPrintout(week: Week, { textsOf, format, fullDate }: Wording): Printout {
   const { orgName, weekStart, rows, holidays } = week;
   const t = textsOf('schedule');
   const dates = datesOfWeek(weekStart);
+  const dayName = (date: string) => `${format.weekday(weekdayOf(date))} ${Number(date.slice(8))}`;
   const centred = (title: string, share: number) => ({ title, share, align: 'center' as const });
 
   function inWords({ state, shift }: RotaCell): string {
-    if (shift) return lines(shift.name, ...stretches(shift));
+    if (shift) return lines(...stretches(shift));
     return state === 'no_shift' || state === 'not_employed' ? '' : t(`states.${state}`);
   }
   const people = rows.map(({ person, cells, minutes }) => [
-    lines(person.name, person.jobTitle),
+    person.name,
     ...cells.map(inWords),
     String(inHours(minutes)),
   ]);
   const heads = [t('rota.heads'), ...dates.map((date) => String(headsOn(rows, date))), ''];
+
+  const legend = rows
+    .flatMap(({ cells }) => cells)
+    .flatMap(({ shift }) => (shift ? `${isolate(shift.name)} ${stretches(shift).join(' ')}` : []));
 
   return {
     name: `${t('rota.title')} ${weekStart}`,
@@ -41,11 +47,12 @@ export function rotaPrintout(week: Week, { textsOf, format, fullDate }: Wording)
     table: {
       grid: true,
       columns: [
-        { title: t('people.label'), share: 1.5 },
-        ...dates.map((date) => centred(lines(format.day(date), holidays[date]), 1)),
+        { title: t('people.label'), share: 1.9 },
+        ...dates.map((date) => centred(lines(dayName(date), holidays[date]), 1)),
         centred(t('rota.hours'), 0.55),
       ],
       rows: [...people, heads],
     },
+    notes: [{ text: [...new Set(legend)].join(' · ') }],
   };
 }

@@ -1,3 +1,4 @@
+import { monthOf } from '@ttpm/domain/calendar';
 import type { ShiftHours } from '@ttpm/domain/schedule/schemas';
 import { endsNextDay } from '@ttpm/domain/schedule/shiftTimes';
 import { useMemo } from 'react';
@@ -33,10 +34,12 @@ export function useShiftWords() {
       /** `37.5 h` */
       length: (minutes: number) => t('words.hours', { hours: inHours(minutes) }),
       weekdays: (days: number[]) => days.map((day) => format.weekday(day)).join(' · '),
-      dates: (from: string, to: string) =>
-        from === to
-          ? format.date(from)
-          : t('words.dates', { from: format.date(from), to: format.date(to) }),
+      /** `3 to 9 Jan`, or `31 Jan to 6 Feb` */
+      dates(from: string, to: string) {
+        if (from === to) return format.date(from);
+        const first = monthOf(from) === monthOf(to) ? Number(from.slice(8)) : format.date(from);
+        return t('words.dates', { from: first, to: format.date(to) });
+      },
     };
   }, [t, format]);
 }

@@ -15,11 +15,11 @@ test("a first day: from sign-up to the new employee's finished task and check-in
   await button(boss, 'Create').click();
 
   const email = `${randomUUID()}@example.com`;
-  await button(boss, /^Start by inviting/).click();
-  await button(boss, 'Invite').click();
+  await button(boss, /^Start by adding/).click();
+  await button(boss, 'Add person').click();
   await field(boss, 'E-mail').fill(email);
   await field(boss, 'Name').fill('New hire');
-  await button(boss.getByRole('dialog'), /invite/i).click();
+  await button(boss.getByRole('dialog'), 'Add').click();
   await expect(boss.getByRole('dialog')).toHaveCount(0);
 
   const worker = await browser.newPage();

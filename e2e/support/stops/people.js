@@ -1,4 +1,9 @@
 export async function stops(first) {
   const { employeeId } = await first('/attendance');
-  return [['directory'], [`directory/${employeeId}`, 'Edit'], ['profile', 'Edit']];
+  return [
+    ['directory', 'Add person'],
+    ['directory/import'],
+    [`directory/${employeeId}`, 'Edit'],
+    ['profile', 'Edit'],
+  ];
 }

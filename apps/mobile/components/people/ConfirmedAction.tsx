@@ -21,12 +21,21 @@ interface Props {
   compact?: boolean;
   /** Disables the confirm button, for example until a name is typed in `children`. */
   confirmDisabled?: boolean;
+  /** Takes nothing away, so it is not red. */
+  harmless?: boolean;
   children?: ReactNode;
   onConfirm: () => Promise<unknown>;
 }
 
 /** A button for something that is hard to undo. It asks first, and needs a connection. */
-export function ConfirmedAction({ icon, label, compact, confirmDisabled, ...question }: Props) {
+export function ConfirmedAction({
+  icon,
+  label,
+  compact,
+  confirmDisabled,
+  harmless,
+  ...question
+}: Props) {
   const isOnline = useIsOnline();
   const [isAsking, setAsking] = useState(false);
   const button = { icon, disabled: !isOnline, onPress: () => setAsking(true) };
@@ -35,12 +44,12 @@ export function ConfirmedAction({ icon, label, compact, confirmDisabled, ...ques
       {compact ? (
         <IconButton {...button} tone="danger" label={question.title} />
       ) : (
-        <Button {...button} kind="outlined" tone="danger" label={label} />
+        <Button {...button} kind="outlined" tone={harmless ? 'link' : 'danger'} label={label} />
       )}
       {isAsking && (
         <ConfirmSheet
           {...question}
-          danger
+          danger={!harmless}
           confirmLabel={label}
           disabled={confirmDisabled || !isOnline}
           onClose={() => setAsking(false)}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Card, Fact, Line } from '@/components/ui/Card';
 import { Column, Hairline, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
@@ -16,14 +16,14 @@ import { usePages } from '@/hooks/workspaces/useWorkspace';
 import { EmployeeSheet } from './EmployeeSheet';
 import { LeaveBalances } from './LeaveBalances';
 import { MemberActions } from './MemberActions';
-import { RoleBadges } from './PersonSummary';
+import { RoleBadges } from './RoleBadges';
 
-function EmployeeDetail({ person }: { person: DirectoryEntry }) {
+function EmployeeDetail({ person, onGone }: { person: DirectoryEntry; onGone: () => void }) {
   const { t } = useTranslation(['people', 'common']);
   const format = useFormat();
   const money = useMoney();
   const pages = usePages();
-  const { id, name, role, email, phone, hireDate, lastDay, baseSalary } = person;
+  const { id, name, email, phone, hireDate, lastDay, baseSalary } = person;
   const notSet = t('notSet');
   return (
     <>
@@ -41,7 +41,7 @@ function EmployeeDetail({ person }: { person: DirectoryEntry }) {
         <Fact label={t('common:fields.email')} value={email || notSet} />
         <Fact label={t('fields.phone')} value={phone ? leftToRight(phone) : notSet} />
         <Fact label={t('fields.hireDate')} value={hireDate ? format.date(hireDate) : notSet} />
-        {lastDay && <Fact label={t('lastDay')} value={format.date(lastDay)} />}
+        {lastDay && <Fact label={t('fields.lastDay')} value={format.date(lastDay)} />}
         <Fact
           label={t('fields.baseSalary')}
           value={baseSalary ? money.show(baseSalary, person.salaryCurrency) : notSet}
@@ -58,22 +58,48 @@ function EmployeeDetail({ person }: { person: DirectoryEntry }) {
           onPress={() => pages.open(`team-attendance/${id}`)}
         />
       </Card>
-      {role !== 'owner' && <MemberActions member={{ ...person, role, id: person.membershipId }} />}
+      <MemberActions person={person} onGone={onGone} />
+    </>
+  );
+}
+
+function EditButton({ person }: { person: DirectoryEntry | undefined }) {
+  const { t } = useTranslation();
+  const [edited, setEdited] = useState<DirectoryEntry>();
+  return (
+    <>
+      {person && <Button icon="edit-2" label={t('edit')} onPress={() => setEdited(person)} />}
+      {edited && <EmployeeSheet person={edited} onClose={() => setEdited(undefined)} />}
     </>
   );
 }
 
 export function EmployeeScreen({ id }: { id: string }) {
-  const { t } = useTranslation(['people', 'common']);
+  const { t } = useTranslation('people');
+  const pages = usePages();
   const employee = useDirectoryEntry(id);
-  const [edited, setEdited] = useState<DirectoryEntry>();
-  const edit = employee.data && (
-    <Button icon="edit-2" label={t('common:edit')} onPress={() => setEdited(employee.data)} />
-  );
   return (
-    <Screen title={t('employee')} backTo="directory" action={edit}>
-      <QueryView query={employee}>{(person) => <EmployeeDetail person={person} />}</QueryView>
-      {edited && <EmployeeSheet person={edited} onClose={() => setEdited(undefined)} />}
+    <Screen title={t('employee')} backTo="directory" action={<EditButton person={employee.data} />}>
+      <QueryView query={employee}>
+        {(person) => <EmployeeDetail person={person} onGone={() => pages.back('directory')} />}
+      </QueryView>
     </Screen>
+  );
+}
+
+/** The same record, beside the directory's table. */
+export function EmployeePane({ id, onClose }: { id: string; onClose: () => void }) {
+  const { t } = useTranslation();
+  const employee = useDirectoryEntry(id);
+  return (
+    <>
+      <Row spread>
+        <EditButton person={employee.data} />
+        <IconButton icon="x" label={t('close')} onPress={onClose} />
+      </Row>
+      <QueryView query={employee}>
+        {(person) => <EmployeeDetail person={person} onGone={onClose} />}
+      </QueryView>
+    </>
   );
 }

@@ -1,37 +1,35 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { baseCurrency } from '@ttpm/domain/money/amounts';
-import { employeeForm, type DirectoryEntry } from '@ttpm/domain/people/schemas';
+import { employeeForm } from '@ttpm/domain/people/forms';
+import type { DirectoryEntry } from '@ttpm/domain/people/schemas';
 import { mayActOn } from '@ttpm/domain/permissions';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DateField, SegmentsField, TextField } from '@/components/forms/Fields';
+import { DateField, TextField } from '@/components/forms/Fields';
 import { FormSheet } from '@/components/forms/FormSheet';
-import { AmountField } from '@/components/money/AmountField';
 import { Note } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Layout';
 import { useSaveEmployee } from '@/hooks/people/useEmployees';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { EmailField, NameField } from './ContactFields';
 
-export function EmployeeSheet({
-  person,
-  onClose,
-}: {
+interface Props {
   person: DirectoryEntry;
   onClose: () => void;
-}) {
+}
+
+export function EmployeeSheet({ person, onClose }: Props) {
   const { t } = useTranslation(['people', 'common']);
   const workspace = useWorkspace();
   const save = useSaveEmployee();
-  const { vacation, sick } = person.leaveBalances;
+  const { status, hasAccount, leaveBalances } = person;
   const form = useForm({
     resolver: zodResolver(employeeForm),
     defaultValues: {
       ...person,
-      baseSalary: person.baseSalary ?? '',
-      leaveBalances: { vacation: String(vacation), sick: String(sick) },
+      phone: person.phone ?? '',
+      leaveBalances: { vacation: String(leaveBalances.vacation), sick: String(leaveBalances.sick) },
     },
   });
-  const currencies = [...new Set([baseCurrency, workspace.localCurrency])];
   const title = t('editPerson', { name: person.name });
 
   const { control } = form;
@@ -43,8 +41,10 @@ export function EmployeeSheet({
       onSubmit={(values) => save(title, person, values)}
       onClose={onClose}
     >
-      <TextField control={control} name="name" label={t('common:fields.name')} />
+      <NameField control={control} name="name" />
       <TextField control={control} name="jobTitle" label={t('fields.jobTitle')} />
+      <TextField control={control} name="phone" label={t('fields.phone')} inputMode="tel" />
+      {status === 'active' && !hasAccount && <EmailField control={control} name="email" />}
       {mayActOn(workspace, person.id) ? (
         <>
           <DateField
@@ -54,17 +54,12 @@ export function EmployeeSheet({
             label={t('fields.hireDate')}
             hint={t('hireDateHint')}
           />
-          <SegmentsField
+          <DateField
+            clearable={status !== 'removed'}
             control={control}
-            name="salaryCurrency"
-            label={t('fields.salaryCurrency')}
-            options={currencies.map((currency) => ({ value: currency, label: currency }))}
-          />
-          <AmountField
-            control={control}
-            name="baseSalary"
-            label={t('fields.baseSalary')}
-            currency={form.watch('salaryCurrency')}
+            name="lastDay"
+            label={t('fields.lastDay')}
+            hint={t(status === 'removed' ? 'lastDayHint' : 'plannedLastDayHint')}
           />
           <Row gap="md">
             <TextField {...days} name="leaveBalances.vacation" label={t('vacationDays')} />

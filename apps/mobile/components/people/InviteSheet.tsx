@@ -3,56 +3,94 @@ import { newInvite } from '@ttpm/domain/organizations/schemas';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
-import { TextField } from '@/components/forms/Fields';
+import { z } from 'zod';
+import { SegmentsField } from '@/components/forms/Fields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Button } from '@/components/ui/Button';
-import { useInvite } from '@/hooks/people/useMembers';
+import { useInvite, type InviteFields } from '@/hooks/people/useMembers';
+import { problemOf } from '@/services/api/ApiError';
 import { showToast } from '@/stores/toast';
+import { EmailField, NameField } from './ContactFields';
 import { RoleField } from './RoleField';
 
-const inviteForm = newInvite.pick({ email: true, name: true, role: true });
+const inviteForm = newInvite
+  .pick({ email: true, name: true, role: true })
+  .extend({ isSamePerson: z.boolean().optional() });
 
-function InviteSheet({ onClose }: { onClose: () => void }) {
+/** The former member whose address was typed under another name. */
+interface FormerHolder {
+  email: string;
+  name: string;
+  employeeId: string;
+}
+
+interface Props {
+  title: string;
+  /** The record that the invite is for. Without one, it adds somebody. */
+  person?: InviteFields;
+  onClose: () => void;
+}
+
+export function InviteSheet({ title, person, onClose }: Props) {
   const { t } = useTranslation(['people', 'common']);
   const invite = useInvite();
-  const form = useForm({
+  const [former, setFormer] = useState<FormerHolder>();
+  const form = useForm<z.input<typeof inviteForm>, unknown, z.output<typeof inviteForm>>({
     resolver: zodResolver(inviteForm),
-    defaultValues: { email: '', name: '', role: 'employee' as const },
+    defaultValues: person ?? { email: '', name: '', role: 'employee' as const },
   });
 
-  async function send(values: z.infer<typeof inviteForm>) {
-    await invite.run(values);
-    showToast(t('invite.sent', { email: values.email }));
+  async function send({ isSamePerson, ...fields }: z.infer<typeof inviteForm>) {
+    const { email } = fields;
+    const isAnswered = former?.email === email && isSamePerson !== undefined;
+    const answer = isSamePerson ? { employeeId: former?.employeeId } : { newPerson: true };
+    try {
+      await invite.run({ ...fields, employeeId: person?.employeeId, ...(isAnswered && answer) });
+    } catch (error) {
+      const { code, details } = problemOf(error);
+      if (code === 'same_or_new_person') {
+        form.setValue('isSamePerson', undefined);
+        setFormer({ email, name: `${details?.name}`, employeeId: `${details?.employeeId}` });
+      }
+      throw error;
+    }
+    showToast(t('invite.sent', { email }));
   }
 
   const { control } = form;
   return (
     <FormSheet
       needsConnection
-      title={t('invite.title')}
+      title={title}
       submitLabel={t('invite.send')}
       form={form}
       onSubmit={send}
       onClose={onClose}
     >
-      <TextField
+      <EmailField
         control={control}
         name="email"
-        label={t('common:fields.email')}
         hint={t('invite.hint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
+        autoFocus={!person?.email}
       />
-      <TextField
+      <NameField
         control={control}
         name="name"
-        label={t('common:fields.name')}
-        autoCapitalize="words"
+        hint={person && t('invite.seesRecords', { name: person.name })}
       />
       <RoleField control={control} name="role" />
+      {former && (
+        <SegmentsField
+          control={control}
+          name="isSamePerson"
+          label={t('invite.isSamePerson', { name: former.name })}
+          hint={t('invite.samePersonHint')}
+          options={[
+            { value: true, label: t('invite.samePerson') },
+            { value: false, label: t('invite.newPerson') },
+          ]}
+        />
+      )}
     </FormSheet>
   );
 }
@@ -63,7 +101,7 @@ export function InviteButton() {
   return (
     <>
       <Button icon="user-plus" label={t('invite.open')} onPress={() => setOpen(true)} />
-      {isOpen && <InviteSheet onClose={() => setOpen(false)} />}
+      {isOpen && <InviteSheet title={t('invite.title')} onClose={() => setOpen(false)} />}
     </>
   );
 }

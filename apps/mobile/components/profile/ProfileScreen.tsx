@@ -13,6 +13,7 @@ import { useAccount } from '@/hooks/account/useAccount';
 import { useOwnEmployee } from '@/hooks/people/useEmployees';
 import { leftToRight, useFormat } from '@/hooks/ui/useFormat';
 import { usePages, useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { LeaveOrganization } from './LeaveOrganization';
 import { PhotoPicker } from './PhotoPicker';
 import { ProfileSheet } from './ProfileSheet';
 
@@ -31,9 +32,10 @@ function Employment({ employeeId }: { employeeId: string }) {
     <>
       <SectionLabel>{workspace.name}</SectionLabel>
       <QueryView query={useOwnEmployee(employeeId)}>
-        {({ jobTitle, hireDate, leaveBalances }) => (
+        {({ name, jobTitle, hireDate, leaveBalances }) => (
           <>
             <Card>
+              <Fact label={t('profile.nameOnRecords')} value={name} />
               <Fact
                 label={t('common:fields.role')}
                 value={t(`common:values.role.${workspace.role}`)}
@@ -55,6 +57,7 @@ function Employment({ employeeId }: { employeeId: string }) {
           />
         ))}
       </Card>
+      {workspace.role !== 'owner' && <LeaveOrganization />}
     </>
   );
 }

@@ -29,6 +29,7 @@ export function ProfileSheet({ account, onClose }: { account: User; onClose: () 
         control={control}
         name="name"
         label={t('common:fields.name')}
+        hint={t('profile.nameHint')}
         autoComplete="name"
       />
       <TextField

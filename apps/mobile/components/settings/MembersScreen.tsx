@@ -1,7 +1,7 @@
 import type { Membership } from '@ttpm/domain/organizations/schemas';
 import { useTranslation } from 'react-i18next';
 import { InviteButton } from '@/components/people/InviteSheet';
-import { RoleBadges } from '@/components/people/PersonSummary';
+import { RoleBadges } from '@/components/people/RoleBadges';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { RecordList } from '@/components/ui/RecordList';

@@ -8,6 +8,7 @@ import { QueryView } from '@/components/ui/States';
 import { useOrganization } from '@/hooks/settings/useOrganization';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
+import { zoneName } from '@/services/language/zoneNames';
 import { OrganizationSheet } from './OrganizationSheet';
 
 export function OrganizationCard() {
@@ -24,7 +25,7 @@ export function OrganizationCard() {
             <Fact label={t('common:fields.name')} value={organization.name} />
             <Fact label={t('common:fields.baseCurrency')} value={organization.baseCurrency} />
             <Fact label={t('common:fields.localCurrency')} value={organization.localCurrency} />
-            <Fact label={t('common:fields.timeZone')} value={organization.timeZone} />
+            <Fact label={t('common:fields.timeZone')} value={zoneName(organization.timeZone)} />
             <Fact
               label={t('fields.weekend')}
               value={organization.weekend.map((day) => format.weekday(day)).join(' · ') || none}

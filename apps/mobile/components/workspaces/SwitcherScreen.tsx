@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignOut } from '@/components/account/SignOut';
+import { ConfirmedAction } from '@/components/people/ConfirmedAction';
 import { PasskeyOffer } from '@/components/settings/Passkeys';
 import { Header, HeaderButton } from '@/components/shell/Header';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -15,14 +16,20 @@ import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { ErrorNote, QueryView } from '@/components/ui/States';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useAcceptInvite, useOwnInvites, useWorkspaces } from '@/hooks/workspaces/useWorkspaces';
+import {
+  useAcceptInvite,
+  useDeclineInvite,
+  useOwnInvites,
+  useWorkspaces,
+} from '@/hooks/workspaces/useWorkspaces';
 import { CreateOrganizationSheet } from './CreateOrganizationSheet';
 
 const openWorkspace = (id: string) => router.replace(`/w/${id}`);
 
 function InviteCard({ invite: { id, orgId, orgName, role } }: { invite: Membership }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'people']);
   const accept = useAcceptInvite();
+  const decline = useDeclineInvite();
   // The error shows below the button.
   const onPress = () =>
     accept.run(id).then(
@@ -44,6 +51,13 @@ function InviteCard({ invite: { id, orgId, orgName, role } }: { invite: Membersh
         onPress={onPress}
       />
       <ErrorNote error={accept.error} />
+      <ConfirmedAction
+        icon="x"
+        label={t('people:invite.decline.label')}
+        title={t('people:invite.decline.title', { orgName })}
+        message={t('people:invite.decline.message')}
+        onConfirm={() => decline.run(id)}
+      />
     </Card>
   );
 }

@@ -5,13 +5,16 @@ import {
   type DirectoryEntry,
   type Employee,
   type EmployeeChanges,
+  type NewEmployee,
 } from '@ttpm/domain/people/schemas';
 import { matchesSearch } from '@ttpm/domain/text';
 import type { Collection, RecordSource } from '@/hooks/data/collection';
 import { useEdits } from '@/hooks/data/useEdits';
+import { useOnlineAction } from '@/hooks/data/useOnline';
 import { useRecord } from '@/hooks/data/useRecord';
 import { useRecords, type LoadedList } from '@/hooks/data/useRecords';
 import type { Loaded } from '@/hooks/data/useServer';
+import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 
 const hasLeft = ({ status }: Employee) => Number(status === 'removed');
 
@@ -33,6 +36,7 @@ const directory: Collection<'GET /employees'> = {
 /** The directory is fetched whole, so that searching it works offline. */
 export function useDirectory(search: string): LoadedList<DirectoryEntry> {
   const list = useRecords(directory, {}, { pageSize: 2000 });
+  if (!search) return list;
   const data = list.data?.filter(({ name, jobTitle, email, phone }) =>
     matchesSearch([name, jobTitle, email, phone].join(' '), search),
   );
@@ -53,3 +57,16 @@ export function useSaveEmployee() {
   return (label: string, seen: DirectoryEntry, values: EmployeeChanges) =>
     submit({ kind: 'changeEmployee', input: { ...values, id: seen.id }, seen, label });
 }
+
+export function useAddEmployee() {
+  const { id: orgId } = useWorkspace();
+  return useOnlineAction((call, person: Omit<NewEmployee, 'orgId'>) =>
+    call('POST /employees', { ...person, orgId }),
+  );
+}
+
+export const useBringBack = (id: string) =>
+  useOnlineAction((call) => call('POST /employees/:id/return', { id }));
+
+export const useDeleteEmployee = (id: string) =>
+  useOnlineAction((call) => call('DELETE /employees/:id', { id }));

@@ -15,10 +15,12 @@ const memberships: Collection<'GET /memberships'> = {
 
 export const useMembers = () => useRecords(memberships, {}, { pageSize: 200 });
 
-/** Also sends a pending invite again. */
+export type InviteFields = Omit<NewInvite, 'orgId' | 'language'>;
+
+/** Also corrects a pending invite, or sends it again. */
 export function useInvite() {
   const { id: orgId } = useWorkspace();
-  return useOnlineAction((call, invite: Pick<NewInvite, 'email' | 'name' | 'role'>) =>
+  return useOnlineAction((call, invite: InviteFields) =>
     call('POST /invites', { ...invite, orgId, language: currentLanguage() }),
   );
 }
@@ -27,7 +29,14 @@ export const useChangeRole = (id: string) =>
   useOnlineAction((call, change: RoleChange) => call('PATCH /memberships/:id', { ...change, id }));
 
 export const useRemoveMember = (id: string) =>
-  useOnlineAction((call) => call('DELETE /memberships/:id', { id }));
+  useOnlineAction((call, chosen: { lastDay?: string }) =>
+    call('DELETE /memberships/:id', { ...chosen, id }),
+  );
+
+export function useLeaveOrganization() {
+  const { id } = useWorkspace();
+  return useOnlineAction((call) => call('POST /organizations/:id/leave', { id }));
+}
 
 export function useTransferOwnership(membershipId: string) {
   const { id } = useWorkspace();

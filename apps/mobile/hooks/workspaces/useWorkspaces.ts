@@ -16,6 +16,9 @@ export const useOwnInvites = () =>
 export const useAcceptInvite = () =>
   useOnlineAction((call, id: string) => call('POST /invites/:id/accept', { id }));
 
+export const useDeclineInvite = () =>
+  useOnlineAction((call, id: string) => call('POST /invites/:id/decline', { id }));
+
 export const useCreateOrganization = () =>
   useOnlineAction((call, organization: NewOrganization) =>
     call('POST /organizations', organization),

@@ -5,13 +5,16 @@ export const peopleEdits = {
   changeEmployee: editKind({
     route: 'PATCH /employees/:id',
     does: 'change',
-    areas: ['people', 'leave', 'payroll'],
+    areas: ['people', 'attendance', 'leave', 'payroll'],
     records: 'GET /employees',
     fields: editedFields<Employee>({
       types: {
         name: 'text',
         jobTitle: 'text',
+        email: 'text',
+        phone: 'text',
         hireDate: 'date',
+        lastDay: 'date',
         baseSalary: 'money',
         salaryCurrency: 'choice',
         'leaveBalances.vacation': 'number',
@@ -31,6 +34,7 @@ export const employeeEffects = <Item extends Employee>(): Effects<
   changeEmployee: changes((employee, { input }) => ({
     ...employee,
     ...input,
+    email: input.email === undefined ? employee.email : (input.email ?? ''),
     leaveBalances: { ...employee.leaveBalances, ...input.leaveBalances },
   })),
 });

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { phone } from '../accounts/schemas';
 import { currencyCode, date, email, id, requiredText, text, version } from '../fields';
-import { roundMoney } from '../money/amounts';
-import { checkAmount, positiveAmount } from '../money/schemas';
+import { positiveAmount } from '../money/schemas';
 import { personSchema } from '../organizations/schemas';
 import { roles } from '../permissions';
-import { toAsciiDigits } from '../text';
 
 const leaveDays = z.int().min(0).max(999);
 
@@ -56,31 +54,6 @@ export const newEmployee = employeeChanges
   .omit({ version: true })
   .extend({ id: id.optional(), orgId: id, name: requiredText(100) });
 export type NewEmployee = z.infer<typeof newEmployee>;
-
-const typedDays = z
-  .string()
-  .overwrite((typed) => toAsciiDigits(typed).trim())
-  .regex(/^\d{1,3}$/, 'not_whole_days')
-  .transform(Number);
-
-/** The same fields as a form holds them. It gives them back in the form that the server stores. */
-export const employeeForm = employeeChanges
-  .omit({ version: true, email: true, phone: true, lastDay: true, salaryFrom: true })
-  .required()
-  .extend({
-    baseSalary: z
-      .string()
-      .transform((typed) => typed.trim() || null)
-      .pipe(positiveAmount().nullable()),
-    leaveBalances: z.object({ vacation: typedDays, sick: typedDays }),
-  })
-  .superRefine(({ baseSalary, salaryCurrency }, context) => {
-    if (baseSalary) checkAmount(context, ['baseSalary'], baseSalary, salaryCurrency);
-  })
-  .transform(({ baseSalary, ...values }) => ({
-    ...values,
-    baseSalary: baseSalary && roundMoney(baseSalary, values.salaryCurrency),
-  }));
 
 /** About 150 kB of picture. The app scales a photo down far below that. */
 export const maxPhotoLength = 200_000;

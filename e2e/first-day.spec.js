@@ -44,7 +44,7 @@ test("a first day: from sign-up to the new employee's finished task and check-in
   await button(boss, 'Save').click();
   await expect(card(worker, 'Count shelf A')).toContainText('Due in');
 
-  await button(boss, /^Stock count/).click();
+  await button(boss, /Stock count/).click();
   await button(boss, 'Assign to').click();
   await choose(boss, /^New hire/);
   await boss.getByRole('checkbox', { name: 'Tomorrow' }).click();

@@ -128,8 +128,6 @@ export async function updateEmployee(
 
   const { name, jobTitle, email, phone, hireDate, lastDay } = wanted;
   if ((email ?? '') !== current.email) await changeEmail(context, current, email ?? '');
-  await changeDates(context, current, { hireDate, lastDay });
-  await setSalary(context, id, changes);
   await db
     .updateTable('employees')
     .set({
@@ -138,8 +136,15 @@ export async function updateEmployee(
       ...(phone !== current.phone && { contactPhone: phone || null }),
       vacationDays: leaveBalances.vacation,
       sickDays: leaveBalances.sick,
-      version: current.version + 1,
     })
+    .where('id', '=', id)
+    .execute();
+  // These come after the balances are stored, since a new last day can refund leave.
+  await changeDates(context, current, { hireDate, lastDay });
+  await setSalary(context, id, changes);
+  await db
+    .updateTable('employees')
+    .set({ version: current.version + 1 })
     .where('id', '=', id)
     .execute();
   announce(context, 'people', { holding: 'seeColleagues', employeeIds: [id] });

@@ -10,6 +10,11 @@ export function fileTooLarge() {
   return new Refusal('file_too_large', message, { fileMb, unpackedMb });
 }
 
+export function tooManyPeople() {
+  const most = importLimits.people;
+  return new Refusal('too_many_people', `A list has at most ${most} people. Split it.`, { most });
+}
+
 /** What a column can hold. Several may hold parts of the name, and `familyName` goes last. */
 export const importFields = [
   'name',

@@ -1,6 +1,6 @@
 // From a file to people, columns and problems. It touches no database, so it can run in a thread.
 import { nameKey } from '@ttpm/domain/people/identity';
-import { importLimits, type ImportField } from '@ttpm/domain/people/importLimits';
+import { importLimits, tooManyPeople, type ImportField } from '@ttpm/domain/people/importLimits';
 import type {
   ImportAnswers,
   ImportedPerson,
@@ -172,12 +172,10 @@ export async function readList(request: ListRequest): Promise<List> {
   problems.push(...checkColumns(columns, (headings ?? firstRow).number));
   if (problems.length > 0) return stop(undefined, columns);
 
-  const most = importLimits.people;
   const listed: Row[] = [];
   for (const row of below) {
     if (skipped.has(row.number) || !holdsPerson(columns, row)) continue;
-    if (listed.push(row) <= most) continue;
-    throw new Refusal('too_many_people', `A list has at most ${most} people. Split it.`, { most });
+    if (listed.push(row) > importLimits.people) throw tooManyPeople();
   }
   if (listed.length === 0) return stop(problemAt(wholeRow(firstRow.number), 'no_people'), columns);
   for (const { number, cells } of headings ? listed : []) {

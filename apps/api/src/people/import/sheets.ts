@@ -1,5 +1,5 @@
 // Turns a file into rows of text, and knows nothing of what they mean.
-import { fileTooLarge, importLimits } from '@ttpm/domain/people/importLimits';
+import { fileTooLarge, importLimits, tooManyPeople } from '@ttpm/domain/people/importLimits';
 import { Refusal } from '@ttpm/domain/refusal';
 import chardet from 'chardet';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
@@ -81,6 +81,8 @@ export function readTextTables(bytes: Buffer): Sheet[] {
   const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
   // An old .xls workbook, a PDF or a picture.
   if (text.startsWith('%PDF') || /\0{3}/.test(text.slice(0, 1000))) throw unreadable();
+  // Far more lines than any allowed list has are refused before they are read several ways.
+  if ((text.match(/\p{L}.*/gu)?.length ?? 0) > 5 * importLimits.people) throw tooManyPeople();
   return separators
     .filter((delimiter, index) => index === 0 || text.includes(delimiter))
     .map((delimiter) => {

@@ -54,7 +54,6 @@ export async function addMember(
       name,
       joinedOn,
       jobTitle: '',
-      salaryCurrency: 'USD',
       vacationDays: 0,
       sickDays: 0,
       version: 1,

@@ -45,8 +45,6 @@ export interface OrganizationTables {
     lastDay: string | null;
     /** A JSON array of `Gap`: each time that they left and came back. */
     gaps: Generated<string>;
-    baseSalary: string | null;
-    salaryCurrency: string;
     vacationDays: number;
     sickDays: number;
     version: number;

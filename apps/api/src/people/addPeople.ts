@@ -48,7 +48,6 @@ async function insertPeople(context: WriteContext, added: NewPerson[]): Promise<
       hireDate: person.hireDate ?? null,
       joinedOn,
       lastDay: person.lastDay ?? null,
-      salaryCurrency: 'USD',
       vacationDays: person.leaveBalances?.vacation ?? 0,
       sickDays: person.leaveBalances?.sick ?? 0,
       version: 1,

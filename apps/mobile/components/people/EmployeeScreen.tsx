@@ -1,6 +1,8 @@
 import type { DirectoryEntry } from '@ttpm/domain/people/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EnterLeaveButton } from '@/components/leave/EnterLeaveButton';
+import { PayCard } from '@/components/payroll/PayCard';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -9,7 +11,6 @@ import { Column, Hairline, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { QueryView } from '@/components/ui/States';
 import { SectionLabel, Text } from '@/components/ui/Text';
-import { useMoney } from '@/hooks/money/useMoney';
 import { useDirectoryEntry } from '@/hooks/people/useEmployees';
 import { leftToRight, useFormat } from '@/hooks/ui/useFormat';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
@@ -21,9 +22,8 @@ import { RoleBadges } from './RoleBadges';
 function EmployeeDetail({ person, onGone }: { person: DirectoryEntry; onGone: () => void }) {
   const { t } = useTranslation(['people', 'common']);
   const format = useFormat();
-  const money = useMoney();
   const pages = usePages();
-  const { id, name, email, phone, hireDate, lastDay, baseSalary } = person;
+  const { id, name, email, phone, hireDate, lastDay } = person;
   const notSet = t('notSet');
   return (
     <>
@@ -42,14 +42,11 @@ function EmployeeDetail({ person, onGone }: { person: DirectoryEntry; onGone: ()
         <Fact label={t('fields.phone')} value={phone ? leftToRight(phone) : notSet} />
         <Fact label={t('fields.hireDate')} value={hireDate ? format.date(hireDate) : notSet} />
         {lastDay && <Fact label={t('fields.lastDay')} value={format.date(lastDay)} />}
-        <Fact
-          label={t('fields.baseSalary')}
-          value={baseSalary ? money.show(baseSalary, person.salaryCurrency) : notSet}
-          tone={baseSalary ? 'text' : 'warning'}
-        />
       </Card>
+      <PayCard employeeId={id} />
       <SectionLabel>{t('balances')}</SectionLabel>
       <LeaveBalances {...person} />
+      <EnterLeaveButton person={person} />
       <Card>
         <Line
           icon="clock"

@@ -113,6 +113,11 @@ test.each([
   expect(people).toMatchObject(expected);
 });
 
+test('an English list with a single accent is read as UTF-8', async () => {
+  const file = 'Name,Job title\nJosé Martin,Head of the kitchen\nAnn,Accountant and the rest';
+  expect((await read(file)).people[0].name).toBe('José Martin');
+});
+
 describe('a hire date', () => {
   test.each([
     '23/10/2022',

@@ -77,8 +77,10 @@ const separators = ['\t', ';', ',', '|', '; ', ', '];
 /** The text as each separator would divide it. Only the headings can tell which one is meant. */
 export function readTextTables(bytes: Buffer): Sheet[] {
   // Excel's plain "CSV" is in the Windows code page, and the Arabic one holds English too.
-  const encoding = chardet.detect(bytes)?.match(/^UTF.*/)?.[0] ?? 'windows-1256';
-  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  const unicode = chardet
+    .analyse(bytes)
+    .find(({ name, confidence }) => name.startsWith('UTF') && confidence > 20);
+  const text = iconv.decode(bytes, unicode?.name ?? 'windows-1256').replace(/\r\n?/g, '\n');
   // An old .xls workbook, a PDF or a picture.
   if (text.startsWith('%PDF') || /\0{3}/.test(text.slice(0, 1000))) throw unreadable();
   // Far more lines than any allowed list has are refused before they are read several ways.

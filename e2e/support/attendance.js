@@ -23,6 +23,13 @@ export async function companyAt(server, hour, roles) {
     dateOf,
     instant,
     timeOf: (moment) => wall(Date.parse(moment)).slice(11, 16),
+    /** Puts people on a shift that is worked every day, and has been for two months. */
+    async putOnShift(people, hours) {
+      const usual = { orgId, graceMinutes: 10, workingDays: [0, 1, 2, 3, 4, 5, 6] };
+      const { id: shiftId } = await owner.post('/shifts', { ...usual, ...hours });
+      const employeeIds = people.map(({ employeeId }) => employeeId);
+      await owner.post('/roster', { orgId, shiftId, employeeIds, startsOn: dateOf(62) });
+    },
     records: () => owner.list(`/attendance?orgId=${orgId}`),
     /** Has the owner enter a day. A check-out before the check-in is on the next day. */
     enter: ({ employeeId }, daysAgo, from, to) =>
@@ -40,4 +47,10 @@ export async function pickTime(page, label, time) {
   await button(page, new RegExp(`^${label}: `)).click();
   await field(page, 'Time').fill(time);
   await button(page, 'Set time').click();
+}
+
+/** Team Attendance keeps the pages around it in a menu. */
+export async function chooseFromMore(page, item) {
+  await button(page, 'More').click();
+  await page.getByRole('menuitem', { name: item, exact: true }).click();
 }

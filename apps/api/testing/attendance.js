@@ -78,7 +78,9 @@ export async function attendanceCompany(server, roles = ['manager', 'employee'],
       await employee.post(`/invites/${(await owner.post('/invites', again)).id}/accept`);
     },
     async putOnShift(hours, people = [employee], dates = {}) {
-      const shift = await owner.post('/shifts', { orgId, workingDays: [0, 1, 2, 3, 4], ...hours });
+      const shift =
+        (await owner.list(`/shifts?orgId=${orgId}`)).find(({ name }) => name === hours.name) ??
+        (await owner.post('/shifts', { orgId, workingDays: [0, 1, 2, 3, 4], ...hours }));
       const employeeIds = people.map(({ employeeId }) => employeeId);
       await owner.post('/roster', { orgId, employeeIds, shiftId: shift.id, ...dates });
       return shift;

@@ -92,7 +92,7 @@ export function GridScreen({ show }: { show?: string }) {
     (row: GridRow) => <PersonRow row={row} gridDate={date} onOpenSheet={sheetOpenerFor(row)} />,
     [date, sheetOpenerFor],
   );
-  const columns = useGridColumns(date, shown, sheetOpenerFor);
+  const columns = useGridColumns(date, sheetOpenerFor);
   const correctable = grid.data?.filter(sheetOpenerFor) ?? [];
   const OpenedSheet = opened && sheets[opened.sheet];
   const counterRow = grid.data && (
@@ -110,12 +110,13 @@ export function GridScreen({ show }: { show?: string }) {
         dense
         title={t('common:destinations.team-attendance')}
         action={
-          <Row gap="xs">
+          <Row>
             {date === today ? (
               <LiveMark />
             ) : (
               <Button kind="tinted" label={t('common:today')} onPress={() => setDate(undefined)} />
             )}
+            {isWide && <AttentionButton />}
             <GridMenu
               onEnterSeveral={correctable.length > 0 ? () => setSeveral(correctable) : undefined}
             />
@@ -145,7 +146,7 @@ export function GridScreen({ show }: { show?: string }) {
               {counterRow}
             </Column>
           )}
-          <AttentionButton />
+          {!isWide && <AttentionButton />}
         </Row>
         {search !== undefined && (
           <SearchInput label={t('grid.search')} value={search} onChange={setSearch} />

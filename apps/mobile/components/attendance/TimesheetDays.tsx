@@ -39,24 +39,26 @@ const PersonDays = memo(function PersonDays({ row, month, dates }: RowProps) {
   const wordsOf = useCellWords();
   const isWide = useIsWide();
   const { employeeId, name, totals } = row;
+  // A narrow column would break a long name in the middle of a word.
+  const [firstName, ...otherNames] = name.split(' ');
+  const worked = clockLength(totals.minutes);
+  const scheduled = clockLength(totals.scheduledMinutes);
+  const hoursOfMonth =
+    totals.scheduledMinutes > 0 ? t('timesheet.workedOf', { worked, scheduled }) : worked;
   return (
     <View style={[styles.row, { borderColor: colors.border }]}>
       <Touchable
         role="link"
+        aria-label={name}
         onPress={() => pages.open(monthPage(employeeId, month))}
         style={[styles.name, isWide && styles.wideName]}
       >
-        <Text variant={isWide ? 'strong' : 'label'} numberOfLines={isWide ? 1 : 2}>
-          {name}
+        <Text variant={isWide ? 'strong' : 'label'} numberOfLines={1}>
+          {isWide ? name : firstName}
         </Text>
-        {isWide && (
-          <Text variant="caption" tone="secondary" numberOfLines={1}>
-            {t('timesheet.workedOf', {
-              worked: clockLength(totals.minutes),
-              scheduled: clockLength(totals.scheduledMinutes),
-            })}
-          </Text>
-        )}
+        <Text variant="caption" tone="secondary" numberOfLines={1}>
+          {isWide ? hoursOfMonth : otherNames.join(' ')}
+        </Text>
       </Touchable>
       {dates.map(({ date, name: dateName }) => {
         const index = Number(date.slice(8)) - 1;

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
@@ -12,13 +12,9 @@ import { root } from './prepare.js';
 export async function startBuiltServer(env = {}) {
   const port = await freePort();
   const dataDir = mkdtempSync(join(tmpdir(), 'server-'));
-  const child = spawn(process.execPath, [join(root, 'dist/server/main.js')], {
-    env: { PORT: String(port), DATA_DIR: dataDir, ...env },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exited = once(child, 'exit');
-  let output = '';
-  child.stdout.on('data', (text) => (output += text));
+  const main = join(root, 'dist/server/main.js');
+  const settings = { PORT: String(port), DATA_DIR: dataDir, ...env };
+  let child, exited, output;
 
   async function waitForOutput(find) {
     while (!find()) {
@@ -27,7 +23,23 @@ export async function startBuiltServer(env = {}) {
     }
     return find();
   }
-  await waitForOutput(() => output.includes('is running'));
+
+  function start() {
+    child = spawn(process.execPath, [main], {
+      env: settings,
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    exited = once(child, 'exit');
+    output = '';
+    child.stdout.on('data', (text) => (output += text));
+    return waitForOutput(() => output.includes('is running'));
+  }
+
+  function kill() {
+    child.kill('SIGKILL');
+    return exited;
+  }
+  await start();
 
   const url = `http://127.0.0.1:${port}`;
   const nobody = apiClient(url);
@@ -55,9 +67,15 @@ export async function startBuiltServer(env = {}) {
     takeCode,
     signIn,
     company: (roles, settings) => makeCompany(signIn, roles, settings),
+    /** Runs one of the server's commands, such as `backup`, on its data. */
+    run: (...args) => execFileSync(process.execPath, [main, ...args], { env: settings }),
+    async whileStopped(work) {
+      await kill();
+      await work();
+      await start();
+    },
     async stop() {
-      child.kill('SIGKILL');
-      await exited;
+      await kill();
       rmSync(dataDir, { recursive: true });
     },
   };

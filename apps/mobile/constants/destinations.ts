@@ -23,6 +23,7 @@ const entries = [
   { page: 'workload', icon: 'bar-chart-2', needs: 'manageProjects' },
   { page: 'team-attendance', icon: 'user-check', needs: 'manageAttendance', tile: 'teal' },
   { page: 'rota', icon: 'grid', needs: 'manageAttendance' },
+  { page: 'kiosks', icon: 'tablet', needs: 'manageAttendance' },
   { page: 'leave', icon: 'sun', needs: 'ownRecords', tile: 'amber' },
   { page: 'leave-approvals', icon: 'inbox', needs: 'decideLeave', tile: 'red' },
   { page: 'directory', icon: 'users', needs: 'managePay', tile: 'blue' },

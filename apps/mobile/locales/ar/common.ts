@@ -51,6 +51,7 @@ export const common = {
   destinations: {
     'my-shifts': 'مناوباتي',
     rota: 'جدول المناوبات',
+    kiosks: 'أجهزة الحضور',
     routines: 'الأعمال الدورية',
     'my-tasks': 'مهامي',
     attendance: 'الحضور',

@@ -51,6 +51,7 @@ export const common = {
   destinations: {
     'my-shifts': 'My Shifts',
     rota: 'Rota',
+    kiosks: 'Kiosks',
     routines: 'Routines',
     'my-tasks': 'My Tasks',
     attendance: 'Attendance',

@@ -1,6 +1,9 @@
 import { can } from '@ttpm/domain/permissions';
 import { useTranslation } from 'react-i18next';
-import { HomeClock } from '@/components/attendance/HomeClock';
+import { HomeClock, HomeClockLine } from '@/components/attendance/HomeClock';
+import { WhoIsIn } from '@/components/attendance/WhoIsIn';
+import { TodaysRoutines } from '@/components/routines/TodaysRoutines';
+import { NextShiftCard } from '@/components/schedule/NextShiftCard';
 import { LiveMark } from '@/components/sync/LiveMark';
 import { HomeTasks, TeamTaskSummary } from '@/components/tasks/HomeTasks';
 import { AfterFirstDraw } from '@/components/ui/AfterFirstDraw';
@@ -25,8 +28,17 @@ export function OrganizationHome() {
       action={<LiveMark />}
     >
       <FirstStep />
-      <HomeClock />
+      {can(role, 'manageAttendance') ? (
+        <>
+          <HomeClockLine />
+          <WhoIsIn />
+        </>
+      ) : (
+        <HomeClock />
+      )}
+      <NextShiftCard />
       <TeamTaskSummary />
+      <TodaysRoutines />
       <Row wrap gap="md">
         {destinations
           .filter(({ tile, needs }) => tile && can(role, needs))

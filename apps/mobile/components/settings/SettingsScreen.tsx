@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SignOut } from '@/components/account/SignOut';
+import { MorningMailCard } from '@/components/routines/MorningMailCard';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/Text';
@@ -23,6 +24,7 @@ export function SettingsScreen() {
           <BackupCard />
         </>
       )}
+      {useCan('manageProjects') && <MorningMailCard />}
       <SectionLabel>{t('appearance')}</SectionLabel>
       <AppearanceCard />
       <SectionLabel>{t('passkeys.title')}</SectionLabel>

@@ -1,12 +1,20 @@
 import { memo } from 'react';
 import { AfterFirstDraw } from '@/components/ui/AfterFirstDraw';
-import { useBooksAhead } from '@/hooks/books/useBooksAtHand';
 import { useOwnAttendance } from '@/hooks/attendance/useClock';
 import { useGridAhead } from '@/hooks/attendance/useDays';
+import { useBooksAhead } from '@/hooks/books/useBooksAtHand';
 import { usePeople } from '@/hooks/people/usePeople';
+import { useRotaAhead } from '@/hooks/schedule/useRota';
 import { useTasksAhead } from '@/hooks/tasks/useTasksAhead';
 
-const prefetchHooks = [usePeople, useBooksAhead, useOwnAttendance, useGridAhead, useTasksAhead];
+const prefetchHooks = [
+  usePeople,
+  useBooksAhead,
+  useOwnAttendance,
+  useGridAhead,
+  useRotaAhead,
+  useTasksAhead,
+];
 
 /** Each hook gets its own component, so that a change in one area does not rerun the others. */
 const KeepFetched = memo(function KeepFetched({ useArea }: { useArea: () => unknown }) {

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Platform } from 'react-native';
 import { OwnAvatar } from '@/components/account/OwnAvatar';
 import { ReminderBanner } from '@/components/reminders/ReminderBanner';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { DoneFlourish } from '@/components/tasks/DoneFlourish';
+import { TaskOverlays } from '@/components/tasks/TaskOverlays';
 import { Column, Row } from '@/components/ui/Layout';
 import { Overlay } from '@/components/ui/Sheet';
 import { SlideIn } from '@/components/ui/SlideIn';
@@ -51,7 +51,7 @@ export function Shell({ children }: { children: ReactNode }) {
         >
           {children}
         </KeyboardAvoidingView>
-        <DoneFlourish />
+        <TaskOverlays />
       </Column>
       {isOpen && !isWide && (
         <Overlay label={t('menu')} onClose={close}>

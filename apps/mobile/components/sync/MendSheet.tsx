@@ -35,8 +35,9 @@ import { currencyOf, labelOf, typesOf } from './fieldWords';
 type Props = FieldProps<Fields, Fields> & { command: Command };
 
 function CategoryField({ command, ...field }: Props) {
+  const { type }: Fields = { ...command.shown, ...command.input };
   const offered = (useCategories().data ?? []).filter(
-    ({ kind, archived }) => kind === command.input.type && !archived,
+    ({ kind, archived }) => kind === type && !archived,
   );
   return (
     <SelectField {...field} options={offered.map(({ id, name }) => ({ value: id, label: name }))} />

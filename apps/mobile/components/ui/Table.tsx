@@ -185,7 +185,12 @@ export function Table<Item extends { id: string }>(props: TableProps<Item>) {
 
 const styles = StyleSheet.create({
   table: { flex: 1 },
-  row: { minHeight: 48, paddingHorizontal: space.sm, borderBottomWidth: 1, outlineOffset: -2 },
+  row: {
+    minHeight: size.target,
+    paddingHorizontal: space.sm,
+    borderBottomWidth: 1,
+    outlineOffset: -2,
+  },
   across: { flexDirection: 'row' },
   totals: { borderTopWidth: 1, borderBottomWidth: 0 },
   cell: {

@@ -1,3 +1,4 @@
+import { setImmediate as giveWay } from 'node:timers/promises';
 import { addDays } from '@ttpm/domain/calendar';
 import { urgencyDueAt } from '@ttpm/domain/tasks/listing';
 import { dateIn } from '@ttpm/domain/zones';
@@ -48,6 +49,7 @@ async function readSection<Schema, From extends keyof Schema>(
 }
 
 async function readAbsent(context: ReadContext, date: string): Promise<Section<string>> {
+  await giveWay();
   const names: string[] = [];
   for await (const { person, days } of eachPersonsDays(context, { from: date, to: date })) {
     if (days[0]?.state === 'absent') names.push(person.name);

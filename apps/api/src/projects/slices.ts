@@ -5,7 +5,7 @@ import type { Services } from '../services';
 // Copying or deleting a large project in one write would hold up everyone else's. It is done a slice
 // at a time, each in a write of its own, and a job finishes whatever a restart interrupted.
 
-export const tasksPerSlice = 100;
+export const tasksPerSlice = 50;
 
 /** Does the next part of the work, and resolves to whether any may be left. */
 export type Slice = (context: WriteContext, projectId: string) => Promise<boolean>;

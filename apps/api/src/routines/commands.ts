@@ -9,7 +9,7 @@ import { checkVersion } from '../http/errors';
 import { checkLinks } from '../tasks/links';
 import { withIds } from '../tasks/create';
 import { readRoutine, toRoutineRow } from './queries';
-import { changeGiven, loadGiven, shareOutToday, wordingOn } from './shareOut';
+import { changeGiven, isAheadToday, loadGiven, shareOut, wordingOn } from './shareOut';
 
 const maxRunning = 100;
 
@@ -34,6 +34,11 @@ async function checkNewPeople(context: WriteContext, peopleIds: string[], before
   }
 }
 
+async function shareOutToday(context: WriteContext, routine: Routine) {
+  if (routine.state !== 'active' || !isAheadToday(context, routine)) return;
+  await shareOut(context, routine, todayIn(context));
+}
+
 export async function createRoutine(context: WriteContext, input: NewRoutine): Promise<Routine> {
   const { db, actor, now } = context;
   const id = await claimId(db, 'routines', input.id);
@@ -48,7 +53,7 @@ export async function createRoutine(context: WriteContext, input: NewRoutine): P
     .insertInto('routines')
     .values({ ...toRoutineRow(routine), madeThrough: todayIn(context) })
     .execute();
-  await shareOutToday(context, [routine]);
+  await shareOutToday(context, routine);
   announce(context, 'routines', { holding: 'manageProjects' });
   return routine;
 }
@@ -86,7 +91,7 @@ export async function updateRoutine(
     .where('id', '=', id)
     .execute();
   await rewordToday(context, before, routine);
-  await shareOutToday(context, [routine]);
+  await shareOutToday(context, routine);
   announce(context, 'routines', { holding: 'manageProjects' });
   return routine;
 }

@@ -11,7 +11,6 @@ import { markMissed } from '../tasks/commands';
 import { readTask } from '../tasks/queries';
 import { selectRoutines, toRoutine } from './queries';
 import { shareOut } from './shareOut';
-import { loadWorkday } from './working';
 
 /**
  * Makes the first day that a routine still lacks, and resolves to whether there was one. The day and
@@ -24,8 +23,8 @@ async function makeNextDay(context: WriteContext, id: string): Promise<boolean> 
     .where('madeThrough', '<', dateIn(now, actor.timeZone))
     .executeTakeFirst();
   if (!row) return false;
-  const [routine, date] = [toRoutine(row), addDays(row.madeThrough, 1)];
-  await shareOut(context, routine, await loadWorkday(context, routine.peopleIds, date));
+  const date = addDays(row.madeThrough, 1);
+  await shareOut(context, toRoutine(row), date);
   await db.updateTable('routines').set({ madeThrough: date }).where('id', '=', id).execute();
   return true;
 }

@@ -12,7 +12,7 @@ import { membersWhoCan } from '../organizations/members';
 import { updateTask } from '../tasks/commands';
 import { createTasks } from '../tasks/create';
 import { readTasksOfDay } from './days';
-import { loadWorkday, type Workday } from './working';
+import { loadWorkday } from './working';
 
 /** What a routine puts on its task of a date. */
 export function wordingOn(routine: Routine, date: string, timeZone: string) {
@@ -40,11 +40,8 @@ export async function loadGiven(context: WriteContext, routineId: string, date: 
 
 type Given = Awaited<ReturnType<typeof loadGiven>>[number];
 
-/** Edits a task as the routine, which may do what whoever changed the rota may not. */
 export async function changeGiven(context: WriteContext, { task }: Given, changes: TaskChanges) {
-  if (!task) return;
-  const asRoutine = { ...context, actor: { ...context.actor, role: 'owner' as const } };
-  await updateTask(asRoutine, { ...changes, id: task.id, version: task.version });
+  if (task) await updateTask(context, { ...changes, id: task.id, version: task.version });
 }
 
 async function makeTasks(context: WriteContext, routine: Routine, date: string, holders: Holder[]) {
@@ -74,7 +71,7 @@ async function makeTasks(context: WriteContext, routine: Routine, date: string, 
 /** Tells the routine's manager, or every manager once that person no longer is one. */
 async function tellOfUnassigned(context: WriteContext, { id, title, managerId }: Routine) {
   const managers = await membersWhoCan(context, 'manageProjects');
-  // It is news even to a manager whose own change to the rota brought it about.
+  // It is news even to a manager whose own edit brought it about.
   const asNobody = { ...context, actor: { ...context.actor, employeeId: null } };
   await notify(asNobody, managerId && managers.includes(managerId) ? [managerId] : managers, {
     kind: 'routine_unassigned',
@@ -87,11 +84,11 @@ async function tellOfUnassigned(context: WriteContext, { id, title, managerId }:
  * Brings a day's tasks into line with the routine and the rota as they now stand. Doing it twice
  * changes nothing, and a task that somebody has begun or passed on stays as it is.
  */
-export async function shareOut(context: WriteContext, routine: Routine, workday: Workday) {
+export async function shareOut(context: WriteContext, routine: Routine, date: string) {
   const { db, actor, now } = context;
-  const { date, isHoliday, workingOf } = workday;
+  const { isHoliday, working } = await loadWorkday(context, routine.peopleIds, date);
   const holders = runsOn(routine, date, isHoliday)
-    ? holdersOf(routine.givenTo, workingOf(routine.peopleIds))
+    ? holdersOf(routine.givenTo, working)
     : [];
   const given = await loadGiven(context, routine.id, date);
   const { handOver, create, withdraw } = planSharing(routine.givenTo, holders, given);
@@ -113,15 +110,7 @@ export async function shareOut(context: WriteContext, routine: Routine, workday:
   }
 }
 
-/** For a change in the course of a day. Once today's deadline has passed, it waits for the next day. */
-export async function shareOutToday(context: WriteContext, routines: Routine[]): Promise<void> {
-  const { actor, now } = context;
-  const today = dateIn(now, actor.timeZone);
-  const ahead = routines.filter(
-    (routine) => routine.state === 'active' && deadlineOn(routine, today, actor.timeZone) > now,
-  );
-  if (ahead.length === 0) return;
-  const people = [...new Set(ahead.flatMap(({ peopleIds }) => peopleIds))];
-  const workday = await loadWorkday(context, people, today);
-  for (const routine of ahead) await shareOut(context, routine, workday);
+/** Once today's deadline has passed, a change waits for the routine's next day. */
+export function isAheadToday({ actor, now }: WriteContext, routine: Routine): boolean {
+  return deadlineOn(routine, dateIn(now, actor.timeZone), actor.timeZone) > now;
 }

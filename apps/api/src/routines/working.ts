@@ -26,21 +26,15 @@ async function loadPresent({ db, actor }: ReadContext, employeeIds: string[], da
   return new Set(present.map(({ id }) => id));
 }
 
-/** Looks up once who, of some people, is at work on a date. */
+/**
+ * Who of some people is at work on a date, in the order given. On a holiday, those put on the rota
+ * for that very date replace the rest.
+ */
 export async function loadWorkday(context: ReadContext, employeeIds: string[], date: string) {
   const calendarOf = await loadWorkCalendars(context, { from: date, to: date, employeeIds });
   const present = await loadPresent(context, employeeIds, date);
-  const isHoliday = employeeIds.slice(0, 1).some((id) => date in calendarOf(id).holidays);
-  return {
-    date,
-    isHoliday,
-    /** In the order given. On a holiday, those put on the rota for that very date replace the rest. */
-    workingOf(peopleIds: string[]): string[] {
-      const usual = peopleIds.filter((id) => present.has(id) && !isDayOff(calendarOf(id), date));
-      const calledIn = isHoliday ? usual.filter((id) => calendarOf(id).days?.[date]) : [];
-      return calledIn.length > 0 ? calledIn : usual;
-    },
-  };
+  const isHoliday = employeeIds.some((id) => date in calendarOf(id).holidays);
+  const usual = employeeIds.filter((id) => present.has(id) && !isDayOff(calendarOf(id), date));
+  const calledIn = isHoliday ? usual.filter((id) => calendarOf(id).days?.[date]) : [];
+  return { isHoliday, working: calledIn.length > 0 ? calledIn : usual };
 }
-
-export type Workday = Awaited<ReturnType<typeof loadWorkday>>;

@@ -14,7 +14,7 @@ import { useFormat } from '@/hooks/ui/useFormat';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
 import { ForecastLine, ProjectCounts, ProjectRing } from './ProjectParts';
 
-const ringSize = 46;
+const ringSize = 44;
 
 export const ProjectRow = memo(function ProjectRow({ project }: { project: Project }) {
   const { t } = useTranslation('projects');

@@ -1,6 +1,7 @@
 import { outcomeOfTask } from '@ttpm/domain/routines/routine';
 import type { Task } from '@ttpm/domain/tasks/schemas';
 import { countTicked } from '@ttpm/domain/tasks/steps';
+import { dateIn } from '@ttpm/domain/zones';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
@@ -18,10 +19,12 @@ function HolderRow({ task, now }: { task: Task; now: string }) {
   const format = useFormat();
   const pages = usePages();
   const { id, assigneeId, assigneeName, completedAt, dueAt, steps, archived, missedAt } = task;
+  const timeOf = (instant: string) =>
+ dateIn(instant, format.timeZone) === task.routineDate ? format.time(instant) : format.dateTime(instant);
   const caption = [
     completedAt
-      ? t('doneAt', { time: format.dateTime(completedAt) })
-      : dueAt && t('dueAt', { time: format.dateTime(dueAt) }),
+      ? t('doneAt', { time: timeOf(completedAt) })
+      : dueAt && t('dueAt', { time: timeOf(dueAt) }),
     steps.length > 0 && t('stepsDone', { done: countTicked(steps), total: steps.length }),
   ];
   return (

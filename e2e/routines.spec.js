@@ -54,16 +54,17 @@ test('a routine goes on across a missed day and a restart, live in two browsers'
   await button(boss, /^People:/).click();
   await boss.getByRole('checkbox', { name: /Test employee/ }).click();
   await confirm(boss, /^Done/);
+  await field(boss, 'Add a step, or paste a list').fill('Gas off');
   await confirm(boss, 'Create');
   await expect(text(boss, 'Every day, 23:00')).toBeVisible();
 
-  const finishToday = async () => {
-    await button(cook, 'Start: Close the kitchen').click();
-    await expect(async () => {
-      await button(cook, 'Done: Close the kitchen').click({ timeout: 1000 });
-      await expect(button(cook, 'Done: Close the kitchen')).toBeHidden({ timeout: 1000 });
-    }).toPass();
-  };
+  async function finishToday() {
+    await text(cook, /^Close the kitchen$/).click();
+    await cook.getByRole('checkbox', { name: /Gas off/ }).click();
+    await button(cook, 'Done: Close the kitchen').click();
+    await expect(button(cook, /^Reopen/)).toBeVisible();
+    await button(cook, 'Back').click();
+  }
   const week = (marks) =>
     expect(boss.getByRole('img', { name: marks })).toBeVisible({ timeout: 45_000 });
   await finishToday();

@@ -65,7 +65,7 @@ export async function readReport(context: ReadContext, since: string): Promise<R
   const { db, actor, now } = context;
   const { workspaceId, timeZone } = actor;
   const today = dateIn(now, timeZone);
-  const inUse = selectLines(context).where((where) => where.and({ workspaceId, archived: 0 }));
+  const ours = selectLines(context).where((where) => where.and({ workspaceId }));
   const madeLately = db
     .selectFrom('routines')
     .innerJoin('routineTasks', 'routineTasks.routineId', 'routines.id')
@@ -76,8 +76,13 @@ export async function readReport(context: ReadContext, since: string): Promise<R
   return {
     today,
     timeZone,
-    overdue: await readSection(inUse.where('urgency', '<', urgencyDueAt(now)).orderBy('urgency')),
-    stuck: await readSection(inUse.where('stuckAt', 'is not', null).orderBy('stuckAt')),
+    overdue: await readSection(
+      ours.where('archived', '=', 0).where('urgency', '<', urgencyDueAt(now)).orderBy('urgency'),
+    ),
+    // Written so that SQLite reads the small index of stuck tasks, not that of all open ones.
+    stuck: await readSection(
+      ours.where('stuckAt', 'is not', null).where('archived', '!=', 1).orderBy('assigneeId'),
+    ),
     missed: await readSection(
       selectLines(context)
         .where('tasks.id', 'in', madeLately)

@@ -100,7 +100,9 @@ export const copyNextTasks: Slice = async (context, projectId) => {
     .executeTakeFirst();
   if (!project || planned.length === 0) return hasMore;
 
+  // The plan holds only this workspace's tasks. Naming it too would have SQLite read them all.
   const rows = await selectTasks(db, actor.workspaceId)
+    .clearWhere()
     .where(
       'tasks.id',
       'in',

@@ -57,7 +57,9 @@ export async function readTasksOfDay(
     .selectFrom('routineTasks')
     .select('taskId')
     .where((where) => where.and({ routineId: id, date }));
+  // The routine is this workspace's. Naming the workspace too would have SQLite read all its tasks.
   const rows = await selectTasks(db, actor.workspaceId)
+    .clearWhere()
     .where('tasks.id', 'in', made)
     .orderBy('employees.name')
     .execute();

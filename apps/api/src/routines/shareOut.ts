@@ -87,9 +87,7 @@ async function tellOfUnassigned(context: WriteContext, { id, title, managerId }:
 export async function shareOut(context: WriteContext, routine: Routine, date: string) {
   const { db, actor, now } = context;
   const { isHoliday, working } = await loadWorkday(context, routine.peopleIds, date);
-  const holders = runsOn(routine, date, isHoliday)
-    ? holdersOf(routine.givenTo, working)
-    : [];
+  const holders = runsOn(routine, date, isHoliday) ? holdersOf(routine.givenTo, working) : [];
   const given = await loadGiven(context, routine.id, date);
   const { handOver, create, withdraw } = planSharing(routine.givenTo, holders, given);
 

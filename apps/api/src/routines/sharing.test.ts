@@ -73,6 +73,13 @@ describe('who gets a routine', () => {
 });
 
 describe('a change in the course of the day', () => {
+  test('hands the task on when its holder calls in sick', async () => {
+    const { first, second, giveLeave, holdersOn, noticesOf } = await openWith();
+    await giveLeave(first, '01');
+    expect(await holdersOn('01')).toEqual(['Second cook']);
+    expect(await noticesOf(second, 'task_given')).toHaveLength(1);
+  });
+
   test('follows a rota that HR changes, there and back', async () => {
     const { orgId, hire, first, shiftId, holdersOn } = await openWith();
     const hr = await hire('hr');

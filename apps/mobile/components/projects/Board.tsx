@@ -8,7 +8,12 @@ import { SyncMark } from '@/components/sync/SyncMark';
 import { Deadline } from '@/components/tasks/Deadline';
 import { moveButtonStyles, statusTones } from '@/components/tasks/status';
 import { SwipeToMove } from '@/components/tasks/SwipeToMove';
-import { HighlightingCard, PriorityBadge } from '@/components/tasks/TaskParts';
+import {
+  HighlightingCard,
+  PriorityBadge,
+  StatusBadge,
+  TaskMarks,
+} from '@/components/tasks/TaskParts';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
 import { NotLoaded } from '@/components/ui/States';
@@ -47,6 +52,8 @@ const BoardCard = memo(function BoardCard({ task }: { task: Task }) {
           <Row grow wrap gap="xs">
             {isOpen && task.dueAt !== null && <Deadline task={task} brief />}
             {isOpen && task.priority === 'high' && <PriorityBadge task={task} />}
+            {task.stuckAt !== null && <StatusBadge task={task} />}
+            <TaskMarks task={task} brief />
             <SyncMark recordId={task.id} />
           </Row>
           <Button

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Picked, SegmentsField, SelectField, TextField } from '@/components/forms/Fields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { week, WeekdaysField } from '@/components/forms/WeekdaysField';
+import { StepsField } from '@/components/tasks/StepsField';
 import { useReminderText } from '@/components/tasks/useReminderText';
 import { Toggle } from '@/components/ui/Choices';
 import { TimePicker } from '@/components/ui/Pickers';
@@ -124,6 +125,7 @@ export function RoutineEditor({ routine, onClose }: Props) {
         hint={t(`sharing.${givenTo}`)}
         options={sharings.map((value) => ({ value, label: t(`values.givenTo.${value}`) }))}
       />
+      <StepsField control={control} name="steps" />
       {toggle('needsPhoto', t('needsPhoto'))}
       {toggle('onHolidays', t('fields.onHolidays'))}
       <SelectField

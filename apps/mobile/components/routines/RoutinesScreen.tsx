@@ -3,6 +3,7 @@ import type { Routine } from '@ttpm/domain/routines/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncMark } from '@/components/sync/SyncMark';
+import { TeamPageSwitch } from '@/components/tasks/TeamPageSwitch';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
@@ -86,7 +87,9 @@ export function RoutinesScreen() {
           message: t('empty'),
           action: { label: t('createFirst'), onPress: add },
         }}
-      />
+      >
+        <TeamPageSwitch current="routines" />
+      </RecordList>
       {isAdding && <RoutineEditor onClose={() => setAdding(false)} />}
     </>
   );

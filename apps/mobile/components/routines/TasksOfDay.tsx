@@ -20,7 +20,9 @@ function HolderRow({ task, now }: { task: Task; now: string }) {
   const pages = usePages();
   const { id, assigneeId, assigneeName, completedAt, dueAt, steps, archived, missedAt } = task;
   const timeOf = (instant: string) =>
- dateIn(instant, format.timeZone) === task.routineDate ? format.time(instant) : format.dateTime(instant);
+    dateIn(instant, format.timeZone) === task.routineDate
+      ? format.time(instant)
+      : format.dateTime(instant);
   const caption = [
     completedAt
       ? t('doneAt', { time: timeOf(completedAt) })

@@ -17,8 +17,8 @@ describe.skipIf(onPostgres)('the demo', { timeout: 180_000 }, () => {
     const list = (path, person = owner) =>
       person.list(`${path}?orgId=${demo.orgId}&workspaceId=${demo.orgId}`);
 
-    expect(await list('/employees')).toHaveLength(25);
-    for (const path of ['/projects', '/shifts', '/holidays', '/transactions']) {
+    expect(await list('/employees')).toHaveLength(28);
+    for (const path of ['/kiosks', '/projects', '/shifts', '/holidays', '/transactions']) {
       expect(await list(path), path).not.toEqual([]);
     }
     for (const path of ['/tasks', '/attendance', '/leave', '/payslips']) {

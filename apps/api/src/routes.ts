@@ -6,6 +6,7 @@ import { backupRoutes } from './backups/routes';
 import { bellRoutes } from './bell/routes';
 import { booksRoutes } from './books/routes';
 import type { Handlers } from './http/route';
+import { kioskRoutes } from './kiosks/routes';
 import { leaveRoutes } from './leave/routes';
 import { organizationRoutes } from './organizations/routes';
 import { payrollRoutes } from './payroll/routes';
@@ -28,6 +29,7 @@ export const routes: Handlers<Contract> = {
   ...projectRoutes,
   ...scheduleRoutes,
   ...attendanceRoutes,
+  ...kioskRoutes,
   ...leaveRoutes,
   ...payrollRoutes,
   ...booksRoutes,

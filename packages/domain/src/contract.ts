@@ -6,6 +6,7 @@ import { backupContract } from './backups/contract';
 import { bellContract } from './bell/contract';
 import { booksContract } from './books/contract';
 import { okSchema } from './fields';
+import { kioskContract } from './kiosks/contract';
 import { leaveContract } from './leave/contract';
 import { organizationContract } from './organizations/contract';
 import { payrollContract } from './payroll/contract';
@@ -28,6 +29,7 @@ export const contract = {
   ...projectContract,
   ...scheduleContract,
   ...attendanceContract,
+  ...kioskContract,
   ...leaveContract,
   ...payrollContract,
   ...booksContract,

@@ -5,7 +5,8 @@ export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 export interface RouteDeclaration {
   summary: string;
-  needs: Capability | 'public';
+  /** `kiosk` takes a kiosk's credential, which opens no other route, and no user's token. */
+  needs: Capability | 'public' | 'kiosk';
   /** The query of a GET or DELETE, and the body of the others. Each `:name` in the address is an id. */
   input?: z.ZodType;
   /** Also filters the answer: a field that it does not name is never sent. */

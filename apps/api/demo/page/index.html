@@ -71,6 +71,9 @@
         The app opens in a tab of its own. A browser holds one account at a time, so use a private
         window to watch two people at once.
       </p>
+      <h2>The clock at the door</h2>
+      <button id="kiosk">Open the kiosk</button>
+      <p>Everyone's PIN is <strong id="pin"></strong>.</p>
       <h2>Make things go wrong</h2>
       <label><input type="checkbox" name="offline" />Offline</label>
       <label><input type="checkbox" name="latencyMs" />Every call takes two seconds</label>

@@ -37,7 +37,7 @@ export const accountRoutes: Handlers<typeof accountContract> = {
   },
   'GET /account': { workspace: ownWorkspace, run: ({ db, actor }) => readUser(db, actor.userId) },
   'PATCH /account': { workspace: ownWorkspace, run: updateAccount },
-  'DELETE /account': { workspace: ownWorkspace, endsWorkspace: true, run: deleteAccount },
+  'DELETE /account': { workspace: ownWorkspace, keepsNoReply: true, run: deleteAccount },
   'GET /sessions': { workspace: ownWorkspace, run: listDevices },
   'DELETE /sessions/:id': { workspace: ownWorkspace, run: signDeviceOut },
   ...passkeyRoutes,

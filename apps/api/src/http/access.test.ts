@@ -20,6 +20,7 @@ const callers = {
   removed,
   outsider: other.members.owner,
   nobody: server.nobody,
+  kiosk: home.kiosk,
 };
 const lines = expectations(home.ids);
 const isRefusal = (status) => status === 403 || status === 404;
@@ -32,17 +33,19 @@ test('every route in the OpenAPI document has a line of expectations, and no oth
 
 test.each(lines)('$route is for $allowed', async ({ route, allowed, fields, status }) => {
   const [found, wanted] = [{}, {}];
+  // A kiosk's credential is no sign-in, and a user's token is no kiosk's credential.
+  const isStranger = (name) => name === 'nobody' || name === 'kiosk' || allowed[0] === 'kiosk';
   for (const [name, person] of Object.entries(callers)) {
     const reply = await call(person, route, fields);
     found[name] = isRefusal(reply.status) ? 'refused' : reply.status;
-    if (!allowed.includes(name)) wanted[name] = name === 'nobody' ? 401 : 'refused';
+    if (!allowed.includes(name)) wanted[name] = isStranger(name) ? 401 : 'refused';
     else wanted[name] = typeof status === 'number' ? status : (status[name] ?? 200);
   }
   expect(found).toEqual(wanted);
 });
 
 test('marked records reach their readers in replies and events, and nobody else', async () => {
-  const { nobody, ...people } = callers;
+  const { nobody, kiosk, ...people } = callers;
   const [heard, sent] = [{}, {}];
   for (const [name, person] of Object.entries(people)) {
     heard[name] = await person.listen();
@@ -55,6 +58,11 @@ test('marked records reach their readers in replies and events, and nobody else'
     sent[name] = '';
   }
   await expect(nobody.listen()).rejects.toThrow('401');
+  await expect(kiosk.listen()).rejects.toThrow('401');
+  for (const { route, fields } of lines) {
+    const { text } = await call(kiosk, route, fields);
+    expect([...marksIn(text, home.marks), ...marksIn(text, other.marks)], route).toEqual([]);
+  }
 
   for (const [name, person] of Object.entries(people)) {
     for (const { route, fields } of lines) sent[name] += (await call(person, route, fields)).text;

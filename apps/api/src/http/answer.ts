@@ -7,6 +7,7 @@ import type { Services } from '../services';
 import { admit } from './actor';
 import type { ReadContext } from './context';
 import { malformed, notFound, notSignedIn } from './errors';
+import { readAtKiosk, writeAtKiosk, type KioskHandler } from './kioskCaller';
 import type { Locate } from './locate';
 import type { CommandHandler, PreparedHandler, PublicHandler, QueryHandler } from './route';
 import { runWrite } from './writePath';
@@ -42,6 +43,13 @@ function repeatableOf({ headers, method, routeOptions, params }: FastifyRequest)
   return { key: key.data, route };
 }
 
+const answerKiosk =
+  (handler: KioskHandler<object, unknown, ReadContext>, method: string, toJson: ToJson): Answer =>
+  (services, request) =>
+    (method === 'GET' ? readAtKiosk : writeAtKiosk)(services, request, async (context) =>
+      toJson(await handler.run(context, inputOf(request))),
+    );
+
 const answerAnyone =
   (handler: PublicHandler<object, unknown>, toJson: ToJson): Answer =>
   async (services, request, reply) =>
@@ -75,7 +83,7 @@ const answerCommand =
     return runWrite(services, {
       caller,
       capability: needs,
-      repeatable: handler.endsWorkspace ? undefined : repeatableOf(request),
+      repeatable: handler.keepsNoReply ? undefined : repeatableOf(request),
       locate: (db) => handler.workspace(input, db, caller),
       recheck: async (context) => handler.recheck?.(context, input),
       run: async (context) => toJson(await handler.run(context, input, services.settings)),
@@ -98,6 +106,9 @@ const answerPrepared =
 export function answerWith(handler: object, method: string, route: RouteDeclaration): Answer {
   const { needs } = route;
   const toJson = jsonWriter(route.reply);
+  if (needs === 'kiosk') {
+    return answerKiosk(handler as KioskHandler<object, unknown, ReadContext>, method, toJson);
+  }
   if (needs === 'public') return answerAnyone(handler as PublicHandler<object, unknown>, toJson);
   if ('prepare' in handler) {
     return answerPrepared(handler as PreparedHandler<object, unknown>, needs, toJson);

@@ -58,7 +58,7 @@ function badValues({ path, shape }) {
   return [...wrongTypes, ...(nearMisses[kind] ?? []), ...longest];
 }
 
-const callers = { ...world.members, invited: world.invited };
+const callers = { ...world.members, invited: world.invited, kiosk: world.kiosk };
 const lines = expectations(world.ids);
 const routes = [...inputs].map(([route, leaves]) => {
   const { allowed, fields } = lines.find((line) => line.route === route);

@@ -1,5 +1,6 @@
 import { contract, type Contract, type RouteName } from '@ttpm/domain/contract';
 import { id } from '@ttpm/domain/fields';
+import type { KioskPlace } from '@ttpm/domain/kiosks/schemas';
 import { readRouteName, takesBody, type RouteDeclaration } from '@ttpm/domain/routes';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
@@ -7,11 +8,14 @@ import type { Caller } from '../accounts/signer';
 import type { Services } from '../services';
 import { answerWith } from './answer';
 import { notSignedIn } from './errors';
+import { admitKiosk } from './kioskCaller';
 import type { Handlers } from './route';
 
 declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller | undefined;
+    /** Set on a kiosk's routes alone. */
+    kiosk: KioskPlace | undefined;
   }
   interface FastifyContextConfig {
     needs?: RouteDeclaration['needs'];
@@ -28,8 +32,11 @@ export function registerRoutes(
   app.addHook('onRoute', ({ method, url, config }) => {
     if (!config?.needs) throw new Error(`${String(method)} ${url} declares no capability`);
   });
+  app.decorateRequest('kiosk');
   app.addHook('preValidation', async (request) => {
-    if (!request.caller && request.routeOptions.config.needs !== 'public') throw notSignedIn();
+    const { needs } = request.routeOptions.config;
+    if (needs === 'kiosk') request.kiosk = await admitKiosk(services.database.db, request);
+    else if (!request.caller && needs !== 'public') throw notSignedIn();
     // An action with nothing to say may leave its body out.
     request.body ??= {};
   });
@@ -49,7 +56,7 @@ export function registerRoutes(
         summary,
         tags: [url.split('/')[1] ?? ''],
         ...(needs !== 'public' && {
-          description: `Needs \`${needs}\`.`,
+          description: needs === 'kiosk' ? "Needs a kiosk's credential." : `Needs \`${needs}\`.`,
           security: [{ bearer: [] }],
         }),
         ...(idNames.length > 0 && { params }),

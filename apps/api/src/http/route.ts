@@ -3,6 +3,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
 import type { ReadContext, WriteContext } from './context';
+import type { KioskHandler } from './kioskCaller';
 import type { Locate } from './locate';
 
 export interface PublicContext extends Services {
@@ -25,8 +26,8 @@ export interface QueryHandler<Input, Reply, Context = ReadContext> {
 export interface CommandHandler<Input, Reply> extends QueryHandler<Input, Reply, WriteContext> {
   /** Throws unless the caller may still see the first answer, where `needs` alone can't tell. */
   recheck?: (context: ReadContext, input: Input) => Promise<unknown>;
-  /** The command deletes its workspace, so there is nowhere to keep its answer. */
-  endsWorkspace?: true;
+  /** For an answer that holds a credential, or whose workspace the command deletes. */
+  keepsNoReply?: true;
 }
 
 /** A command that starts with slow work, which is done before the write so that no other waits. */
@@ -45,5 +46,15 @@ type Handler<Route extends RouteName> = Contract[Route]['needs'] extends 'public
     : | CommandHandler<ParsedInputOf<Route>, ReplyOf<Route>>
       | PreparedHandler<ParsedInputOf<Route>, ReplyOf<Route>>;
 
+type HandlerAtKiosk<Route extends RouteName> = KioskHandler<
+  ParsedInputOf<Route>,
+  ReplyOf<Route>,
+  Route extends `GET ${string}` ? ReadContext : WriteContext
+>;
+
 /** One handler for each route of a contract, and none besides. */
-export type Handlers<Declared> = { [Route in keyof Declared & RouteName]: Handler<Route> };
+export type Handlers<Declared> = {
+  [Route in keyof Declared & RouteName]: Contract[Route]['needs'] extends 'kiosk'
+    ? HandlerAtKiosk<Route>
+    : Handler<Route>;
+};

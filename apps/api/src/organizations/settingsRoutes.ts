@@ -18,7 +18,7 @@ export const settingsRoutes = {
   'PATCH /organizations/:id': { workspace: byOwnId, run: updateOrganization },
   'POST /organizations/:id/transfer': { workspace: byOwnId, run: transferOwnership },
   'POST /organizations/:id/leave': { workspace: byOwnId, run: leaveOrganization },
-  'DELETE /organizations/:id': { workspace: byOwnId, endsWorkspace: true, run: deleteOrganization },
+  'DELETE /organizations/:id': { workspace: byOwnId, keepsNoReply: true, run: deleteOrganization },
   'GET /memberships': {
     workspace: byOrgId,
     run: ({ db }, input) =>

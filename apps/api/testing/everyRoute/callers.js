@@ -6,6 +6,6 @@ export const managersAndHr = [...managers, 'hr'];
 export const accountants = [...leaders, 'accountant'];
 export const members = [...managersAndHr, 'accountant', 'employee', 'colleague'];
 export const signedIn = [...members, 'outsider', 'invited', 'removed'];
-export const anyone = [...signedIn, 'nobody'];
+export const anyone = [...signedIn, 'nobody', 'kiosk'];
 /** The person whose records these are. `colleague` has the same role. */
 export const self = ['employee'];

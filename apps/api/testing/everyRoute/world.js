@@ -1,3 +1,4 @@
+import { pairKiosk } from '../kiosks';
 import { allMarks, areas } from './loadAreas';
 
 async function gatherPeople(server) {
@@ -27,6 +28,7 @@ export async function makeWorld(server, number = 1) {
   server.setTime('2027-03-01T06:00:00Z');
   const { orgId, inviteId, members, ...others } = await gatherPeople(server);
   const { employee } = members;
+  const kiosk = await pairKiosk(server, members.owner, { orgId });
   const ids = {
     org: orgId,
     invite: inviteId,
@@ -38,10 +40,10 @@ export async function makeWorld(server, number = 1) {
   async function addAt(time, step) {
     server.setTime(time);
     for (const area of areas)
-      Object.assign(ids, await area[step]?.({ server, members, marks, ids }));
+      Object.assign(ids, await area[step]?.({ server, members, kiosk, marks, ids }));
   }
   await addAt('2027-03-14T19:00:00Z', 'addRowsLastNight');
   // Monday morning in Baghdad, where the clock then stays.
   await addAt('2027-03-15T06:00:00Z', 'addRows');
-  return { ids, marks, members, ...others };
+  return { ids, marks, members, kiosk, ...others };
 }

@@ -1,4 +1,5 @@
 import { Slot } from 'expo-router';
+import { KioskGate } from '@/components/kiosks/KioskGate';
 import { AppRoot } from '@/components/shell/AppRoot';
 
 export { Crash as ErrorBoundary } from '@/components/shell/Crash';
@@ -6,7 +7,9 @@ export { Crash as ErrorBoundary } from '@/components/shell/Crash';
 export default function RootLayout() {
   return (
     <AppRoot>
-      <Slot />
+      <KioskGate>
+        <Slot />
+      </KioskGate>
     </AppRoot>
   );
 }

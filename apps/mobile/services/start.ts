@@ -1,14 +1,16 @@
 import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 import { useConnection } from '@/stores/connection';
+import { useKiosk } from '@/stores/kiosk';
 import { usePreferences } from '@/stores/preferences';
 import { useServerClockLead } from '@/stores/serverClock';
 import { useSession } from '@/stores/session';
-import { finishSignOut, restoreSession, sessionKey } from './account/session';
+import { finishSignOut, restoreSession, sessionKey, signOut } from './account/session';
 import { storeCacheNow } from './cache/persistence';
 import { keepAppOffline } from './device/offlineCopy';
 import { onOtherTabWrite } from './device/tabs';
 import { reconnectHub } from './hub/hub';
+import { kioskKey, restoreKiosk } from './kiosks/pairing';
 import { startTranslations } from './language/i18n';
 import { flushQueue, reloadQueue } from './queue/queue';
 import { queuePrefix } from './queue/store';
@@ -38,7 +40,9 @@ function onNetworkChange({ type, isConnected, isInternetReachable }: NetworkStat
 /** Reads the device's storage, then follows the network, the foreground and other tabs. */
 export async function startApp(): Promise<void> {
   await Promise.all([usePreferences.persist.rehydrate(), useServerClockLead.persist.rehydrate()]);
-  await Promise.all([startTranslations(), restoreSession()]);
+  await Promise.all([startTranslations(), restoreSession(), restoreKiosk()]);
+  // The app was closed while it became a kiosk, or while somebody signed in to switch it off.
+  if (useKiosk.getState().pairing && useSession.getState().user) void signOut();
   useSession.setState({ isReady: true });
   keepAppOffline();
   void finishSignOut();
@@ -50,6 +54,7 @@ export async function startApp(): Promise<void> {
   });
   onOtherTabWrite((key) => {
     if (key === sessionKey) void restoreSession();
+    else if (key === kioskKey) void restoreKiosk();
     else if (key === dismissedKey) reviewReminders();
     else if (key.startsWith(queuePrefix)) void reloadQueue(key);
   });

@@ -12,6 +12,8 @@ export interface Clocks {
   askLead: () => Promise<number>;
 }
 
+export type Dated = Pick<Command, 'id' | 'createdAt' | 'aheadMs'>;
+
 /** Two clocks that differ by less than this are taken to agree. */
 const toleranceMs = minuteMs / 2;
 
@@ -32,7 +34,7 @@ export function createStopwatch({ now, steady, askLead }: Clocks) {
       asked = undefined;
     },
 
-    async waitedMs({ id, createdAt, aheadMs }: Command): Promise<number> {
+    async waitedMs({ id, createdAt, aheadMs }: Dated): Promise<number> {
       const elapsed = () => now() - createdAt;
       // With no earlier word from the server, only a wait below zero shows that the clock was set.
       if (isUnchanged(settingAtTap.get(id)) || (aheadMs === undefined && elapsed() >= 0)) {

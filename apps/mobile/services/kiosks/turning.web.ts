@@ -1,0 +1,2 @@
+/** A browser always turns with its device. */
+export const allowTurning: (isAllowed: boolean) => Promise<void> = async () => undefined;

@@ -1,0 +1,1 @@
+export const stops = () => [['kiosks', 'Set up a kiosk']];

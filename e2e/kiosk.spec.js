@@ -1,7 +1,16 @@
 import { companyAt } from './support/attendance.js';
 import { setUpKiosk, storedOn, tapAtKiosk, tile, typePin } from './support/kiosks.js';
 import { importList } from './support/people.js';
-import { button, confirm, expect, field, goTo, signInOnScreen, test, text } from './support/test.js';
+import {
+  button,
+  confirm,
+  expect,
+  field,
+  goTo,
+  signInOnScreen,
+  test,
+  text,
+} from './support/test.js';
 
 const cook = 'Test cook';
 const pin = '4071';
@@ -17,10 +26,16 @@ async function kioskWithCook({ open, server }, options) {
   return { ...company, door, requests };
 }
 
-test('someone with no account is imported, works a day at the kiosk, and is paid', async ({ open, server }) => {
+test('someone with no account is imported, works a day at the kiosk, and is paid', async ({
+  open,
+  server,
+}) => {
   const { home, owner, manager, records, timeOf } = await companyAt(server, 11, ['manager']);
   const office = await open(owner, `${home}/directory`);
-  await importList(office, `Name\tJob title\tSalary\n${cook}\tCook\t750,000 IQD\nTest waiter\tWaiter\t400 USD`);
+  await importList(
+    office,
+    `Name\tJob title\tSalary\n${cook}\tCook\t750,000 IQD\nTest waiter\tWaiter\t400 USD`,
+  );
 
   const door = await open(manager, `${home}/kiosks`);
   await door.getByRole('radio', { name: 'PINs' }).click();
@@ -69,7 +84,10 @@ test('someone with no account is imported, works a day at the kiosk, and is paid
   await expect(text(office, /750,000.*IQD/).first()).toBeVisible();
 });
 
-test('the device keeps nothing of the manager, and only a manager gets out of it', async ({ open, server }) => {
+test('the device keeps nothing of the manager, and only a manager gets out of it', async ({
+  open,
+  server,
+}) => {
   const { door, home, orgId, manager, employee } = await kioskWithCook({ open, server });
   const cookies = async () => (await door.context().cookies()).map(({ name }) => name);
   await expect.poll(cookies).toEqual([]);
@@ -92,10 +110,15 @@ test('the device keeps nothing of the manager, and only a manager gets out of it
   expect(Object.keys(await storedOn(door)).filter((key) => key.startsWith('kiosk'))).toEqual([]);
 });
 
-test('a manager’s unsent edit holds up the conversion until it has arrived', async ({ open, server }) => {
+test('a manager’s unsent edit holds up the conversion until it has arrived', async ({
+  open,
+  server,
+}) => {
   const { home, manager, records } = await companyAt(server, 11, ['manager']);
   const door = await open(manager, `${home}/attendance`);
-  await door.route('**/attendance/check-in', (route) => route.fulfill({ status: 503, json: { code: 'server_error' } }));
+  await door.route('**/attendance/check-in', (route) =>
+    route.fulfill({ status: 503, json: { code: 'server_error' } }),
+  );
   await button(door, 'Check in').click();
   await goTo(door, 'Kiosks');
   await button(door, 'Set up a kiosk').click();
@@ -110,7 +133,10 @@ test('a manager’s unsent edit holds up the conversion until it has arrived', a
   expect(await records()).toHaveLength(1);
 });
 
-test('offline taps outlast a changed clock, a reload and a new pairing', async ({ open, server }) => {
+test('offline taps outlast a changed clock, a reload and a new pairing', async ({
+  open,
+  server,
+}) => {
   const { door, orgId, manager, requests } = await kioskWithCook({ open, server });
   await expect(tile(door, cook)).toBeVisible();
   await door.route(/\/(kiosk\/|health)/, (route) => route.abort());
@@ -143,7 +169,10 @@ test('offline taps outlast a changed clock, a reload and a new pairing', async (
   expect(Date.parse(checkIn)).toBeLessThan(after + 60_000);
 });
 
-test('sideways: a wrong PIN, a new PIN, breaks, Arabic, and the way back to the names', async ({ open, server }) => {
+test('sideways: a wrong PIN, a new PIN, breaks, Arabic, and the way back to the names', async ({
+  open,
+  server,
+}) => {
   const viewport = { width: 844, height: 390 };
   const { door, records } = await kioskWithCook({ open, server }, { viewport });
   await tile(door, cook).click();
@@ -169,14 +198,20 @@ test('sideways: a wrong PIN, a new PIN, breaks, Arabic, and the way back to the 
   await tapAtKiosk(door, cook, '2580', 'تسجيل الانصراف');
   await expect(text(door, 'سُجّل انصرافك')).toBeVisible();
   const [{ breaks, checkOut }] = await records();
-  expect([breaks.map(({ kind }) => kind), checkOut]).toEqual([['lunch', 'short'], expect.any(String)]);
+  expect([breaks.map(({ kind }) => kind), checkOut]).toEqual([
+    ['lunch', 'short'],
+    expect.any(String),
+  ]);
 
   await tile(door, cook).click();
   await typePin(door, '25');
   await expect(tile(door, cook)).toBeVisible({ timeout: 30_000 });
 });
 
-test('a manager resets a PIN and keeps someone to the kiosk, who then changes it in Profile', async ({ open, server }) => {
+test('a manager resets a PIN and keeps someone to the kiosk, who then changes it in Profile', async ({
+  open,
+  server,
+}) => {
   const { home, manager, employee } = await companyAt(server, 11, ['manager', 'employee']);
   const phone = await open(employee, `${home}/attendance`);
   await expect(button(phone, 'Check in')).toBeVisible();

@@ -25,7 +25,8 @@ jest.mock('expo-screen-orientation', () => ({
 
 let demo;
 const until = (check) => waitFor(check, { timeout: 20_000, interval: 50 });
-const press = async (name) => fireEvent.press(await until(() => screen.getByRole('button', { name })));
+const press = async (name) =>
+  fireEvent.press(await until(() => screen.getByRole('button', { name })));
 
 beforeAll(async () => {
   demo = await serveDemo();
@@ -58,7 +59,9 @@ test('a phone becomes a kiosk that stays awake, turns, and keeps its credential 
   await press('Check in');
   await until(() => screen.getByText('Checked in'));
   expect(screen.queryByText(/Saved here|manager/)).toBeNull();
-  expect([activateKeepAwakeAsync, unlockAsync].map(({ mock }) => mock.calls.length)).toEqual([1, 1]);
+  expect([activateKeepAwakeAsync, unlockAsync].map(({ mock }) => mock.calls.length)).toEqual([
+    1, 1,
+  ]);
   expect(await getItemAsync('kioskCredential')).toBe(pairing.credential);
   expect(await getItemAsync('refreshToken')).toBeNull();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());

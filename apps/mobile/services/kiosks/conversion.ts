@@ -9,6 +9,7 @@ import { flushQueue } from '@/services/queue/queue';
 import type { DevicePairing } from '@/stores/kiosk';
 import { usePreferences } from '@/stores/preferences';
 import { useQueue } from '@/stores/queue';
+import { useToast } from '@/stores/toast';
 import { storeCredential } from './credential';
 import { savePairing, stopBeingKiosk, timeKey } from './pairing';
 import { timeHeard } from './time';
@@ -26,6 +27,7 @@ export async function becomeKiosk({ credential, kiosk, now }: Pairing): Promise<
   await AsyncStorage.setItem(timeKey, JSON.stringify(timeHeard(now, Date.now())));
   await savePairing({ kiosk, serverUrl: serverUrl(), isOn: true });
   usePreferences.setState({ lastWorkspaceId: undefined, passkeyDeclinedBy: undefined });
+  useToast.setState({ toast: undefined });
   await signOut();
 }
 

@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { brand, radius, space } from '@/constants/theme';
+import { useIsSettled } from '@/hooks/kiosks/useTimeout';
 import { tapFeedback } from '@/services/device/haptics';
 import { tapLooks } from './looks';
 
@@ -20,12 +21,13 @@ interface Props {
 
 export function Actions({ taps: [usual, ...others], isBusy, onTap }: Props) {
   const { t } = useTranslation(['kiosks', 'attendance']);
+  const isDisabled = !useIsSettled() || isBusy;
   if (!usual) return <Note label={t('door.dayIsOver')} />;
   return (
     <Column style={styles.actions}>
       <Touchable
         aria-label={t(`attendance:taps.${usual}`)}
-        disabled={isBusy}
+        disabled={isDisabled}
         onPress={() => {
           tapFeedback();
           onTap(usual);
@@ -46,7 +48,7 @@ export function Actions({ taps: [usual, ...others], isBusy, onTap }: Props) {
             tone={tapLooks[kind].tone}
             icon={tapLooks[kind].icon}
             label={t(`attendance:taps.${kind}`)}
-            disabled={isBusy}
+            disabled={isDisabled}
             onPress={() => onTap(kind)}
             style={styles.small}
           />

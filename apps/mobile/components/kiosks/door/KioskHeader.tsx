@@ -55,7 +55,8 @@ function Clock({ kiosk, place, isSmall }: Props) {
 export function KioskHeader(props: Props) {
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
-  const isShort = useWindowDimensions().height < 500;
+  const { width, height } = useWindowDimensions();
+  const isCramped = width < 360 || height < 500;
   const otherLanguage = useIsRtl() ? 'en' : 'ar';
   const insets = {
     paddingTop: top + space.xs,
@@ -64,7 +65,7 @@ export function KioskHeader(props: Props) {
   return (
     <ColorsContext value={palettes.dark}>
       <Row role="banner" style={[styles.header, insets]}>
-        <Clock {...props} isSmall={props.isSmall || isShort} />
+        <Clock {...props} isSmall={props.isSmall || isCramped} />
         <Button
           kind="tinted"
           tone="text"

@@ -19,7 +19,7 @@ import type { OpenKiosk } from '@/services/kiosks/openKiosk';
 import { useKiosk } from '@/stores/kiosk';
 import { idleMs, stanceTones, useStatusWords } from './looks';
 
-const tileWidth = 180;
+const tileWidth = 200;
 /** Fewer names are found faster by eye. */
 const searchFrom = 31;
 
@@ -70,7 +70,7 @@ function SignalNote() {
 export function NameTiles({ kiosk, timeZone, onChoose, onLeave }: Props) {
   const { t } = useTranslation(['kiosks', 'common']);
   const { people, isOnline } = useKiosk();
-  const columns = Math.max(1, Math.floor(useWindowDimensions().width / tileWidth));
+  const columns = Math.max(2, Math.floor(useWindowDimensions().width / tileWidth));
   const [search, setSearch] = useState('');
   useTimeout(() => setSearch(''), search ? idleMs : undefined, search);
   // With no signal, yesterday's statuses lapse as the minutes pass.

@@ -6,6 +6,7 @@ import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
+import { useIsSettled } from '@/hooks/kiosks/useTimeout';
 import type { ReceiptStep } from '@/hooks/kiosks/useVisit';
 
 interface Props {
@@ -18,10 +19,11 @@ interface Props {
 /** A tap anywhere on it lets the next person start. */
 export function Receipt({ name, receipt: { kind, at, outcome }, timeZone, onEnd }: Props) {
   const { t } = useTranslation('kiosks');
+  const isSettled = useIsSettled();
   const isCounted = outcome === 'counted';
   const tone = isCounted ? 'good' : 'warning';
   return (
-    <Touchable onPress={onEnd} style={styles.page}>
+    <Touchable onPress={() => isSettled && onEnd()} style={styles.page}>
       <Column role="alert" gap="xs" style={styles.lines}>
         <Icon name={isCounted ? 'check-circle' : 'clock'} size={56} tone={tone} />
         <Text center variant="heading">

@@ -100,7 +100,7 @@ export function Visit({ kiosk, person, timeZone, onEnd }: Props) {
         <Prompt visit={visit} timeZone={timeZone} />
         {isSideways && otherWays}
       </Column>
-      <View style={[styles.part, styles.controls, isSideways && styles.beside]}>
+      <View style={[styles.part, isSideways ? styles.beside : styles.below]}>
         {(step.name === 'pin' || step.name === 'newPin') && (
           <Keypad
             isBusy={isBusy}
@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
   part: { width: '100%', maxWidth: 420, justifyContent: 'center' },
   // Room for a note, so that the keys don't move under a finger when one appears.
   above: { minHeight: 150 },
-  beside: { flex: 1, width: 'auto', maxHeight: '100%' },
-  controls: { flexGrow: 1, maxHeight: 420 },
+  beside: { flex: 1, width: 'auto' },
+  below: { flexGrow: 1, maxHeight: 420 },
   otherWays: { justifyContent: 'center' },
 });

@@ -92,7 +92,7 @@ export async function openKiosk(pairing: DevicePairing) {
     const people: KioskPerson[] = [];
     let cursor: string | undefined;
     do {
-      const page = await call('GET /kiosk/people', { limit: 200, cursor });
+      const page = await call('GET /kiosk/people', { limit: 100, cursor });
       time.hear(page.now);
       people.push(...page.items);
       cursor = page.nextCursor ?? undefined;

@@ -8,6 +8,7 @@ import { notify } from '../bell/notify';
 import { ownEmployeeId } from '../http/actor';
 import { announce, type WriteContext } from '../http/context';
 import { forbidden } from '../http/errors';
+import { forgetPin } from '../kiosks/pins';
 import { loadSalariesToday } from '../payroll/rates';
 import {
   changeEmployment,
@@ -47,6 +48,7 @@ async function endEmployment(context: WriteContext, member: Membership, chosenDa
     endedAt: context.now,
   });
   await unassignOpenTasks(context, employeeId);
+  await forgetPin(context.db, employeeId);
   const lastDay = chosenDay ?? employment.lastDay ?? todayIn(context);
   await changeEmployment(context, employeeId, { lastDay });
 }
@@ -84,6 +86,7 @@ export async function withdrawInvite(context: WriteContext, member: Membership):
     }
   }
   await changeMembership(context, member, { status: 'removed', statusBeforeInvite: null });
+  await forgetPin(db, employeeId);
 }
 
 /** Whoever reads the invited mailbox may be a stranger, so their no takes nobody's job or pay away. */

@@ -1,6 +1,7 @@
 import type { DirectoryEntry } from '@ttpm/domain/people/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KioskCard } from '@/components/kiosks/KioskCard';
 import { EnterLeaveButton } from '@/components/leave/EnterLeaveButton';
 import { PayCard } from '@/components/payroll/PayCard';
 import { SyncMark } from '@/components/sync/SyncMark';
@@ -55,6 +56,7 @@ function EmployeeDetail({ person, onGone }: { person: DirectoryEntry; onGone: ()
           onPress={() => pages.open(`team-attendance/${id}`)}
         />
       </Card>
+      {person.status !== 'removed' && <KioskCard employeeId={id} />}
       <MemberActions person={person} onGone={onGone} />
     </>
   );

@@ -1,6 +1,7 @@
 import type { User } from '@ttpm/domain/accounts/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OwnPinCard } from '@/components/kiosks/OwnPinCard';
 import { LeaveBalances } from '@/components/people/LeaveBalances';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Button } from '@/components/ui/Button';
@@ -57,6 +58,7 @@ function Employment({ employeeId }: { employeeId: string }) {
           />
         ))}
       </Card>
+      <OwnPinCard />
       {workspace.role !== 'owner' && <LeaveOrganization />}
     </>
   );

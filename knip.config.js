@@ -24,7 +24,7 @@ export default {
       ],
     },
     // Metro picks a twin by its platform's name.
-    'apps/mobile': { entry: ['app/**/*.tsx', '**/*.{web,ios}.{ts,tsx}'] },
+    'apps/mobile': { entry: ['app/**/*.tsx', '**/*.{web,ios}.{ts,tsx}', '**/*.typetest.ts'] },
     'packages/domain': { includeEntryExports: true },
   },
 };

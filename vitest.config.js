@@ -1,10 +1,13 @@
 import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
-const onDatabase = (name) => ({
+const resolve = { alias: { '@': join(import.meta.dirname, 'apps/mobile') } };
+
+const onDatabase = (name, more = []) => ({
+  resolve,
   test: {
     name,
-    include: ['apps/api/**/*.test.ts'],
+    include: ['apps/api/**/*.test.ts', ...more],
     env: { TEST_DATABASE: name },
     testTimeout: 60_000,
     hookTimeout: 60_000,
@@ -17,9 +20,9 @@ export default defineConfig({
       { test: { name: 'domain', include: ['packages/domain/**/*.test.ts'], testTimeout: 30_000 } },
       { test: { name: 'scripts', include: ['scripts/**/*.test.js'] } },
       onDatabase('sqlite'),
-      onDatabase('postgres'),
+      onDatabase('postgres', ['apps/mobile/**/released.node.test.ts']),
       {
-        resolve: { alias: { '@': join(import.meta.dirname, 'apps/mobile') } },
+        resolve,
         test: {
           name: 'sync',
           include: ['apps/mobile/**/*.node.test.ts'],

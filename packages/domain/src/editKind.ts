@@ -111,10 +111,18 @@ export type ById<Item> = Map<string, Item>;
 
 type OnRecord = Pick<Unsent, 'recordId'>;
 
-export const adds =
-  <Item, Edit extends OnRecord>(draft: (edit: Edit) => NoInfer<Item>) =>
-  (records: ById<Item>, edit: Edit) =>
-    records.has(edit.recordId) ? records : records.set(edit.recordId, draft(edit));
+/** A draft is made once for its input, so that a long queue does not redraw every row at each step. */
+export function adds<Item, Edit extends OnRecord & { input: object }>(
+  draft: (edit: Edit) => NoInfer<Item>,
+) {
+  const drafts = new WeakMap<object, Item>();
+  return (records: ById<Item>, edit: Edit) => {
+    if (records.has(edit.recordId)) return records;
+    const made = drafts.get(edit.input) ?? draft(edit);
+    drafts.set(edit.input, made);
+    return records.set(edit.recordId, made);
+  };
+}
 
 export const changes =
   <Item, Edit extends OnRecord>(change: (record: Item, edit: Edit) => NoInfer<Item>) =>

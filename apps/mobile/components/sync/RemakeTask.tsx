@@ -29,7 +29,6 @@ export function RemakeTask({ command }: { command: Command }) {
   }
   return (
     <Button
-      grow
       label={t(isTeamTask ? 'remake' : 'remakePersonal')}
       onPress={() => remake().catch((error) => showToast(describeError(error)))}
     />

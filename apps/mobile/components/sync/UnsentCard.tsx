@@ -65,11 +65,11 @@ export function UnsentCard({ command, isHeld }: { command: Command; isHeld: bool
       </Row>
       {reason && <Text tone="danger">{reason}</Text>}
       {lines.length > 0 && <Text selectable>{lines.join('\n')}</Text>}
+      {isRefused(command) && !isOutOfReach && canMend(command) && (
+        <Button label={t('mend')} onPress={() => setSheet('mend')} />
+      )}
+      {isOutOfReach && <RemakeTask command={command} />}
       <Row wrap>
-        {isRefused(command) && !isOutOfReach && canMend(command) && (
-          <Button grow label={t('mend')} onPress={() => setSheet('mend')} />
-        )}
-        {isOutOfReach && <RemakeTask command={command} />}
         {lines.length > 0 && (
           <Button
             grow

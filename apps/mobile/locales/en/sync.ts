@@ -14,7 +14,7 @@ export const sync = {
   setAside: 'The server failed on this change. It keeps being tried, and your other changes go on.',
   taskTaken: 'This task is no longer yours to change. It may have been given to someone else.',
   taskDeleted: 'This task was deleted before your change arrived.',
-  mend: 'Open and mend',
+  mend: 'Open and fix',
   sendAgain: 'Send again',
   copy: 'Copy',
   copied: 'Copied',

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import type { ReadRoute } from '@ttpm/domain/contract';
 import type { Area, RecordChange } from '@ttpm/domain/events';
 import { api, serverUrl } from '@/services/api/api';
@@ -7,15 +8,23 @@ import { refresh, refreshAll } from '@/services/cache/refresh';
 import { workspacesQuery } from '@/services/cache/workspaces';
 import { flushQueue, recheckConflicts } from '@/services/queue/queue';
 import { useConnection } from '@/stores/connection';
+import { inBatches } from './bursts';
 import { createHub, type Hub } from './createHub';
 
 let hub: Hub | undefined;
 
-const onRecordChange = (records: ReadRoute, area: Area) => (change: RecordChange) => {
-  rememberChange(records, change);
-  refresh(change.workspaceId, area);
-  recheckConflicts(change.workspaceId);
-};
+const recordChanges = inBatches<[ReadRoute, Area, RecordChange]>((changes) =>
+  notifyManager.batch(() => {
+    for (const [records, area, change] of changes) {
+      rememberChange(records, change);
+      refresh(change.workspaceId, area);
+      recheckConflicts(change.workspaceId);
+    }
+  }),
+);
+
+const onRecordChange = (records: ReadRoute, area: Area) => (change: RecordChange) =>
+  recordChanges.add([records, area, change]);
 
 function markDown() {
   useConnection.setState((state) => ({
@@ -69,5 +78,6 @@ export const reconnectHub = () => hub?.reconnect();
 export function closeHub(): void {
   hub?.stop();
   hub = undefined;
+  recordChanges.stop();
   useConnection.setState({ hub: 'starting', lastLiveAt: undefined });
 }

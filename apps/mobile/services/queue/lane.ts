@@ -25,7 +25,7 @@ interface LaneParts {
 }
 
 /** A long queue is drawn and stored this often as it drains, and not after every edit. */
-const batchMs = 1000;
+const batchMs = 2000;
 
 /**
  * Returns a function that sends what can be sent, in order. It resolves with the problem to try

@@ -1,11 +1,11 @@
-import { addNetworkStateListener, type NetworkState } from 'expo-network';
+import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
-import { useConnection } from '@/stores/connection';
 import { useKiosk } from '@/stores/kiosk';
 import { usePreferences } from '@/stores/preferences';
 import { useServerClockLead } from '@/stores/serverClock';
 import { useSession } from '@/stores/session';
 import { finishSignOut, restoreSession, sessionKey, signOut } from './account/session';
+import { onNetworkChange } from './api/network';
 import { storeCacheNow } from './cache/persistence';
 import { keepAppOffline } from './device/offlineCopy';
 import { onOtherTabWrite } from './device/tabs';
@@ -23,20 +23,6 @@ function catchUp() {
   void finishSignOut();
 }
 
-let lastNetwork: string | undefined;
-
-/** Android also reports every change of signal strength, which must not cost a healthy socket. */
-function onNetworkChange({ type, isConnected, isInternetReachable }: NetworkState) {
-  const network = JSON.stringify([type, isConnected, isInternetReachable]);
-  const isNew = network !== (lastNetwork ?? network);
-  const isFirst = lastNetwork === undefined;
-  lastNetwork = network;
-  if (isConnected === false) useConnection.setState({ isOnline: false });
-  // The first report describes the network that the app started on, which only matters if it is down.
-  const { isOnline, hub } = useConnection.getState();
-  if (isNew || (isFirst && (!isOnline || hub === 'down'))) catchUp();
-}
-
 /** Reads the device's storage, then follows the network, the foreground and other tabs. */
 export async function startApp(): Promise<void> {
   await Promise.all([usePreferences.persist.rehydrate(), useServerClockLead.persist.rehydrate()]);
@@ -47,7 +33,7 @@ export async function startApp(): Promise<void> {
   keepAppOffline();
   void finishSignOut();
 
-  addNetworkStateListener(onNetworkChange);
+  addNetworkStateListener(onNetworkChange(catchUp));
   AppState.addEventListener('change', (state) => {
     if (state === 'active') catchUp();
     else void storeCacheNow();

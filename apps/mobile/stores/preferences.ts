@@ -12,6 +12,8 @@ interface Preferences {
   serverUrl?: string;
   /** The workspace that the app opens in. */
   lastWorkspaceId?: string;
+  /** The organizations whose first steps the user has hidden. */
+  firstStepsHiddenIn?: string[];
   shiftRemindersOff?: boolean;
   /** The user who last turned down the offer of a passkey. */
   passkeyDeclinedBy?: string;

@@ -1,4 +1,5 @@
 import { shortCodeDigits, type Language } from '@ttpm/domain/accounts/schemas';
+import { isolateIn } from '@ttpm/domain/direction';
 import type { Mail } from './mailer';
 
 // A subject never holds a user's text: it would let a stranger write to anyone in the server's name.
@@ -28,7 +29,7 @@ export function codeMail(to: string, language: Language, code: string): Mail {
 
 export function inviteMail(to: string, language: Language, orgName: string, link: string): Mail {
   // On one line and in quotes, a name can't pass for the server's own words.
-  const name = orgName.replace(/[\s\p{Cc}]+/gu, ' ');
+  const name = isolateIn(language, orgName.replace(/[\s\p{Cc}]+/gu, ' '));
   const wording = {
     en: {
       subject: 'You are invited to a workspace',

@@ -1,9 +1,9 @@
 import { addDays, weekdayOf } from '@ttpm/domain/calendar';
+import { isolate } from '@ttpm/domain/direction';
 import { headsOn, type RotaCell, type RotaRow } from '@ttpm/domain/schedule/week';
 import type { Wording } from '@/hooks/files/wording';
 import { datesOfWeek } from '@/hooks/schedule/useRota';
 import { inHours, stretches } from '@/hooks/schedule/useShiftWords';
-import { isolate } from '@/services/language/direction';
 import type { Printout } from '@/services/print/printout';
 
 interface Week {

@@ -1,8 +1,10 @@
 // Our own: Paper's Drawer.Item has left margins that won't mirror, and is no menu item.
 import { can } from '@ttpm/domain/permissions';
+import { LinearGradient } from 'expo-linear-gradient';
 import { router, usePathname } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OwnAvatar } from '@/components/account/OwnAvatar';
 import { SignOut } from '@/components/account/SignOut';
@@ -10,7 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { destinations, type IconName } from '@/constants/destinations';
+import { destinationGroups, type IconName } from '@/constants/destinations';
 import { brand, radius, size, space } from '@/constants/theme';
 import { useAccount } from '@/hooks/account/useAccount';
 import { usePages, useWorkspace } from '@/hooks/workspaces/useWorkspace';
@@ -38,6 +40,34 @@ function DrawerRow({ icon, label, isCurrent, onPress }: RowProps) {
         {label}
       </Text>
     </Touchable>
+  );
+}
+
+/** Fades out at its foot, over an arrow, while there is more below. */
+function FadingScroll({ children }: { children: ReactNode }) {
+  const [{ height, contentHeight, offset }, setSizes] = useState({
+    height: 0,
+    contentHeight: 0,
+    offset: 0,
+  });
+  const note = (sizes: object) => setSizes((before) => ({ ...before, ...sizes }));
+  return (
+    <View style={styles.scroll}>
+      <ScrollView
+        role="menu"
+        scrollEventThrottle={100}
+        onLayout={({ nativeEvent }) => note({ height: nativeEvent.layout.height })}
+        onContentSizeChange={(_width, next) => note({ contentHeight: next })}
+        onScroll={({ nativeEvent }) => note({ offset: nativeEvent.contentOffset.y })}
+      >
+        {children}
+      </ScrollView>
+      {contentHeight - height - offset > space.sm && (
+        <LinearGradient colors={[`${brand.navy}00`, brand.navy]} style={styles.fade}>
+          <Icon name="chevron-down" color={brand.caption} />
+        </LinearGradient>
+      )}
+    </View>
   );
 }
 
@@ -90,25 +120,33 @@ export function Drawer({ onLeave }: { onLeave?: () => void }) {
           <Icon name="repeat" color={brand.caption} />
         </Column>
       </Touchable>
-      <ScrollView role="menu">
+      <FadingScroll>
         <DrawerRow
           icon="home"
           label={t('home.title')}
           isCurrent={path === pages.href()}
           onPress={() => go('')}
         />
-        {destinations
-          .filter(({ needs }) => can(role, needs))
-          .map(({ page, icon }) => (
-            <DrawerRow
-              key={page}
-              icon={icon}
-              label={t(`destinations.${page}`)}
-              isCurrent={`${path}/`.startsWith(`${pages.href(page)}/`)}
-              onPress={() => go(page)}
-            />
-          ))}
-      </ScrollView>
+        {destinationGroups.map(([group, entries]) => {
+          const allowed = entries.filter(({ needs }) => can(role, needs));
+          return allowed.length === 0 ? null : (
+            <View key={group} role="group" aria-label={t(`groups.${group}`)}>
+              <Text aria-hidden variant="label" color={brand.caption} style={styles.groupName}>
+                {t(`groups.${group}`)}
+              </Text>
+              {allowed.map(({ page, icon }) => (
+                <DrawerRow
+                  key={page}
+                  icon={icon}
+                  label={t(`destinations.${page}`)}
+                  isCurrent={`${path}/`.startsWith(`${pages.href(page)}/`)}
+                  onPress={() => go(page)}
+                />
+              ))}
+            </View>
+          );
+        })}
+      </FadingScroll>
       <Column role="menu">
         <SignOut
           renderButton={(onPress) => (
@@ -137,5 +175,16 @@ const styles = StyleSheet.create({
   },
   person: { ...line, padding: space.md, borderColor: brand.glass },
   row: { ...line, minHeight: size.target, paddingHorizontal: space.md, borderColor: 'transparent' },
+  groupName: { paddingHorizontal: space.md, paddingTop: space.md, textTransform: 'uppercase' },
+  scroll: { flex: 1 },
+  fade: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'none',
+  },
   current: { borderColor: brand.gold },
 });

@@ -1,6 +1,5 @@
 import { progressOf } from '@ttpm/domain/projects/progress';
 import { useTranslation } from 'react-i18next';
-import { ProjectRings } from '@/components/projects/ProjectRings';
 import { PartialNote } from '@/components/sync/PartialNote';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card, Fact, Line } from '@/components/ui/Card';
@@ -60,7 +59,7 @@ export function TeamTaskSummary() {
 }
 
 /** The team's week for a manager, and their own for everyone else. */
-function WeekCard() {
+export function WeekCard() {
   const { t } = useTranslation('tasks');
   const loads = useWorkload().data ?? [];
   const [done, open] = [totalOf(loads, 'doneInLastWeek'), totalOf(loads, 'open')];
@@ -73,7 +72,7 @@ function WeekCard() {
   );
 }
 
-function NextTasks() {
+export function NextTasks() {
   const { t } = useTranslation('tasks');
   const { isResting, touch } = useThumbRest();
   const { data, isPartial } = useOwnTasks();
@@ -89,15 +88,5 @@ function NextTasks() {
       ))}
       {isPartial && <PartialNote />}
     </Column>
-  );
-}
-
-export function HomeTasks() {
-  return (
-    <>
-      <ProjectRings />
-      <WeekCard />
-      <NextTasks />
-    </>
   );
 }

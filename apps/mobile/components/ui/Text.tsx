@@ -1,9 +1,9 @@
 // Our own: Paper's Text is always left to right when the language changes without a restart.
+import { inReadingOrder } from '@ttpm/domain/direction';
 import { Platform, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { typography, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
 import { useIsRtl } from '@/hooks/ui/useIsRtl';
-import { inArabicOrder } from '@/services/language/direction';
 
 type Variant = keyof typeof typography;
 
@@ -55,7 +55,7 @@ export function Text({
   };
   return (
     <NativeText {...props} style={[own, style]}>
-      {isRtl && typeof children === 'string' ? inArabicOrder(children) : children}
+      {typeof children === 'string' ? inReadingOrder(isRtl ? 'ar' : 'en', children) : children}
     </NativeText>
   );
 }

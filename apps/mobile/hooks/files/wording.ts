@@ -1,9 +1,9 @@
 import type { Language } from '@ttpm/domain/accounts/schemas';
 import { monthOf } from '@ttpm/domain/calendar';
+import { isolate } from '@ttpm/domain/direction';
 import { createMoney } from '@/hooks/money/useMoney';
 import { createFormat } from '@/hooks/ui/useFormat';
 import type { en } from '@/locales/en';
-import { isolate } from '@/services/language/direction';
 import { i18n, loadLanguage } from '@/services/language/i18n';
 
 /** Strings, dates and amounts in a chosen language, whichever the app is in. */

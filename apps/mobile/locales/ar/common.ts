@@ -47,6 +47,30 @@ export const common = {
   home: {
     title: 'الرئيسية',
     greeting: 'مرحباً، {{name}}',
+    waiting: {
+      title: 'بانتظارك',
+      attendance: 'حضور يحتاج إلى مراجعة',
+      leave: 'طلبات الإجازة',
+      nothing: 'لا شيء ينتظر قرارك الآن.',
+    },
+    firstSteps: {
+      title: 'الخطوات الأولى',
+      hide: 'إخفاء',
+      done: 'تم',
+      people: 'ابدأ بإضافة فريقك',
+      peopleHint: 'أدخلهم أو استورد قائمتك من Excel. لا حاجة إلى بريد.',
+      shifts: 'جهّز المناوبات',
+      shiftsHint: 'عندها يعرف التطبيق من تأخر ومن لم يحضر.',
+      task: 'أسند أول مهمة',
+      taskHint: 'سترى حالتها تتغير عند بدئها وإنجازها.',
+    },
+  },
+  groups: {
+    me: 'أنا',
+    team: 'الفريق',
+    pay: 'الموظفون والرواتب',
+    books: 'الحسابات',
+    account: 'حسابي',
   },
   destinations: {
     'my-shifts': 'مناوباتي',

@@ -47,7 +47,25 @@ export const common = {
   home: {
     title: 'Home',
     greeting: 'Hello, {{name}}',
+    waiting: {
+      title: 'Waiting for you',
+      attendance: 'Attendance to look at',
+      leave: 'Leave requests',
+      nothing: 'Nothing to decide right now.',
+    },
+    firstSteps: {
+      title: 'First steps',
+      hide: 'Hide',
+      done: 'Done',
+      people: 'Start by adding your people',
+      peopleHint: 'Type them in or import your Excel list. No e-mail is needed.',
+      shifts: 'Set up your shifts',
+      shiftsHint: 'Then the app can tell who is late or missing.',
+      task: 'Give someone a first task',
+      taskHint: 'You will see it move as they start and finish it.',
+    },
   },
+  groups: { me: 'Me', team: 'Team', pay: 'People and pay', books: 'Books', account: 'Account' },
   destinations: {
     'my-shifts': 'My Shifts',
     rota: 'Rota',

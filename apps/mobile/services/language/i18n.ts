@@ -1,13 +1,13 @@
+import { inDirectionOf, isolateIn } from '@ttpm/domain/direction';
 import type { Language } from '@ttpm/domain/accounts/schemas';
 import { loadAsync } from 'expo-font';
-import { createInstance } from 'i18next';
+import { createInstance, type PostProcessorModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from '@/locales/en';
 import { problemOf, type Problem } from '@/services/api/ApiError';
 import { deviceLanguage } from '@/services/device/about';
 import '@/services/device/plurals';
 import { usePreferences } from '@/stores/preferences';
-import { isolate } from './direction';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,17 +16,28 @@ declare module 'i18next' {
   }
 }
 
+const sentenceDirection: PostProcessorModule = {
+  type: 'postProcessor',
+  name: 'direction',
+  process: (sentence, _key, { lng }) =>
+    inDirectionOf((lng ?? i18n.language) === 'ar' ? 'ar' : 'en', sentence),
+};
+
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  lng: 'en',
-  fallbackLng: 'en',
-  resources: { en },
-  defaultNS: 'common',
-  initAsync: false,
-  // React does the escaping, which leaves this hook free to see every value put into a sentence.
-  interpolation: { escape: (value) => (currentLanguage() === 'ar' ? isolate(value) : value) },
-});
+void i18n
+  .use(initReactI18next)
+  .use(sentenceDirection)
+  .init({
+    lng: 'en',
+    fallbackLng: 'en',
+    resources: { en },
+    defaultNS: 'common',
+    initAsync: false,
+    // React does the escaping, which leaves this hook free to see every value put into a sentence.
+    interpolation: { escape: (value) => isolateIn(currentLanguage(), value) },
+    postProcess: 'direction',
+  });
 
 export const currentLanguage = (): Language => (i18n.language === 'ar' ? 'ar' : 'en');
 

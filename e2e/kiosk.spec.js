@@ -48,7 +48,7 @@ test('someone with no account is imported, works a day at the kiosk, and is paid
   await setUpKiosk(door);
 
   const grid = await open(manager, `${home}/team-attendance`);
-  const row = button(grid, new RegExp(`^${cook}`));
+  const row = grid.getByRole('link', { name: new RegExp(`^${cook}`) });
   await tapAtKiosk(door, cook, given, 'Check in');
   await expect(text(door, 'Checked in')).toBeVisible();
   const [{ checkIn }] = await records();
@@ -91,9 +91,8 @@ test('the device keeps nothing of the manager, and only a manager gets out of it
   const { door, home, orgId, manager, employee } = await kioskWithCook({ open, server });
   const cookies = async () => (await door.context().cookies()).map(({ name }) => name);
   await expect.poll(cookies).toEqual([]);
-  const stored = await storedOn(door);
-  expect(Object.keys(stored).filter((key) => /^(session|cache|queue)/.test(key))).toEqual([]);
-  expect(JSON.stringify(stored)).not.toMatch(new RegExp(`${manager.user.id}|${manager.email}`));
+  const traces = new RegExp(`"(session|cache|queue)|${manager.user.id}|${manager.email}`);
+  await expect.poll(async () => JSON.stringify(await storedOn(door))).not.toMatch(traces);
   await door.goto(`${home}/team-attendance`);
   await expect(tile(door, cook, 'Not in')).toBeVisible();
 
@@ -157,6 +156,7 @@ test('offline taps outlast a changed clock, a reload and a new pairing', async (
   await expect.poll(async () => JSON.stringify(await storedOn(door))).not.toContain(cook);
   await button(door, 'Sign in').click();
   await signInOnScreen(door, server, manager.email);
+  await button(door, /^Example Trading/).click();
   await goTo(door, 'Kiosks');
   await expect(text(door, 'Taps waiting on this device: 1.')).toBeVisible();
   await button(door, 'More for Front door').click();

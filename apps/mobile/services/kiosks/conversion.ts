@@ -6,9 +6,11 @@ import { signOut } from '@/services/account/session';
 import { api, serverUrl } from '@/services/api/api';
 import { problemOf } from '@/services/api/ApiError';
 import { flushQueue } from '@/services/queue/queue';
+import { queuePrefix } from '@/services/queue/store';
 import type { DevicePairing } from '@/stores/kiosk';
 import { usePreferences } from '@/stores/preferences';
 import { useQueue } from '@/stores/queue';
+import { useSession } from '@/stores/session';
 import { useToast } from '@/stores/toast';
 import { storeCredential } from './credential';
 import { savePairing, stopBeingKiosk, timeKey } from './pairing';
@@ -22,13 +24,26 @@ export async function sendOwnEdits(): Promise<void> {
   }
 }
 
+/** Signing out leaves a few settings for the user's return. A kiosk keeps only the device's own. */
+async function forgetUser() {
+  const userId = useSession.getState().user?.id;
+  usePreferences.setState(
+    ({ theme, language, serverUrl }) => ({ theme, language, serverUrl }),
+    true,
+  );
+  useToast.setState({ toast: undefined });
+  await signOut();
+  // An edit that another tab made at the last moment is still not lost.
+  const isTheirs = (key: string) => userId && key.includes(userId) && !key.startsWith(queuePrefix);
+  const keys = (await AsyncStorage.getAllKeys()).filter(isTheirs);
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
+
 export async function becomeKiosk({ credential, kiosk, now }: Pairing): Promise<void> {
   await storeCredential(credential);
   await AsyncStorage.setItem(timeKey, JSON.stringify(timeHeard(now, Date.now())));
   await savePairing({ kiosk, serverUrl: serverUrl(), isOn: true });
-  usePreferences.setState({ lastWorkspaceId: undefined, passkeyDeclinedBy: undefined });
-  useToast.setState({ toast: undefined });
-  await signOut();
+  await forgetUser();
 }
 
 /** For whoever has just signed in at the kiosk. Anyone who may not switch it off is signed out. */

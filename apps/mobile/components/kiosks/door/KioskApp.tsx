@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,8 +6,10 @@ import { Column } from '@/components/ui/Layout';
 import { Empty } from '@/components/ui/States';
 import { space } from '@/constants/theme';
 import { useKioskScreen, useOpenKiosk } from '@/hooks/kiosks/useOpenKiosk';
+import { signOut } from '@/services/account/session';
 import { stopBeingKiosk } from '@/services/kiosks/pairing';
 import { useKiosk, type DevicePairing } from '@/stores/kiosk';
+import { useSession } from '@/stores/session';
 import { KioskHeader } from './KioskHeader';
 import { ManagerSignIn } from './ManagerSignIn';
 import { NameTiles } from './NameTiles';
@@ -24,6 +26,11 @@ function RunningKiosk({ pairing }: Props) {
   const [visitorId, setVisitorId] = useState<string>();
   const [isLeaving, setLeaving] = useState(false);
   const visitor = useKiosk(({ people }) => people?.find(({ id }) => id === visitorId));
+  const isSignedIn = useSession(({ user }) => user !== undefined);
+  // A sign-in can still succeed after its screen was left.
+  useEffect(() => {
+    if (isSignedIn && !isLeaving) void signOut();
+  }, [isSignedIn, isLeaving]);
   if (!kiosk) return null;
   if (isLeaving) {
     return <ManagerSignIn kiosk={kiosk} pairing={pairing} onBack={() => setLeaving(false)} />;

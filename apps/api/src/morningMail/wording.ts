@@ -1,12 +1,11 @@
 import type { Language } from '@ttpm/domain/accounts/schemas';
+import { inDirectionOf, isolateIn } from '@ttpm/domain/direction';
 import { wallTime } from '@ttpm/domain/zones';
 import type { Mail } from '../mail/mailer';
 import type { Report, Section, TaskLine } from './report';
 
 const en = {
   locale: 'en-GB',
-  /** Starts each line, and so fixes its direction. */
-  mark: '\u200e',
   subject: 'Your morning summary',
   intro: (organization: string, date: string) => `${organization}, ${date}`,
   overdue: 'Overdue',
@@ -22,7 +21,6 @@ const en = {
 
 const ar: typeof en = {
   locale: 'ar-IQ-u-nu-latn',
-  mark: '\u200f',
   subject: 'ملخّص الصباح',
   intro: (organization, date) => `${organization}، ${date}`,
   overdue: 'مهام متأخرة',
@@ -36,10 +34,6 @@ const ar: typeof en = {
   stop: 'لإيقاف هذه الرسالة، أطفئ «بريد الصباح» في الإعدادات.',
 };
 
-/** On one line and isolated, a user's text can neither pass for a heading nor reorder its line. */
-const usersText = (text: string) =>
-  `\u2068${text.replace(/[\s\p{Cc}]+/gu, ' ').replace(/[\u202a-\u202e\u2066-\u2069]/g, '')}\u2069`;
-
 interface Addressee {
   email: string;
   language: Language;
@@ -49,6 +43,8 @@ interface Addressee {
 
 export function morningMail({ email, language, orgName, link }: Addressee, report: Report): Mail {
   const words = { en, ar }[language];
+  /** Kept on one line, so that it can't pass for a heading. */
+  const usersText = (text: string) => isolateIn(language, text.replace(/[\s\p{Cc}]+/gu, ' '));
   const days = new Intl.DateTimeFormat(words.locale, {
     weekday: 'short',
     day: 'numeric',
@@ -84,14 +80,16 @@ export function morningMail({ email, language, orgName, link }: Addressee, repor
     ...section(words.missed, report.missed, withDeadline),
     ...section(words.absent, report.absent, usersText),
   ];
-  const directed = (lines: string[]) => lines.map((line) => line && words.mark + line);
-  const text = [
-    ...directed([words.intro(usersText(orgName), showDate(report.today)), '']),
-    ...directed(sections.length > 0 ? sections : [words.allClear, '']),
-    ...directed([words.open]),
+  const lines = [
+    words.intro(usersText(orgName), showDate(report.today)),
+    '',
+    ...(sections.length > 0 ? sections : [words.allClear, '']),
+    words.open,
     link,
-    ...directed(['', words.stop]),
-  ].join('\n');
+    '',
+    words.stop,
+  ];
+  const text = lines.map((line) => inDirectionOf(language, line)).join('\n');
 
   const counts = (['overdue', 'stuck', 'missed', 'absent'] as const).map(
     (name) => `${report[name].count} ${name}`,

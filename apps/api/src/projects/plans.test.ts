@@ -1,6 +1,7 @@
 import { dayMs } from '@ttpm/domain/calendar';
 import { forecastOf } from '@ttpm/domain/projects/forecast';
 import { describe, expect, test, vi } from 'vitest';
+import { startReleasedServer } from '../../releases/released';
 import { startServer } from '../../testing/server';
 import { HttpError } from '../http/errors';
 import { writeInWorkspace } from '../http/writePath';
@@ -61,6 +62,16 @@ describe('the pace', () => {
     await edit(await finishOne(await newProject()), { projectId: project.id });
     expect(await read(project)).toMatchObject({ finishedLately: 1 });
   });
+});
+
+test('a project from release 0.1.0 gets its pace from the days on record', async () => {
+  const { people, orgId: releasedOrg } = await startReleasedServer();
+  const projects = await people.manager.list(`/projects?orgId=${releasedOrg}`);
+  expect(projects).toMatchObject([
+    { total: 0, startedOn: null, finishedLately: 0, brief: '', deadline: null },
+    { done: 1, startedOn: '2027-01-25', finishedLately: 0 },
+    { done: 1, startedOn: '2027-06-08', finishedLately: 1 },
+  ]);
 });
 
 describe('a duplicate', () => {

@@ -38,7 +38,7 @@ export function ProjectEditor({ project, isCopy, onClose }: Props) {
   const form = useForm({
     resolver: zodResolver(isCopy ? copyFields : projectFields),
     defaultValues: isCopy
-      ? { name: t('duplicate.name', { name }), brief, deadline: null, leadId }
+      ? { name: `${name} ${t('duplicate.suffix')}`, brief, deadline: null, leadId }
       : { name, brief, deadline, leadId },
   });
 

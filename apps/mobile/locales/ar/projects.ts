@@ -64,7 +64,7 @@ export const projects = {
   duplicate: {
     title: 'نسخ المشروع',
     submit: 'نسخ',
-    name: '{{name}} (نسخة)',
+    suffix: '(نسخة)',
     hint: 'تبدأ مهامه وخطواتها من جديد مع الأشخاص أنفسهم، وتنتقل مواعيدها مع هذا التاريخ.',
   },
   fields: { brief: 'الوصف', deadline: 'الموعد النهائي', leadId: 'المسؤول' },

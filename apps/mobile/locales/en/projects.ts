@@ -53,7 +53,7 @@ export const projects = {
   duplicate: {
     title: 'Duplicate project',
     submit: 'Duplicate',
-    name: '{{name}} (copy)',
+    suffix: '(copy)',
     hint: 'Its tasks and steps start afresh with the same people, and their deadlines move with this date.',
   },
   fields: { brief: 'Brief', deadline: 'Deadline', leadId: 'Lead' },

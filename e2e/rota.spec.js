@@ -54,10 +54,11 @@ test('a change of the rota reaches its worker live, and rings once', async ({ se
 
   await expect(button(worker, /Next shift: .?Tomorrow.*Nights.*22:00–06:00/)).toBeVisible();
   await button(worker, /^Notifications/).click();
-  await expect(text(worker, /changed your shifts/)).toHaveCount(1);
-  await text(worker, /changed your shifts/).click();
+  const unread = button(worker, /changed your shifts.*New$/);
+  await expect(unread).toHaveCount(1);
+  await unread.click();
   await expect(text(worker, /22:00–06:00.* next day/)).toHaveCount(2);
-  await expect(text(worker, 'Day off')).toHaveCount(1);
+  await expect(text(worker, /^Day off$/)).toHaveCount(1);
 });
 
 test('a week is filled and copied offline, and sent afterwards', async ({ server, open }) => {

@@ -69,3 +69,11 @@ test('a closed month keeps its attendance under a changed rota until it is reope
   await owner.post('/attendance/reopen', { ...month, reason: 'The rota was wrong' });
   expect(await late()).toBe(0);
 });
+
+test('a day of leave that becomes a day off is given back', async () => {
+  const { assign, give, takeLeave, employee, orgId } = await rotaCompany(server);
+  await assign('Day', 1);
+  await takeLeave(8, 10);
+  await give({ 9: null });
+  expect(await employee.list(`/leave?orgId=${orgId}`)).toMatchObject([{ days: 2 }]);
+});

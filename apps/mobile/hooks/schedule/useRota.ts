@@ -15,7 +15,7 @@ export const sheetAreas: Area[] = ['schedule', 'leave', 'people'];
 
 export const datesOfWeek = (weekStart: string) => datesFrom(weekStart, addDays(weekStart, 6));
 
-export const useThisWeek = () => weekStartOf(useToday(), useWorkspace().weekend);
+const useThisWeek = () => weekStartOf(useToday(), useWorkspace().weekend);
 
 /** Keeps a week fetched without drawing it, so that it opens at once and offline. */
 export function useWeekAtHand(weekStart: string, enabled = true) {
@@ -42,11 +42,17 @@ function useSheet(weekStart: string, enabled = true) {
 
 export function useRotaWeek(weekStart: string) {
   const { data: sheet, ...query } = useSheet(weekStart);
-  const rows = useMemo(
-    () => sheet && [...sheet.people].sort(compareNames).map(rowMaker(sheet)),
-    [sheet],
+  const { from, holidays, hours, swaps, weekend, pastWeekends, timeZone, people } = sheet ?? {};
+  const rowOf = useMemo(
+    () => sheet && rowMaker(sheet),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- All but the people, so that one person's change redraws one row.
+    [from, holidays, hours, swaps, weekend, pastWeekends, timeZone],
   );
-  return { ...query, data: rows, holidays: sheet?.holidays };
+  const rows = useMemo(
+    () => people && rowOf && [...people].sort(compareNames).map(rowOf),
+    [people, rowOf],
+  );
+  return { ...query, data: rows, holidays };
 }
 
 /**

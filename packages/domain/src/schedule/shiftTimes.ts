@@ -52,7 +52,7 @@ function instantInShift(times: Times, time: string, date: string, timeZone: stri
 }
 
 /** When the shift that starts on a date starts and ends. */
-export function shiftInstants(times: Times, date: string, timeZone: string) {
+function shiftInstants(times: Times, date: string, timeZone: string) {
   return {
     startsAt: instantAt(date, times.start, timeZone),
     endsAt: instantInShift(times, times.end, date, timeZone),

@@ -4,7 +4,7 @@ import { dayPlanned, type DayState } from './comingDays';
 import { calendarOf } from './layers';
 import type { RotaPerson, RotaSheet } from './rotaSchemas';
 import type { ShiftInForce } from './schemas';
-import { shiftPlan, type ShiftPlan } from './shiftTimes';
+import { shiftPlan } from './shiftTimes';
 
 export const leastRestHours = 11;
 const saturday = 6;
@@ -39,28 +39,40 @@ export interface RotaRow {
   minutes: number;
 }
 
+interface Stretch {
+  startMs: number;
+  endMs: number;
+  scheduledMinutes: number;
+}
+
 /** Many people share a shift, and working out its instants is slow. */
 function planFinder(timeZone: string) {
-  const plans = new Map<string, ShiftPlan>();
+  const plans = new Map<string, Stretch>();
   return (shift: ShiftInForce, date: string) => {
     const key = `${shift.id} ${date}`;
-    const plan = plans.get(key) ?? shiftPlan(shift, date, timeZone);
+    const known = plans.get(key);
+    if (known) return known;
+    const { startsAt, endsAt, scheduledMinutes } = shiftPlan(shift, date, timeZone);
+    const plan = { startMs: Date.parse(startsAt), endMs: Date.parse(endsAt), scheduledMinutes };
     plans.set(key, plan);
     return plan;
   };
 }
 
-function restBetween(earlier?: ShiftPlan | null, later?: ShiftPlan | null): number {
+function restBetween(earlier?: Stretch | null, later?: Stretch | null): number {
   if (!earlier || !later) return Infinity;
-  return Math.max(0, Date.parse(later.startsAt) - Date.parse(earlier.endsAt)) / minuteMs;
+  return Math.max(0, later.startMs - earlier.endMs) / minuteMs;
 }
 
-/** Gives a person's row for the dates inside a sheet's first and last. */
+/** Gives a person's row for the dates inside a sheet's first and last, working it out once. */
 export function rowMaker(sheet: Omit<RotaSheet, 'people'>) {
   const dates = datesFrom(sheet.from, sheet.to);
   const planOf = planFinder(sheet.timeZone);
+  const made = new WeakMap<RotaPerson, RotaRow>();
 
   return (person: RotaPerson): RotaRow => {
+    const known = made.get(person);
+    if (known) return known;
     const calendar = calendarOf(sheet, person, sheet);
     function dayOn(date: string): Pick<RotaCell, 'state' | 'shift'> {
       const { hireDate, lastDay, leave } = person;
@@ -84,7 +96,9 @@ export function rowMaker(sheet: Omit<RotaSheet, 'people'>) {
     const minutes = plans
       .slice(1, -1)
       .reduce((sum, plan) => sum + (plan?.scheduledMinutes ?? 0), 0);
-    return { id: person.id, person, cells: cells.slice(1, -1), minutes };
+    const row = { id: person.id, person, cells: cells.slice(1, -1), minutes };
+    made.set(person, row);
+    return row;
   };
 }
 

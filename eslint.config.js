@@ -54,6 +54,30 @@ export default typescript.config(
     },
   },
   {
+    // What runs on phones runs on Hermes.
+    files: ['apps/mobile/**/*.{ts,tsx}', 'packages/domain/**/*.ts'],
+    ignores: ['**/*.test.*', '**/*.web.*'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          property: 'localeCompare',
+          message: 'Hermes builds a collator each time. Use compareNames.',
+        },
+        ...[
+          { property: 'toSorted' },
+          { object: 'Object', property: 'groupBy' },
+          { object: 'Map', property: 'groupBy' },
+          { object: 'Array', property: 'fromAsync' },
+          ...['ListFormat', 'RelativeTimeFormat', 'DisplayNames', 'Segmenter'].map((property) => ({
+            object: 'Intl',
+            property,
+          })),
+        ].map((missing) => ({ ...missing, message: 'Hermes lacks it.' })),
+      ],
+    },
+  },
+  {
     files: ['apps/mobile/**/*.test.*', 'apps/mobile/testing/**'],
     languageOptions: { globals: globals.jest },
   },

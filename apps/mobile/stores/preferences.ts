@@ -14,6 +14,7 @@ interface Preferences {
   lastWorkspaceId?: string;
   /** The organizations whose first steps the user has hidden. */
   firstStepsHiddenIn?: string[];
+  installHintHidden?: boolean;
   shiftRemindersOff?: boolean;
   /** The user who last turned down the offer of a passkey. */
   passkeyDeclinedBy?: string;

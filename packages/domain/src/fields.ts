@@ -76,8 +76,6 @@ export const weekdays = z
   .max(7)
   .overwrite((days) => [...new Set(days)].sort());
 
-export const byId = z.object({ id });
-
 export const pageQuery = z.object({
   limit: z.coerce.number().int().min(1).max(200).default(50),
   cursor: z.string().max(2000).optional(),

@@ -15,6 +15,7 @@ import { useAccount } from '@/hooks/account/useAccount';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useCan, useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { FirstSteps } from './FirstSteps';
+import { InstallHint } from './InstallHint';
 import { Tile } from './Tile';
 import { WaitingForYou } from './WaitingForYou';
 
@@ -40,6 +41,7 @@ function ManagerHome() {
       <WhoIsIn />
       <WaitingForYou />
       <ProjectRings />
+      <InstallHint />
       <TodaysRoutines />
       <TeamTaskSummary />
       <Tiles />
@@ -57,6 +59,7 @@ function WorkerHome() {
   return (
     <>
       <HomeClock />
+      <InstallHint />
       <NextTasks />
       <NextShiftCard />
       <Tiles />

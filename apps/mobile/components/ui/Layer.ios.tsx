@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import type { LayerProps } from './Layer';
 
@@ -33,6 +33,9 @@ function OutermostLayer({ label, onClose, children }: LayerProps) {
 }
 
 export function Layer(props: LayerProps) {
+  // A sheet hears only of a keyboard that comes up after it, and would lie behind one already there.
+  // This runs before the sheet's own fields can take the focus.
+  useState(() => Keyboard.dismiss());
   if (use(InModal)) return <FullWindowOverlay>{props.children}</FullWindowOverlay>;
   return <OutermostLayer {...props} />;
 }

@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal, Platform, Text, View } from 'react-native';
+import { Keyboard, Modal, Platform, Text, View } from 'react-native';
 import { Layer } from './Layer';
 
 const layer = (label, inner, onClose) => (
@@ -14,6 +14,13 @@ test("the system's back closes a layer", async () => {
   render(layer('Form', null, onClose));
   fireEvent(await screen.findByText('Form'), 'requestClose');
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('on iOS, a layer puts away the keyboard that it would otherwise lie behind', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  render(layer('Form', layer('Picker')));
+  await screen.findByText('Picker');
+  expect(dismiss).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 2 : 0);
 });
 
 test('a layer opens from another, and on iOS without a second modal', async () => {

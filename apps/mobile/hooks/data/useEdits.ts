@@ -45,7 +45,7 @@ export function usePendingEdits(
   );
 }
 
-export const useTimeZone = () => use(WorkspaceContext)?.timeZone ?? deviceTimeZone();
+const useTimeZone = () => use(WorkspaceContext)?.timeZone ?? deviceTimeZone();
 
 /** Gives a function that lays the unsent edits over a value, by their effects on it. */
 export function useWithUnsent<Value>(effects: EffectsOn<Value>, workspaceId?: string) {

@@ -53,6 +53,13 @@ export const common = {
       leave: 'Leave requests',
       nothing: 'Nothing to decide right now.',
     },
+    install: {
+      title: 'Add this app to your Home Screen',
+      safari:
+        'Tap Share, then Add to Home Screen. Otherwise Safari erases unsent changes after a week away.',
+      menu: "Open the browser's menu, then Add to Home screen. It opens faster and keeps unsent changes safe.",
+      hide: 'Hide this hint',
+    },
     firstSteps: {
       title: 'First steps',
       hide: 'Hide',

@@ -90,6 +90,8 @@ export const settings = {
     has_members: 'Remove the other members first, or transfer ownership.',
     owns_organization: 'You own {{orgName}}. Transfer its ownership or delete it first.',
     passkey_refused: 'That passkey was not accepted. Try again, or use a code.',
+    passkey_needs_biometrics:
+      'Passkeys need Face ID or Touch ID on this iPhone. Set one up, or sign in with a code.',
     passkey_not_used: 'No passkey was used. Try again, or sign in with a code.',
     passkey_not_made: 'No passkey was added. This device may have one already, or no screen lock.',
     too_many_passkeys: 'An account holds {{most}} passkeys. Remove one first.',

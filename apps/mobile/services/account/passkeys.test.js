@@ -38,9 +38,7 @@ test("the server's options go to the phone, and the phone's new passkey to the s
   library.create.mockResolvedValue(credential);
   await addPasskey();
   expect(library.create).toHaveBeenCalledWith(options);
-  expect(api.call.mock.lastCall).toMatchObject([
-    { path: '/auth/passkey/register', body: { credential } },
-  ]);
+  expect(api.call.mock.lastCall).toMatchObject(['POST /auth/passkey/register', { credential }]);
 });
 
 test('an accepted passkey begins a session', async () => {
@@ -48,8 +46,17 @@ test('an accepted passkey begins a session', async () => {
   api.callPublic.mockResolvedValueOnce(options).mockResolvedValueOnce(tokens);
   library.get.mockResolvedValue(credential);
   await signInWithPasskey();
-  expect(api.callPublic.mock.lastCall[0].body).toEqual({ credential, useCookie: false });
+  expect(api.callPublic.mock.lastCall[1]).toEqual({ credential, useCookie: false });
   expect(beginSession).toHaveBeenCalledWith(tokens);
+});
+
+test('an iPhone with only a passcode is told what it lacks', async () => {
+  api.callPublic.mockResolvedValue(options);
+  // As the library's Swift throws it, and Expo wraps it.
+  library.get.mockRejectedValue(
+    new Error("Calling the 'get' function has failed\n→ Caused by: Biometrics must be enabled"),
+  );
+  await expect(signInWithPasskey()).rejects.toMatchObject({ code: 'passkey_needs_biometrics' });
 });
 
 test.each([

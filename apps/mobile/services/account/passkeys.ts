@@ -6,7 +6,11 @@ import { beginSession, signInOptions } from './session';
 
 /** Devices don't say reliably whether the user backed out or had no passkey, so both read alike. */
 async function answerOf<Answer>(asking: Promise<Answer | null>, failure: string) {
-  const credential = await asking.catch(() => undefined);
+  const credential = await asking.catch((error) => {
+    // The library turns away an iPhone that has only a passcode.
+    if (!/Biometrics must be enabled/.test(String(error))) return undefined;
+    throw new Refusal('passkey_needs_biometrics', 'The device has no Face ID or Touch ID set up.');
+  });
   if (!credential) throw new Refusal(failure, 'The device gave no passkey.');
   return credential;
 }

@@ -5,10 +5,10 @@ import { readStoredJson } from '../device/storedJson';
 import { nextMoment, resumeMomentsAfter } from './moments';
 import { keyOf, queryClient, type Key } from './queryClient';
 
-// In characters. Android reads no row over 2 MB, and browsers keep about 5 million in all, of which
-// the rest is the queue's.
+// In characters. Android reads no row over 2 MB. Safari keeps 5 MB in all, which in Arabic is 2.6
+// million characters, and the rest of that is the queue's.
 const maxPerQuery = 900_000;
-const maxInAll = 3_000_000;
+const maxInAll = 2_000_000;
 const maxQueries = 300;
 const storeDelayMs = 500;
 

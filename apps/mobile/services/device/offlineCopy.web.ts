@@ -2,6 +2,8 @@
 const headStartMs = 2000;
 
 async function keepFiles() {
+  // Asks the browser not to erase unsent edits when it is short of room.
+  if ('storage' in navigator) navigator.storage.persist?.().catch(() => undefined);
   // Browsers allow a worker, and so a reload with no network, only over HTTPS and on localhost.
   const workers = 'serviceWorker' in navigator ? navigator.serviceWorker : undefined;
   await (await workers?.register('/service-worker.js'))?.update();

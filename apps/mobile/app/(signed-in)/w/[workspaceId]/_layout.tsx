@@ -7,7 +7,10 @@ export default function WorkspaceLayout() {
   const contentStyle = { backgroundColor: useColors().page };
   return (
     <OpenWorkspace id={workspaceId}>
-      <Stack screenOptions={{ headerShown: false, contentStyle }} />
+      {/* From iOS 26 a swipe anywhere goes back, which would compete with swiping a task. */}
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle, fullScreenGestureEnabled: false }}
+      />
     </OpenWorkspace>
   );
 }

@@ -129,6 +129,6 @@ test('a manager enters leave for someone with no account, and then shortens it',
   await button(page, /^Last day/).click();
   await pickDay(page, nextMonth(1));
   await confirm(page, 'Shorten');
-  await expect(text(page, /2 working days/)).toBeVisible();
+  await expect(text(page, /· 2 working days/)).toBeVisible();
   await expect.poll(balance).toBe(8);
 });

@@ -5,7 +5,7 @@ import { Note } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Menu } from '@/components/ui/Menu';
-import { ErrorNote } from '@/components/ui/States';
+import { useIsOnline } from '@/hooks/data/useOnline';
 import {
   useCalculate,
   useExport,
@@ -32,8 +32,33 @@ const sheets = {
   print: SignaturesSheet,
 };
 
-/** What can be done with a month. Give it the month as its key, so that no refusal outlives it. */
-export function RunActions({ month, run }: { month: string; run: PayrollRun | null | undefined }) {
+interface Props {
+  month: string;
+  run: PayrollRun | null | undefined;
+}
+
+/** Why a month can't be calculated or processed just now. */
+export function RunObstacles({ month, run }: Props) {
+  const { t, format } = useWording();
+  const [isOnline, hasUnsentPay] = [useIsOnline(), useHasUnsentPay()];
+  const isEarly = run?.status === 'draft' && month > monthOf(format.today());
+  return (
+    <>
+      {(hasUnsentPay || !isOnline) && (
+        <Note tone="warning" label={t(isOnline ? 'waitsForEdits' : 'needsConnection')} />
+      )}
+      {run?.outdated && <Note tone="warning" label={t('errors.payroll_outdated')} />}
+      {isEarly && <Note label={t('errors.payroll_not_begun')} />}
+    </>
+  );
+}
+
+/** `onCalculated` gets the refusal, if there was one. */
+export function RunActions({
+  month,
+  run,
+  onCalculated,
+}: Props & { onCalculated: (error?: unknown) => void }) {
   const { t, format } = useWording();
   const [calculate, exportCsv, overtimeRate] = [
     useCalculate(),
@@ -47,8 +72,6 @@ export function RunActions({ month, run }: { month: string; run: PayrollRun | nu
   const hasBegun = month <= monthOf(format.today());
   const overtime = isDraft ? linesWithOvertime(run).length : 0;
   const RunSheet = step && step !== 'rate' ? sheets[step] : undefined;
-  // A refusal shows below the buttons.
-  const ignore = () => undefined;
 
   return (
     <>
@@ -59,7 +82,7 @@ export function RunActions({ month, run }: { month: string; run: PayrollRun | nu
           label={t('calculate')}
           busy={calculate.isRunning}
           disabled={isBlocked}
-          onPress={() => calculate.run(month).catch(ignore)}
+          onPress={() => calculate.run(month).then(() => onCalculated(), onCalculated)}
         />
         {isDraft && (
           <Button
@@ -111,12 +134,6 @@ export function RunActions({ month, run }: { month: string; run: PayrollRun | nu
         )}
         {run && <RunNotes run={run} />}
       </Row>
-      <ErrorNote error={calculate.error} />
-      {isBlocked && (
-        <Note tone="warning" label={t(calculate.isOnline ? 'waitsForEdits' : 'needsConnection')} />
-      )}
-      {run?.outdated && <Note tone="warning" label={t('errors.payroll_outdated')} />}
-      {isDraft && !hasBegun && <Note label={t('errors.payroll_not_begun')} />}
       {run && RunSheet && <RunSheet run={run} onClose={close} />}
       {step === 'rate' && overtimeRate.rate && (
         <OvertimeRateSheet rate={overtimeRate.rate} onSave={overtimeRate.save} onClose={close} />

@@ -1,1 +1,4 @@
-export const stops = () => [['leave', 'Request leave'], ['leave-approvals']];
+export const stops = () => [
+  ['leave', 'Request leave'],
+  ['leave-approvals', 'Enter for someone'],
+];

@@ -15,7 +15,7 @@ import { readPaySettings } from './settings';
 import { loadStaff, type Person } from './staff';
 import { inTurns } from './turns';
 
-export type PayRecord = LineRecords &
+type PayRecord = LineRecords &
   Pick<Payslip, 'employeeId' | 'employeeName' | 'salaries' | 'excusedDates'>;
 
 /** Adding one half of a month whose currency was changed afterwards would pay that month twice. */

@@ -47,7 +47,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await schema.alterTable('payslips').dropColumn('period').execute();
   for (const column of ['baseSalary', 'salaryCurrency']) {
     await schema.alterTable('employees').dropColumn(column).execute();
-    // Empty and unread. It stays only while new rows still name it.
-    await schema.alterTable('employees').addColumn(column, 'text').execute();
   }
 }

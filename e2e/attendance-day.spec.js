@@ -204,7 +204,7 @@ test('overtime is approved, and its month is closed and reopened', async ({ serv
 
   await page.getByRole('radio', { name: 'Totals' }).click();
   await button(page, 'Search people').click();
-  await field(page, 'Search people').fill('employee');
+  await page.getByRole('searchbox').fill('employee');
   const download = page.waitForEvent('download');
   await button(page, 'Export CSV').click();
   const lines = readFileSync(await (await download).path(), 'utf8')

@@ -39,7 +39,7 @@ test('two managers correcting one day get the choice', async ({ server, open }) 
   await enter(employee, 1, '08:00', '16:00');
   await button(page, 'Save correction').click();
 
-  await expect(text(page, 'Check-out (differs)')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText(/Your version.*18:00.*Their version.*16:00/);
   await button(page, 'Keep mine').click();
   await expect
     .poll(records)

@@ -39,7 +39,7 @@ test('an offline check-in survives a reload and keeps its time on a phone whose 
   server,
   open,
 }) => {
-  const { home, employee, manager, records } = await companyAt(server, 12);
+  const { home, employee, records } = await companyAt(server, 12);
   const page = await open(employee, 'about:blank', { timezoneId: 'America/Los_Angeles' });
   await page.clock.install({ time: Date.now() - 5 * 3_600_000 });
   await page.goto(`${home}/attendance`);
@@ -48,6 +48,7 @@ test('an offline check-in survives a reload and keeps its time on a phone whose 
   const isApiCall = ({ pathname }) => /^\/(attendance|auth|hubs|workspaces)/.test(pathname);
   await page.context().route(isApiCall, (route) => route.abort());
   await button(page, 'Check in').click();
+  const tappedAt = Date.now();
   await expect(text(page, 'Saved on this phone')).toBeVisible();
   await page.clock.fastForward('20:00');
   await page.reload();
@@ -56,11 +57,21 @@ test('an offline check-in survives a reload and keeps its time on a phone whose 
 
   await page.context().unroute(isApiCall);
   await page.reload();
+  await expect(text(page, /^Confirmed \d/)).toBeVisible();
+  // Neither the five hours nor the twenty minutes by which the phone's clock was off ever passed.
+  const [{ checkIn }] = await records();
+  expect(Math.abs(Date.parse(checkIn) - tappedAt)).toBeLessThan(60_000);
+});
+
+test('a check-in that waited long is marked, until a manager confirms it', async ({
+  server,
+  open,
+}) => {
+  const { home, orgId, employee, manager } = await companyAt(server, 12);
+  await employee.post('/attendance/check-in', { orgId, waitedMs: 20 * 60_000 });
+  const page = await open(employee, `${home}/attendance`);
   await expect(text(page, 'Recorded offline')).toBeVisible();
-  const [{ checkIn, checkInReceivedAt }] = await records();
-  const waitedMinutes = (Date.parse(checkInReceivedAt) - Date.parse(checkIn)) / 60_000;
-  expect(waitedMinutes).toBeGreaterThanOrEqual(20);
-  expect(waitedMinutes).toBeLessThan(25);
+  await expect(text(page, 'Sent to a manager to confirm')).toBeVisible();
 
   const attention = await open(manager, `${home}/team-attendance/attention`);
   await button(attention, 'Confirm').click();

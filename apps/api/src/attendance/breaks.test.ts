@@ -211,6 +211,21 @@ describe('Back to work', () => {
   });
 });
 
+test("a manager's check-out that waited never cuts off work that was tapped since", async () => {
+  const { checkIn, checkOut, resume, manager, employee } = await setUp();
+  const leaving = { employeeId: employee.employeeId, date: '2027-03-01', reason: 'Went home' };
+  const send = () =>
+    manager.send('POST', '/attendance/corrections/check-out', {
+      ...leaving,
+      waitedMs: 3 * 3_600_000,
+    });
+  await checkIn('03-01 09:00');
+  await checkOut('03-01 14:00');
+  expect((await send()).body).toMatchObject({ minutes: 300, correctedAt: null });
+  await resume('03-01 16:00');
+  expect((await send()).body.code).toBe('day_changed');
+});
+
 describe('a correction', () => {
   const nineToFive = { checkIn: baghdad('03-01 09:00'), checkOut: baghdad('03-01 17:00') };
   const lunch = pause('lunch', '13:00', '14:00');

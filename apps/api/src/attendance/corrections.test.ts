@@ -159,7 +159,7 @@ describe('correction requests', () => {
   test('for a check-in keep the check-out that was tapped in the meantime', async () => {
     const { checkIn, checkOut, request, day, manager } = await setUp();
     await checkIn('03-01 09:40');
-    const { id } = (await request('03-01', { checkIn: nineToFive.checkIn })).body;
+    const { id } = (await request('03-01', { checkIn: nineToFive.checkIn, checkOut: null })).body;
     await checkOut('03-01 17:00');
     await manager.post(`/attendance/requests/${id}/approve`);
     expect((await day('03-01')).record).toMatchObject(nineToFive);

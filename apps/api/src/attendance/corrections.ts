@@ -10,7 +10,7 @@ import type {
 import { withPlannedBreak } from '@ttpm/domain/attendance/measure';
 import { recordOn, type DayFacts } from '@ttpm/domain/attendance/record';
 import type { AttendanceRecord, Change } from '@ttpm/domain/attendance/schemas';
-import { later, noTimes } from '@ttpm/domain/attendance/times';
+import { lastTimeOf, later, noTimes } from '@ttpm/domain/attendance/times';
 import { daysBetween } from '@ttpm/domain/calendar';
 import { mayActOn } from '@ttpm/domain/permissions';
 import { Refusal } from '@ttpm/domain/refusal';
@@ -86,10 +86,14 @@ export async function correctDay(
 /** Dated by the manager's tap. A check-out that the person made meanwhile is left as it is. */
 export async function checkOutFor(context: WriteContext, { waitedMs, ...input }: CheckOutFor) {
   const { employeeId, date } = input;
-  if (!mayActOn(context.actor, employeeId)) throw forbidden();
+  const names = await peopleToChange(context, [employeeId]);
   const [current] = await loadRecords(context, rangeOn(date, employeeId));
   if (current?.checkOut) return current;
-  return correctDay(context, { ...input, checkOut: later(context.now, -Math.round(waitedMs)) });
+  const checkOut = later(context.now, -Math.round(waitedMs));
+  // They have tapped since, so they did not leave then.
+  if (current && (lastTimeOf(current) ?? '') > checkOut)
+    throw dayChanged(names.get(employeeId) ?? '');
+  return correctDay(context, { ...input, checkOut });
 }
 
 /** All or nothing. A refusal names the person that it is about. */

@@ -67,6 +67,20 @@ describe('a shift that is entered after the day', () => {
     ]);
   });
 
+  test('joins a running night to the meeting before it, and the night still takes its check-out', async () => {
+    const { checkIn, checkOut, coverNights } = await morningWorker();
+    await checkIn('03-01 11:00');
+    await checkOut('03-01 12:00');
+    await checkIn('03-02 00:10');
+    await coverNights('2027-03-01', '2027-03-01');
+    expect((await checkOut('03-02 06:00')).body).toMatchObject({
+      date: '2027-03-01',
+      minutes: 60 + 350,
+      lateMinutes: 130,
+      breaks: [{ kind: 'away' }],
+    });
+  });
+
   test("leaves a morning where a manager put it, on a night worker's own date", async () => {
     const { at, coverNights, correct, day } = await morningWorker();
     at('03-05 12:00');

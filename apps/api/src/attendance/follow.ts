@@ -1,5 +1,6 @@
 // A day's date and figures follow its schedule as that now stands, until its month is closed.
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { measure } from '@ttpm/domain/attendance/measure';
 import { planOn } from '@ttpm/domain/attendance/plan';
 import { isClosedOn, type DayFacts } from '@ttpm/domain/attendance/record';
@@ -9,10 +10,9 @@ import {
   type AttendanceRecord,
   type HistoryEntry,
 } from '@ttpm/domain/attendance/schemas';
-import { isDeepStrictEqual } from 'node:util';
 import { groupsBy } from '../database/groups';
 import type { FactChange, WriteContext } from '../http/context';
-import { inBatches } from './batches';
+import { inBatches, inSlices } from './batches';
 import { loadDayFacts, rangeOver, widened } from './dayFacts';
 import { appendHistory, type RecordChange } from './history';
 import { recordsIn, saveRecords, type Range } from './records';
@@ -102,11 +102,15 @@ function measureAgain(person: DayFacts, before: AttendanceRecord, cause: Cause):
 
 async function measureDays(context: WriteContext, range: Range, cause: Cause): Promise<void> {
   for await (const { people } of eachBatchOfFacts(context, range)) {
-    const changes = people.flatMap((person) =>
+    const days = people.flatMap((person) =>
       person.records
         .filter(({ date }) => isIn(range, date) && !isClosedOn(person, date))
-        .flatMap((record) => measureAgain(person, record, cause)),
+        .map((record) => ({ person, record })),
     );
+    const changes: RecordChange[] = [];
+    for await (const slice of inSlices(days)) {
+      changes.push(...slice.flatMap(({ person, record }) => measureAgain(person, record, cause)));
+    }
     await saveRecords(
       context,
       changes.map(({ after }) => after),

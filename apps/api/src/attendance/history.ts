@@ -3,6 +3,7 @@ import type { AttendanceRecord, HistoryEntry, Times } from '@ttpm/domain/attenda
 import type { Sql } from '../database/database';
 import { insertAll } from '../database/insertAll';
 import type { WriteContext } from '../http/context';
+import { inSlices } from './batches';
 import { toBreaks } from './records';
 
 export interface RecordChange {
@@ -32,7 +33,7 @@ export async function appendHistory(
     breaksAfter: JSON.stringify(after.breaks),
     details: JSON.stringify(details),
   }));
-  await insertAll(db, 'attendanceHistory', entries);
+  for await (const slice of inSlices(entries)) await insertAll(db, 'attendanceHistory', slice);
 }
 
 /** Newest first. */

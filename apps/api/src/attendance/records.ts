@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { RecordQuery, SeenRecords } from '@ttpm/domain/attendance/inputs';
 import type { AttendanceRecord, Break } from '@ttpm/domain/attendance/schemas';
 import type { Page } from '@ttpm/domain/fields';
@@ -9,6 +8,7 @@ import { announce, publish, type ReadContext, type WriteContext } from '../http/
 import { notFound } from '../http/errors';
 import type { Audience } from '../hub/signals';
 import { narrowedTo, peopleToChange, personToRead } from '../schedule/access';
+import { inSlices } from './batches';
 import type { RecordRow } from './tables';
 
 export interface Range {
@@ -18,8 +18,6 @@ export interface Range {
   employeeIds?: string[];
 }
 
-/** Keeps one statement within both databases' limits on bound values. */
-const rowsPerSave = 250;
 /** Past this many records, one event tells everybody to fetch again. */
 const maxEventsPerSave = 50;
 
@@ -144,11 +142,10 @@ export async function saveRecords(context: WriteContext, records: AttendanceReco
   const replaced = Object.keys(rows[0] ?? {})
     .filter((column) => !keys.includes(column))
     .map((column) => [column, sql.ref(`excluded.${column}`)]);
-  for (let first = 0; first < rows.length; first += rowsPerSave) {
-    if (first > 0) await setImmediate();
+  for await (const slice of inSlices(rows)) {
     await db
       .insertInto('attendanceRecords')
-      .values(rows.slice(first, first + rowsPerSave))
+      .values(slice)
       .onConflict((conflict) => conflict.column('id').doUpdateSet(Object.fromEntries(replaced)))
       .execute();
   }

@@ -62,8 +62,12 @@ export async function requestCorrection(context: WriteContext, input: NewRequest
   const id = await claimId(db, 'correctionRequests', input.id);
   const pending = await loadPendingRequests(context, rangeOn(date, employeeId));
   if (pending.length > 0) throw requestPending();
-  checkChange(input, await factsAround(context, date, employeeId), now);
-  return openRequest(context, { ...askingFor(input), id, date, reason });
+  const person = await factsAround(context, date, employeeId);
+  checkChange(input, person, now);
+  const asking = askingFor(input);
+  // A check-out that is tapped later was not the one meant.
+  asking.reopensDay &&= Boolean(recordOn(person, date)?.checkOut);
+  return openRequest(context, { ...asking, id, date, reason });
 }
 
 export function addTapToRequest(

@@ -83,8 +83,9 @@ async function take(
   await saveRecords(context, outcome.records);
   if (tap.kioskName)
     await appendHistory(context, { kind: 'tapped' }, [{ before, after, details: { tap } }]);
-  // A break changes no figure until the day is checked out of.
-  if (before.checkIn && before.checkOut === after.checkOut) return after;
+  // Leave and pay rest on hours that ended in a check-out, and on past days being absences.
+  const endsAbsence = !before.checkIn && after.date < dateIn(now, actor.timeZone);
+  if (before.checkOut === after.checkOut && !endsAbsence) return after;
   await followFacts(context, { cause: 'attendance', ...rangeOn(after.date, employeeId) });
   return readRecord(context, after.id);
 }

@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { tones } from '@/constants/attendance';
 import { radius, type Tone } from '@/constants/theme';
-import { useServerNow } from '@/hooks/attendance/useClock';
+import { useServerNowInRow } from '@/hooks/attendance/useClock';
 import { useColors } from '@/hooks/ui/useColors';
 import { useFormat } from '@/hooks/ui/useFormat';
 
@@ -45,7 +45,7 @@ interface Props {
 export function TimesBar({ record, shift, thin }: Props) {
   const colors = useColors();
   const format = useFormat();
-  const now = useServerNow();
+  const now = useServerNowInRow();
   const parts = partsOf(shift);
   const pieces = record ? piecesOf(record, now) : [];
   const edges = [...parts, ...pieces].flatMap(({ start, end }) => [

@@ -26,7 +26,7 @@ export function AttentionButton() {
 
 /** The pages around the grid. A wide screen has room for the first two as buttons. */
 export function GridMenu({ onEnterSeveral }: { onEnterSeveral: (() => void) | undefined }) {
-  const { t } = useTranslation(['attendance', 'schedule', 'common']);
+  const { t } = useTranslation(['attendance', 'schedule', 'kiosks', 'common']);
   const pages = usePages();
   const [isEditingRules, setEditingRules] = useState(false);
   const mayEditRules = useCan('editSettings');
@@ -57,6 +57,7 @@ export function GridMenu({ onEnterSeveral }: { onEnterSeveral: (() => void) | un
           page(t('common:destinations.rota'), 'calendar', 'rota'),
           page(t('schedule:shifts.title'), 'clock', 'team-attendance/shifts'),
           page(t('schedule:holidays.title'), 'sun', 'team-attendance/holidays'),
+          page(t('kiosks:title'), 'tablet', 'kiosks'),
           mayEditRules && {
             label: t('breakRules.title'),
             icon: 'coffee',

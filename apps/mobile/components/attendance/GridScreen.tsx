@@ -7,13 +7,13 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LiveMark } from '@/components/sync/LiveMark';
 import { Note } from '@/components/ui/Badge';
-import { Button, IconButton } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { SearchInput } from '@/components/ui/Input';
 import { Column, Row } from '@/components/ui/Layout';
 import { DatePicker } from '@/components/ui/Pickers';
 import { RecordList } from '@/components/ui/RecordList';
 import { Stepper } from '@/components/ui/Stepper';
-import { space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import { dayPage } from '@/hooks/attendance/paths';
 import { useGrid, useToday } from '@/hooks/attendance/useDays';
 import { useFormat } from '@/hooks/ui/useFormat';
@@ -23,6 +23,7 @@ import { CheckOutSheet, CorrectionSheet } from './CorrectionSheets';
 import { GridCounters } from './GridCounters';
 import { AttentionButton, GridMenu } from './GridMenu';
 import { PersonRow } from './PersonRow';
+import { SearchToggle } from './SearchToggle';
 import { SeveralSheet } from './SeveralSheet';
 import { useGridColumns } from './useGridColumns';
 
@@ -124,6 +125,7 @@ export function GridScreen({ show }: { show?: string }) {
         }
         list={{ ...grid, data: shown }}
         renderItem={renderItem}
+        listProps={{ drawDistance: size.row }}
         table={{ columns, onOpen: (row) => pages.open(dayPage(row.employeeId, row.date)) }}
         empty={{
           icon: 'users',
@@ -136,11 +138,7 @@ export function GridScreen({ show }: { show?: string }) {
             date={date}
             onChange={(picked) => setDate(picked === today ? undefined : picked)}
           />
-          <IconButton
-            icon={search === undefined ? 'search' : 'x'}
-            label={t(search === undefined ? 'grid.search' : 'grid.closeSearch')}
-            onPress={() => setSearch(search === undefined ? '' : undefined)}
-          />
+          <SearchToggle search={search} onChange={setSearch} />
           {isWide && (
             <Column grow style={{ paddingHorizontal: space.lg }}>
               {counterRow}

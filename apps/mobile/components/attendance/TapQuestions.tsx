@@ -1,5 +1,6 @@
 import { isAtWork } from '@ttpm/domain/attendance/day';
 import type { Day } from '@ttpm/domain/attendance/schemas';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Note } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -10,7 +11,6 @@ import type { OwnClock } from '@/hooks/attendance/useClock';
 import type { Taps } from '@/hooks/attendance/useTaps';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { problemOf } from '@/services/api/ApiError';
-import { useState } from 'react';
 import { RequestSheet } from './CorrectionSheets';
 
 function TapError({ error }: { error: unknown }) {

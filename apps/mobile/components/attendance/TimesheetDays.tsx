@@ -1,5 +1,4 @@
 // Our own table: Paper's cells are too wide for a month, and too slow for hundreds of them.
-import { FlashList } from '@shopify/flash-list';
 import type { TimesheetRow } from '@ttpm/domain/attendance/sheets';
 import { monthOf, weekdayOf } from '@ttpm/domain/calendar';
 import { memo, useCallback, useMemo } from 'react';
@@ -9,6 +8,7 @@ import { useRowsCard } from '@/components/ui/ListRow';
 import { keepScrollOffset } from '@/components/ui/Table';
 import { Text, useFont } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { size, space, tint } from '@/constants/theme';
 import { dayPage, monthPage } from '@/hooks/attendance/paths';
 import { clockLength } from '@/hooks/attendance/useTimeWords';
@@ -131,7 +131,7 @@ export function TimesheetDays({ rows, dates, today }: Props) {
           </View>
         ))}
       </View>
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={keyOf}
         renderItem={renderItem}

@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '@/components/ui/Badge';
-import { Button, IconButton } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Choices';
 import { SearchInput } from '@/components/ui/Input';
 import { Column, Row } from '@/components/ui/Layout';
@@ -20,6 +20,7 @@ import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useCan } from '@/hooks/workspaces/useWorkspace';
 import { CloseMonthSheet, ReopenMonthSheet } from './ClosingSheet';
 import { Legend } from './DayCell';
+import { SearchToggle } from './SearchToggle';
 import { TimesheetDays } from './TimesheetDays';
 import { TimesheetTotals } from './TimesheetTotals';
 
@@ -91,12 +92,8 @@ export function TimesheetScreen() {
         title={t('timesheet.title')}
         backTo="team-attendance"
         action={
-          <Row gap="none">
-            <IconButton
-              icon={search === undefined ? 'search' : 'x'}
-              label={t(search === undefined ? 'grid.search' : 'grid.closeSearch')}
-              onPress={() => setSearch(search === undefined ? '' : undefined)}
-            />
+          <Row gap="xs">
+            <SearchToggle search={search} onChange={setSearch} />
             <Button {...csv} name={csv.label} label={isWide ? csv.label : 'CSV'} />
           </Row>
         }

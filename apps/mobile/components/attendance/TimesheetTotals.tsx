@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { TimesheetRow } from '@ttpm/domain/attendance/sheets';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { useRowsCard } from '@/components/ui/ListRow';
 import { keepScrollOffset, Table, type TableColumn } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { space } from '@/constants/theme';
 import { monthPage } from '@/hooks/attendance/paths';
 import { clockLength } from '@/hooks/attendance/useTimeWords';
@@ -100,7 +100,7 @@ export function TimesheetTotals({ rows, month }: { rows: TimesheetRow[]; month: 
         ))}
       </Row>
       <Hairline />
-      <FlashList
+      <VirtualList
         data={people}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <PersonTotals row={item} onOpen={open} />}

@@ -1,5 +1,5 @@
 // On FlashList: Paper has no virtualized list.
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { PartialNote } from '@/components/sync/PartialNote';
@@ -11,6 +11,7 @@ import { useRowsCard } from './ListRow';
 import { PageTitle, pageWidth, usePageScroll, type TitleProps } from './Screen';
 import { Empty, NotLoaded, RefetchFailure, Skeleton, type EmptyProps } from './States';
 import { keepScrollOffset, Table, type TableProps } from './Table';
+import { VirtualList } from './VirtualList';
 
 interface Props<Item> extends TitleProps {
   list: LoadedList<Item>;
@@ -72,7 +73,7 @@ function RowsPage<Item extends { id: string }>(props: Props<Item>) {
     [renderItem, dense, lastId],
   );
   return (
-    <FlashList
+    <VirtualList
       {...usePageScroll()}
       data={list.data}
       keyExtractor={keyOf}

@@ -1,5 +1,4 @@
 // On Paper's DataTable. The cells are our own: Paper's mark the buttons inside them as disabled.
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DataTable } from 'react-native-paper';
@@ -10,6 +9,7 @@ import { useRowsCard } from './ListRow';
 import { Text } from './Text';
 import { pressProps, Touchable } from './Touchable';
 import { useSortedRows, type Sort, type SortValue } from './useSortedRows';
+import { VirtualList } from './VirtualList';
 
 export interface TableColumn<Item> {
   key: string;
@@ -155,7 +155,7 @@ export function Table<Item extends { id: string }>(props: TableProps<Item>) {
           />
         ))}
       </DataTable.Header>
-      <FlashList
+      <VirtualList
         // A new order starts at the top, in new rows: recycled ones keep their old Tab order.
         key={`${sort?.key} ${sort?.direction}`}
         role="rowgroup"

@@ -33,11 +33,21 @@ function useClockQuery() {
   );
 }
 
+function useKnownServerClock(): () => string {
+  const aheadMs = useServerClockLead((lead) => lead.aheadMs ?? 0);
+  return useMemo(() => () => new Date(Date.now() + aheadMs).toISOString(), [aheadMs]);
+}
+
 /** Reads the server's time, so that a phone whose clock is wrong still shows and judges rightly. */
 export function useServerClock(): () => string {
   useClockQuery();
-  const aheadMs = useServerClockLead((lead) => lead.aheadMs ?? 0);
-  return useMemo(() => () => new Date(Date.now() + aheadMs).toISOString(), [aheadMs]);
+  return useKnownServerClock();
+}
+
+/** For the rows of a list, whose screen has already asked the server for its time. */
+export function useServerNowInRow(): string {
+  useNow();
+  return useKnownServerClock()();
 }
 
 /** The server's time, read again as each period turns. */

@@ -3,7 +3,14 @@
 import { compareText } from '../text';
 import { measure } from './measure';
 import { planOn } from './plan';
-import { blankRecord, hasStarted, openUntilOf, recordOrBlank, type DayFacts } from './record';
+import {
+  blankRecord,
+  hasStarted,
+  openUntilOf,
+  recordOrBlank,
+  replaceRecords,
+  type DayFacts,
+} from './record';
 import type { AttendanceRecord, Tap, Times } from './schemas';
 import { playTaps, tapsOf } from './tapping';
 import { noTimes, sameTimes } from './times';
@@ -97,7 +104,10 @@ export function regroup(
     };
     return sameTimes(before, times) ? [] : [{ before, after }];
   });
-  const all = [...person.records, ...changes.map(({ after }) => after)];
+  const all = replaceRecords(
+    person.records,
+    changes.map(({ after }) => after),
+  );
   return changes.map(({ before, after }) => ({
     before,
     after: { ...after, openUntil: openUntilOf(after, all) },

@@ -214,7 +214,7 @@ export const attendance = {
     },
     wasNow: 'كان {{was}} وصار {{now}}',
     kiosk: 'على جهاز {{name}}',
-    kioskUnconfirmed: 'على جهاز {{name}}، دون اتصال ودون تحقق من الرمز',
+    kioskUnconfirmed: 'على جهاز {{name}}، دون تحقق من الرمز',
     title: 'السجل',
     empty: 'لم يغيّر أحد هذا اليوم.',
     corrected: 'تصحيح من {{name}}',

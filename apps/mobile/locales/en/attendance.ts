@@ -216,7 +216,7 @@ export const attendance = {
     },
     wasNow: 'was {{was}}, now {{now}}',
     kiosk: 'at the kiosk {{name}}',
-    kioskUnconfirmed: 'at the kiosk {{name}}, offline and with no PIN checked',
+    kioskUnconfirmed: 'at the kiosk {{name}}, with no PIN checked',
     title: 'History',
     empty: 'Nobody has changed this day.',
     corrected: 'Corrected by {{name}}',

@@ -4,8 +4,6 @@ import { planOn, type Schedule } from './plan';
 import type { AttendanceRecord, Plan, Times } from './schemas';
 import { lastAway, later, noTimes } from './times';
 
-export { later } from './times';
-
 /** What the rules know of one person around a date. */
 export interface DayFacts extends Schedule {
   employeeId: string;

@@ -56,7 +56,7 @@ test("a first day: from sign-up to the new employee's finished task and check-in
   await button(worker, 'Start: Count shelf A').click();
   await expect(card(boss, 'Count shelf A')).toContainText('In progress');
   await button(worker, 'Done: Count shelf A').click();
-  await expect(card(boss, 'Count shelf A')).toContainText('Finished');
+  await expect(card(boss, 'Count shelf A')).toContainText('Done');
   await expect(boss.getByRole('progressbar', { name: 'Stock count' })).toHaveAttribute(
     'aria-valuenow',
     '33',

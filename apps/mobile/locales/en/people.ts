@@ -38,8 +38,6 @@ export const people = {
     open: 'Invite',
     title: 'Invite by e-mail',
     hint: 'They sign in with this address and tap Accept.',
-    first: 'Start by adding your people',
-    firstHint: 'Type them in or import your Excel list. No e-mail is needed.',
     send: 'Send invite',
     resend: 'Resend invite',
     sent: 'Invite sent to {{email}}',

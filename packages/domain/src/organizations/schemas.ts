@@ -101,4 +101,3 @@ export const personSchema = z.object({
   jobTitle: z.string(),
   status: membershipSchema.shape.status,
 });
-export type Person = z.infer<typeof personSchema>;

@@ -22,7 +22,10 @@ const demo = await startDemo();
 const browser = await chromium.launch({ executablePath: chromiumPath() });
 try {
   for (const { name, role, path, language = 'en' } of pictures) {
-    const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
+    const page = await browser.newPage({
+      viewport: { width: 390, height: 844 },
+      timezoneId: 'Asia/Baghdad',
+    });
     await enterDemo(page, demo, role, { theme: 'dark', language });
     await moveTo(page, `/w/${demo.orgId}/${path}`);
     await page.waitForTimeout(restMs);

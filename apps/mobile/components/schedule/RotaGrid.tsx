@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { weekdayOf } from '@ttpm/domain/calendar';
 import { mayActOn } from '@ttpm/domain/permissions';
 import { headsOn, type RotaRow } from '@ttpm/domain/schedule/week';
@@ -12,6 +11,7 @@ import { usePageScroll } from '@/components/ui/Screen';
 import { keepScrollOffset } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { size, space } from '@/constants/theme';
 import type { DayOf } from '@/hooks/schedule/useChosenDays';
 import { datesOfWeek } from '@/hooks/schedule/useRota';
@@ -180,7 +180,7 @@ export function RotaGrid(props: Props) {
   return (
     <Column grow gap="none">
       <DayHeads {...props} />
-      <FlashList
+      <VirtualList
         {...scroll}
         contentContainerStyle={{ paddingBottom: contentContainerStyle.paddingBottom }}
         data={rows}

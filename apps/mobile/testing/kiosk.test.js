@@ -26,7 +26,7 @@ jest.mock('expo-screen-orientation', () => ({
 let demo;
 const until = (check) => waitFor(check, { timeout: 20_000, interval: 50 });
 const press = async (name) =>
-  fireEvent.press(await until(() => screen.getByRole('button', { name })));
+  fireEvent.press(await until(() => screen.getByRole('button', { name, disabled: false })));
 
 beforeAll(async () => {
   demo = await serveDemo();

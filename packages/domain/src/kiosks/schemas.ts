@@ -35,7 +35,7 @@ export const pairingSchema = z.object({
 });
 export type Pairing = z.infer<typeof pairingSchema>;
 
-export const pin = z
+const pin = z
   .string()
   .max(20)
   .overwrite((typed) => toAsciiDigits(typed).trim())

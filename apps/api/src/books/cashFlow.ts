@@ -9,7 +9,7 @@ export async function readCashFlow(
   const totals = await db
     .selectFrom('categories')
     .innerJoin('monthlyTotals', 'monthlyTotals.categoryId', 'categories.id')
-    .select(['month', 'categoryId', 'name', 'kind', 'total'])
+    .select(['month', 'categoryId', 'name', 'starter', 'kind', 'total'])
     .where('orgId', '=', orgId)
     .where('month', '>=', from)
     .where('month', '<=', to)

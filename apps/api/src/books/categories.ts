@@ -1,4 +1,5 @@
 import type { Category, CategoryChanges, NewCategory } from '@ttpm/domain/books/schemas';
+import { renamed } from '@ttpm/domain/books/starterCategories';
 import type { Page, PageQuery } from '@ttpm/domain/fields';
 import { Refusal } from '@ttpm/domain/refusal';
 import { claimId } from '../database/ids';
@@ -25,6 +26,10 @@ export async function listCategories(
   return mapPage(await readPage(rows, page, ['name', 'id']), toCategory);
 }
 
+export async function readAllCategories(context: ReadContext): Promise<Category[]> {
+  return (await ownCategories(context).selectAll().execute()).map(toCategory);
+}
+
 /** A category of the caller's organization. */
 export async function readCategory(context: ReadContext, id: string): Promise<Category> {
   const row = await ownCategories(context).selectAll().where('id', '=', id).executeTakeFirst();
@@ -44,7 +49,7 @@ export async function createCategory(context: WriteContext, input: NewCategory):
     });
   }
   const id = await claimId(context.db, 'categories', input.id);
-  const row = { ...input, id, archived: 0, builtIn: 0, version: 1 };
+  const row = { ...input, id, starter: null, archived: 0, builtIn: 0, version: 1 };
   await context.db.insertInto('categories').values(row).execute();
   return toCategory(row);
 }
@@ -55,13 +60,18 @@ export async function updateCategory(
 ): Promise<Category> {
   const current = await readCategory(context, id);
   checkVersion(current, version);
-  const next = { ...current, ...changes, version: current.version + 1 };
+  const next = { ...renamed(current, changes.name), ...changes, version: current.version + 1 };
   if (next.builtIn && next.archived) {
     throw new Refusal('category_built_in', 'Invoice payments need this category.');
   }
   await context.db
     .updateTable('categories')
-    .set({ name: next.name, archived: Number(next.archived), version: next.version })
+    .set({
+      name: next.name,
+      starter: next.starter,
+      archived: Number(next.archived),
+      version: next.version,
+    })
     .where('id', '=', id)
     .execute();
   return next;

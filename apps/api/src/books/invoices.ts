@@ -10,6 +10,7 @@ import {
   stageOf,
 } from '@ttpm/domain/books/invoices';
 import type { Invoice, InvoiceChanges, LineInput, NewInvoice } from '@ttpm/domain/books/schemas';
+import { invoiceText } from '@ttpm/domain/books/search';
 import { checkCurrency } from '@ttpm/domain/books/transactions';
 import type { Deleted } from '@ttpm/domain/fields';
 import { roundMoney } from '@ttpm/domain/money/amounts';
@@ -19,6 +20,7 @@ import type { WriteContext } from '../http/context';
 import { checkVersion } from '../http/errors';
 import { readOrganization } from '../organizations/workspaces';
 import { readInvoice } from './invoiceQueries';
+import { unlinkInvoice } from './ledger';
 
 interface Target {
   id: string;
@@ -58,7 +60,12 @@ export async function saveInvoice(context: WriteContext, invoice: Invoice): Prom
   const { id, status, lines, payments, version, ...fields } = invoice;
   await context.db
     .updateTable('invoices')
-    .set({ ...fields, stage: stageOf(invoice), version: version + 1 })
+    .set({
+      ...fields,
+      stage: stageOf(invoice),
+      searchedText: invoiceText(invoice),
+      version: version + 1,
+    })
     .where('id', '=', id)
     .execute();
   return readInvoice(context, id);
@@ -79,14 +86,13 @@ export async function createInvoice(
   checkDates(input);
   const { lines, total } = priceLines(entered, input.currency);
   const id = await claimId(db, 'invoices', input.id);
+  const invoice = { ...input, ...(await takeNumber(db, input.orgId)), id, total };
   await db
     .insertInto('invoices')
     .values({
-      ...input,
-      ...(await takeNumber(db, input.orgId)),
-      id,
+      ...invoice,
+      searchedText: invoiceText(invoice),
       stage: 'draft',
-      total,
       paid: roundMoney('0', input.currency),
       version: 1,
     })
@@ -126,6 +132,7 @@ export async function voidInvoice(context: WriteContext, target: Target): Promis
 
 export async function deleteInvoice(context: WriteContext, target: Target): Promise<Deleted> {
   checkDraft(await readAtVersion(context, target));
+  await unlinkInvoice(context.db, target.id);
   await context.db.deleteFrom('invoices').where('id', '=', target.id).execute();
   return { id: target.id, deleted: true };
 }

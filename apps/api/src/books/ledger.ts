@@ -1,3 +1,4 @@
+import { transactionText } from '@ttpm/domain/books/search';
 import { monthOf } from '@ttpm/domain/calendar';
 import { baseCurrency, roundMoney } from '@ttpm/domain/money/amounts';
 import Big from 'big.js';
@@ -7,7 +8,7 @@ import type { BooksTables } from './tables';
 // Every transaction is written here, together with its month's total. Cash flow reads only those
 // totals, so its cost does not grow with the books. The workspace's lock keeps them exact.
 
-type TransactionRow = BooksTables['transactions'];
+export type TransactionRow = Omit<BooksTables['transactions'], 'searchedText'>;
 type Counted = Pick<TransactionRow, 'categoryId' | 'date' | 'amountBase'>;
 
 async function shiftTotal(db: Sql, categoryId: string, month: string, change: Big) {
@@ -37,8 +38,15 @@ async function count(db: Sql, rows: Counted[], sign: 1 | -1) {
   }
 }
 
-/** Takes up to 2,000 rows, which is what one SQLite statement holds. */
-export async function addToLedger(db: Sql, rows: TransactionRow[]): Promise<void> {
+/** A transaction to store. Its invoice's number is kept only as text to search for. */
+type Entry = TransactionRow & { invoiceNumber: string | null };
+
+/** Takes up to 1,500 rows, which is what one SQLite statement holds. */
+export async function addToLedger(db: Sql, entries: Entry[]): Promise<void> {
+  const rows = entries.map(({ invoiceNumber, ...row }) => ({
+    ...row,
+    searchedText: transactionText({ ...row, invoiceNumber }),
+  }));
   await db.insertInto('transactions').values(rows).execute();
   await count(db, rows, 1);
 }
@@ -48,7 +56,15 @@ export async function removeFromLedger(db: Sql, id: string): Promise<void> {
   await count(db, removed, -1);
 }
 
-export async function replaceInLedger(db: Sql, row: TransactionRow): Promise<void> {
+export async function replaceInLedger(db: Sql, row: Entry): Promise<void> {
   await removeFromLedger(db, row.id);
   await addToLedger(db, [row]);
+}
+
+/** For an invoice that is being deleted, whose number must no longer find its transactions. */
+export async function unlinkInvoice(db: Sql, invoiceId: string): Promise<void> {
+  const linked = db.selectFrom('transactions').selectAll().where('invoiceId', '=', invoiceId);
+  for (const row of await linked.execute()) {
+    await replaceInLedger(db, { ...row, invoiceId: null, invoiceNumber: null });
+  }
 }

@@ -119,7 +119,7 @@ describe('categories', () => {
     expect(await refusal('POST', '/transactions', entry)).toBe('category_archived');
     await accountant.patch(`/transactions/${id}`, { amount: '12' });
     expect((await cashFlow('2027-03'))[0].categories).toEqual([
-      { categoryId: fuel.id, name: 'Diesel', kind: 'expense', total: '12.00' },
+      { categoryId: fuel.id, name: 'Diesel', starter: null, kind: 'expense', total: '12.00' },
     ]);
   });
 

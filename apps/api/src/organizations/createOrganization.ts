@@ -3,7 +3,7 @@ import type { NewOrganization, Organization } from '@ttpm/domain/organizations/s
 import { Refusal } from '@ttpm/domain/refusal';
 import { dateIn } from '@ttpm/domain/zones';
 import { readUser } from '../accounts/users';
-import { addStarterCategories } from '../books/starterCategories';
+import { startBooks } from '../books/startBooks';
 import type { Sql } from '../database/database';
 import type { WriteContext } from '../http/context';
 import { addMember } from './members';
@@ -54,7 +54,7 @@ export async function createOrganization(
     now,
     dateIn(now, input.timeZone),
   );
-  await addStarterCategories(db, orgId, language);
+  await startBooks(db, orgId, language);
   signals.push({ type: 'accessChanged', userId });
   return readOrganization(db, orgId);
 }

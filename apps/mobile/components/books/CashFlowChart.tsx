@@ -33,6 +33,11 @@ export function CashFlowChart({ months, chosen, onChoose }: Props) {
   const lengthOf = (amount: string) => shareOf(amount, span) * (height - 2 * inset);
   const zero = inset + lengthOf(top);
   const dollars = (amount: string) => money.show(amount, baseCurrency);
+  // Iraqi month names have no short form, and people there often say a month by its number.
+  const labelOf = (month: string) =>
+    isRtl
+      ? t('cashFlow.monthNumber', { number: Number(month.slice(5)) })
+      : format.month(month, 'short');
 
   function bar(month: CashFlowMonth, kind: 'income' | 'expense') {
     const length = lengthOf(month[kind]);
@@ -47,11 +52,6 @@ export function CashFlowChart({ months, chosen, onChoose }: Props) {
         <Text variant="label" tone={kindTones.income}>{`■ ${t('groups.income')}`}</Text>
         <Text variant="label" tone={kindTones.expense}>{`■ ${t('groups.expense')}`}</Text>
         <Text variant="label" tone="gold">{`● ${t('cashFlow.net')}`}</Text>
-        {months.some(({ categories }) => categories.length > 0) && (
-          <Text variant="caption" tone="secondary">
-            {t('cashFlow.scale', { amount: dollars(top) })}
-          </Text>
-        )}
       </Row>
       <Row gap="none" role="radiogroup" aria-label={t('cashFlow.chart')}>
         {months.map((month) => {
@@ -91,7 +91,7 @@ export function CashFlowChart({ months, chosen, onChoose }: Props) {
                 maxFontSizeMultiplier={1.4}
                 tone={isChosen ? 'text' : 'secondary'}
               >
-                {format.month(month.month, 'short')}
+                {labelOf(month.month)}
               </Text>
             </Touchable>
           );

@@ -1,6 +1,7 @@
 import { shareOf } from '@ttpm/domain/books/cashFlow';
 import { invoiceEffects, transactionEffects } from '@ttpm/domain/books/edits';
 import type { CashFlowMonth, Kind } from '@ttpm/domain/books/schemas';
+import { categoryName } from '@ttpm/domain/books/starterCategories';
 import { monthOf } from '@ttpm/domain/calendar';
 import { baseCurrency } from '@ttpm/domain/money/amounts';
 import { useState } from 'react';
@@ -18,6 +19,7 @@ import { useCashFlow } from '@/hooks/books/useCashFlow';
 import { usePendingEdits } from '@/hooks/data/useEdits';
 import { useMoney } from '@/hooks/money/useMoney';
 import { useFormat } from '@/hooks/ui/useFormat';
+import { useIsRtl } from '@/hooks/ui/useIsRtl';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
 import { CashFlowChart } from './CashFlowChart';
 import { kindTones } from './tones';
@@ -28,7 +30,10 @@ const figureWidth = { flexBasis: withText(136) };
 function Breakdown({ month, kind }: { month: CashFlowMonth; kind: Kind }) {
   const { t } = useTranslation('books');
   const money = useMoney();
-  const categories = month.categories.filter((category) => category.kind === kind);
+  const language = useIsRtl() ? 'ar' : 'en';
+  const categories = month.categories
+    .filter((category) => category.kind === kind)
+    .map((category) => ({ ...category, name: categoryName(category, language) }));
   if (categories.length === 0) return null;
   return (
     <Card>

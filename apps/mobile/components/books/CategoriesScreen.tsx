@@ -1,4 +1,3 @@
-import type { Category } from '@ttpm/domain/books/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncMark } from '@/components/sync/SyncMark';
@@ -8,16 +7,23 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { QueryView } from '@/components/ui/States';
 import { SectionLabel } from '@/components/ui/Text';
-import { changeCategory, useCategories } from '@/hooks/books/useCategories';
+import { changeCategory, useCategories, type ShownCategory } from '@/hooks/books/useCategories';
 import { useEdits } from '@/hooks/data/useEdits';
+import { useOncePerTap } from '@/hooks/ui/useOncePerTap';
 import { CategorySheet } from './CategorySheet';
 
 const groups = ['income', 'expense', 'archived'] as const;
-const groupOf = ({ archived, kind }: Category) => (archived ? 'archived' : kind);
+const groupOf = ({ archived, kind }: ShownCategory) => (archived ? 'archived' : kind);
 
-function CategoryLine({ category, onRename }: { category: Category; onRename: () => void }) {
+interface LineProps {
+  category: ShownCategory;
+  onRename: () => void;
+  /** Archives it, or restores it. */
+  onMove: () => void;
+}
+
+function CategoryLine({ category, onRename, onMove }: LineProps) {
   const { t } = useTranslation('books');
-  const { queue } = useEdits();
   const { id, name, archived, builtIn } = category;
   return (
     <Column gap="none">
@@ -30,7 +36,7 @@ function CategoryLine({ category, onRename }: { category: Category; onRename: ()
               <IconButton
                 icon={archived ? 'rotate-ccw' : 'archive'}
                 label={t(archived ? 'categories.restore' : 'categories.archive', { name })}
-                onPress={() => queue(changeCategory(category, { archived: !archived }))}
+                onPress={onMove}
               />
             )}
             <IconButton icon="edit-2" label={t('categories.rename', { name })} onPress={onRename} />
@@ -45,7 +51,9 @@ function CategoryLine({ category, onRename }: { category: Category; onRename: ()
 export function CategoriesScreen() {
   const { t } = useTranslation(['books', 'common']);
   const query = useCategories();
-  const [editing, setEditing] = useState<{ seen?: Category }>();
+  const { queue } = useEdits();
+  const once = useOncePerTap();
+  const [editing, setEditing] = useState<{ seen?: ShownCategory }>();
   return (
     <Screen
       title={t('categories.title')}
@@ -66,6 +74,9 @@ export function CategoriesScreen() {
                       key={seen.id}
                       category={seen}
                       onRename={() => setEditing({ seen })}
+                      onMove={() =>
+                        once(() => queue(changeCategory(seen, { archived: !seen.archived })))
+                      }
                     />
                   ))}
               </Card>

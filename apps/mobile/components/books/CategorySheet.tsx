@@ -1,16 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { categoryForm } from '@ttpm/domain/books/formSchemas';
-import type { Category } from '@ttpm/domain/books/schemas';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SegmentsField, TextField } from '@/components/forms/Fields';
 import { FormSheet } from '@/components/forms/FormSheet';
-import { addCategory, changeCategory, useCategories } from '@/hooks/books/useCategories';
+import {
+  addCategory,
+  changeCategory,
+  useCategories,
+  type ShownCategory,
+} from '@/hooks/books/useCategories';
 import { useEdits } from '@/hooks/data/useEdits';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { useKindOptions } from './forms';
 
-export function CategorySheet({ seen, onClose }: { seen?: Category; onClose: () => void }) {
+export function CategorySheet({ seen, onClose }: { seen?: ShownCategory; onClose: () => void }) {
   const { t } = useTranslation(['books', 'common']);
   const { id: orgId } = useWorkspace();
   const { submit } = useEdits();
@@ -26,6 +30,7 @@ export function CategorySheet({ seen, onClose }: { seen?: Category; onClose: () 
       title={seen ? t('categories.rename', { name: seen.name }) : t('categories.new')}
       form={form}
       onSubmit={({ name, kind }) =>
+        name === seen?.name ||
         submit(seen ? changeCategory(seen, { name }) : addCategory({ orgId, name, kind }))
       }
       onClose={onClose}

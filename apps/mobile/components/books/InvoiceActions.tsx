@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { ConfirmSheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useInvoiceEdits } from '@/hooks/books/useInvoices';
+import { useSeller } from '@/hooks/books/useSeller';
 import { usePages, useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { invoicePrintout } from './invoicePrintout';
 import { InvoiceSheet } from './InvoiceSheet';
@@ -20,19 +21,6 @@ export interface Opened {
   seen: Invoice;
 }
 
-function ShareButton({ invoice }: { invoice: Invoice }) {
-  const { t } = useTranslation('books');
-  const { name } = useWorkspace();
-  return (
-    <PdfButton
-      grow
-      label={t('invoices.share')}
-      disabled={!invoice.number}
-      print={(wording) => invoicePrintout(invoice, name, wording)}
-    />
-  );
-}
-
 interface Props {
   invoice: Invoice;
   onOpen: (action: Action) => void;
@@ -41,6 +29,11 @@ interface Props {
 export function InvoiceActions({ invoice, onOpen }: Props) {
   const { t } = useTranslation(['books', 'common']);
   const { status, number } = invoice;
+  const { name } = useWorkspace();
+  const { data: seller, error: sellerError } = useSeller();
+  const isSellerKnown = Boolean(seller ?? sellerError);
+  const isSellerBlank =
+    isSellerKnown && !seller?.address && !seller?.phone && !seller?.paymentDetails;
   return (
     <Column gap="sm">
       {status === 'draft' && (
@@ -50,7 +43,12 @@ export function InvoiceActions({ invoice, onOpen }: Props) {
         <Button icon="plus" label={t('invoices.pay')} onPress={() => onOpen('pay')} />
       )}
       <Row wrap>
-        <ShareButton invoice={invoice} />
+        <PdfButton
+          grow
+          label={t('invoices.share')}
+          disabled={!number || !isSellerKnown}
+          print={(wording) => invoicePrintout(invoice, { ...seller, name }, wording)}
+        />
         {status !== 'void' && (
           <Button
             kind="outlined"
@@ -60,9 +58,9 @@ export function InvoiceActions({ invoice, onOpen }: Props) {
           />
         )}
       </Row>
-      {!number && (
+      {(!number || isSellerBlank) && (
         <Text variant="caption" tone="secondary">
-          {t('invoices.shareWaits')}
+          {t(number ? 'seller.missing' : 'invoices.shareWaits')}
         </Text>
       )}
     </Column>

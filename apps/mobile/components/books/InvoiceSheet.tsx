@@ -1,16 +1,17 @@
+import { invoiceDateDoubts } from '@ttpm/domain/books/doubts';
 import { invoiceForm, type InvoiceForm } from '@ttpm/domain/books/formSchemas';
-import type { Invoice } from '@ttpm/domain/books/schemas';
+import { typedQuantity, type Invoice } from '@ttpm/domain/books/schemas';
 import { addDays } from '@ttpm/domain/calendar';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { DateField, SegmentsField, TextField } from '@/components/forms/Fields';
-import { FormSheet } from '@/components/forms/FormSheet';
 import { Note } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Layout';
 import { useInvoiceEdits } from '@/hooks/books/useInvoices';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { DoubtingSheet } from './DoubtingSheet';
 import { resolverBy, useCurrencyOptions } from './forms';
 import { blankLine, LineFields } from './LineFields';
 
@@ -44,7 +45,7 @@ export function InvoiceSheet({ seen, onCreated, onClose }: Props) {
       dueDate: seen?.dueDate ?? addDays(today, usualDaysToPay),
       lines: seen?.lines.map(({ description, qty, unitPrice }) => ({
         description,
-        qty: String(qty),
+        qty: typedQuantity(qty),
         unitPrice,
       })) ?? [blankLine],
     },
@@ -53,9 +54,10 @@ export function InvoiceSheet({ seen, onCreated, onClose }: Props) {
   const issueDate = useWatch({ control, name: 'issueDate' });
 
   return (
-    <FormSheet
+    <DoubtingSheet
       title={t(seen ? 'invoices.edit' : 'invoices.new')}
       form={form}
+      doubtsOf={(dates) => invoiceDateDoubts(dates, today, seen)}
       onSubmit={(entry) => (seen ? edits.update(seen, entry) : edits.create(entry).then(onCreated))}
       onClose={onClose}
     >
@@ -96,6 +98,6 @@ export function InvoiceSheet({ seen, onCreated, onClose }: Props) {
           <LineFields />
         </FormProvider>
       )}
-    </FormSheet>
+    </DoubtingSheet>
   );
 }

@@ -1,77 +1,66 @@
-import { balanceOf } from '@ttpm/domain/books/invoices';
 import type { Invoice, InvoiceStatus } from '@ttpm/domain/books/schemas';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SyncMark } from '@/components/sync/SyncMark';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Choices';
-import { Hairline, Row } from '@/components/ui/Layout';
+import { Menu } from '@/components/ui/Menu';
 import { RecordList } from '@/components/ui/RecordList';
-import { Text } from '@/components/ui/Text';
-import { useInvoices } from '@/hooks/books/useInvoices';
+import { useInvoices, type InvoiceFilter } from '@/hooks/books/useInvoices';
+import { useSearch } from '@/hooks/books/useSearch';
+import { useInvoiceTotals } from '@/hooks/books/useTotals';
+import type { LoadedList } from '@/hooks/data/useRecords';
+import { useCsvExport } from '@/hooks/files/useCsvExport';
 import { useMoney } from '@/hooks/money/useMoney';
-import { useFormat } from '@/hooks/ui/useFormat';
-import { usePages } from '@/hooks/workspaces/useWorkspace';
+import { useIsWide } from '@/hooks/ui/useIsWide';
+import { usePages, useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { InvoiceRow, useInvoiceColumns } from './InvoiceRow';
 import { InvoiceSheet } from './InvoiceSheet';
+import { ListControls, TitleActions, TotalLine } from './ListControls';
 import { statusTones } from './tones';
 
 const statuses = Object.keys(statusTones) as InvoiceStatus[];
 
-const InvoiceRow = memo(function InvoiceRow({ invoice }: { invoice: Invoice }) {
-  const { t } = useTranslation('books');
-  const [format, money, pages] = [useFormat(), useMoney(), usePages()];
-  const { id, number, clientName, status, total, currency, dueDate, payments } = invoice;
-  const due = t('invoices.due', { date: format.date(dueDate) });
-  return (
-    <Card onPress={() => pages.open(`invoices/${id}`)}>
-      <Row wrap spread>
-        <Text variant="cardTitle" numberOfLines={2}>
-          {clientName}
-        </Text>
-        <Badge tone={statusTones[status]} label={t(`invoices.status.${status}`)} />
-      </Row>
-      <Text variant="caption" tone="secondary">
-        {`${number || t('invoices.unnumbered')} · ${due}`}
-      </Text>
-      <Hairline />
-      <Row spread wrap>
-        <Text variant="cardTitle">{money.show(total, currency)}</Text>
-        {payments.length > 0 && status !== 'paid' && (
-          <Text tone="secondary">
-            {t('invoices.left', { amount: money.show(balanceOf(invoice), currency) })}
-          </Text>
-        )}
-      </Row>
-      <SyncMark recordId={id} />
-    </Card>
-  );
-});
-
 const renderInvoice = (invoice: Invoice) => <InvoiceRow invoice={invoice} />;
+
+/** An invoice has no rate until it is paid, so each currency has a total of its own. */
+function Total({ filter, list }: { filter: InvoiceFilter; list: LoadedList<Invoice> }) {
+  const { t } = useTranslation('books');
+  const money = useMoney();
+  const totals = useInvoiceTotals(filter, list);
+  if (!totals?.length) return null;
+  const sum = (field: 'total' | 'owed') =>
+    totals.map((total) => money.show(total[field], total.currency)).join(' · ');
+  return (
+    <TotalLine
+      figures={[
+        { label: t('invoices.total'), value: sum('total') },
+        { label: t('totals.owed'), value: sum('owed') },
+      ]}
+    />
+  );
+}
 
 export function InvoicesScreen() {
   const { t } = useTranslation(['books', 'common']);
-  const pages = usePages();
+  const [pages, isWide, columns] = [usePages(), useIsWide(), useInvoiceColumns()];
+  const { id: orgId } = useWorkspace();
   const [status, setStatus] = useState<InvoiceStatus>();
+  const { search, ...searchBox } = useSearch();
   const [isAdding, setAdding] = useState(false);
-  const list = useInvoices(status);
+
+  const filter = { status, search };
+  const isFiltered = Boolean(status ?? search);
+  const list = useInvoices(filter);
+  const csv = useCsvExport((call, language) =>
+    call('GET /invoices/export', { ...filter, orgId, language }),
+  );
   const add = { label: t('invoices.new'), onPress: () => setAdding(true) };
-  return (
-    <>
-      <RecordList
-        title={t('common:destinations.invoices')}
-        subtitle={t('invoices.subtitle')}
-        action={<Button icon="plus" label={t('common:add')} onPress={add.onPress} />}
-        list={list}
-        empty={
-          status
-            ? { icon: 'search', message: t('common:nothingFound') }
-            : { icon: 'file-text', message: t('invoices.empty'), action: add }
-        }
-        renderItem={renderInvoice}
-      >
+  const open = (id: string) => pages.open(`invoices/${id}`);
+
+  const controls = (
+    <ListControls
+      {...searchBox}
+      chips={
         <Chips
           label={t('filters.status')}
           value={status}
@@ -81,13 +70,34 @@ export function InvoicesScreen() {
             ...statuses.map((value) => ({ value, label: t(`invoices.status.${value}`) })),
           ]}
         />
+      }
+    />
+  );
+
+  return (
+    <>
+      <RecordList
+        dense
+        title={t('common:destinations.invoices')}
+        action={
+          <TitleActions controls={controls}>
+            <Button icon="plus" label={t('common:add')} onPress={add.onPress} />
+            <Menu label={t('more')} items={[csv]} />
+          </TitleActions>
+        }
+        list={list}
+        table={{ columns, onOpen: ({ id }) => open(id) }}
+        empty={
+          isFiltered
+            ? { icon: 'search', message: t('common:nothingFound') }
+            : { icon: 'file-text', message: t('invoices.empty'), action: add }
+        }
+        renderItem={renderInvoice}
+      >
+        {!isWide && controls}
+        {isFiltered && <Total filter={filter} list={list} />}
       </RecordList>
-      {isAdding && (
-        <InvoiceSheet
-          onCreated={(id) => pages.open(`invoices/${id}`)}
-          onClose={() => setAdding(false)}
-        />
-      )}
+      {isAdding && <InvoiceSheet onCreated={open} onClose={() => setAdding(false)} />}
     </>
   );
 }

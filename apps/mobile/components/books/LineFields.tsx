@@ -13,6 +13,7 @@ import { Column, Hairline, Row } from '@/components/ui/Layout';
 import { SectionLabel } from '@/components/ui/Text';
 import { size } from '@/constants/theme';
 import { useMoney } from '@/hooks/money/useMoney';
+import { useOncePerTap } from '@/hooks/ui/useOncePerTap';
 
 type Values = z.input<InvoiceForm>;
 
@@ -35,6 +36,7 @@ export function LineFields() {
   const { control } = useFormContext<Values>();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const currency = useWatch({ control, name: 'currency' });
+  const once = useOncePerTap();
   return (
     <>
       {fields.map(({ id }, index) => {
@@ -48,7 +50,7 @@ export function LineFields() {
                 <IconButton
                   icon="trash-2"
                   label={t('invoices.removeLine', { number })}
-                  onPress={() => remove(index)}
+                  onPress={() => once(() => remove(index))}
                 />
               )}
             </Row>
@@ -81,7 +83,7 @@ export function LineFields() {
           kind="outlined"
           icon="plus"
           label={t('invoices.addLine')}
-          onPress={() => append(blankLine)}
+          onPress={() => once(() => append(blankLine))}
         />
       )}
       <RunningTotal currency={currency} />

@@ -1,3 +1,4 @@
+import { paymentDateDoubts, rateDoubts } from '@ttpm/domain/books/doubts';
 import { paymentForm, type PaymentForm } from '@ttpm/domain/books/formSchemas';
 import { balanceOf } from '@ttpm/domain/books/invoices';
 import type { Invoice } from '@ttpm/domain/books/schemas';
@@ -5,13 +6,13 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { DateField } from '@/components/forms/Fields';
-import { FormSheet } from '@/components/forms/FormSheet';
 import { AmountField } from '@/components/money/AmountField';
 import { Fact } from '@/components/ui/Card';
 import { useInvoiceEdits } from '@/hooks/books/useInvoices';
 import { useLastRate } from '@/hooks/books/useTransactions';
 import { useMoney } from '@/hooks/money/useMoney';
 import { useFormat } from '@/hooks/ui/useFormat';
+import { DoubtingSheet } from './DoubtingSheet';
 import { resolverBy, typedRate } from './forms';
 import { RateFields } from './RateFields';
 
@@ -28,9 +29,13 @@ export function PaymentSheet({ seen, onClose }: { seen: Invoice; onClose: () => 
   });
   const { control } = form;
   return (
-    <FormSheet
+    <DoubtingSheet
       title={t('invoices.pay')}
       form={form}
+      doubtsOf={({ date, rateToBase }) => [
+        ...rateDoubts(rateToBase, currency, lastRate),
+        ...paymentDateDoubts(date, seen.issueDate, format.today()),
+      ]}
       onSubmit={(payment) => edits.pay(seen, payment)}
       onClose={onClose}
     >
@@ -40,6 +45,6 @@ export function PaymentSheet({ seen, onClose }: { seen: Invoice; onClose: () => 
         <RateFields currency={currency} />
       </FormProvider>
       <DateField control={control} name="date" label={t('fields.date')} />
-    </FormSheet>
+    </DoubtingSheet>
   );
 }

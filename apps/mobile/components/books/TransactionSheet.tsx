@@ -1,3 +1,4 @@
+import { dateDoubts, rateDoubts } from '@ttpm/domain/books/doubts';
 import { transactionForm, type TransactionForm } from '@ttpm/domain/books/formSchemas';
 import type { Transaction } from '@ttpm/domain/books/schemas';
 import { baseCurrency } from '@ttpm/domain/money/amounts';
@@ -6,7 +7,6 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { DateField, SegmentsField, SelectField, TextField } from '@/components/forms/Fields';
-import { FormSheet } from '@/components/forms/FormSheet';
 import { AmountField } from '@/components/money/AmountField';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
@@ -18,6 +18,7 @@ import { useEdits } from '@/hooks/data/useEdits';
 import { useMoney } from '@/hooks/money/useMoney';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { DoubtingSheet } from './DoubtingSheet';
 import { resolverBy, typedRate, useCurrencyOptions, useKindOptions } from './forms';
 import { InvoiceLinkField } from './InvoiceLinkField';
 import { RateFields } from './RateFields';
@@ -74,6 +75,12 @@ export function TransactionSheet({ seen, onClose }: Props) {
   const labelOf = (entry: Pick<Transaction, 'type' | 'amount' | 'currency'>) =>
     `${t(`values.type.${entry.type}`)}: ${money.show(entry.amount, entry.currency)}`;
 
+  /** What an edit leaves alone has been asked about already. */
+  const doubtsOf = ({ date, rateToBase }: z.output<TransactionForm>) => [
+    ...(rateToBase === seen?.rateToBase ? [] : rateDoubts(rateToBase, currency, lastRate)),
+    ...(date === seen?.date ? [] : dateDoubts(date, format.today())),
+  ];
+
   function save({ rateWay, ...entry }: z.output<TransactionForm>) {
     const linked = invoices.data?.find(({ id }) => id === entry.invoiceId);
     const invoiceNumber = entry.invoiceId && (linked?.number ?? seen?.invoiceNumber ?? null);
@@ -81,9 +88,10 @@ export function TransactionSheet({ seen, onClose }: Props) {
   }
 
   return (
-    <FormSheet
+    <DoubtingSheet
       title={t(seen ? 'transactions.edit' : 'transactions.new')}
       form={form}
+      doubtsOf={doubtsOf}
       onSubmit={save}
       onClose={onClose}
     >
@@ -135,6 +143,6 @@ export function TransactionSheet({ seen, onClose }: Props) {
           onClose={() => setDeleting(false)}
         />
       )}
-    </FormSheet>
+    </DoubtingSheet>
   );
 }

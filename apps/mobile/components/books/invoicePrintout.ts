@@ -1,5 +1,6 @@
 import { balanceOf, lineAmount } from '@ttpm/domain/books/invoices';
 import type { Invoice, InvoiceStatus } from '@ttpm/domain/books/schemas';
+import type { Seller } from '@ttpm/domain/books/seller';
 import { formatAmount, formatExact, groupDigits } from '@ttpm/domain/money/format';
 import type { Wording } from '@/hooks/files/wording';
 import type { Printout } from '@/services/print/printout';
@@ -10,20 +11,26 @@ const stampTones: Partial<Record<InvoiceStatus, 'secondary' | 'good' | 'danger'>
   void: 'danger',
 };
 
-const lines = (...texts: (string | null)[]) => texts.filter(Boolean).join('\n');
+const lines = (...texts: (string | null | undefined)[]) => texts.filter(Boolean).join('\n');
 
-export function invoicePrintout(invoice: Invoice, orgName: string, wording: Wording): Printout {
+export function invoicePrintout(
+  invoice: Invoice,
+  seller: Partial<Seller> & { name: string },
+  wording: Wording,
+): Printout {
   const { money, fullDate } = wording;
   const t = wording.textsOf('books');
   const { number, status, currency } = invoice;
+  const contact = lines(seller.address, seller.phone);
   const tone = stampTones[status];
   return {
     name: number,
-    from: orgName,
+    from: seller.name,
     title: t('fields.invoiceId'),
     subtitle: number,
     stamp: tone && { tone, text: t(`invoices.status.${status}`) },
     parties: [
+      ...(contact ? [{ label: t('seller.from'), text: contact }] : []),
       {
         label: t('invoices.billTo'),
         name: invoice.clientName,
@@ -58,5 +65,8 @@ export function invoicePrintout(invoice: Invoice, orgName: string, wording: Word
         strong: true,
       },
     ],
+    notes: seller.paymentDetails
+      ? [{ label: t('fields.paymentDetails'), text: seller.paymentDetails }]
+      : [],
   };
 }

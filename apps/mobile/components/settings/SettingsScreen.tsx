@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SignOut } from '@/components/account/SignOut';
+import { SellerCard } from '@/components/books/SellerCard';
 import { MorningMailCard } from '@/components/routines/MorningMailCard';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -20,6 +21,7 @@ export function SettingsScreen() {
         <>
           <SectionLabel>{t('organization.title')}</SectionLabel>
           <OrganizationCard />
+          <SellerCard />
           <SectionLabel>{t('backups.title')}</SectionLabel>
           <BackupCard />
         </>

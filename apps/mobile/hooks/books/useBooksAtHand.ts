@@ -4,7 +4,9 @@ import { leftToRight } from '@/hooks/ui/useFormat';
 import { useCashFlow } from './useCashFlow';
 import { useCategories } from './useCategories';
 import { useInvoices } from './useInvoices';
+import { useSeller } from './useSeller';
 import { useLastRate, useTransactions } from './useTransactions';
+import { useUnbookedWages } from './useWages';
 
 /** Keeps fetched what the lists and editors need offline. */
 export function useBooksAhead(): void {
@@ -12,6 +14,8 @@ export function useBooksAhead(): void {
   useTransactions({});
   useLastRate();
   useInvoices();
+  useSeller();
+  useUnbookedWages();
 }
 
 function useThisMonthFigure(side: 'expense' | 'net') {
@@ -30,6 +34,6 @@ export const useNetFigure = () => useThisMonthFigure('net');
 
 export function useOverdueFigure() {
   const { t } = useTranslation('books');
-  const { data, hasMore } = useInvoices('overdue');
+  const { data, hasMore } = useInvoices({ status: 'overdue' });
   return { figure: data && `${data.length}${hasMore ? '+' : ''}`, caption: t('tiles.overdue') };
 }

@@ -1,15 +1,10 @@
 import { invoiceEffects } from '@ttpm/domain/books/edits';
 import { checkPayment, priceLines } from '@ttpm/domain/books/invoices';
-import type {
-  Invoice,
-  InvoiceStatus,
-  NewInvoice,
-  NewPayment,
-  Payment,
-} from '@ttpm/domain/books/schemas';
+import type { Invoice, NewInvoice, NewPayment, Payment } from '@ttpm/domain/books/schemas';
+import { hasEveryWord, invoiceText } from '@ttpm/domain/books/search';
 import { compareText } from '@ttpm/domain/text';
 import { useTranslation } from 'react-i18next';
-import type { Collection } from '@/hooks/data/collection';
+import type { Collection, FilterOf } from '@/hooks/data/collection';
 import { useEdits } from '@/hooks/data/useEdits';
 import { useRecord } from '@/hooks/data/useRecord';
 import { useRecords } from '@/hooks/data/useRecords';
@@ -24,14 +19,18 @@ const invoices = {
   one: 'GET /invoices/:id',
   scope: 'orgId',
   follows: ['books'],
-  matches: (invoice, { status }) => !status || invoice.status === status,
+  matches: (invoice, { status, search }) =>
+    (!status || invoice.status === status) &&
+    (!search || hasEveryWord(invoiceText(invoice), search)),
   order: (a, b) => compareText(position(b), position(a)),
   effects: invoiceEffects,
   offlineSource: { filter: {}, pageSize: 50 },
 } satisfies Collection<'GET /invoices'>;
 
-export const useInvoices = (status?: InvoiceStatus) =>
-  useRecords(invoices, { status }, { enabled: useCan('manageBooks') });
+export type InvoiceFilter = FilterOf<'GET /invoices'>;
+
+export const useInvoices = (filter: InvoiceFilter = {}) =>
+  useRecords(invoices, filter, { enabled: useCan('manageBooks') });
 
 export const useInvoice = (id: string) => useRecord(invoices, id);
 

@@ -1,37 +1,52 @@
 import { transactionEffects } from '@ttpm/domain/books/edits';
-import type { NewTransaction, Transaction, TransactionQuery } from '@ttpm/domain/books/schemas';
+import type { Category, NewTransaction, Transaction } from '@ttpm/domain/books/schemas';
+import { categoryText, hasEveryWord, transactionText } from '@ttpm/domain/books/search';
 import { valueOf } from '@ttpm/domain/books/transactions';
 import { compareText } from '@ttpm/domain/text';
-import type { Collection } from '@/hooks/data/collection';
+import { useMemo } from 'react';
+import type { Collection, FilterOf } from '@/hooks/data/collection';
 import { useRecords } from '@/hooks/data/useRecords';
 import { useCan, useWorkspace } from '@/hooks/workspaces/useWorkspace';
 import { newId } from '@/services/device/ids';
 import type { Edit } from '@/services/queue/command';
+import { useCategories } from './useCategories';
 
-export type TransactionFilter = Omit<TransactionQuery, 'orgId' | 'limit' | 'cursor'>;
+export type TransactionFilter = FilterOf<'GET /transactions'>;
 
 type Entry = Required<Omit<NewTransaction, 'id' | 'orgId'>>;
 
 const position = ({ date, createdAt, id }: Transaction) => date + createdAt + id;
 
-const transactions: Collection<'GET /transactions'> = {
+function textOf(row: Transaction, categories: Category[]): string {
+  const category = categories.find(({ id }) => id === row.categoryId);
+  return `${transactionText(row)} ${category ? categoryText(category) : ''}`;
+}
+
+/** A search also looks in the names of categories, so the list's rules depend on them. */
+const transactionsIn = (categories: Category[] = []): Collection<'GET /transactions'> => ({
   records: 'GET /transactions',
   one: 'GET /transactions/:id',
   scope: 'orgId',
   follows: ['books'],
-  matches: (row, { type, categoryId, currency, from, to }) =>
+  matches: (row, { type, categoryId, currency, from, to, search }) =>
     (!type || row.type === type) &&
     (!categoryId || row.categoryId === categoryId) &&
     (!currency || row.currency === currency) &&
     (!from || row.date >= from) &&
-    (!to || row.date <= to),
+    (!to || row.date <= to) &&
+    (!search || hasEveryWord(textOf(row, categories), search)),
   order: (a, b) => compareText(position(b), position(a)),
   effects: transactionEffects,
   offlineSource: { filter: {}, pageSize: 50 },
-};
+});
 
-export const useTransactions = (filter: TransactionFilter) =>
-  useRecords(transactions, filter, { enabled: useCan('manageBooks') });
+const transactions = transactionsIn();
+
+export function useTransactions(filter: TransactionFilter) {
+  const { data: categories } = useCategories();
+  const collection = useMemo(() => transactionsIn(categories), [categories]);
+  return useRecords(collection, filter, { enabled: useCan('manageBooks') });
+}
 
 /** The rate of the latest transaction in the local currency. */
 export function useLastRate(): string | undefined {

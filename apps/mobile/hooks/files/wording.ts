@@ -9,7 +9,9 @@ import { i18n, loadLanguage } from '@/services/language/i18n';
 /** Strings, dates and amounts in a chosen language, whichever the app is in. */
 export async function wordingIn(language: Language, timeZone: string) {
   await loadLanguage(language);
-  const strings = i18n.cloneInstance({ lng: language, interpolation: { escape: isolate } });
+  const escape = (value: string) =>
+    language === 'en' && /^[ -~]*$/.test(value) ? value : isolate(value);
+  const strings = i18n.cloneInstance({ lng: language, interpolation: { escape } });
   const format = createFormat(language, timeZone);
   return {
     language,

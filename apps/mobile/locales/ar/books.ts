@@ -1,4 +1,5 @@
 export const books = {
+  more: 'المزيد',
   tiles: {
     expense: 'مصروف الشهر بالدولار',
     net: 'صافي الشهر بالدولار',
@@ -6,6 +7,9 @@ export const books = {
   },
   groups: { income: 'الإيرادات', expense: 'المصروفات', archived: 'المؤرشفة' },
   filters: {
+    title: 'التصفية',
+    show: 'عرض المعاملات',
+    closeSearch: 'إغلاق البحث',
     categoryId: 'الفئة',
     currency: 'العملة',
     from: 'من',
@@ -21,7 +25,6 @@ export const books = {
     amountBase: 'بالدولار',
   },
   transactions: {
-    subtitle: 'الإيرادات والمصروفات',
     empty: 'لا إيرادات ولا مصروفات بعد.',
     new: 'معاملة جديدة',
     edit: 'تعديل المعاملة',
@@ -39,7 +42,7 @@ export const books = {
     restore: 'استعادة {{name}}',
   },
   invoices: {
-    subtitle: 'ما على العملاء وما دفعوه',
+    number: 'الرقم',
     empty: 'لا فواتير بعد.',
     new: 'فاتورة جديدة',
     edit: 'تعديل الفاتورة',
@@ -94,10 +97,38 @@ export const books = {
       unpay: 'إزالة دفعة من {{client}}',
     },
   },
+  totals: { label: 'مجموع القائمة', found: 'النتائج', owed: 'المستحق' },
+  wages: {
+    title: 'رواتب {{month}}',
+    book: 'تسجيل',
+    bookWages: 'تسجيل الرواتب',
+    hint: 'هذه المجاميع من كشف الرواتب، ويُسجَّل كل منها مصروفًا واحدًا.',
+    paidIn: 'المدفوع بعملة {{currency}}',
+  },
+  seller: {
+    title: 'على فواتيرك',
+    edit: 'تعديل بيانات الفواتير',
+    phone: 'هاتف المؤسسة',
+    from: 'من',
+    notSet: 'غير محدد',
+    paymentHint: 'كيف يدفع لك العملاء، مثل حساب مصرفي أو رقم محفظة.',
+    missing:
+      'لا يحمل ملف PDF عنوانًا ولا هاتفًا ولا بيانات دفع. يضيفها المالك أو المسؤول من الإعدادات.',
+  },
+  doubts: {
+    title: 'هل هذا صحيح؟',
+    saveAnyway: 'حفظ على أي حال',
+    unlikelyRate: 'بهذا السعر يساوي الدولار {{rate}}، وهو بعيد عن أي سعر معتاد.',
+    rateJump: 'بهذا السعر يساوي الدولار {{rate}}، وكان في المرة السابقة {{lastRate}}.',
+    future: 'تاريخ {{date}} لم يأتِ بعد.',
+    longAgo: 'مضت على تاريخ {{date}} سنة أو أكثر.',
+    beforeInvoice: 'تاريخ {{date}} يسبق إصدار الفاتورة في {{issueDate}}.',
+    dueMuchLater: 'تستحق في {{date}}، أي بعد {{issueDate}} بسنة أو أكثر.',
+  },
   cashFlow: {
     subtitle: 'شهريًا، بالدولار الأمريكي',
     net: 'الصافي',
-    scale: 'أعلى عمود: {{amount}}',
+    monthNumber: 'شهر {{number}}',
     chart: 'الإيرادات والمصروفات والصافي لكل شهر',
     column: '{{month}}: الإيرادات {{income}}، المصروفات {{expense}}، الصافي {{net}}',
     incomeByCategory: 'الإيرادات حسب الفئة',
@@ -124,11 +155,16 @@ export const books = {
     description: 'الوصف',
     qty: 'الكمية',
     unitPrice: 'سعر الوحدة',
+    address: 'العنوان',
+    paymentDetails: 'بيانات الدفع',
   },
   values: {
     type: { income: 'إيراد', expense: 'مصروف' },
   },
   invalid: {
+    ambiguous_quantity:
+      'يمكن قراءة هذا الرقم بطريقتين. اكتب الآلاف دون نقطة، والكسر هكذا 1.5 أو هكذا 1.1250.',
+    too_many_lines: 'الحد الأقصى لعدد الأسطر هو {{limit}}.',
     unlikely_rate: 'هذا ليس سعر صرف للدينار. اكتبه هكذا 1,310 أو هكذا 0.00076.',
     due_before_issue: 'هذا التاريخ يسبق تاريخ الإصدار.',
     category_exists: 'توجد فئة بهذا الاسم، وقد تكون مؤرشفة.',

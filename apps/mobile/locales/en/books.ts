@@ -1,4 +1,5 @@
 export const books = {
+  more: 'More',
   tiles: {
     expense: 'USD spent this month',
     net: 'USD net this month',
@@ -6,6 +7,9 @@ export const books = {
   },
   groups: { income: 'Income', expense: 'Expenses', archived: 'Archived' },
   filters: {
+    title: 'Filters',
+    show: 'Show transactions',
+    closeSearch: 'Close the search',
     categoryId: 'Category',
     currency: 'Currency',
     from: 'From',
@@ -21,7 +25,6 @@ export const books = {
     amountBase: 'In dollars',
   },
   transactions: {
-    subtitle: 'Income and expenses',
     empty: 'No income or expenses yet.',
     new: 'New transaction',
     edit: 'Edit transaction',
@@ -39,7 +42,7 @@ export const books = {
     restore: 'Restore {{name}}',
   },
   invoices: {
-    subtitle: 'What clients owe and have paid',
+    number: 'Number',
     empty: 'No invoices yet.',
     new: 'New invoice',
     edit: 'Edit invoice',
@@ -95,10 +98,38 @@ export const books = {
       unpay: 'Remove a payment from {{client}}',
     },
   },
+  totals: { label: 'Total of the list', found: 'Found', owed: 'Owed' },
+  wages: {
+    title: 'Wages for {{month}}',
+    book: 'Book',
+    bookWages: 'Book wages',
+    hint: 'These totals come from payroll. Each becomes one expense.',
+    paidIn: 'Paid in {{currency}}',
+  },
+  seller: {
+    title: 'On your invoices',
+    edit: 'Edit invoice details',
+    phone: 'Business phone',
+    from: 'From',
+    notSet: 'Not set',
+    paymentHint: 'How clients pay you, such as a bank account or a wallet number.',
+    missing:
+      'The PDF has no address, phone or payment details. An owner or admin adds them in Settings.',
+  },
+  doubts: {
+    title: 'Is this right?',
+    saveAnyway: 'Save anyway',
+    unlikelyRate: 'This rate makes a dollar worth {{rate}}, which is far from any usual rate.',
+    rateJump: 'This rate makes a dollar worth {{rate}}. Last time it was {{lastRate}}.',
+    future: '{{date}} has not come yet.',
+    longAgo: '{{date}} is a year or more ago.',
+    beforeInvoice: '{{date}} is before the invoice was issued, on {{issueDate}}.',
+    dueMuchLater: 'It is due on {{date}}, a year or more after {{issueDate}}.',
+  },
   cashFlow: {
     subtitle: 'By month, in US dollars',
     net: 'Net',
-    scale: 'Tallest bar: {{amount}}',
+    monthNumber: 'Month {{number}}',
     chart: 'Income, expenses and net by month',
     column: '{{month}}: income {{income}}, expenses {{expense}}, net {{net}}',
     incomeByCategory: 'Income by category',
@@ -125,11 +156,16 @@ export const books = {
     description: 'Description',
     qty: 'Quantity',
     unitPrice: 'Unit price',
+    address: 'Address',
+    paymentDetails: 'Payment details',
   },
   values: {
     type: { income: 'Income', expense: 'Expense' },
   },
   invalid: {
+    ambiguous_quantity:
+      'This could be read two ways. Write thousands without a dot, and a fraction as 1.5 or 1.1250.',
+    too_many_lines: 'Use at most {{limit}} lines.',
     unlikely_rate: 'That is no dinar rate. Write it as 1,310 or as 0.00076.',
     due_before_issue: 'This is before the issue date.',
     category_exists: 'A category already has this name. It may be archived.',

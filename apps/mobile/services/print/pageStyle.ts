@@ -30,6 +30,9 @@ export const pageStyle = (landscape = false) =>
   .paper tr { break-inside: avoid; page-break-inside: avoid; }
   .paper .end { text-align: end; font-variant-numeric: tabular-nums; }
   .paper .center { text-align: center; }
+  .paper .facts table { table-layout: auto; }
+  .paper .facts td { padding-inline-start: ${padding}pt; }
+  .paper .facts tr > * { overflow-wrap: break-word; }
   .paper .rows td { padding: ${padding}pt; border-bottom: ${rule}; }
   .paper .rows th { padding: ${padding}pt; font-weight: 700; color: ${brand.navy}; border-bottom: 1pt solid; }
   .paper .grid td { border: ${rule}; vertical-align: middle; }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+import { csvFileSchema } from '../csv';
 import { deletedSchema, id, pageOf, pageQuery } from '../fields';
 import type { Routes } from '../routes';
 import { versionQuery } from '../versions';
@@ -7,17 +9,25 @@ import {
   categoryChanges,
   categorySchema,
   invoiceChanges,
+  invoiceExport,
+  invoiceFilter,
   invoiceQuery,
   invoiceSchema,
+  invoiceTotalSchema,
   newCategory,
   newInvoice,
   newPayment,
   newTransaction,
   transactionChanges,
+  transactionExport,
+  transactionFilter,
   transactionQuery,
   transactionSchema,
+  transactionTotalSchema,
   versioned,
 } from './schemas';
+import { sellerChanges, sellerSchema } from './seller';
+import { wagesBooking, wagesSchema } from './wages';
 
 export const booksContract = {
   'GET /categories': {
@@ -44,6 +54,18 @@ export const booksContract = {
     input: transactionQuery,
     reply: pageOf(transactionSchema),
   },
+  'GET /transactions/totals': {
+    summary: 'What the filtered transactions add up to, for each type and currency',
+    needs: 'manageBooks',
+    input: transactionFilter,
+    reply: pageOf(transactionTotalSchema),
+  },
+  'GET /transactions/export': {
+    summary: 'The filtered transactions as CSV',
+    needs: 'manageBooks',
+    input: transactionExport,
+    reply: csvFileSchema,
+  },
   'GET /transactions/:id': {
     summary: 'One transaction',
     needs: 'manageBooks',
@@ -67,6 +89,31 @@ export const booksContract = {
     input: versionQuery,
     reply: deletedSchema,
   },
+  'GET /wages': {
+    summary: 'Payroll totals that were sent to the books and are not booked yet, oldest first',
+    needs: 'manageBooks',
+    input: z.object({ orgId: id }),
+    reply: pageOf(wagesSchema),
+  },
+  'POST /wages/:wagesId/book': {
+    summary:
+      'Book a payroll total as an expense. If it is booked already, answers with that expense',
+    needs: 'manageBooks',
+    input: wagesBooking,
+    reply: transactionSchema,
+  },
+  'GET /sellers': {
+    summary: "The organization's address, phone and payment details for invoices, as one item",
+    needs: 'manageBooks',
+    input: pageQuery.extend({ orgId: id }),
+    reply: pageOf(sellerSchema),
+  },
+  'PATCH /sellers/:id': {
+    summary: 'Change the address, phone or payment details on invoices',
+    needs: 'editSettings',
+    input: sellerChanges,
+    reply: sellerSchema,
+  },
   'GET /cash-flow': {
     summary: 'Income, expense and net in dollars for each month, with totals by category',
     needs: 'manageBooks',
@@ -78,6 +125,18 @@ export const booksContract = {
     needs: 'manageBooks',
     input: invoiceQuery,
     reply: pageOf(invoiceSchema),
+  },
+  'GET /invoices/totals': {
+    summary: 'What the filtered invoices add up to and what is owed on them, for each currency',
+    needs: 'manageBooks',
+    input: invoiceFilter,
+    reply: pageOf(invoiceTotalSchema),
+  },
+  'GET /invoices/export': {
+    summary: 'The filtered invoices as CSV',
+    needs: 'manageBooks',
+    input: invoiceExport,
+    reply: csvFileSchema,
   },
   'GET /invoices/:id': {
     summary: 'One invoice',

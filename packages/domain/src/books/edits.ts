@@ -13,7 +13,10 @@ import { roundMoney } from '../money/amounts';
 import { dateIn } from '../zones';
 import { priceLines, stageOf, statusOn, withPayments } from './invoices';
 import type { Category, Invoice, LineInput, NewPayment, Transaction } from './schemas';
+import type { Seller } from './seller';
+import { renamed } from './starterCategories';
 import { valueAfter, valueOf } from './transactions';
+import type { Wages, WagesBooking } from './wages';
 
 const areas = ['books' as const];
 
@@ -60,6 +63,26 @@ const transactionEdits = {
     ...onTransaction,
     route: 'DELETE /transactions/:id',
     does: 'delete',
+  }),
+  bookWages: editKind({
+    ...onTransaction,
+    route: 'POST /wages/:wagesId/book',
+    does: 'report',
+    fields: editedFields<WagesBooking>({
+      types: { rateToBase: 'rate', categoryId: 'category', date: 'date' },
+    }),
+  }),
+};
+
+const sellerEdits = {
+  changeSeller: editKind({
+    areas,
+    records: 'GET /sellers',
+    route: 'PATCH /sellers/:id',
+    does: 'change',
+    fields: editedFields<Seller>({
+      types: { address: 'longText', phone: 'text', paymentDetails: 'longText' },
+    }),
   }),
 };
 
@@ -111,17 +134,30 @@ const invoiceEdits = {
   }),
 };
 
-export const booksEdits = { ...categoryEdits, ...transactionEdits, ...invoiceEdits };
+export const booksEdits = {
+  ...categoryEdits,
+  ...transactionEdits,
+  ...invoiceEdits,
+  ...sellerEdits,
+};
+
+export const sellerEffects: Effects<typeof sellerEdits, ById<Seller>> = {
+  changeSeller: copiesInput,
+};
 
 export const categoryEffects: Effects<typeof categoryEdits, ById<Category>> = {
   createCategory: adds(({ input, recordId }) => ({
     ...input,
     id: recordId,
+    starter: null,
     archived: false,
     builtIn: false,
     version: 1,
   })),
-  changeCategory: copiesInput,
+  changeCategory: changes((category, { input }) => ({
+    ...renamed(category, input.name),
+    ...input,
+  })),
 };
 
 export const transactionEffects: Effects<typeof transactionEdits, ById<Transaction>> = {
@@ -134,6 +170,7 @@ export const transactionEffects: Effects<typeof transactionEdits, ById<Transacti
     ...valueOf(input.amount, input.currency, input.rateToBase),
     id: recordId,
     isPayment: false,
+    wagesId: null,
     createdAt: at,
     version: 1,
   })),
@@ -144,6 +181,27 @@ export const transactionEffects: Effects<typeof transactionEdits, ById<Transacti
     ...valueAfter(transaction, input),
   })),
   deleteTransaction: removes,
+  bookWages(records, { input, shown: { amount, currency }, recordId, workspaceId, at }) {
+    const isBooked = [...records.values()].some(({ wagesId }) => wagesId === input.wagesId);
+    if (isBooked || !amount || !currency) return records;
+    return records.set(recordId, {
+      note: '',
+      ...input,
+      ...valueOf(amount, currency, input.rateToBase),
+      id: recordId,
+      orgId: workspaceId,
+      type: 'expense',
+      invoiceId: null,
+      invoiceNumber: null,
+      isPayment: false,
+      createdAt: at,
+      version: 1,
+    });
+  },
+};
+
+export const unbookedEffects: Effects<Pick<typeof transactionEdits, 'bookWages'>, Wages[]> = {
+  bookWages: (totals, { input }) => totals.filter(({ id }) => id !== input.wagesId),
 };
 
 /** Lines have no ids of their own until the server has them. */

@@ -11,6 +11,7 @@ import {
   transactionFields,
   type Category,
 } from './schemas';
+import { namesInEveryLanguage } from './starterCategories';
 
 // The API's schemas, narrowed by what a form already knows, so that each fault shows at its field.
 
@@ -33,6 +34,11 @@ export const paymentForm = (currency: string, way: RateWay) =>
   z.object({ ...valueFields(currency, way), date });
 export type PaymentForm = ReturnType<typeof paymentForm>;
 
+/** `amount` is the month's total in `currency`, which the form shows but nobody types. */
+export const wagesForm = (currency: string, way: RateWay) =>
+  paymentForm(currency, way).extend({ categoryId: id });
+export type WagesForm = ReturnType<typeof wagesForm>;
+
 export const invoiceForm = (currency: string, issueDate: string) =>
   invoiceFields.extend({
     dueDate: date.refine((dueDate) => dueDate >= issueDate, 'due_before_issue'),
@@ -47,8 +53,9 @@ export type InvoiceForm = ReturnType<typeof invoiceForm>;
 export const categoryForm = (others: Category[]) =>
   categoryFields.refine(
     ({ name, kind }) =>
-      !others.some(
-        (other) => other.kind === kind && foldForSearch(other.name) === foldForSearch(name),
-      ),
+      !others
+        .filter((other) => other.kind === kind)
+        .flatMap(namesInEveryLanguage)
+        .some((taken) => foldForSearch(taken) === foldForSearch(name)),
     { path: ['name'], error: 'category_exists' },
   );

@@ -20,6 +20,9 @@ export function toBase(amount: string, rateToBase: string): string {
 
 const invert = (rate: Big | string) => new Rate(1).div(rate);
 
+/** Units to the dollar, to six digits, for saying a rate in a sentence. */
+export const unitsPerDollar = (rateToBase: string) => invert(rateToBase).prec(6).toFixed();
+
 /** A dinar is worth far less than a dollar, so the size of its rate tells which way it is said. */
 export const rateWayIsObvious = (currency: string) => currency === 'IQD';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { phone } from '../accounts/schemas';
+import { language, phone } from '../accounts/schemas';
 import { addMonths } from '../calendar';
 import {
   currencyCode,
@@ -12,9 +12,10 @@ import {
   text,
   version,
 } from '../fields';
-import { positive, readDecimal } from '../money/reading';
+import { positive, readDecimal, readsTwoWays } from '../money/reading';
 import { decimalField, positiveAmount } from '../money/schemas';
 import { readRate } from './rates';
+import { starters } from './starterCategories';
 
 const maxCashFlowMonths = 120;
 
@@ -25,10 +26,14 @@ const rate = decimalField(readRate);
 const created = { id: id.optional(), orgId: id };
 export const versioned = z.object({ version: version.optional() });
 
+/** Which starting category it is, while nobody has renamed it. */
+const starter = z.enum(starters).nullable().default(null);
+
 export const categorySchema = z.object({
   id: z.string(),
   orgId: z.string(),
   name: z.string(),
+  starter,
   kind,
   archived: z.boolean(),
   /** Invoice payments are booked here. Each organization has one such category. */
@@ -62,6 +67,8 @@ export const transactionSchema = z.object({
   invoiceNumber: z.string().nullable(),
   /** Made by recording a payment, unlike one that was only linked to its invoice by hand. */
   isPayment: z.boolean(),
+  /** The payroll total that it books. */
+  wagesId: z.string().nullable().default(null),
   createdAt: z.string(),
   version: z.number(),
 });
@@ -83,15 +90,29 @@ export type NewTransaction = z.infer<typeof newTransaction>;
 export const transactionChanges = transactionFields.partial().extend(versioned.shape);
 export type TransactionChanges = z.infer<typeof transactionChanges>;
 
-export const transactionQuery = pageQuery.extend({
+const search = text(100).optional();
+const exported = { language: language.default('en') };
+
+export const transactionFilter = z.object({
   orgId: id,
+  search,
   type: kind.optional(),
   categoryId: id.optional(),
   currency: currencyCode.optional(),
   from: date.optional(),
   to: date.optional(),
 });
+export type TransactionFilter = z.infer<typeof transactionFilter>;
+
+export const transactionQuery = pageQuery.extend(transactionFilter.shape);
 export type TransactionQuery = z.infer<typeof transactionQuery>;
+
+export const transactionExport = transactionFilter.extend(exported);
+
+export const transactionTotalSchema = transactionSchema
+  .pick({ type: true, currency: true, amount: true, amountBase: true })
+  .extend({ count: z.number() });
+export type TransactionTotal = z.infer<typeof transactionTotalSchema>;
 
 const invoiceStatus = z.enum(['draft', 'sent', 'partially_paid', 'paid', 'overdue', 'void']);
 export type InvoiceStatus = z.infer<typeof invoiceStatus>;
@@ -135,11 +156,17 @@ export const invoiceSchema = z.object({
 });
 export type Invoice = z.infer<typeof invoiceSchema>;
 
+/** A number as text that reads one way only: 1.125 becomes `1.1250`. */
+export const typedQuantity = (qty: number) => (readsTwoWays(String(qty)) ? `${qty}0` : String(qty));
+
+const readQuantity = (typed: string) =>
+  readsTwoWays(typed) ? { problem: 'ambiguous_quantity' } : positive(readDecimal(typed, 3));
+
 /** A number or typed text. Within these limits a JSON number holds every quantity exactly. */
 export const quantity = z
   .union([z.number(), z.string()])
-  .transform(String)
-  .pipe(decimalField((typed) => positive(readDecimal(typed, 3))))
+  .transform((given) => (typeof given === 'number' ? typedQuantity(given) : given))
+  .pipe(decimalField(readQuantity))
   .transform(Number)
   .pipe(z.number().max(1_000_000_000));
 
@@ -175,8 +202,21 @@ export type NewInvoice = z.infer<typeof newInvoice>;
 export const invoiceChanges = invoiceFields.partial().extend(versioned.shape);
 export type InvoiceChanges = z.infer<typeof invoiceChanges>;
 
-export const invoiceQuery = pageQuery.extend({ orgId: id, status: invoiceStatus.optional() });
+export const invoiceFilter = z.object({ orgId: id, search, status: invoiceStatus.optional() });
+export type InvoiceFilter = z.infer<typeof invoiceFilter>;
+
+export const invoiceQuery = pageQuery.extend(invoiceFilter.shape);
 export type InvoiceQuery = z.infer<typeof invoiceQuery>;
+
+export const invoiceExport = invoiceFilter.extend(exported);
+
+export const invoiceTotalSchema = z.object({
+  currency: z.string(),
+  count: z.number(),
+  total: z.string(),
+  owed: z.string(),
+});
+export type InvoiceTotal = z.infer<typeof invoiceTotalSchema>;
 
 export const newPayment = z.object({
   id: id.optional(),
@@ -189,6 +229,7 @@ export type NewPayment = z.infer<typeof newPayment>;
 const categoryTotal = z.object({
   categoryId: z.string(),
   name: z.string(),
+  starter,
   kind,
   total: z.string(),
 });

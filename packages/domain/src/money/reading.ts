@@ -39,10 +39,12 @@ export function readDecimal(typed: string, maxDecimals: number): Reading {
   return { value: new Big(`0${whole}.${fraction}0`).toFixed() };
 }
 
+/** "130.000" is 130 to some and 130,000 to others. */
+export const readsTwoWays = (typed: string) => /^[1-9]\d{0,2}[.٫]\d{3}$/.test(tidy(typed));
+
 /** Reads a typed amount. Without a currency it allows the two decimals that any currency may have. */
 export function readAmount(typed: string, currency?: string): Reading {
-  // "130.000" is 130 to some and 130,000 to others, and no currency here has three decimals.
-  if (/^[1-9]\d{0,2}[.٫]\d{3}$/.test(tidy(typed))) return { problem: 'ambiguous_amount' };
+  if (readsTwoWays(typed)) return { problem: 'ambiguous_amount' };
   return readDecimal(typed, currency === undefined ? 2 : decimalsOf(currency));
 }
 

@@ -1,4 +1,6 @@
-import { accountants } from '../callers';
+import { accountants, leaders } from '../callers';
+
+export const after = ['payroll'];
 
 export const marks = {
   books: { text: (world) => `client-${world}`, readers: accountants },
@@ -12,7 +14,7 @@ const invoiceFields = (clientName) => ({
   lines: [{ description: 'Shelving', qty: 2, unitPrice: '250' }],
 });
 
-export async function addRows({ members: { accountant }, marks, ids }) {
+export async function addRows({ members: { owner, accountant }, marks, ids }) {
   const add = async (path, fields) =>
     (await accountant.post(path, { orgId: ids.org, ...fields })).id;
   const addInvoice = () => add('/invoices', invoiceFields(marks.books));
@@ -22,7 +24,21 @@ export async function addRows({ members: { accountant }, marks, ids }) {
   for (const id of [sent, partPaid]) await accountant.post(`/invoices/${id}/send`);
   const paid = await accountant.post(`/invoices/${partPaid}/payments`, sale);
   const transaction = await add('/transactions', { ...sale, categoryId: category });
-  return { category, transaction, draft, sent, partPaid, payment: paid.payments[0].id };
+  const first = async (path) => (await accountant.list(`${path}?orgId=${ids.org}`))[0].id;
+  const [seller, wages] = [await first('/sellers'), await first('/wages')];
+  await owner.patch(`/sellers/${seller}`, { paymentDetails: marks.books });
+  const expenseCategory = await add('/categories', { name: 'Crew', kind: 'expense' });
+  return {
+    seller,
+    wages,
+    expenseCategory,
+    category,
+    transaction,
+    draft,
+    sent,
+    partPaid,
+    payment: paid.payments[0].id,
+  };
 }
 
 // prettier-ignore
@@ -38,6 +54,14 @@ export function expectations(id) {
     ['GET /transactions/{id}', accountants, { id: id.transaction }],
     ['PATCH /transactions/{id}', accountants, { id: id.transaction, ...sale }],
     ['DELETE /transactions/{id}', accountants, { id: id.transaction }],
+    ['GET /transactions/totals', accountants, { ...org, categoryId: id.category }],
+    ['GET /transactions/export', accountants, { ...org, categoryId: id.category }],
+    ['GET /wages', accountants, org],
+    ['POST /wages/{wagesId}/book', accountants, { wagesId: id.wages, date: '2027-02-28', rateToBase: '0.00076', categoryId: id.expenseCategory }],
+    ['GET /sellers', accountants, org],
+    ['PATCH /sellers/{id}', leaders, { id: id.seller, address: 'River Street' }],
+    ['GET /invoices/totals', accountants, org],
+    ['GET /invoices/export', accountants, org],
     ['GET /cash-flow', accountants, { ...org, from: '2027-01', to: '2027-03' }],
     ['GET /invoices', accountants, org],
     ['POST /invoices', accountants, { ...org, ...invoiceFields('New') }],

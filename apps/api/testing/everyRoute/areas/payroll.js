@@ -10,6 +10,14 @@ export const marks = {
 export async function addRows({ members, marks, ids }) {
   const calculate = (month) => members.hr.post('/payroll/calculate', { orgId: ids.org, month });
   const lineOf = (run) => run.payslips.find((line) => line.employeeId === ids.employee).id;
+  // With one earner, the total that goes to the books would be that person's salary.
+  await members.hr.post('/employees', {
+    orgId: ids.org,
+    name: 'Second earner',
+    hireDate: '2027-01-01',
+    baseSalary: '600000',
+    salaryCurrency: 'IQD',
+  });
   const february = await calculate('2027-02');
   await members.hr.post(`/payroll/${february.id}/process`);
   await members.hr.post(`/payroll/${february.id}/send-to-books`);

@@ -98,7 +98,8 @@ export async function invite(context: WriteContext, input: NewInvite): Promise<M
   const id = await (person ? inviteOnto(context, person, input) : inviteNewPerson(context, input));
 
   const membership = await readMembership(db, id);
-  await announceMembership(context, membership);
+  // Changing a membership has announced it already.
+  if (!person) await announceMembership(context, membership);
   afterCommit.push((services) => mailInvite(services, membership, input.language));
   return membership;
 }

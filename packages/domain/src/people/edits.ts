@@ -21,7 +21,7 @@ export const peopleEdits = {
         'leaveBalances.sick': 'number',
       },
       together: [['baseSalary', 'salaryCurrency']],
-      secret: ['baseSalary', 'salaryCurrency'],
+      secret: ['baseSalary', 'salaryCurrency', 'email', 'phone'],
     }),
   }),
 };

@@ -1,1 +1,1 @@
-export const stops = () => [['payroll', 'Process'], ['payslips']];
+export const stops = () => [['payroll'], ['payslips']];

@@ -68,6 +68,26 @@ describe('overtime', () => {
     expect((await payWithOvertime('04')).overtime.offers).toEqual([]);
   });
 
+  test('that was paid and is no longer approved is carried as an overpayment', async () => {
+    const { hr, work, approve, overtime, calculate, pay, differences, lineOf } = await onShifts();
+    async function payWithOvertime(month) {
+      await hr.post(`/payroll/${(await calculate(month)).id}/overtime`);
+      return lineOf(await pay(month)).net;
+    }
+    await overtime('02-07', 4);
+    expect(await payWithOvertime('02')).toBe('922.50');
+    const corrected = await work('02-07', 10);
+    expect(await differences()).toMatchObject([{ amount: '-22.50', causes: ['attendance'] }]);
+    await approve(corrected);
+    expect(await payWithOvertime('03')).toBe('888.75');
+
+    // Of four more hours, two return by themselves and two are offered. All six are then cleared.
+    await overtime('02-08', 4);
+    expect(await payWithOvertime('04')).toBe('922.50');
+    for (const date of ['02-07', '02-08']) await work(date);
+    expect(await differences()).toMatchObject([{ month: '2027-02', amount: '-33.75' }]);
+  });
+
   test('approved after the calculation holds up Process, so that it is not passed over', async () => {
     const { hr, overtime, calculate } = await onShifts();
     const run = await calculate('02');

@@ -32,10 +32,16 @@ function checkReady({ actor, now }: WriteContext, run: PayrollRun): void {
 /** What a line took over from earlier months is not carried or offered again. */
 async function settleEarlierMonths({ db }: WriteContext, line: Payslip): Promise<void> {
   for (const [id, outcome] of outcomesOf(line)) await settleDifference(db, id, outcome);
-  for (const { month, minutes } of line.overtime.offers.filter(({ isLate }) => isLate)) {
+  for (const { month, minutes, addedMinutes } of line.overtime.offers.filter(
+    ({ isLate }) => isLate,
+  )) {
     await db
       .updateTable('paidMonths')
-      .set((row) => ({ offeredOvertime: row('offeredOvertime', '+', minutes), lateOvertime: 0 }))
+      .set((row) => ({
+        offeredOvertime: row('offeredOvertime', '+', minutes),
+        paidOvertime: row('paidOvertime', '+', addedMinutes),
+        lateOvertime: 0,
+      }))
       .where((where) => where.and({ employeeId: line.employeeId, month }))
       .execute();
   }
@@ -45,12 +51,16 @@ async function settleEarlierMonths({ db }: WriteContext, line: Payslip): Promise
 async function recordPaidMonth(context: WriteContext, { orgId, month, payslips }: PayrollRun) {
   const { db } = context;
   const salaried = payslips.filter(({ salary }) => salary !== null);
-  const rows = await inTurns(salaried, (line) => ({
-    ...{ orgId, month, employeeId: line.employeeId },
-    paid: JSON.stringify(paidBy(line)),
-    offeredOvertime: line.overtime.offers.find(({ isLate }) => !isLate)?.minutes ?? 0,
-    lateOvertime: 0,
-  }));
+  const rows = await inTurns(salaried, (line) => {
+    const overtime = line.overtime.offers.find(({ isLate }) => !isLate);
+    return {
+      ...{ orgId, month, employeeId: line.employeeId },
+      paid: JSON.stringify(paidBy(line)),
+      offeredOvertime: overtime?.minutes ?? 0,
+      paidOvertime: overtime?.addedMinutes ?? 0,
+      lateOvertime: 0,
+    };
+  });
   await insertAll(db, 'paidMonths', rows);
 
   const ratesOf = await loadRates(context);

@@ -10,6 +10,7 @@ import { groupsBy } from '../database/groups';
 import { announce, type ReadContext, type WriteContext } from '../http/context';
 import { accountColumns, toAccount } from './differences';
 import { loadMonthOfWork, minutesOf, termsIn } from './monthFacts';
+import { readPaySettings } from './settings';
 import type { Person } from './staff';
 import type { DifferenceRow } from './tables';
 import { inTurns } from './turns';
@@ -75,6 +76,7 @@ export async function priceMonthAgain(
   const personOf = groupsBy(staff, 'id');
   const workOf = await loadMonthOfWork(context, month, employeeIds);
   const overtimeOf = groupsBy(await loadApprovedOvertime(context, range), 'employeeId');
+  const { overtimeRate } = await readPaySettings(context);
   const ticked = lines.filter(({ paid }) => paid?.absenceDates.length).map((row) => row.employeeId);
   const absences =
     ticked.length > 0 ? await loadAbsences(context, { ...range, employeeIds: ticked }) : [];
@@ -87,28 +89,36 @@ export async function priceMonthAgain(
     .execute();
   const storedOf = groupsBy(stored, 'employeeId');
 
-  await inTurns(lines, async ({ employeeId, paid, offeredOvertime, lateOvertime }) => {
-    const [person] = personOf(employeeId);
-    if (!person) return;
-    const work = workOf(person);
-    const stillAbsent = absencesOf(employeeId)
-      .map(({ date }) => date)
-      .filter((date) => paid?.absenceDates.includes(date));
-    const shortfall = shortfallOf(paid, {
-      ...termsIn(ratesOf(employeeId), month),
-      isEmployed: work.daysEmployed > 0,
-      unpaidDays: countUnpaid(work, stillAbsent).total,
-    });
-    await storeShortfall(context, { month, cause, employeeId }, storedOf(employeeId), shortfall);
+  await inTurns(
+    lines,
+    async ({ employeeId, paid, offeredOvertime, paidOvertime, lateOvertime }) => {
+      const [person] = personOf(employeeId);
+      if (!person) return;
+      const work = workOf(person);
+      const approvedOvertime = minutesOf(overtimeOf(employeeId));
+      const stillAbsent = absencesOf(employeeId)
+        .map(({ date }) => date)
+        .filter((date) => paid?.absenceDates.includes(date));
+      const shortfall = shortfallOf(paid, {
+        ...termsIn(ratesOf(employeeId), month),
+        isEmployed: work.daysEmployed > 0,
+        overpaidOvertime: {
+          minutes: Math.max(0, paidOvertime - approvedOvertime),
+          rate: paid?.overtimeRate ?? overtimeRate,
+        },
+        unpaidDays: countUnpaid(work, stillAbsent).total,
+      });
+      await storeShortfall(context, { month, cause, employeeId }, storedOf(employeeId), shortfall);
 
-    const late = Math.max(0, minutesOf(overtimeOf(employeeId)) - offeredOvertime);
-    if (late === lateOvertime) return;
-    await db
-      .updateTable('paidMonths')
-      .set({ lateOvertime: late })
-      .where((where) => where.and({ employeeId, month }))
-      .execute();
-  });
+      const late = Math.max(0, approvedOvertime - offeredOvertime);
+      if (late === lateOvertime) return;
+      await db
+        .updateTable('paidMonths')
+        .set({ lateOvertime: late })
+        .where((where) => where.and({ employeeId, month }))
+        .execute();
+    },
+  );
   if (cause === 'attendance') announce(context, 'payroll', { holding: 'managePay' });
   return hadLine;
 }

@@ -50,6 +50,8 @@ export interface PayrollTables {
     /** Minutes of its approved overtime that a run has offered, and those approved since. */
     offeredOvertime: number;
     lateOvertime: number;
+    /** Minutes of its overtime that were paid, by its own run or a later one. */
+    paidOvertime: Generated<number>;
   };
   payDifferences: DifferenceRow;
   /** JSON lists of the processed months in which a person had no line but now would. */

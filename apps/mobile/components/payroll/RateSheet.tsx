@@ -55,7 +55,9 @@ export function RateSheet({ employeeId, rates, kind, rate, onClose }: Props) {
   const currencies = [...new Set([localCurrency, baseCurrency])];
 
   function save(values: PayRateForm) {
-    if (isFirst && !values.amount) throw new Refusal('amount_needed', 'Enter an amount.');
+    // Saving an empty form must not stop somebody's salary.
+    const mayBeEmpty = kind === 'allowance' ? !isFirst : rate?.amount === null;
+    if (!values.amount && !mayBeEmpty) throw new Refusal('amount_needed', 'Enter an amount.');
     if (kind === 'salary') {
       const others = salaries.filter((each) => each !== rate && each.startsOn !== values.startsOn);
       checkCurrencyChanges(historyOf([...others, { ...values, kind }], kind));

@@ -152,7 +152,7 @@ export const payroll = {
       change: 'Change salary',
       correct: 'Correct this salary',
       firstHint: 'The first salary holds from the start.',
-      hint: 'If this reaches into a processed month, the next draft carries the difference. With no amount, no salary is paid.',
+      hint: 'If this reaches into a processed month, the next draft carries the difference.',
     },
     allowance: {
       title: 'Monthly allowance',

@@ -103,7 +103,12 @@ test('calculating again, or saving the form untouched, changes nothing on an edi
 
 test('a processed month whose facts have not changed owes nothing', () => {
   forEditedLines((line, records) => {
-    const due = { ...records, isEmployed: true, unpaidDays: records.unpaid.total };
+    const due = {
+      ...records,
+      isEmployed: true,
+      overpaidOvertime: { minutes: 0, rate: '1.5' },
+      unpaidDays: records.unpaid.total,
+    };
     expect(shortfallOf(paidBy(line), due).get('USD').toFixed(2)).toBe('0.00');
   });
 });

@@ -38,12 +38,22 @@ export interface Due {
   salary: string | null;
   standingAllowance: string;
   unpaidDays: number;
+  /** Overtime that was paid and is no longer approved. */
+  overpaidOvertime: { minutes: number; rate: string };
+}
+
+/** An edited base stays until that month's salary changes. */
+function baseNow(paid: Paid | null, salary: string | null): string {
+  const keepsBase = paid && (paid.salary === null || isSameAmount(paid.salary, salary));
+  return keepsBase ? paid.base : (salary ?? '0');
 }
 
 /** The processed line with today's salary and days in it, and HR's other edits as they were. */
-function pricedAgain(paid: Paid, due: Omit<Due, 'isEmployed' | 'currency'>): string {
-  const keepsBase = paid.salary === null || isSameAmount(paid.salary, due.salary);
-  const base = keepsBase ? paid.base : (due.salary ?? '0');
+function pricedAgain(
+  paid: Paid,
+  due: Pick<Due, 'salary' | 'standingAllowance' | 'unpaidDays'>,
+): string {
+  const base = baseNow(paid, due.salary);
   const overtimeAt = (salary: string) =>
     overtimePay(salary, paid.overtimeMinutes, paid.overtimeRate, paid.currency);
   const allowances = new Big(paid.allowances)
@@ -78,7 +88,12 @@ export function shortfallOf(paid: Paid | null, due: Due): Map<string, Big> {
     const figures = { base: salary ?? '0', allowances, deductions: '0', unpaidDays };
     shortfall.set(due.currency, new Big(netPay(figures, due.currency)));
   }
-  return shortfall;
+  // Overtime goes back in the currency that it was paid in.
+  const { currency, salary } =
+    paid && changedCurrency ? paid : { ...due, currency: paid?.currency ?? due.currency };
+  const { minutes, rate } = due.overpaidOvertime;
+  const overpaid = overtimePay(baseNow(paid, salary), minutes, rate, currency);
+  return shortfall.set(currency, new Big(shortfall.get(currency) ?? 0).minus(overpaid));
 }
 
 /** How one processed month stands with one person, in one currency. */

@@ -35,6 +35,7 @@ export async function createTables(schema: SchemaModule): Promise<void> {
     .addColumn('paid', 'text')
     .addColumn('offeredOvertime', 'integer', required)
     .addColumn('lateOvertime', 'integer', required)
+    .addColumn('paidOvertime', 'integer', (column) => column.notNull().defaultTo(0))
     .addPrimaryKeyConstraint('onePaidMonth', ['employeeId', 'month'])
     .execute();
 

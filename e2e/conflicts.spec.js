@@ -169,7 +169,7 @@ test('an expense whose category was archived is opened, mended and sent again', 
   await setOffline(page, false);
 
   await text(page, '1 change needs your attention').click();
-  await confirm(page, 'Open and mend');
+  await confirm(page, 'Open and fix');
   await button(sheet(page), /^Category/).click();
   await choice(page, 'Supplies').click();
   await confirm(page, 'Send again');

@@ -86,13 +86,16 @@ test('filters and search that were never fetched work offline', async ({ open, s
   const late = { title: 'Renew the licence', dueAt: '2020-01-01T09:00:00Z' };
   const { page } = await teamTasks(server, open, late, { title: 'جرد المخزن' });
   await setOffline(page, true);
+  await button(page, 'Search').click();
   const search = page.getByLabel('Search tasks');
   await search.fill('مخزن');
   await expect(card(page, late.title)).toHaveCount(0);
   await expect(card(page, 'جرد المخزن')).toBeVisible();
 
   await search.fill('');
+  await button(page, 'Filters').click();
   await page.getByRole('checkbox', { name: 'Overdue' }).click();
+  await button(page, 'Show tasks').click();
   await expect(card(page, 'جرد المخزن')).toHaveCount(0);
   await expect(card(page, late.title)).toBeVisible();
 });

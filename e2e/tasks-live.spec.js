@@ -52,7 +52,7 @@ test('a burst of 500 changes costs few requests, and leaves the rows in view whe
   const page = await open(manager, `${home}/team-tasks`);
   await isLive(page);
   await card(page, 'Task 1').hover();
-  await page.mouse.wheel(0, 1500);
+  await page.mouse.wheel(0, 600);
   const watched = card(page, 'Task 12');
   await expect(watched).toBeInViewport();
   const place = async () => Math.round((await watched.boundingBox()).y);
@@ -77,7 +77,7 @@ test('a burst of 500 changes costs few requests, and leaves the rows in view whe
 
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
-    await expect(card(page, 'Task 2')).toContainText('Finished', { timeout: 500 });
+    await expect(card(page, 'Task 2')).toContainText('Done', { timeout: 500 });
   }).toPass();
 });
 

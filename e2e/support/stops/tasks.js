@@ -1,4 +1,4 @@
 export async function stops(first) {
   const task = await first('/tasks');
-  return [['my-tasks'], ['team-tasks', 'New task'], [`tasks/${task.id}`], ['workload']];
+  return [['my-tasks'], ['team-tasks', 'New task', 'Filters'], [`tasks/${task.id}`], ['workload']];
 }

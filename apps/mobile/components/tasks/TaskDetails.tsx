@@ -70,7 +70,7 @@ export function TaskDetails({ task, onDeleted }: { task: Task; onDeleted: () => 
           <Deadline task={task} />
           <StatusBadge task={task} />
         </Row>
-        {task.needsPhoto && isOpen && (
+        {task.needsPhoto && isOpen && task.photos.length === 0 && (
           <Row>
             <Badge icon="camera" label={t('photos.needed')} />
           </Row>

@@ -1,6 +1,7 @@
 import { agendaAt } from '@ttpm/domain/tasks/deadlines';
 import { urgencyOf } from '@ttpm/domain/tasks/listing';
 import type { Task } from '@ttpm/domain/tasks/schemas';
+import { useIsFocused } from 'expo-router';
 import { useMemo, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeldRow } from '@/components/ui/HeldRow';
@@ -46,7 +47,9 @@ export function TaskList({
   const { t } = useTranslation('tasks');
   const { isResting, touch, drag } = useThumbRest();
   const [isAnchored, setAnchored] = useState(false);
-  const rows = useHeldRows(list.data, isResting, ({ id }) => id);
+  // A browser measures a covered page as empty, and a list that changes there may stay blank.
+  const isCovered = !useIsFocused();
+  const rows = useHeldRows(list.data, isResting || isCovered, ({ id }) => id);
   const sectionStarts = useSectionStarts(sectioned ? rows : undefined);
 
   const listedIds = useMemo(

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Segments } from '@/components/ui/Choices';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
 
 const teamPages = ['team-tasks', 'routines', 'projects', 'workload'] as const;
@@ -8,6 +9,8 @@ const teamPages = ['team-tasks', 'routines', 'projects', 'workload'] as const;
 export function TeamPageSwitch({ current }: { current: (typeof teamPages)[number] }) {
   const { t } = useTranslation(['tasks', 'common']);
   const pages = usePages();
+  // The open drawer already lists these pages, and a table needs the height.
+  if (useIsWide()) return null;
   return (
     <Segments
       label={t('view')}

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { size, space } from '@/constants/theme';
 import { useSelection } from '@/hooks/tasks/useSelection';
 import type { TaskTotal } from '@/hooks/tasks/useTasks';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 import { SelectionBar } from './SelectionBar';
 import { TaskAside } from './TaskDetails';
 import { TaskList, type TaskListProps } from './TaskList';
@@ -59,30 +60,55 @@ export function TeamTaskList(props: Props) {
     aside: openId && <TaskAside key={openId} id={openId} onClose={() => setOpenId(undefined)} />,
   };
 
+  const isTable = useIsWide() && showsProject;
+  const figures = (
+    <>
+      {list.total && <Total {...list.total} />}
+      <LiveMark />
+    </>
+  );
+  const buttons = (
+    <>
+      {tools}
+      <IconButton
+        icon="check-square"
+        tone={ids ? 'link' : undefined}
+        label={t('selection.start')}
+        disabled={!ids && !list.data?.length}
+        onPress={ids ? selection.stop : selection.start}
+      />
+    </>
+  );
+
   return (
     <Column gap="none" grow>
       <TaskList
         {...page}
         dense
+        action={
+          isTable ? (
+            <Row>
+              {figures}
+              {buttons}
+              {page.action}
+            </Row>
+          ) : (
+            page.action
+          )
+        }
         list={{ ...list, data: selection.rows }}
         renderItem={renderItem}
         table={showsProject ? table : undefined}
       >
         {children}
-        <Row gap="none" style={{ minHeight: size.target, marginVertical: -space.sm }}>
-          <Row grow wrap style={{ rowGap: 0 }}>
-            {list.total && <Total {...list.total} />}
-            <LiveMark />
+        {!isTable && (
+          <Row gap="none" style={{ minHeight: size.target, marginVertical: -space.sm }}>
+            <Row grow wrap style={{ rowGap: 0 }}>
+              {figures}
+            </Row>
+            {buttons}
           </Row>
-          {tools}
-          <IconButton
-            icon="check-square"
-            tone={ids ? 'link' : undefined}
-            label={t('selection.start')}
-            disabled={!ids && !list.data?.length}
-            onPress={ids ? selection.stop : selection.start}
-          />
-        </Row>
+        )}
         {belowTools}
       </TaskList>
       {ids && <SelectionBar selection={selection} />}

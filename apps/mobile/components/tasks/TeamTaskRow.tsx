@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { size, space } from '@/constants/theme';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
+import { describeProblem } from '@/services/language/i18n';
 import { useQueue } from '@/stores/queue';
 import { Deadline } from './Deadline';
 import { ChangeLight, StatusBadge, TaskMarks } from './TaskParts';
@@ -28,18 +29,26 @@ export function HolderAvatar({ task, side }: { task: Task; side: number }) {
   return <Avatar name={task.assigneeName} employeeId={task.assigneeId} size={side} />;
 }
 
-/** `SyncMark` without its words, for which a row has no room. */
-export function UnsentIcon({ task }: { task: Task }) {
+/** In a few words, why a task is not yet as the server has it. */
+function useUnsentNote({ id }: Task) {
   const { t } = useTranslation('sync');
-  const edit = useQueue(({ commands }) => commands.find(({ recordId }) => recordId === task.id));
-  if (!edit) return null;
+  const edit = useQueue(({ commands }) => {
+    const own = commands.filter(({ recordId }) => recordId === id);
+    return own.find(({ problem }) => problem) ?? own[0];
+  });
+  if (!edit) return undefined;
+  return edit.problem
+    ? ({ text: describeProblem(edit.problem), tone: 'danger', icon: 'alert-circle' } as const)
+    : ({ text: t('waiting'), tone: 'warning', icon: 'upload-cloud' } as const);
+}
+
+/** For a table's cell, which has no room for the words. */
+export function UnsentIcon({ task }: { task: Task }) {
+  const note = useUnsentNote(task);
+  if (!note) return null;
   return (
-    <View role="img" aria-label={t('waiting')}>
-      <Icon
-        name={edit.problem ? 'alert-circle' : 'upload-cloud'}
-        size={14}
-        tone={edit.problem ? 'danger' : 'warning'}
-      />
+    <View role="img" aria-label={note.text}>
+      <Icon name={note.icon} size={14} tone={note.tone} />
     </View>
   );
 }
@@ -57,6 +66,7 @@ export const TeamTaskRow = memo(function TeamTaskRow(props: Props) {
   const { task, showsProject, selected, onToggle } = props;
   const { t } = useTranslation('tasks');
   const pages = usePages();
+  const unsent = useUnsentNote(task);
   const toggle = () => onToggle(task.id);
   const isSelecting = selected !== undefined;
   const whose = [task.assigneeName ?? t('unassigned'), showsProject && task.projectName];
@@ -87,12 +97,11 @@ export const TeamTaskRow = memo(function TeamTaskRow(props: Props) {
             <Text grow variant="strong" numberOfLines={1}>
               {task.title}
             </Text>
-            <UnsentIcon task={task} />
             <StatusBadge task={task} />
           </Row>
           <Row>
-            <Text grow variant="caption" tone="secondary" numberOfLines={1}>
-              {whose.filter(Boolean).join(' · ')}
+            <Text grow variant="caption" tone={unsent?.tone ?? 'secondary'} numberOfLines={1}>
+              {[unsent?.text, ...whose].filter(Boolean).join(' · ')}
             </Text>
             <Row style={styles.marks}>
               <TaskMarks task={task} brief />

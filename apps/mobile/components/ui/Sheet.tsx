@@ -1,5 +1,5 @@
 // Our own: Paper's Dialog doesn't trap focus or avoid the keyboard, and labels its backdrop in English.
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { brand, radius, size, space } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { UnsavedContext } from '@/hooks/ui/useUnsaved';
+import { askBeforeLeaving } from '@/services/device/leaving';
 import { Button, IconButton } from './Button';
 import { FieldScroll } from './FieldScroll';
 import { Layer, type LayerProps } from './Layer';
@@ -58,6 +59,16 @@ export function Sheet({ title, onClose, children, footer, hasUnsaved }: Props) {
     if (hasUnsaved || unsaved.size > 0) setAskingToDiscard(true);
     else onClose();
   }
+
+  const holdsUnsaved = useEffectEvent(() => Boolean(hasUnsaved) || unsaved.size > 0);
+  useEffect(
+    () =>
+      askBeforeLeaving(
+        () => holdsUnsaved(),
+        () => setAskingToDiscard(true),
+      ),
+    [],
+  );
 
   const look = {
     backgroundColor: colors.card,

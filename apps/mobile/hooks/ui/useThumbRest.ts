@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 /** Long enough for a second tap to land where it was aimed. */
-const settleMs = 350;
+const settleMs = 700;
 /** A browser reports no end for a touch whose element has gone, and the list must not freeze. */
 const maxRestMs = 10_000;
 
@@ -19,7 +19,8 @@ export function useThumbRest() {
     };
     const [rest, lift] = [holdFor(maxRestMs), holdFor(settleMs)];
     return {
-      touch: { onTouchStart: rest, onTouchEnd: lift, onTouchCancel: lift },
+      // A mouse makes no touches, and double-clicks as readily.
+      touch: { onTouchStart: rest, onTouchEnd: lift, onTouchCancel: lift, onPointerUp: lift },
       // On a phone, a scroll view cancels the touch as it starts to drag.
       drag: { onScrollBeginDrag: rest, onScrollEndDrag: lift },
     };

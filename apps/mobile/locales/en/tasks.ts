@@ -110,7 +110,7 @@ export const tasks = {
     title: 'Finish “{{title}}”?',
     confirm: 'Finish',
     anyway: 'Finish anyway',
-    withPhoto: 'Done with a photo',
+    withPhoto: 'Done + photo',
   },
   stuck: {
     mark: 'Stuck',

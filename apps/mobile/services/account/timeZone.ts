@@ -5,7 +5,10 @@ import { deviceTimeZone } from '@/services/device/about';
 import { describeError, i18n } from '@/services/language/i18n';
 import { showToast } from '@/stores/toast';
 
-/** An account this young was made on this device, and still has the server's default zone. */
+/** What the server gives a new account. */
+const defaultZone = 'Asia/Baghdad';
+
+/** An account this young, and still in the default zone, was made on this device. */
 const newAccountMs = 10 * minuteMs;
 
 /**
@@ -20,7 +23,8 @@ export async function followDeviceZone(userId: string): Promise<void> {
   const { timeZone: account, createdAt } = await api.call('GET /account');
   const adopt = () => api.call('PATCH /account', { timeZone: device });
   if (device !== account) {
-    const isNewAccount = Date.now() - Date.parse(createdAt) < newAccountMs;
+    const isNewAccount =
+      account === defaultZone && Date.now() - Date.parse(createdAt) < newAccountMs;
     if (lastSeen === account || (!lastSeen && isNewAccount)) await adopt();
     else {
       showToast(i18n.t('tasks:otherZone', { device, account }), {

@@ -252,6 +252,8 @@ export const people = {
     owner_cannot_leave: 'Transfer ownership before you leave.',
     last_day_too_early: "The last day can't be before the day on which they started or came back.",
     file_too_large: 'That list is too large. Save the staff sheet alone, at most {{fileMb}} MB.',
+    hire_date_too_late:
+      'This person left and came back. The hire date is the day on which they first started.',
     unreadable_list: 'That file cannot be read. Save it as .xlsx or .csv, with no password.',
     too_many_people: 'A list has at most {{most}} people. Split it in two.',
     too_many_columns: 'A list has at most {{most}} columns.',

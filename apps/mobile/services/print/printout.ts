@@ -34,14 +34,14 @@ export interface Fact {
   strong?: boolean;
 }
 
-export interface Column {
+interface Column {
   title: string;
   /** Its width against the other columns'. */
   share: number;
   align?: 'center' | 'end';
 }
 
-export interface Table {
+interface Table {
   columns: Column[];
   rows: string[][];
   /** The least number of lines in a row, to leave room for a signature. */

@@ -1,4 +1,4 @@
-import { withPlannedBreak } from '@ttpm/domain/attendance/measure';
+import { minOvertimeToApprove, withPlannedBreak } from '@ttpm/domain/attendance/measure';
 import type { AttendanceRecord } from '@ttpm/domain/attendance/schemas';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Layout';
@@ -28,7 +28,7 @@ export function PlannedBreakOffer({ record }: { record: AttendanceRecord }) {
 }
 
 export function OvertimeButtons({ record }: { record: AttendanceRecord }) {
-  if (record.overtimeMinutes === 0) return null;
+  if (record.overtimeMinutes < minOvertimeToApprove) return null;
   return (
     <Row wrap>
       {(['declined', 'approved'] as const)

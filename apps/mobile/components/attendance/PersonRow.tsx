@@ -36,7 +36,7 @@ export function StateBadge({ row }: Pick<RowProps, 'row'>) {
   return <Badge tone={tones[state]} label={t(`states.${state}`)} />;
 }
 
-export function LateText({ row }: Pick<RowProps, 'row'>) {
+function LateText({ row }: Pick<RowProps, 'row'>) {
   const { t } = useTranslation('attendance');
   const { duration } = useTimeWords();
   const late = lateMinutesOf(row);

@@ -49,7 +49,6 @@ const PersonDays = memo(function PersonDays({ row, month, dates }: RowProps) {
     <View style={[styles.row, { borderColor: colors.border }]}>
       <Touchable
         role="link"
-        aria-label={name}
         onPress={() => pages.open(monthPage(employeeId, month))}
         style={[styles.name, isWide && styles.wideName]}
       >
@@ -72,7 +71,6 @@ const PersonDays = memo(function PersonDays({ row, month, dates }: RowProps) {
         return (
           <Touchable
             key={date}
-            aria-label={`${name}, ${dateName}: ${description}`}
             onPress={() => pages.open(dayPage(employeeId, date))}
             style={[
               styles.cell,
@@ -81,6 +79,8 @@ const PersonDays = memo(function PersonDays({ row, month, dates }: RowProps) {
             ]}
           >
             <PlainText
+              role="img"
+              aria-label={`${name}, ${dateName}: ${description}`}
               maxFontSizeMultiplier={1.3}
               style={[font, styles.figure, isWide && styles.small, { color }]}
             >

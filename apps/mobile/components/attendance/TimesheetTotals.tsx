@@ -32,13 +32,10 @@ const onPhone = totalColumns.filter(({ name }) =>
 
 function PersonTotals({ row, onOpen }: { row: Person; onOpen: (row: Person) => void }) {
   const { t } = useTranslation('attendance');
-  const said = onPhone.map(
-    (total) => `${t(`totals.${total.name}`)} ${shown(total, row.totals[total.name])}`,
-  );
   return (
     <Touchable
       role="link"
-      aria-label={[row.name, ...said].join(', ')}
+
       onPress={() => onOpen(row)}
       style={styles.row}
     >
@@ -47,7 +44,13 @@ function PersonTotals({ row, onOpen }: { row: Person; onOpen: (row: Person) => v
       </Text>
       <Row gap="xs">
         {onPhone.map((total) => (
-          <Column grow key={total.name}>
+          <Column
+            grow
+            accessible
+            key={total.name}
+            role="img"
+            aria-label={`${t(`totals.${total.name}`)}: ${shown(total, row.totals[total.name])}`}
+          >
             <Figure total={total} row={row} />
           </Column>
         ))}

@@ -26,9 +26,6 @@ function Group({ counter, people }: { counter: Counter; people: GridRow[] | unde
   return (
     <Touchable
       role="link"
-      aria-label={[`${label}: ${people?.length ?? '…'}`, ...faces.map(({ name }) => name)].join(
-        ', ',
-      )}
       onPress={() => pages.open(`team-attendance?show=${counter}`)}
       style={styles.group}
     >
@@ -41,7 +38,13 @@ function Group({ counter, people }: { counter: Counter; people: GridRow[] | unde
       <Row gap="none" style={styles.faces}>
         {faces.map(({ employeeId, name }, index) => (
           <View key={employeeId} style={index > 0 && styles.overlapping}>
-            <Avatar employeeId={employeeId} name={name} size={faceSize} ring={colors.card} />
+            <Avatar
+              employeeId={employeeId}
+              name={name}
+              label={name}
+              size={faceSize}
+              ring={colors.card}
+            />
           </View>
         ))}
       </Row>

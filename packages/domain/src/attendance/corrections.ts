@@ -1,4 +1,4 @@
-import { dayMs } from '../calendar';
+import { dayMs, monthOf } from '../calendar';
 import { Refusal } from '../refusal';
 import { compareText } from '../text';
 import { dateIn } from '../zones';
@@ -70,10 +70,6 @@ export const monthClosed = (month: string) =>
     month,
   });
 
-export function checkOpenOn(person: Pick<DayFacts, 'closedMonths'>, date: string): void {
-  if (isClosedOn(person, date)) throw monthClosed(date.slice(0, 7));
-}
-
 /** The times that a change leads to. Throws when a rule forbids them. */
 export function checkChange(change: TimesChange & { date: string }, person: DayFacts, now: string) {
   const { date } = change;
@@ -112,7 +108,7 @@ export function correct(
   { by, now, newId }: { by: string; now: string; newId: string },
 ): [AttendanceRecord, ...AttendanceRecord[]] {
   const { date, reason } = change;
-  checkOpenOn(person, date);
+  if (isClosedOn(person, date)) throw monthClosed(monthOf(date));
   const after = checkChange(change, person, now);
   const before = recordOrBlank(person, date, newId);
   const { checkIn } = after;

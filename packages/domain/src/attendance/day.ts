@@ -42,7 +42,7 @@ function trackingOn(person: Attendee, date: string): Expectation['tracking'] {
   return date === trackedFrom || returns ? 'starts' : 'on';
 }
 
-export function timeOffOn(
+function timeOffOn(
   { calendar, leaveDates }: Pick<Attendee, 'calendar' | 'leaveDates'>,
   date: string,
 ): TimeOff | null {

@@ -4,7 +4,7 @@ import { dayMs } from '../calendar';
 import { date, id, instant, month, pageQuery, requiredText, text, version } from '../fields';
 import { breakKind, maxBreaks, requestSchema } from './schemas';
 
-export const maxAtOnce = 500;
+const maxAtOnce = 500;
 
 export const inOrganization = z.object({ orgId: id });
 

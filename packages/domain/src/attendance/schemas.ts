@@ -133,7 +133,6 @@ export const measuredSchema = recordSchema.pick({
   overtimeMinutes: true,
   shortMinutes: true,
 });
-export type Measured = z.infer<typeof measuredSchema>;
 
 export const historyEntrySchema = z.object({
   id: z.string(),

@@ -78,7 +78,7 @@ export function FiltersButton(props: Props) {
     <>
       <Button
         kind={count > 0 ? 'tinted' : 'outlined'}
-        icon="sliders"
+        icon="filter"
         label={count > 0 ? String(count) : ''}
         name={t('filters.title')}
         style={count === 0 && { gap: 0 }}

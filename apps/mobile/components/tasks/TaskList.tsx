@@ -1,7 +1,6 @@
 import { agendaAt } from '@ttpm/domain/tasks/deadlines';
 import { urgencyOf } from '@ttpm/domain/tasks/listing';
 import type { Task } from '@ttpm/domain/tasks/schemas';
-import { useIsFocused } from 'expo-router';
 import { useMemo, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeldRow } from '@/components/ui/HeldRow';
@@ -47,9 +46,7 @@ export function TaskList({
   const { t } = useTranslation('tasks');
   const { isResting, touch, drag } = useThumbRest();
   const [isAnchored, setAnchored] = useState(false);
-  // A browser measures a covered page as empty, and a list that changes there may stay blank.
-  const isCovered = !useIsFocused();
-  const rows = useHeldRows(list.data, isResting || isCovered, ({ id }) => id);
+  const rows = useHeldRows(list.data, isResting, ({ id }) => id);
   const sectionStarts = useSectionStarts(sectioned ? rows : undefined);
 
   const listedIds = useMemo(

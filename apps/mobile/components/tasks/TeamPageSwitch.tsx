@@ -3,9 +3,9 @@ import { Segments } from '@/components/ui/Choices';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
 
-const teamPages = ['team-tasks', 'routines', 'projects', 'workload'] as const;
+const teamPages = ['team-tasks', 'projects', 'routines', 'workload'] as const;
 
-/** Switches between Team Tasks, Routines, Projects and Workload. */
+/** Switches between Team Tasks, Projects, Routines and Workload. */
 export function TeamPageSwitch({ current }: { current: (typeof teamPages)[number] }) {
   const { t } = useTranslation(['tasks', 'common']);
   const pages = usePages();

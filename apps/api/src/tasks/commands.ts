@@ -72,6 +72,14 @@ export async function updateTask(
   const successor = await draftSuccessor(context, before, task, successorId);
   if (successor) task.successorId = successor.id;
   task = await replaceTask(context, before, task, tap);
+  // Done in time after all, so its routine no longer counts it as missed.
+  if (before.missedAt && task.completedAt) {
+    await context.db
+      .updateTable('routineTasks')
+      .set({ wasMissed: 0 })
+      .where('taskId', '=', id)
+      .execute();
+  }
   if (successor) await insertTasks(context, [successor], 'repeated', tap);
   await notifyOfChange(context, before, task, tap);
   return task;

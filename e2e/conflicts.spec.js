@@ -183,10 +183,10 @@ test('offline, a filter that reaches past what the device holds says so', async 
 }) => {
   const { page } = await booksWith(server, open, 52);
   await setOffline(page, true);
-  await button(page, /^Filters/).click();
-  await button(page, /^Category/).click();
-  await choice(page, 'Rent').click();
-  await page.keyboard.press('Escape');
+  await button(page, 'Filters').click();
+  await button(page, 'Category: Choose').click();
+  await page.getByRole('radio', { name: /^Rent/ }).click();
+  await button(page, 'Show transactions').click();
   await expect(text(page, 'Older records need a connection')).toBeVisible();
   await expect(text(page, /Nothing matches/)).toHaveCount(0);
 });

@@ -24,6 +24,7 @@ Settings, as environment variables:
   SIGN_UP                  Who may make an account: open, or invited for a private server (open)
   TRUST_PROXY              The proxies whose X-Forwarded-For is believed, as addresses or ranges
   RATE_LIMIT               Calls a minute for one user, or one address before sign-in (3000)
+  PHOTO_STORAGE_MB         What one organization's task photos may take (5000)
   DAILY_WRITE_MB           What one account may write in a day (50)
   SOCKETS_PER_ACCOUNT      Live connections for one account (50)
   CORS_ORIGINS             Other web origins that may call the API

@@ -6,8 +6,6 @@ export default {
     '.': {
       entry: ['scripts/*.js', 'scripts/serviceWorker/*.ts', 'bench/*.js', 'e2e/support/stops/*.js'],
       ignoreDependencies: [
-        // The server's bundle leaves this native module out, so the package has to install it.
-        'better-sqlite3',
         // The benchmarks use the API's own copies, and install Parse Server apart when they need it.
         '@ttpm/domain',
         'kysely',

@@ -94,6 +94,7 @@ test('a paper row takes three taps, and its break can be edited', async ({ serve
   await button(page, 'As scheduled').click();
   await button(page, 'Save correction').click();
   await expect.poll(records).toMatchObject([{ minutes: 450, reason: 'Worked as scheduled' }]);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await expect(text(page, /09:00–17:00/)).toBeVisible();
   await button(page, 'Correct: Test employee').click();

@@ -3,8 +3,8 @@ import { id } from '../fields';
 import { waitedMs } from './taps';
 
 export const maxPhotosPerTask = 20;
-export const maxPhotoBytes = 700_000;
-export const maxThumbnailBytes = 40_000;
+const maxPhotoBytes = 700_000;
+const maxThumbnailBytes = 40_000;
 
 const picture = (maxBytes: number) =>
   z

@@ -3,7 +3,7 @@ import { id, requiredText } from '../fields';
 import { showsNothing } from '../text';
 import type { Tap } from './taps';
 
-export const maxSteps = 50;
+const maxSteps = 50;
 export const maxStepLength = 200;
 
 export const stepSchema = z.object({

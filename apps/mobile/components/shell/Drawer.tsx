@@ -1,10 +1,9 @@
 // Our own: Paper's Drawer.Item has left margins that won't mirror, and is no menu item.
 import { can } from '@ttpm/domain/permissions';
-import { LinearGradient } from 'expo-linear-gradient';
 import { router, usePathname } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OwnAvatar } from '@/components/account/OwnAvatar';
 import { SignOut } from '@/components/account/SignOut';
@@ -16,19 +15,23 @@ import { destinationGroups, type IconName } from '@/constants/destinations';
 import { brand, radius, size, space } from '@/constants/theme';
 import { useAccount } from '@/hooks/account/useAccount';
 import { usePages, useWorkspace } from '@/hooks/workspaces/useWorkspace';
+import { FadingScroll } from './FadingScroll';
 import { Logo } from './Logo';
 
 interface RowProps {
   icon: IconName;
   label: string;
   isCurrent?: boolean;
+  /** Points at this row while it is the current one. */
+  currentRef?: Ref<View>;
   onPress: () => void;
 }
 
-function DrawerRow({ icon, label, isCurrent, onPress }: RowProps) {
+function DrawerRow({ icon, label, isCurrent, currentRef, onPress }: RowProps) {
   const color = isCurrent ? brand.gold : brand.white;
   return (
     <Touchable
+      ref={isCurrent ? currentRef : undefined}
       role="menuitem"
       aria-label={label}
       aria-current={isCurrent ? 'page' : undefined}
@@ -43,34 +46,6 @@ function DrawerRow({ icon, label, isCurrent, onPress }: RowProps) {
   );
 }
 
-/** Fades out at its foot, over an arrow, while there is more below. */
-function FadingScroll({ children }: { children: ReactNode }) {
-  const [{ height, contentHeight, offset }, setSizes] = useState({
-    height: 0,
-    contentHeight: 0,
-    offset: 0,
-  });
-  const note = (sizes: object) => setSizes((before) => ({ ...before, ...sizes }));
-  return (
-    <View style={styles.scroll}>
-      <ScrollView
-        role="menu"
-        scrollEventThrottle={100}
-        onLayout={({ nativeEvent }) => note({ height: nativeEvent.layout.height })}
-        onContentSizeChange={(_width, next) => note({ contentHeight: next })}
-        onScroll={({ nativeEvent }) => note({ offset: nativeEvent.contentOffset.y })}
-      >
-        {children}
-      </ScrollView>
-      {contentHeight - height - offset > space.sm && (
-        <LinearGradient colors={[`${brand.navy}00`, brand.navy]} style={styles.fade}>
-          <Icon name="chevron-down" color={brand.caption} />
-        </LinearGradient>
-      )}
-    </View>
-  );
-}
-
 export function Drawer({ onLeave }: { onLeave?: () => void }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
@@ -78,6 +53,7 @@ export function Drawer({ onLeave }: { onLeave?: () => void }) {
   const { name, email } = useAccount();
   const pages = usePages();
   const path = usePathname();
+  const currentRow = useRef<View>(null);
 
   /** Keeps only Home behind a drawer page, so that Back always leads to Home. */
   function go(page: string) {
@@ -120,11 +96,12 @@ export function Drawer({ onLeave }: { onLeave?: () => void }) {
           <Icon name="repeat" color={brand.caption} />
         </Column>
       </Touchable>
-      <FadingScroll>
+      <FadingScroll current={currentRow} currentKey={path}>
         <DrawerRow
           icon="home"
           label={t('home.title')}
           isCurrent={path === pages.href()}
+          currentRef={currentRow}
           onPress={() => go('')}
         />
         {destinationGroups.map(([group, entries]) => {
@@ -140,6 +117,7 @@ export function Drawer({ onLeave }: { onLeave?: () => void }) {
                   icon={icon}
                   label={t(`destinations.${page}`)}
                   isCurrent={`${path}/`.startsWith(`${pages.href(page)}/`)}
+                  currentRef={currentRow}
                   onPress={() => go(page)}
                 />
               ))}
@@ -176,15 +154,5 @@ const styles = StyleSheet.create({
   person: { ...line, padding: space.md, borderColor: brand.glass },
   row: { ...line, minHeight: size.target, paddingHorizontal: space.md, borderColor: 'transparent' },
   groupName: { paddingHorizontal: space.md, paddingTop: space.md, textTransform: 'uppercase' },
-  scroll: { flex: 1 },
-  fade: {
-    position: 'absolute',
-    bottom: 0,
-    width: '100%',
-    height: size.target,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    pointerEvents: 'none',
-  },
   current: { borderColor: brand.gold },
 });

@@ -1,16 +1,18 @@
 // Our own: Paper's ripple needs a box to fill, and bare text, tiles and pictures have none.
-import type { KeyboardEvent } from 'react';
+import type { KeyboardEvent, Ref } from 'react';
 import {
   Platform,
   Pressable,
   type PressableProps,
   type Role,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { forgetTap } from './repeatTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  ref?: Ref<View>;
   onPress?: () => unknown;
   style?: StyleProp<ViewStyle>;
 }

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { baseCurrency } from '@ttpm/domain/money/amounts';
 import { newPersonForm } from '@ttpm/domain/people/forms';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { useCurrencyOptions } from '@/components/books/forms';
 import { DateField, SegmentsField, TextField } from '@/components/forms/Fields';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { AmountField } from '@/components/money/AmountField';
@@ -20,6 +20,7 @@ import { RoleField } from './RoleField';
 export function AddPersonSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(['people', 'common']);
   const { localCurrency } = useWorkspace();
+  const currencies = useCurrencyOptions();
   const add = useAddEmployee();
   const invite = useInvite();
   const form = useForm({
@@ -53,7 +54,6 @@ export function AddPersonSheet({ onClose }: { onClose: () => void }) {
 
   const { control, watch, setValue } = form;
   const hasEmail = watch('email').trim() !== '';
-  const currencies = [...new Set([localCurrency, baseCurrency])];
   return (
     <FormSheet
       needsConnection
@@ -102,7 +102,7 @@ export function AddPersonSheet({ onClose }: { onClose: () => void }) {
           control={control}
           name="salaryCurrency"
           label={t('fields.salaryCurrency')}
-          options={currencies.map((currency) => ({ value: currency, label: currency }))}
+          options={currencies}
         />
       </Row>
     </FormSheet>

@@ -49,7 +49,7 @@ export const common = {
     greeting: 'مرحباً، {{name}}',
     waiting: {
       title: 'بانتظارك',
-      attendance: 'حضور يحتاج إلى مراجعة',
+      attendance: 'حضور بحاجة إلى متابعة',
       leave: 'طلبات الإجازة',
       nothing: 'لا شيء ينتظر قرارك الآن.',
     },

@@ -72,15 +72,15 @@ export const leave = {
     leave_already_cancelled: 'سبق إلغاء هذا الطلب.',
   },
   notices: {
-    leave_pending: 'طلب إجازة من {{by}}: من {{startDate}} إلى {{endDate}}',
-    leave_approved: 'قُبلت إجازتك من {{startDate}} إلى {{endDate}} بواسطة {{by}}',
-    leave_rejected: 'رُفضت إجازتك من {{startDate}} إلى {{endDate}} بواسطة {{by}}',
+    leave_pending: 'طلب إجازة من {{by}}: من {{startDate}} إلى {{endDate}}.',
+    leave_approved: 'قُبلت إجازتك من {{startDate}} إلى {{endDate}} بواسطة {{by}}.',
+    leave_rejected: 'رُفضت إجازتك من {{startDate}} إلى {{endDate}} بواسطة {{by}}.',
     leave_entered:
-      'سُجّلت إجازة {{name}} من {{startDate}} إلى {{endDate}} بواسطة {{by}}، وتنتظر الموافقة',
-    leave_shortened: 'قُصّرت الإجازة بواسطة {{by}}، فصارت من {{startDate}} إلى {{endDate}}',
+      'سُجّلت إجازة {{name}} من {{startDate}} إلى {{endDate}} بواسطة {{by}}، وتنتظر الموافقة.',
+    leave_shortened: 'قُصّرت الإجازة بواسطة {{by}}، فصارت من {{startDate}} إلى {{endDate}}.',
     leave_recounted:
-      'أُعيد احتساب إجازتك من {{startDate}} إلى {{endDate}}. الأيام سابقاً: {{before}}. الآن: {{days}}',
-    leave_closed: 'أُغلق طلبك من {{startDate}} إلى {{endDate}} لأنه خارج مدة عملك',
-    leave_cancelled: 'أُلغيت الإجازة من {{startDate}} إلى {{endDate}} بواسطة {{by}}',
+      'أُعيد احتساب إجازتك من {{startDate}} إلى {{endDate}}. الأيام سابقاً: {{before}}. الآن: {{days}}.',
+    leave_closed: 'أُغلق طلبك من {{startDate}} إلى {{endDate}} لأنه خارج مدة عملك.',
+    leave_cancelled: 'أُلغيت الإجازة من {{startDate}} إلى {{endDate}} بواسطة {{by}}.',
   },
 };

@@ -206,7 +206,7 @@ export const payroll = {
     amount_needed: 'أدخل المبلغ.',
   },
   notices: {
-    payslip_ready: 'قسيمة راتبك لشهر {{month}} جاهزة',
-    wages_sent: 'رواتب {{month}} جاهزة للقيد في الحسابات',
+    payslip_ready: 'قسيمة راتبك لشهر {{month}} جاهزة.',
+    wages_sent: 'رواتب {{month}} جاهزة للقيد في الحسابات.',
   },
 };

@@ -69,8 +69,8 @@ export const projects = {
   },
   fields: { brief: 'الوصف', deadline: 'الموعد النهائي', leadId: 'المسؤول' },
   notices: {
-    project_lead: 'جعلك {{by}} مسؤولًا عن «{{name}}»',
-    project_tasks_given: 'أسند إليك {{by}} مهام في «{{name}}»',
+    project_lead: 'جعلك {{by}} مسؤولًا عن «{{name}}».',
+    project_tasks_given: 'أسند إليك {{by}} مهام في «{{name}}».',
   },
   edits: {
     create: 'إنشاء مشروع «{{name}}»',

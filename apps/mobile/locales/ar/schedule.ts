@@ -85,7 +85,7 @@ export const schedule = {
     gapStart: 'انتهى الجزء الأول من مناوبتك. سجّل انصرافك.',
     gapEnd: 'يبدأ الجزء الثاني من مناوبتك. اضغط العودة إلى العمل.',
   },
-  notices: { shifts_changed: 'غيّر {{by}} مناوباتك ابتداءً من {{date}}' },
+  notices: { shifts_changed: 'غيّر {{by}} مناوباتك ابتداءً من {{date}}.' },
   shifts: {
     title: 'المناوبات',
     add: 'إضافة مناوبة',

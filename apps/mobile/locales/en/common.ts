@@ -49,7 +49,7 @@ export const common = {
     greeting: 'Hello, {{name}}',
     waiting: {
       title: 'Waiting for you',
-      attendance: 'Attendance to look at',
+      attendance: 'Attendance that needs attention',
       leave: 'Leave requests',
       nothing: 'Nothing to decide right now.',
     },

@@ -68,16 +68,17 @@ export const leave = {
     leave_already_cancelled: 'That request was already cancelled.',
   },
   notices: {
-    leave_pending: '{{by}} asks for leave from {{startDate}} to {{endDate}}',
-    leave_approved: '{{by}} approved your leave from {{startDate}} to {{endDate}}',
-    leave_rejected: '{{by}} rejected your leave from {{startDate}} to {{endDate}}',
+    leave_pending: '{{by}} asks for leave from {{startDate}} to {{endDate}}.',
+    leave_approved: '{{by}} approved your leave from {{startDate}} to {{endDate}}.',
+    leave_rejected: '{{by}} rejected your leave from {{startDate}} to {{endDate}}.',
     leave_entered:
-      '{{by}} entered leave for {{name}} from {{startDate}} to {{endDate}}. It waits for approval',
-    leave_shortened: '{{by}} shortened the leave, which now runs from {{startDate}} to {{endDate}}',
+      '{{by}} entered leave for {{name}} from {{startDate}} to {{endDate}}. It waits for approval.',
+    leave_shortened:
+      '{{by}} shortened the leave, which now runs from {{startDate}} to {{endDate}}.',
     leave_recounted:
-      'Your leave from {{startDate}} to {{endDate}} was counted again. Days before: {{before}}. Days now: {{days}}',
+      'Your leave from {{startDate}} to {{endDate}} was counted again. Days before: {{before}}. Days now: {{days}}.',
     leave_closed:
-      'Your request from {{startDate}} to {{endDate}} was closed, as it lies outside your employment',
-    leave_cancelled: '{{by}} cancelled the leave from {{startDate}} to {{endDate}}',
+      'Your request from {{startDate}} to {{endDate}} was closed, as it lies outside your employment.',
+    leave_cancelled: '{{by}} cancelled the leave from {{startDate}} to {{endDate}}.',
   },
 } as const;

@@ -213,7 +213,7 @@ export const payroll = {
     amount_needed: 'Enter an amount.',
   },
   notices: {
-    payslip_ready: 'Your payslip for {{month}} is ready',
-    wages_sent: 'The wages of {{month}} are ready to enter in the books',
+    payslip_ready: 'Your payslip for {{month}} is ready.',
+    wages_sent: 'The wages of {{month}} are ready to enter in the books.',
   },
 } as const;

@@ -58,8 +58,8 @@ export const projects = {
   },
   fields: { brief: 'Brief', deadline: 'Deadline', leadId: 'Lead' },
   notices: {
-    project_lead: '{{by}} made you the lead of “{{name}}”',
-    project_tasks_given: '{{by}} gave you tasks in “{{name}}”',
+    project_lead: '{{by}} made you the lead of “{{name}}”.',
+    project_tasks_given: '{{by}} gave you tasks in “{{name}}”.',
   },
   edits: {
     create: 'Create the project “{{name}}”',

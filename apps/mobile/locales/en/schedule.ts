@@ -82,7 +82,7 @@ export const schedule = {
     gapStart: 'The first part of your shift is over. Check out.',
     gapEnd: 'The second part of your shift starts. Tap Back to work.',
   },
-  notices: { shifts_changed: '{{by}} changed your shifts, starting {{date}}' },
+  notices: { shifts_changed: '{{by}} changed your shifts, starting {{date}}.' },
   shifts: {
     title: 'Shifts',
     add: 'Add shift',

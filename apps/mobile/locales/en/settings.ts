@@ -17,7 +17,7 @@ export const settings = {
   members: {
     title: 'Members and roles',
     hint: 'Invite, change roles, remove',
-    subtitle: 'Open a person to change their access',
+    subtitle: 'Tap to change access',
   },
   backups: {
     title: 'Backups',

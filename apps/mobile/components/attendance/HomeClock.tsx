@@ -3,6 +3,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Menu } from '@/components/ui/Menu';
 import { Text } from '@/components/ui/Text';
+import { shareOfRow } from '@/components/ui/textScale';
 import { space } from '@/constants/theme';
 import { useClock, type OwnClock } from '@/hooks/attendance/useClock';
 import { useTaps } from '@/hooks/attendance/useTaps';
@@ -28,19 +29,25 @@ function ClockLine({ clock }: { clock: OwnClock }) {
   const [usual, ...others] = clock.kioskOnly ? [] : clock.nextTaps;
   return (
     <Card edge={tone} style={{ padding: space.sm, paddingStart: space.md }}>
-      <Row>
-        <Column grow gap="none" aria-live="polite" style={{ alignItems: 'flex-start' }}>
+      <Row wrap>
+        <Column
+          gap="none"
+          aria-live="polite"
+          style={[shareOfRow(110), { alignItems: 'flex-start' }]}
+        >
           <Text variant="strong">{label}</Text>
           <LastTapStatus {...clock} />
         </Column>
-        {usual && <TapButton kind={usual} clock={clock} taps={taps} />}
-        <Menu
-          label={t('clock.more')}
-          items={others.map((kind) => ({
-            label: t(`taps.${kind}`),
-            onPress: () => taps.tap(kind),
-          }))}
-        />
+        <Row style={{ flexShrink: 1 }}>
+          {usual && <TapButton kind={usual} clock={clock} taps={taps} />}
+          <Menu
+            label={t('clock.more')}
+            items={others.map((kind) => ({
+              label: t(`taps.${kind}`),
+              onPress: () => taps.tap(kind),
+            }))}
+          />
+        </Row>
       </Row>
       <TapQuestions clock={clock} taps={taps} />
     </Card>

@@ -3,7 +3,7 @@ import type { TimesheetRow } from '@ttpm/domain/attendance/sheets';
 import { monthOf, weekdayOf } from '@ttpm/domain/calendar';
 import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text as PlainText, View } from 'react-native';
+import { StyleSheet, Text as PlainText, useWindowDimensions, View } from 'react-native';
 import { useRowsCard } from '@/components/ui/ListRow';
 import { keepScrollOffset } from '@/components/ui/Table';
 import { Text, useFont } from '@/components/ui/Text';
@@ -16,7 +16,10 @@ import { useColors } from '@/hooks/ui/useColors';
 import { useFormat } from '@/hooks/ui/useFormat';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
-import { useCellWords } from './DayCell';
+import { Legend, useCellWords } from './DayCell';
+
+/** The most that text grows by in a day's narrow column. */
+const maxTextScale = 1.3;
 
 interface ShownDate {
   date: string;
@@ -81,7 +84,7 @@ const PersonDays = memo(function PersonDays({ row, month, dates }: RowProps) {
             <PlainText
               role="img"
               aria-label={`${name}, ${dateName}: ${description}`}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={maxTextScale}
               style={[font, styles.figure, isWide && styles.small, { color }]}
             >
               {`${hours}\n${letters}`.trim()}
@@ -107,6 +110,8 @@ export function TimesheetDays({ rows, dates, today }: Props) {
   const format = useFormat();
   const colors = useColors();
   const isWide = useIsWide();
+  // In large text, a legend that stayed in view would leave no room for the rows.
+  const legendScrolls = useWindowDimensions().fontScale > maxTextScale;
   const shown = useMemo(
     () => dates.map((date) => ({ date, name: format.date(date), isToday: date === today })),
     [dates, today, format],
@@ -117,34 +122,55 @@ export function TimesheetDays({ rows, dates, today }: Props) {
     [month, shown],
   );
   return (
-    <View style={[useRowsCard(), styles.table]}>
-      <View aria-hidden style={[styles.row, { borderColor: colors.border }]}>
-        <View style={[styles.name, isWide && styles.wideName]} />
-        {shown.map(({ date, isToday }) => (
-          <View key={date} style={styles.heading}>
-            <Text center variant="caption" tone={isToday ? 'gold' : 'secondary'}>
-              {format.weekday(weekdayOf(date), 'narrow')}
-            </Text>
-            <Text center variant="label" tone={isToday ? 'gold' : 'text'}>
-              {Number(date.slice(8))}
-            </Text>
-          </View>
-        ))}
+    <>
+      <View style={[useRowsCard(), styles.table]}>
+        <View aria-hidden style={[styles.row, { borderColor: colors.border }]}>
+          <View style={[styles.name, isWide && styles.wideName]} />
+          {shown.map(({ date, isToday }) => (
+            <View key={date} style={styles.heading}>
+              <Text
+                center
+                maxFontSizeMultiplier={maxTextScale}
+                variant="caption"
+                tone={isToday ? 'gold' : 'secondary'}
+              >
+                {format.weekday(weekdayOf(date), 'narrow')}
+              </Text>
+              <Text
+                center
+                maxFontSizeMultiplier={maxTextScale}
+                variant="label"
+                tone={isToday ? 'gold' : 'text'}
+              >
+                {Number(date.slice(8))}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <VirtualList
+          data={rows}
+          keyExtractor={keyOf}
+          renderItem={renderItem}
+          drawDistance={size.row}
+          showsVerticalScrollIndicator={false}
+          maintainVisibleContentPosition={keepScrollOffset}
+          ListFooterComponent={
+            legendScrolls ? (
+              <View style={styles.legend}>
+                <Legend />
+              </View>
+            ) : null
+          }
+        />
       </View>
-      <VirtualList
-        data={rows}
-        keyExtractor={keyOf}
-        renderItem={renderItem}
-        drawDistance={size.row}
-        showsVerticalScrollIndicator={false}
-        maintainVisibleContentPosition={keepScrollOffset}
-      />
-    </View>
+      {!legendScrolls && <Legend />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   table: { flex: 1 },
+  legend: { padding: space.sm },
   row: { flexDirection: 'row', borderBottomWidth: 1 },
   name: {
     width: 84,

@@ -19,7 +19,6 @@ import { leftToRight } from '@/hooks/ui/useFormat';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { useCan } from '@/hooks/workspaces/useWorkspace';
 import { CloseMonthSheet, ReopenMonthSheet } from './ClosingSheet';
-import { Legend } from './DayCell';
 import { SearchToggle } from './SearchToggle';
 import { TimesheetDays } from './TimesheetDays';
 import { TimesheetTotals } from './TimesheetTotals';
@@ -135,12 +134,7 @@ export function TimesheetScreen() {
         {() => {
           if (found.length === 0) return <Empty icon="users" message={t('common:nothingFound')} />;
           if (layout === 'totals') return <TimesheetTotals rows={found} month={month} />;
-          return (
-            <>
-              <TimesheetDays rows={found} dates={dates} today={today} />
-              <Legend />
-            </>
-          );
+          return <TimesheetDays rows={found} dates={dates} today={today} />;
         }}
       </QueryView>
     </Column>

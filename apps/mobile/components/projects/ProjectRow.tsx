@@ -2,7 +2,7 @@ import { forecastOf } from '@ttpm/domain/projects/forecast';
 import type { Project } from '@ttpm/domain/projects/schemas';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SyncMark } from '@/components/sync/SyncMark';
 import { Column, Row } from '@/components/ui/Layout';
 import type { TableColumn } from '@/components/ui/Table';
@@ -59,7 +59,9 @@ export function useProjectColumns(): TableColumn<Project>[] {
       sortValue: ({ name }) => name,
       cell: (project) => (
         <>
-          <ProjectRing project={project} size={ringSize} />
+          <View style={styles.ringInTable}>
+            <ProjectRing project={project} size={ringSize} />
+          </View>
           <Text grow variant="strong" numberOfLines={2}>
             {project.name}
           </Text>
@@ -99,6 +101,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     minHeight: size.row,
     paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
+  ringInTable: { paddingVertical: space.sm },
 });

@@ -107,7 +107,7 @@ const PersonRow = memo(function PersonRow(props: RowProps) {
 /** The dates over their head counts. Tapping one chooses that day for everybody shown. */
 function DayHeads({ weekStart, today, rows, holidays, onToggle }: Props) {
   const { t } = useTranslation('schedule');
-  const [format, colors, isWide] = [useFormat(), useColors(), useIsWide()];
+  const [colors, isWide] = [useColors(), useIsWide()];
   const workspace = useWorkspace();
   const shortNames = useWeekdayNames();
   const days = useMemo(
@@ -135,26 +135,29 @@ function DayHeads({ weekStart, today, rows, holidays, onToggle }: Props) {
       {days.map(({ date, heads }) => {
         const tone = date === today ? 'gold' : 'text';
         const holiday = holidays[date];
-        const said = [format.day(date), holiday, t('people.count', { count: heads })];
+        const shortName = shortNames[weekdayOf(date)];
+        const dayOfMonth = Number(date.slice(8));
+        const said = [t('people.count', { count: heads }), holiday];
         return (
           <Touchable
             key={date}
-            aria-label={said.filter(Boolean).join(' · ')}
             aria-current={date === today ? 'date' : undefined}
             onPress={() => choose(date)}
             style={[styles.day, date === today && { borderColor: colors.gold }]}
           >
             {!isWide && (
               <Text {...small} variant="caption" tone={tone}>
-                {shortNames[weekdayOf(date)]}
+                {shortName}
               </Text>
             )}
             <Text {...small} variant="strong" tone={tone}>
-              {isWide ? format.day(date) : Number(date.slice(8))}
+              {isWide ? `${shortName} ${dayOfMonth}` : dayOfMonth}
             </Text>
-            <Text {...small} variant="caption" tone="secondary">
-              {heads}
-            </Text>
+            <View role="img" aria-label={said.filter(Boolean).join(' · ')}>
+              <Text {...small} variant="caption" tone="secondary">
+                {heads}
+              </Text>
+            </View>
           </Touchable>
         );
       })}

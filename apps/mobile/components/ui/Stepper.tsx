@@ -28,6 +28,7 @@ export function Stepper({ label, unit, onStep, onPress, isLast }: Props) {
   );
   return (
     <Row
+      gap="none"
       style={{
         backgroundColor: colors.card,
         borderColor: colors.border,

@@ -43,8 +43,11 @@ async function settle(page) {
  * open its main sheets], and may ask `first(list)` for a record to open.
  */
 async function stopsOf({ as, orgId }) {
+  // The demo's first month is closed, and its days offer no correction.
+  const lastWeek = new Date(Date.now() - 7 * 86_400_000).toISOString().slice(0, 10);
+  const filters = { '/attendance': `&from=${lastWeek}` };
   const first = async (list) =>
-    (await as.owner.list(`${list}?orgId=${orgId}&workspaceId=${orgId}`))[0];
+    (await as.owner.list(`${list}?orgId=${orgId}&workspaceId=${orgId}${filters[list] ?? ''}`))[0];
   const folder = new URL('stops/', import.meta.url);
   const all = [];
   for (const file of readdirSync(folder)) {
@@ -83,4 +86,13 @@ export async function tour(page, demo, visit, { preferences, label = (words) => 
   await page.goto(`${demo.pageUrl}/sign-in`);
   await page.getByRole('textbox').first().waitFor();
   await visit('sign-in');
+
+  await page.goto(`${demo.pageUrl}/demo/?as=kiosk`);
+  const anyName = new RegExp(demo.staff.map(({ name }) => name).join('|'));
+  const someone = page.getByRole('button', { name: anyName }).first();
+  await someone.waitFor();
+  await visit('kiosk');
+  await someone.click();
+  await page.getByRole('button', { name: '0', exact: true }).waitFor();
+  await visit('kiosk, keypad');
 }

@@ -3,7 +3,7 @@ export async function stops(first) {
   return [
     ['directory', 'Add person'],
     ['directory/import'],
-    [`directory/${employeeId}`, 'Edit'],
+    [`directory/${employeeId}`, 'Edit', 'Change salary'],
     ['profile', 'Edit'],
   ];
 }

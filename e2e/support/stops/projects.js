@@ -3,6 +3,7 @@ export async function stops(first) {
   return [
     ['projects', 'New project'],
     [`projects/${project.id}`, 'Duplicate project'],
+    [`projects/${project.id}?view=board`],
     [`projects/${project.id}?view=history`],
   ];
 }

@@ -1,7 +1,7 @@
 import { counters, type Counter } from '@ttpm/domain/attendance/counters';
 import type { GridRow } from '@ttpm/domain/attendance/sheets';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
@@ -15,13 +15,15 @@ import { useColors } from '@/hooks/ui/useColors';
 import { usePages } from '@/hooks/workspaces/useWorkspace';
 
 const shown: Counter[] = ['working', 'on_break', 'late', 'missing'];
-const maxFaces = 3;
+/** On a narrower phone, a third face would run into the next group. */
+const widthForThreeFaces = 375;
 
 function Group({ counter, people }: { counter: Counter; people: GridRow[] | undefined }) {
   const { t } = useTranslation('attendance');
   const colors = useColors();
   const pages = usePages();
   const label = t(`counters.${counter}`);
+  const maxFaces = useWindowDimensions().width < widthForThreeFaces ? 2 : 3;
   const faces = people?.slice(0, maxFaces) ?? [];
   return (
     <Touchable

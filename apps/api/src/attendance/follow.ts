@@ -16,6 +16,7 @@ import { inBatches, inSlices } from './batches';
 import { loadDayFacts, rangeOver, widened } from './dayFacts';
 import { appendHistory, type RecordChange } from './history';
 import { recordsIn, saveRecords, type Range } from './records';
+import { moveRequestsToTheirShifts } from './requestDates';
 import { loadPendingRequests } from './requestStore';
 
 type Cause = NonNullable<HistoryEntry['details']['cause']>;
@@ -67,6 +68,7 @@ export async function moveDaysToTheirShifts(
   if (change.cause !== 'schedule') return change;
   const range = rangeOf(change);
   const reach = widened(range, 1);
+  await moveRequestsToTheirShifts(context, reach);
   const moved = [];
   for await (const { around, people } of eachBatchOfFacts(context, reach)) {
     const requestsOf = groupsBy(await loadPendingRequests(context, around), 'employeeId');

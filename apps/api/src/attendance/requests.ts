@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { checkChange } from '@ttpm/domain/attendance/corrections';
+import { checkChange, checkInNeeded } from '@ttpm/domain/attendance/corrections';
 import type { Decision, NewRequest, RequestQuery } from '@ttpm/domain/attendance/inputs';
-import { recordOn } from '@ttpm/domain/attendance/record';
+import { isClosedOn, recordOn } from '@ttpm/domain/attendance/record';
+import { regroup } from '@ttpm/domain/attendance/regroup';
 import { askingFor, joinTap, timesAsked } from '@ttpm/domain/attendance/requests';
 import type { CorrectionRequest, Tap } from '@ttpm/domain/attendance/schemas';
 import { mayActOn } from '@ttpm/domain/permissions';
@@ -10,6 +11,7 @@ import { notify } from '../bell/notify';
 import type { Sql } from '../database/database';
 import { claimId } from '../database/ids';
 import { mapPage, readPage } from '../database/paging';
+import { followFacts } from '../facts';
 import { ownEmployeeId } from '../http/actor';
 import type { ReadContext, WriteContext } from '../http/context';
 import { checkVersion, forbidden, notFound } from '../http/errors';
@@ -100,11 +102,23 @@ function checkPending({ status }: CorrectionRequest): void {
   throw new Refusal('request_closed', `That request was already ${status}.`);
 }
 
+/** A pending request holds its day's times in place, so they now follow any schedule set meanwhile. */
+async function closeRequest(context: WriteContext, request: CorrectionRequest) {
+  const { employeeId, date, version } = request;
+  const closed = await saveRequest(context, { ...request, version: version + 1 });
+  const person = await factsAround(context, date, employeeId);
+  const isFixed = (each: string) => isClosedOn(person, each);
+  if (regroup(person, { isFixed, newId: randomUUID }).length > 0) {
+    await followFacts(context, { cause: 'schedule', ...rangeOn(date, employeeId) });
+  }
+  return closed;
+}
+
 export async function withdrawRequest(context: WriteContext, { id }: { id: string }) {
   const request = await readRequest(context.db, id);
   if (request.employeeId !== context.actor.employeeId) throw forbidden();
   checkPending(request);
-  return saveRequest(context, { ...request, status: 'withdrawn', version: request.version + 1 });
+  return closeRequest(context, { ...request, status: 'withdrawn' });
 }
 
 export async function decideRequest(
@@ -121,6 +135,7 @@ export async function decideRequest(
   if (status === 'approved') {
     const person = await factsAround(context, date, employeeId);
     const times = timesAsked(request, recordOn(person, date));
+    if (!times.checkIn && !request.voidsDay) throw checkInNeeded();
     const change = { ...times, date, reason: request.reason || note };
     await applyCorrection(context, person, change, 'approved');
   }
@@ -129,11 +144,10 @@ export async function decideRequest(
     details: { date, note },
     link: dayLink(date),
   });
-  return saveRequest(context, {
+  return closeRequest(context, {
     ...request,
     status,
     reviewerName: actor.name,
     reviewNote: note || null,
-    version: request.version + 1,
   });
 }

@@ -1,5 +1,6 @@
 // What a kiosk may know: names, and where each person's day stands.
 import { clockFace } from '@ttpm/domain/attendance/clock';
+import type { TapFacts } from '@ttpm/domain/attendance/taps';
 import { lastTimeOf } from '@ttpm/domain/attendance/times';
 import { addDays } from '@ttpm/domain/calendar';
 import type { PageQuery } from '@ttpm/domain/fields';
@@ -21,12 +22,22 @@ export function selectAtWork(context: ReadContext) {
     .where((where) => where.or([where('hireDate', 'is', null), where('hireDate', '<=', today)]));
 }
 
+/** Anyone can tap a colleague's name with no PIN, which must not keep them from checking in or out. */
+function tapsIfUnconfirmedWereFalse(person: TapFacts, now: string) {
+  const requests = person.requests.filter(({ taps }) => !taps.some((tap) => tap.unconfirmed));
+  if (requests.length === person.requests.length) return [];
+  const { nextTaps } = clockFace({ ...person, requests }, now);
+  return nextTaps.filter((kind) => kind === 'checkIn' || kind === 'checkOut');
+}
+
 export async function loadStatuses(context: ReadContext, employeeIds: string[]) {
   const today = todayOf(context);
   const factsOf = await loadTapFacts(context, { from: today, to: today, employeeIds });
   return (employeeId: string): KioskStatus => {
-    const { stance, times, nextTaps } = clockFace(factsOf(employeeId), context.now);
-    return { stance, nextTaps, since: lastTimeOf(times) ?? null };
+    const person = factsOf(employeeId);
+    const { stance, times, nextTaps } = clockFace(person, context.now);
+    const offered = new Set([...nextTaps, ...tapsIfUnconfirmedWereFalse(person, context.now)]);
+    return { stance, nextTaps: [...offered], since: lastTimeOf(times) ?? null };
   };
 }
 

@@ -86,6 +86,23 @@ describe('taps', () => {
     expect(await records()).toMatchObject([{ checkOut: monday('16:00'), minutes: 480 }]);
   });
 
+  test("a joker's taps with no PIN keep nobody from recording their real day", async () => {
+    const { cook, kiosk, manager, check, records, requests } = await restaurant();
+    await kiosk.tap(cook, 'checkIn');
+    shared.setTime(monday('09:00'));
+    expect((await check(pin)).body.nextTaps).toContain('checkIn');
+    await kiosk.tap(cook, 'checkIn', { pin });
+    shared.setTime(monday('12:00'));
+    await kiosk.tap(cook, 'checkOut');
+    shared.setTime(monday('17:00'));
+    expect((await check(pin)).body.nextTaps).toEqual(['resume', 'checkOut']);
+    await kiosk.tap(cook, 'checkOut', { pin });
+
+    const [request] = await requests();
+    await manager.post(`/attendance/requests/${request.id}/reject`);
+    expect(await records()).toMatchObject([{ checkIn: monday('09:00'), minutes: 480 }]);
+  });
+
   test('a checked PIN confirms its own tap, however late that arrives, and no other', async () => {
     const { cook, kiosk, employee, check } = await restaurant();
     const [late, unused, wrong] = [randomUUID(), randomUUID(), randomUUID()];

@@ -48,12 +48,12 @@ function checkBreaks({ checkIn, checkOut, breaks }: Times): void {
   });
 }
 
+export const checkInNeeded = () => new Refusal('check_in_needed', 'The day needs a check-in time.');
+
 /** The rules that need no other record, so that a form can apply them as well. */
 export function checkTimes(times: Times, now: string): void {
   const { checkIn, checkOut, breaks } = times;
-  if (!checkIn && (checkOut || breaks.length > 0)) {
-    throw new Refusal('check_in_needed', 'The day needs a check-in time.');
-  }
+  if (!checkIn && (checkOut || breaks.length > 0)) throw checkInNeeded();
   if (checkIn && checkOut && checkOut <= checkIn) {
     throw new Refusal('check_out_before_check_in', 'Check-out must come after check-in.');
   }
@@ -112,12 +112,14 @@ export function correct(
   const after = checkChange(change, person, now);
   const before = recordOrBlank(person, date, newId);
   const { checkIn } = after;
+  const isOffItsDate =
+    checkIn !== null && workDateOf(checkIn, person.calendar, person.timeZone) !== date;
   const corrected = {
     ...measure(before, after, planOn(person, date)),
     checkInReceivedAt: checkIn === before.checkIn ? before.checkInReceivedAt : null,
     checkOutReceivedAt: after.checkOut === before.checkOut ? before.checkOutReceivedAt : null,
     breakReceivedAt: change.breaks || !checkIn ? null : before.breakReceivedAt,
-    keepsDate: checkIn !== null && workDateOf(checkIn, person.calendar, person.timeZone) !== date,
+    keepsDate: isOffItsDate && (checkIn !== before.checkIn || before.keepsDate),
     unconfirmed: false,
     correctedBy: by,
     correctedAt: now,

@@ -7,7 +7,8 @@ export const minOvertimeToApprove = 15;
 
 /** Only work that meets a part of the shift counts. Lateness past the grace counts in full. */
 function punctualityOf(times: Times, plan: Plan) {
-  const stretches = stretchesOf(times);
+  // A check-out during lunch leaves an empty stretch, though work ended when the lunch began.
+  const stretches = stretchesOf(times).filter(({ start, end }) => start !== end);
   let [lateMinutes, leftEarlyMinutes] = [0, 0];
   for (const part of partsOf(plan)) {
     const inside = stretches.filter(
@@ -55,10 +56,15 @@ export const countedMinutes = (record: Pick<AttendanceRecord, 'minutes' | 'earli
 
 /** The day's breaks with the planned one put in, if nobody tapped it and it fits. */
 export function withPlannedBreak(record: AttendanceRecord): Times['breaks'] | undefined {
-  const { plannedBreak: planned, checkIn, checkOut, breaks } = record;
-  if (!planned || !checkIn || !checkOut) return undefined;
+  const { plannedBreak: planned, shiftStart, shiftEnd, checkIn, checkOut, breaks } = record;
+  if (!planned || !shiftStart || !shiftEnd || !checkIn || !checkOut) return undefined;
   const fits = checkIn < planned.start && planned.end < checkOut;
-  if (!fits || breaks.some(({ kind }) => kind !== 'short')) return undefined;
+  // The gap between the shift and a meeting before or after it is no break in the shift.
+  const wasTaken = breaks.some(
+    ({ kind, start, end }) =>
+      kind !== 'short' && start < shiftEnd && (start > shiftStart || (end ?? start) > planned.start),
+  );
+  if (!fits || wasTaken) return undefined;
   return [
     ...breaks.filter(({ end }) => end !== null && end <= planned.start),
     planned,

@@ -63,8 +63,10 @@ function replay(taps: Tap[]): Times {
   return [...taps]
     .sort((a, b) => compareText(a.at, b.at))
     .reduce((times, { kind, at }) => {
-      const meant = kind === 'checkIn' && times.checkIn ? 'resume' : kind;
-      const after = afterTap(times, { kind: meant, at });
+      // A device that was offline could only guess whether work began a day or went on with one.
+      const beginsWork = kind === 'checkIn' || kind === 'resume';
+      const beginning = times.checkIn ? 'resume' : 'checkIn';
+      const after = afterTap(times, { kind: beginsWork ? beginning : kind, at });
       const isLaterOut = kind === 'checkOut' && at > (times.checkIn ?? '');
       return after ?? (isLaterOut ? { ...times, checkOut: at } : times);
     }, noTimes);

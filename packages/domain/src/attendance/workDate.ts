@@ -1,7 +1,7 @@
 import { addDays, hourMs } from '../calendar';
 import type { ShiftHours, WorkCalendar } from '../schedule/schemas';
 import { minuteOfDay, minutesInDay, shiftMinutes } from '../schedule/shiftTimes';
-import { shiftOn } from '../schedule/workCalendar';
+import { isRotaDayOff, shiftOn } from '../schedule/workCalendar';
 import { dateIn, wallTime, type Instant } from '../zones';
 import type { Schedule } from './plan';
 import { later } from './times';
@@ -18,15 +18,17 @@ export function arrivesFor(shift: ShiftHours, time: string, daysLater: number): 
 
 /**
  * The date of the shift that an instant is an arrival for. A shift claims its hours on days off
- * too, or an extra night that starts after midnight would use up the next night's check-in.
+ * too, or an extra night that starts after midnight would use up the next night's check-in. But a
+ * night off gives way to a shift that the rota asks for, such as the early one on the morning after.
  */
 function shiftDateOf(instant: Instant, calendar: WorkCalendar, timeZone: string) {
   const { date, time } = wallTime(instant, timeZone);
-  const daysLater = [1, 0, -1].find((days) => {
-    const shift = shiftOn(calendar, addDays(date, -days));
-    return shift && arrivesFor(shift, time, days);
+  const dates = [1, 0, -1].flatMap((daysLater) => {
+    const startsOn = addDays(date, -daysLater);
+    const shift = shiftOn(calendar, startsOn);
+    return shift && arrivesFor(shift, time, daysLater) ? startsOn : [];
   });
-  return daysLater === undefined ? undefined : addDays(date, -daysLater);
+  return dates.find((startsOn) => !isRotaDayOff(calendar, startsOn)) ?? dates[0];
 }
 
 /** The date that a check-in counts for. */

@@ -1,4 +1,5 @@
 // Days on which taps, requests and the schedule arrive in an awkward order.
+import { clockFace } from '@ttpm/domain/attendance/clock';
 import { describe, expect, test } from 'vitest';
 import { attendanceCompany, baghdad, dayShift, nightShift } from '../../testing/attendance';
 import { pairKiosk } from '../../testing/kiosks';
@@ -102,6 +103,22 @@ describe('taps from a kiosk that was offline', () => {
     ]);
     expect((await checkIn('03-03 09:00')).body.date).toBe('2027-03-03');
   });
+});
+
+test('asking for an earlier check-in leaves the rest of the day to be tapped', async () => {
+  const { orgId, employee, at, checkIn, checkOut, request } = await workerOn(dayShift);
+  await checkIn('03-01 09:30');
+  const asked = (await request('03-01', { checkIn: baghdad('03-01 09:00') })).body;
+  async function offeredAt(time) {
+    at(time);
+    const clock = await employee.get(`/attendance/clock?orgId=${orgId}`);
+    const { employeeId } = employee;
+    const person = { ...clock, employeeId, timeZone: 'Asia/Baghdad', requests: [asked] };
+    return clockFace(person, clock.now).nextTaps;
+  }
+  expect(await offeredAt('03-01 12:00')).toEqual(['checkOut', 'lunch', 'short']);
+  await checkOut('03-01 14:00');
+  expect(await offeredAt('03-01 15:00')).toEqual(['resume']);
 });
 
 test.each([

@@ -62,7 +62,9 @@ export function withPlannedBreak(record: AttendanceRecord): Times['breaks'] | un
   // The gap between the shift and a meeting before or after it is no break in the shift.
   const wasTaken = breaks.some(
     ({ kind, start, end }) =>
-      kind !== 'short' && start < shiftEnd && (start > shiftStart || (end ?? start) > planned.start),
+      kind !== 'short' &&
+      start < shiftEnd &&
+      (start > shiftStart || (end ?? start) > planned.start),
   );
   if (!fits || wasTaken) return undefined;
   return [

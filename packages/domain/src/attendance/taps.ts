@@ -115,8 +115,10 @@ function lastBegun<Day extends BegunDay>(days: Day[], at: string): Day | undefin
 
 /** Whether a day still takes taps at an instant: it has not lapsed, or it can be reopened. */
 export function takesTaps(day: BegunDay, at: string, person: DayFacts): boolean {
-  if (!day.checkOut) return at <= (openUntilOf(day, person.records) ?? at);
-  const hasMovedOn = person.records.some(({ checkIn }) => checkIn && checkIn > day.checkIn);
+  // A request may ask for an earlier check-in than its own date's record has.
+  const others = person.records.filter(({ date }) => date !== day.date);
+  if (!day.checkOut) return at <= (openUntilOf(day, others) ?? at);
+  const hasMovedOn = others.some(({ checkIn }) => checkIn && checkIn > day.checkIn);
   if (hasMovedOn || at > later(day.checkIn, maxReopenMs)) return false;
   return isBackToWork(at, { date: day.date, checkOut: day.checkOut }, person);
 }

@@ -35,13 +35,17 @@ test.concurrent('a build asks only for what the app uses, and refuses plain HTTP
   }
   expect([...asked].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
     'ACCESS_NETWORK_STATE',
+    'CAMERA',
     'INTERNET',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
+    // On Android 9 and older, the picker opens the camera only with this too.
+    'WRITE_EXTERNAL_STORAGE',
   ]);
   const reasons = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
   expect(reasons.sort()).toEqual([
+    'NSCameraUsageDescription',
     'NSLocalNetworkUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);

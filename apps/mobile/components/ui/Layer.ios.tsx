@@ -39,3 +39,6 @@ export function Layer(props: LayerProps) {
   if (use(InModal)) return <FullWindowOverlay>{props.children}</FullWindowOverlay>;
   return <OutermostLayer {...props} />;
 }
+
+/** The system's own sheets, such as Share, open over the topmost modal and would close with it. */
+export const afterLayerCloses = (action: () => unknown): void => void setTimeout(action, leavingMs);

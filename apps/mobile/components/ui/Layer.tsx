@@ -25,3 +25,6 @@ export function Layer({ label, onClose, children }: LayerProps) {
     </Modal>
   );
 }
+
+/** Runs what follows the closing of a layer. Only iOS has to wait. */
+export const afterLayerCloses = (action: () => unknown): void => void action();

@@ -7,7 +7,7 @@ import { radius, size, space, tint, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/useColors';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
-import { Layer } from './Layer';
+import { afterLayerCloses, Layer } from './Layer';
 import { Directed } from './Layout';
 import { Text, usePaperLabel } from './Text';
 
@@ -99,7 +99,7 @@ export function Menu({ label, items, renderButton }: Props) {
                       key={item.label}
                       onPress={() => {
                         close();
-                        item.onPress();
+                        afterLayerCloses(item.onPress);
                       }}
                     />
                   ))}

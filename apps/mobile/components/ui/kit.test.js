@@ -148,6 +148,7 @@ test("a row's menu runs an action and closes, without opening the row", async ()
   tap('More');
   await wait(500);
   fireEvent.press(screen.getByRole('menuitem', { name: 'Remove' }));
+  await wait(500);
   expect(remove).toHaveBeenCalledTimes(1);
   expect(open).not.toHaveBeenCalled();
   expect(screen.queryByRole('menuitem')).toBeNull();

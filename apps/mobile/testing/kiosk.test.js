@@ -1,6 +1,6 @@
-import { serveDemo } from './wholeApp';
+import { press, serveDemo, until } from './wholeApp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, unlockAsync } from 'expo-screen-orientation';
 import { getItemAsync } from 'expo-secure-store';
@@ -24,9 +24,6 @@ jest.mock('expo-screen-orientation', () => ({
 }));
 
 let demo;
-const until = (check) => waitFor(check, { timeout: 20_000, interval: 50 });
-const press = async (name) =>
-  fireEvent.press(await until(() => screen.getByRole('button', { name, disabled: false })));
 
 beforeAll(async () => {
   demo = await serveDemo();

@@ -1,16 +1,13 @@
-import { serveDemo } from './wholeApp';
+import { until } from './wholeApp';
+import { demoForTests, open, routes, shows, untilShown } from './pages';
 import { addDays } from '@ttpm/domain/calendar';
 import { dateIn } from '@ttpm/domain/zones';
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import axios from 'axios';
-import { ExpoRoot } from 'expo-router';
-import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
-import { Dimensions } from 'react-native';
 import { Directed } from '@/components/ui/Layout';
 import { Skeleton } from '@/components/ui/States';
 import { en } from '@/locales/en';
-import { beginSession, signOut } from '@/services/account/session';
+import { beginSession } from '@/services/account/session';
 import { api } from '@/services/api/api';
 import { queryClient } from '@/services/cache/queryClient';
 import { i18n } from '@/services/language/i18n';
@@ -18,19 +15,7 @@ import { useConnection } from '@/stores/connection';
 import { usePreferences } from '@/stores/preferences';
 import { useSession } from '@/stores/session';
 
-const folder = join(__dirname, '../app');
-const files = readdirSync(folder, { recursive: true }).filter((file) => file.endsWith('.tsx'));
-const context = Object.assign((file) => require(join(folder, file)), {
-  keys: () => files.map((file) => `./${file}`),
-});
-const routes = files
-  .filter((file) => !file.endsWith('_layout.tsx'))
-  .map((file) => `/${file}`.replace(/\/\(.+?\)|(\/index)?\.tsx$/g, '') || '/');
-
-let demo;
-const until = (check) => waitFor(check, { timeout: 20_000, interval: 100 });
-const open = (location) => render(<ExpoRoot context={context} location={location} />);
-const shows = (text) => screen.getAllByText(text, { exact: false });
+const demo = demoForTests();
 const textsLike = (text) => screen.queryAllByText(text).map(({ props }) => String(props.children));
 
 /** A parameter such as `taskId` is filled from `/tasks`, and the page must show that record's label. */
@@ -73,28 +58,9 @@ async function expectWholePage(content) {
   expect(console.error.mock.calls).toEqual([]);
 }
 
-beforeAll(async () => {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
-  const starting = serveDemo();
-  files.forEach(context);
-  demo = await starting;
-}, 300_000);
-
-beforeEach(() => {
-  // Answers from a real server arrive when they will, outside any `act`.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  jest.spyOn(console, 'error').mockClear();
-});
-
-// Signing out closes the hub and stops the timers of the queue, the cache and the reminders.
-afterAll(async () => {
-  await signOut();
-  await demo.stop();
-});
-
 test('an invite link on a phone with no server asks for the address', async () => {
   open(`/invite/${demo.inviteId}`);
-  await until(() => shows(en.common.account.serverHint));
+  await untilShown(en.common.account.serverHint);
 });
 
 test('/sign-in shows the server that the build names', async () => {
@@ -131,7 +97,7 @@ describe('signed in as the owner', () => {
 
   test('/+not-found says so', async () => {
     open('/no/such/page');
-    await until(() => shows(en.common.noSuchPage));
+    await untilShown(en.common.noSuchPage);
   });
 
   test('Arabic turns the layout with no restart, and has all its plural forms', async () => {

@@ -1,4 +1,6 @@
 // What the whole app needs around it to run under Jest against a real server.
+import { timeoutManager } from '@tanstack/react-query';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
@@ -16,18 +18,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
-jest.mock('expo-notifications', () => ({
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
-  AndroidImportance: {},
-  setNotificationHandler() {},
-  getPermissionsAsync: async () => ({ granted: false, status: 'denied' }),
-  setNotificationChannelAsync: async () => undefined,
-  getAllScheduledNotificationsAsync: async () => [],
-  cancelAllScheduledNotificationsAsync: async () => undefined,
-  dismissAllNotificationsAsync: async () => undefined,
-  getLastNotificationResponse: () => null,
-  addNotificationResponseReceivedListener: () => ({ remove() {} }),
-}));
+jest.mock('expo-notifications', () => require('./native/notifications').library);
 // With no layout to measure, FlashList would draw no rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
@@ -43,6 +34,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 Object.defineProperty(process, 'release', { value: undefined });
 globalThis.WebSocket = require('ws');
 
+// Pictures are kept for half an hour, which Jest would wait out before it exits.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
 // Hermes lacks these.
 delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
@@ -50,6 +49,11 @@ delete Intl.ListFormat;
 delete Intl.DisplayNames;
 delete Intl.Segmenter;
 delete Intl.supportedValuesOf;
+
+export const until = (check) => waitFor(check, { timeout: 20_000, interval: 100 });
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await until(() => screen.getByRole(role, { name, disabled: false })));
 
 export async function serveDemo() {
   const child = fork(join(__dirname, 'serveDemo.mjs'), { execArgv: ['--import', 'tsx'] });

@@ -1,15 +1,9 @@
+import '@/testing/native/installed';
 import { Share } from 'react-native';
 import { redirectSystemPath } from '@/app/+native-intent';
 import { shareLink } from '@/services/device/share';
 import { usePreferences } from '@/stores/preferences';
 import { inviteLink, linkTo } from './links';
-
-// An installed app's own settings, which Jest's preset leaves out.
-jest.mock('expo-constants', () => ({
-  ...jest.requireActual('expo-constants'),
-  __esModule: true,
-  default: { executionEnvironment: 'bare', expoConfig: { scheme: 'ttpm' } },
-}));
 
 const id = '0b9c7a52-3f0e-4c55-9d51-6a1f2e7c8d34';
 beforeAll(() => usePreferences.setState({ serverUrl: 'https://work.example' }));

@@ -162,6 +162,11 @@ describe('signed in as the owner', () => {
     });
   });
 
+  test('a swipe across a page is left to its tasks, which iOS 26 would take for Back', async () => {
+    open(`/w/${demo.orgId}/my-tasks`);
+    await until(() => screen.UNSAFE_getAllByProps({ fullScreenSwipeEnabled: false }));
+  });
+
   if (Platform.OS === 'android') {
     describe("Android's Back", () => {
       const field = (label) => until(() => screen.getByLabelText(label));

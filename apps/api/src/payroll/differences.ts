@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { Deleted, Page } from '@ttpm/domain/fields';
-import type { Cause, DifferenceQuery, OpenDifference } from '@ttpm/domain/payroll/schemas';
-import { withOutcome, type Account, type Outcome } from '@ttpm/domain/payroll/settling';
+import { withOutcome, type Account, type Change, type Outcome } from '@ttpm/domain/payroll/account';
+import type { DifferenceQuery, OpenDifference } from '@ttpm/domain/payroll/schemas';
 import { mayActOn } from '@ttpm/domain/permissions';
 import { Refusal } from '@ttpm/domain/refusal';
 import type { Sql } from '../database/database';
@@ -10,19 +10,19 @@ import { announce, type ReadContext, type WriteContext } from '../http/context';
 import { forbidden, notFound } from '../http/errors';
 import type { DifferenceRow } from './tables';
 
-const causesIn = (json: string) => JSON.parse(json) as Cause[];
+const changesIn = (json: string) => JSON.parse(json) as Change[];
 
 export function toAccount(row: DifferenceRow): Account {
   const { currency, shortfall, amount, waived } = row;
-  const [causes, waivedCauses] = [causesIn(row.causes), causesIn(row.waivedCauses)];
-  return { currency, shortfall, amount, causes, waived, waivedCauses };
+  const [changes, waivedChanges] = [changesIn(row.changes), changesIn(row.waivedChanges)];
+  return { currency, shortfall, amount, changes, waived, waivedChanges };
 }
 
 export const accountColumns = (account: Account) => ({
   ...account,
   isOpen: Number(!new Big(account.amount).eq(0)),
-  causes: JSON.stringify(account.causes),
-  waivedCauses: JSON.stringify(account.waivedCauses),
+  changes: JSON.stringify(account.changes),
+  waivedChanges: JSON.stringify(account.waivedChanges),
 });
 
 const selectOpen = (db: Sql, orgId: string) =>
@@ -30,13 +30,16 @@ const selectOpen = (db: Sql, orgId: string) =>
     .selectFrom('payDifferences')
     .innerJoin('employees', 'employees.id', 'payDifferences.employeeId')
     .select(['payDifferences.id', 'employeeId', 'name as employeeName'])
-    .select(['month', 'amount', 'currency', 'causes'])
+    .select(['month', 'amount', 'currency', 'changes'])
     .where('payDifferences.orgId', '=', orgId)
     .where('isOpen', '=', 1);
 
-const toDifference = (row: Omit<OpenDifference, 'causes'> & { causes: string }) => ({
+const toDifference = ({
+  changes,
+  ...row
+}: Omit<OpenDifference, 'causes'> & { changes: string }) => ({
   ...row,
-  causes: causesIn(row.causes),
+  causes: [...new Set(changesIn(changes).map(({ cause }) => cause))],
 });
 
 /** What waits from the months before this one, oldest first. */

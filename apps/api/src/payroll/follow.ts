@@ -1,6 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { monthOf } from '@ttpm/domain/calendar';
 import { datesIn, isPaidOn } from '@ttpm/domain/payroll/employment';
+import { dateIn } from '@ttpm/domain/zones';
 import { insertAll } from '../database/insertAll';
 import { announce, type FactChange, type WriteContext } from '../http/context';
 import { noteMissed } from './missedMonths';
@@ -37,8 +38,11 @@ async function admitLateHires(context: WriteContext, staff: Person[], month: str
 }
 
 /** Prices the processed months that a change touches again, for the people whom it touches. */
-export async function settlePayAgain(context: WriteContext, change: FactChange): Promise<void> {
-  const { cause, employeeIds, from, to } = change;
+export async function settlePayAgain(
+  context: WriteContext,
+  { employeeIds, ...change }: FactChange,
+): Promise<void> {
+  const { cause, from, to } = change;
   if (employeeIds?.length === 0) return;
   // A draft may be out of date now. Taps are too many to say so each time.
   if (cause !== 'attendance') announce(context, 'payroll', { holding: 'managePay' });
@@ -49,11 +53,14 @@ export async function settlePayAgain(context: WriteContext, change: FactChange):
   const staff = (await loadStaff(context, employeeIds)).filter(({ isWithdrawn }) => !isWithdrawn);
   const ratesOf = await loadRates(context, employeeIds);
   const changesWhoIsPaid = cause === 'employment' || cause === 'salary';
+  // Release 0.1.0 could process a month years ahead, which must not count as the latest.
+  const thisMonth = monthOf(dateIn(context.now, context.actor.timeZone));
+  const latest = processed.findLast((month) => month <= thisMonth) ?? thisMonth;
   const missedBy = new Map<string, string[]>(staff.map(({ id }) => [id, []]));
   for (const [index, month] of months.entries()) {
     if (index > 0) await letOthersRun();
-    if (changesWhoIsPaid && month === processed.at(-1)) await admitLateHires(context, staff, month);
-    const hadLine = await priceMonthAgain(context, { month, cause, employeeIds, staff, ratesOf });
+    if (changesWhoIsPaid && month >= latest) await admitLateHires(context, staff, month);
+    const hadLine = await priceMonthAgain(context, { month, change, employeeIds, staff, ratesOf });
     if (!changesWhoIsPaid) continue;
     const dates = datesIn(month);
     for (const person of staff) {

@@ -74,9 +74,9 @@ async function recordPaidMonth(context: WriteContext, { orgId, month, payslips }
   await db.updateTable('payRates').set({ isUsed: 1 }).where('id', 'in', usedIds).execute();
 }
 
-/** A line that was there only to offer a leaver's overtime, and added none, is no payslip. */
+/** A line that was there only for earlier months, and took nothing over from them, is no payslip. */
 const paysNothing = ({ salary, differences, net }: Payslip) =>
-  salary === null && differences.length === 0 && isSameAmount(net, '0');
+  salary === null && differences.every(({ isWaived }) => isWaived) && isSameAmount(net, '0');
 
 /** `version` names the lines that the caller was looking at when they agreed to the totals. */
 export async function processPayroll(

@@ -73,10 +73,10 @@ export async function readPayRecords(context: ReadContext, month: string, absenc
     const { id: employeeId, name: employeeName } = person;
     const [work, terms] = [workOf(person), termsIn(ratesOf(employeeId), month)];
     const differences = differencesOf(employeeId);
-    const lateOvertime = lateOvertimeOf(employeeId).map((late) => ({
-      ...late,
-      terms: termsIn(ratesOf(employeeId), late.month),
-    }));
+    // Hours wait until their month has a salary to price them.
+    const lateOvertime = lateOvertimeOf(employeeId)
+      .map((late) => ({ ...late, terms: termsIn(ratesOf(employeeId), late.month) }))
+      .filter((late) => late.terms.salary !== null);
     const isPaid = work.daysEmployed > 0 && terms.salary !== null;
     const currency = isPaid
       ? terms.currency

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { rangeOfMonth } from '@ttpm/domain/calendar';
+import { emptyAccount, withShortfall, type Change } from '@ttpm/domain/payroll/account';
 import type { Rate } from '@ttpm/domain/payroll/rates';
-import type { Cause } from '@ttpm/domain/payroll/schemas';
-import { emptyAccount, shortfallOf, withShortfall, type Paid } from '@ttpm/domain/payroll/settling';
+import { shortfallOf, type Paid } from '@ttpm/domain/payroll/settling';
 import { countUnpaid } from '@ttpm/domain/payroll/unpaidDays';
 import Big from 'big.js';
 import { loadAbsences, loadApprovedOvertime } from '../attendance/figures';
@@ -32,7 +32,7 @@ export async function readPaidMonths(
 
 interface Repricing {
   month: string;
-  cause: Cause;
+  change: Change;
   /** Left out where `staff` is everybody. */
   employeeIds?: string[];
   staff: Person[];
@@ -42,7 +42,7 @@ interface Repricing {
 /** Moves a person's open differences by however much the month's shortfall has moved. */
 async function storeShortfall(
   context: WriteContext,
-  { month, cause, employeeId }: { month: string; cause: Cause; employeeId: string },
+  { month, change, employeeId }: { month: string; change: Change; employeeId: string },
   stored: DifferenceRow[],
   shortfall: Map<string, Big>,
 ): Promise<void> {
@@ -52,7 +52,7 @@ async function storeShortfall(
     const account = row ? toAccount(row) : emptyAccount(currency);
     const now = shortfall.get(currency) ?? new Big(0);
     if (now.eq(account.shortfall)) continue;
-    const columns = accountColumns(withShortfall(account, now, cause));
+    const columns = accountColumns(withShortfall(account, now, change));
     const identity = { id: row?.id ?? randomUUID(), orgId: context.actor.workspaceId };
     await context.db
       .insertInto('payDifferences')
@@ -65,7 +65,7 @@ async function storeShortfall(
 /** Works out what one processed month owes now. Returns the Employee ids of those with a line in it. */
 export async function priceMonthAgain(
   context: WriteContext,
-  { month, cause, employeeIds, staff, ratesOf }: Repricing,
+  { month, change, employeeIds, staff, ratesOf }: Repricing,
 ): Promise<Set<string>> {
   const { db } = context;
   const lines = await readPaidMonths(context, month, employeeIds);
@@ -108,7 +108,7 @@ export async function priceMonthAgain(
         },
         unpaidDays: countUnpaid(work, stillAbsent).total,
       });
-      await storeShortfall(context, { month, cause, employeeId }, storedOf(employeeId), shortfall);
+      await storeShortfall(context, { month, change, employeeId }, storedOf(employeeId), shortfall);
 
       const late = Math.max(0, approvedOvertime - offeredOvertime);
       if (late === lateOvertime) return;
@@ -119,6 +119,6 @@ export async function priceMonthAgain(
         .execute();
     },
   );
-  if (cause === 'attendance') announce(context, 'payroll', { holding: 'managePay' });
+  if (change.cause === 'attendance') announce(context, 'payroll', { holding: 'managePay' });
   return hadLine;
 }

@@ -26,9 +26,9 @@ export interface DifferenceRow {
   amount: string;
   /** Whether the amount is other than zero. */
   isOpen: number;
-  causes: string;
+  changes: string;
   waived: string;
-  waivedCauses: string;
+  waivedChanges: string;
 }
 
 export interface PayrollTables {

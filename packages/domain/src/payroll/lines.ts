@@ -2,7 +2,7 @@
 import Big from 'big.js';
 import { amountIn, roundMoney } from '../money/amounts';
 import { Refusal } from '../refusal';
-import { amountsOnRecord, atLeastZero, netPay } from './pay';
+import { amountsOnRecord, atLeastZero, carriedIn, lesserOf, netPay, sumOf } from './pay';
 import type { Payslip, PayslipEdit, PayslipFigures } from './schemas';
 import { withAbsences, withinMonth } from './unpaidDays';
 
@@ -40,6 +40,21 @@ export function typedOn(line: Line): Typed {
     deductions: new Big(line.deductions).minus(onRecord.deductions),
     unpaidDays: line.typedUnpaidDays ?? line.unpaidDays - line.unpaid.total,
   };
+}
+
+/**
+ * What HR typed, for the line's new records. A total typed below the records first leaves out what
+ * earlier months add, so that much of the cut goes when they do, and the rest of the pay is spared.
+ */
+function typedFor(records: LineRecords, earlier: Line): Typed {
+  const typed = typedOn(earlier);
+  for (const name of ['allowances', 'deductions'] as const) {
+    const carried = (line: LineRecords) =>
+      sumOf(carriedIn(line)[name].map(({ amount }) => amount)).abs();
+    const leftOut = lesserOf(atLeastZero(typed[name].neg()), carried(earlier));
+    typed[name] = typed[name].plus(atLeastZero(leftOut.minus(carried(records))));
+  }
+  return typed;
 }
 
 function withFigures(records: LineRecords, typed: Typed, note: string): Line {
@@ -113,12 +128,13 @@ function withTicksOf(earlier: Line, records: LineRecords): LineRecords {
  */
 export function calculateLine(records: LineRecords, earlier?: Line): Line {
   if (!earlier) return withFigures(records, nothingTyped, '');
-  const typed = typedOn(earlier);
+  const ticked = withTicksOf(earlier, records);
+  const typed = typedFor(ticked, earlier);
   const kept =
     earlier.currency === records.currency
       ? { ...typed, base: isSameAmount(earlier.salary, records.salary) ? typed.base : undefined }
       : { ...nothingTyped, unpaidDays: typed.unpaidDays };
-  return withFigures(withTicksOf(earlier, records), kept, earlier.note);
+  return withFigures(ticked, kept, earlier.note);
 }
 
 /** Whether what an edit ticks is still on the line. */
@@ -152,7 +168,7 @@ function withTicks(line: Line, { absence, difference, withOvertime }: PayslipEdi
 export function editLine(line: Line, edit: PayslipEdit): Line {
   if (!fitsLine(line, edit)) throw new Refusal('not_on_line', 'That is no longer on the line.');
   const records = withTicks(line, edit);
-  const typed = typedOn(line);
+  const typed = typedFor(records, line);
   if (edit.base !== undefined) typed.base = amountIn(edit.base, line.currency);
   const onRecord = amountsOnRecord({ ...records, base: typed.base ?? line.base });
   for (const name of ['allowances', 'deductions'] as const) {

@@ -2,9 +2,10 @@
 // the difference waits until a later run carries it or HR waives it.
 import Big from 'big.js';
 import { roundMoney } from '../money/amounts';
+import type { Outcome } from './account';
 import { isSameAmount, typedOn, type Line } from './lines';
 import { atLeastZero, carriedIn, leftOver, lesserOf, netPay, overtimePay } from './pay';
-import { daysInPayMonth, type Cause, type PayslipFigures } from './schemas';
+import { daysInPayMonth, type PayslipFigures } from './schemas';
 import { withinMonth } from './unpaidDays';
 
 /** What a processed line paid and why. Its deductions leave out those of earlier months. */
@@ -94,68 +95,6 @@ export function shortfallOf(paid: Paid | null, due: Due): Map<string, Big> {
   const { minutes, rate } = due.overpaidOvertime;
   const overpaid = overtimePay(baseNow(paid, salary), minutes, rate, currency);
   return shortfall.set(currency, new Big(shortfall.get(currency) ?? 0).minus(overpaid));
-}
-
-/** How one processed month stands with one person, in one currency. */
-export interface Account {
-  currency: string;
-  /** The shortfall when the month was last priced. */
-  shortfall: string;
-  /** The part of it that no run has carried and nobody has waived. */
-  amount: string;
-  causes: Cause[];
-  waived: string;
-  waivedCauses: Cause[];
-}
-
-export const emptyAccount = (currency: string): Account => ({
-  currency,
-  shortfall: '0',
-  amount: '0',
-  causes: [],
-  waived: '0',
-  waivedCauses: [],
-});
-
-const joined = (a: Cause[], b: Cause[]) => [...new Set([...a, ...b])];
-
-/** A change of salary undoes another, and any change of days undoes another. */
-const canUndo = (cause: Cause, earlier: Cause) => (cause === 'salary') === (earlier === 'salary');
-
-function withAmounts(account: Account, amount: Big, waived: Big): Account {
-  return {
-    ...account,
-    amount: roundMoney(amount, account.currency),
-    causes: amount.eq(0) ? [] : account.causes,
-    waived: roundMoney(waived, account.currency),
-    waivedCauses: waived.eq(0) ? [] : account.waivedCauses,
-  };
-}
-
-/** Undoing what HR waived moves no money, since none moved the first time. */
-export function withShortfall(account: Account, shortfall: Big, cause: Cause): Account {
-  const change = shortfall.minus(account.shortfall);
-  const [amount, waived] = [new Big(account.amount).plus(change), new Big(account.waived)];
-  const undoes =
-    [change, amount].every((each) => each.times(waived).lt(0)) &&
-    account.waivedCauses.some((earlier) => canUndo(cause, earlier));
-  const undone = undoes
-    ? lesserOf(lesserOf(change.abs(), amount.abs()), waived.abs()).times(waived.s)
-    : new Big(0);
-  const causes = joined(account.causes, [cause]);
-  const priced = { ...account, causes, shortfall: roundMoney(shortfall, account.currency) };
-  return withAmounts(priced, amount.plus(undone), waived.minus(undone));
-}
-
-/** Of a difference, the part that stays open and the part that was waived. The rest was carried. */
-export interface Outcome {
-  open: Big;
-  waived: Big;
-}
-
-export function withOutcome(account: Account, { open, waived }: Outcome): Account {
-  const waivedCauses = joined(account.waivedCauses, waived.eq(0) ? [] : account.causes);
-  return withAmounts({ ...account, waivedCauses }, open, waived.plus(account.waived));
 }
 
 /** Hands out an amount to one taker after another, each up to what they ask. */

@@ -103,7 +103,7 @@ function convert(line: Line, shares: ReturnType<typeof sharesOf>, unpaidLeave: s
   const whose = { orgId, employeeId, month };
   const difference = {
     ...{ id: randomUUID(), ...whose, currency, shortfall: amount, amount, isOpen: 1 },
-    ...{ causes: '["leave"]', waived: '0', waivedCauses: '[]' },
+    ...{ changes: '[{"cause":"leave"}]', waived: '0', waivedChanges: '[]' },
   };
   return {
     paidMonth: { ...whose, paid: JSON.stringify(paid), offeredOvertime: 0, lateOvertime: 0 },

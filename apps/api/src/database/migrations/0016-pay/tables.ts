@@ -46,9 +46,9 @@ export async function createTables(schema: SchemaModule): Promise<void> {
     .addColumn('shortfall', 'text', required)
     .addColumn('amount', 'text', required)
     .addColumn('isOpen', 'integer', required)
-    .addColumn('causes', 'text', emptyList)
+    .addColumn('changes', 'text', emptyList)
     .addColumn('waived', 'text', required)
-    .addColumn('waivedCauses', 'text', emptyList)
+    .addColumn('waivedChanges', 'text', emptyList)
     .addUniqueConstraint('oneDifferencePerMonth', ['employeeId', 'month', 'currency'])
     .execute();
 

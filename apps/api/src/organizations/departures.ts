@@ -1,4 +1,5 @@
 // Every way off the staff list, and out of an invite.
+import { firstDayOf, monthOf } from '@ttpm/domain/calendar';
 import type { Deleted } from '@ttpm/domain/fields';
 import type { Membership } from '@ttpm/domain/organizations/schemas';
 import { mayRemove } from '@ttpm/domain/people/membership';
@@ -81,7 +82,10 @@ export async function withdrawInvite(context: WriteContext, member: Membership):
     const paidFrom = (await wasPaid(db, employeeId)) ? invitedOn : null;
     const joinedOn = (await firstRecordedDay(db, employeeId)) ?? paidFrom;
     if (joinedOn) {
-      await changeEmployment(context, employeeId, { joinedOn });
+      // With no hire date they would now count as employed, and be paid, before the invite too.
+      const firstMonth = monthOf(joinedOn < invitedOn ? joinedOn : invitedOn);
+      const hireDate = (await readEmployment(db, employeeId)).hireDate ?? firstDayOf(firstMonth);
+      await changeEmployment(context, employeeId, { joinedOn, hireDate });
       return endEmployment(context, member);
     }
   }

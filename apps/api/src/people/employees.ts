@@ -8,9 +8,10 @@ import { mapPage, readPage } from '../database/paging';
 import { announce, type ReadContext, type WriteContext } from '../http/context';
 import { checkVersion, forbidden, malformed, notFound } from '../http/errors';
 import { addressInUse, findHolders, setContactEmail } from '../organizations/addresses';
+import { readInviteHistory } from '../organizations/members';
 import { loadSalariesToday } from '../payroll/rates';
 import { setSalary } from '../payroll/salaries';
-import { changeEmployment, checkLastDay, readEmployment } from './employment';
+import { changeEmployment, checkHireDate, checkLastDay, readEmployment } from './employment';
 
 function selectEmployees(db: Sql) {
   return (
@@ -108,10 +109,13 @@ async function changeDates(
   dates: Pick<DirectoryEntry, 'hireDate' | 'lastDay'>,
 ) {
   if (dates.hireDate === person.hireDate && dates.lastDay === person.lastDay) return;
-  if (person.status === 'removed' && person.lastDay && !dates.lastDay) {
-    throw malformed({ lastDay: 'required' });
-  }
-  checkLastDay({ ...(await readEmployment(context.db, person.id)), ...dates });
+  // Someone who is invited back has still left until they accept.
+  const { statusBeforeInvite } = await readInviteHistory(context.db, person.membershipId);
+  const hasLeft = [person.status, statusBeforeInvite].includes('removed');
+  if (hasLeft && person.lastDay && !dates.lastDay) throw malformed({ lastDay: 'required' });
+  const employment = { ...(await readEmployment(context.db, person.id)), ...dates };
+  checkLastDay(employment);
+  if (dates.hireDate !== person.hireDate) checkHireDate(employment);
   await changeEmployment(context, person.id, dates);
 }
 

@@ -30,6 +30,14 @@ export function checkLastDay({ hireDate, lastDay, gaps = [] }: Partial<Employmen
   throw new Refusal('last_day_too_early', message, { date });
 }
 
+/** A hire date after a spell that has ended would take back all the pay for it. */
+export function checkHireDate({ hireDate, gaps: [firstGap] }: Employment): void {
+  if (!hireDate || !firstGap || hireDate <= firstGap.leftOn) return;
+  const date = firstGap.leftOn;
+  const message = `The hire date can't be after ${date}, when they first left.`;
+  throw new Refusal('hire_date_too_late', message, { date });
+}
+
 /** The first date whose figures may differ. A start date that is missing reaches back for ever. */
 function firstDateAffected(before: Employment, after: Employment): string | undefined {
   const changed = (['hireDate', 'joinedOn', 'lastDay'] as const).filter(

@@ -70,12 +70,11 @@ const PersonRow = memo(function PersonRow(props: RowProps) {
       )}
       <Row style={styles.cells}>
         <Touchable
-          aria-label={t('rota.chooseRow', { name })}
           disabled={!mayChange}
           onPress={() => onToggle(daysOf(row))}
           style={[styles.person, isWide ? styles.wideEdge : styles.edge]}
         >
-          <Avatar employeeId={row.id} name={name} size={32} />
+          <Avatar employeeId={row.id} name={name} label={t('rota.chooseRow', { name })} size={32} />
           {isWide && (
             <Column grow gap="none">
               {title}

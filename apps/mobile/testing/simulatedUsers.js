@@ -111,7 +111,9 @@ export function createUsers(dice, world, ledger) {
       return client.queue.retry(refused.id, { categoryId: world.categoryId });
     }
     if (!refused) return;
-    expect(refused.problem.code).toMatch(/^(not_found|invoice_(not_)?sent|more_than_balance|dollar_rate_is_one|rate_needed)$/);
+    expect(refused.problem.code).toMatch(
+      /^(not_found|invoice_(not_)?sent|more_than_balance|dollar_rate_is_one|rate_needed)$/,
+    );
     ledger.giveUp({ ...refused.input, ...changesOf(refused) });
     await client.queue.discard(refused.id);
   }

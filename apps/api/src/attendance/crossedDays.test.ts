@@ -38,6 +38,13 @@ test('an early shift after a night off keeps its own check-in', async () => {
   ]);
 });
 
+test('an early shift after a night that was missed keeps its own check-in', async () => {
+  const { employee, putOnShift, checkIn } = await workerOn(nightShift);
+  const early = { ...dayShift, name: 'Early', start: '06:00', end: '14:00' };
+  await putOnShift(early, [employee], { startsOn: '2027-03-02' });
+  expect((await checkIn('03-02 05:50')).body).toMatchObject({ date: '2027-03-02', lateMinutes: 0 });
+});
+
 test('someone who checks out during lunch left when the lunch began', async () => {
   const { checkIn, lunch, checkOut } = await workerOn(dayShift);
   await checkIn('03-01 09:00');

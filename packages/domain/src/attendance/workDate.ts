@@ -7,6 +7,7 @@ import type { Schedule } from './plan';
 import { later } from './times';
 
 const earliestArrivalMinutes = 4 * 60;
+const usualArrivalMinutes = 60;
 /** How long a day stays the current one after its shift or its check-out. */
 export const lingerMs = 4 * hourMs;
 
@@ -19,7 +20,8 @@ export function arrivesFor(shift: ShiftHours, time: string, daysLater: number): 
 /**
  * The date of the shift that an instant is an arrival for. A shift claims its hours on days off
  * too, or an extra night that starts after midnight would use up the next night's check-in. But a
- * night off gives way to a shift that the rota asks for, such as the early one on the morning after.
+ * night off gives way to a shift that the rota asks for, such as the early one on the morning after,
+ * and so does any night once that one is about to start.
  */
 function shiftDateOf(instant: Instant, calendar: WorkCalendar, timeZone: string) {
   const { date, time } = wallTime(instant, timeZone);
@@ -28,7 +30,12 @@ function shiftDateOf(instant: Instant, calendar: WorkCalendar, timeZone: string)
     const shift = shiftOn(calendar, startsOn);
     return shift && arrivesFor(shift, time, daysLater) ? startsOn : [];
   });
-  return dates.find((startsOn) => !isRotaDayOff(calendar, startsOn)) ?? dates[0];
+  const due = dates.filter((startsOn) => !isRotaDayOff(calendar, startsOn));
+  const isAboutToStart = (startsOn: string) => {
+    const untilStart = minuteOfDay(shiftOn(calendar, startsOn)?.start ?? time) - minuteOfDay(time);
+    return startsOn === date && untilStart <= usualArrivalMinutes;
+  };
+  return due.find(isAboutToStart) ?? due[0] ?? dates[0];
 }
 
 /** The date that a check-in counts for. */

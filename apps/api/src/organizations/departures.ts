@@ -102,6 +102,11 @@ export async function turnDownInvite(context: WriteContext, member: Membership):
   const worksHere = statusBeforeInvite
     ? statusBeforeInvite === 'active'
     : baseSalary !== null || (await hasRecords(db, orgId, employeeId));
+  if (worksHere && !statusBeforeInvite) {
+    // They stay on the list, but are still paid for no month before the invite.
+    const declinedAt = context.now;
+    await db.updateTable('memberships').set({ declinedAt }).where('id', '=', id).execute();
+  }
   await (worksHere ? keepWithoutAccount : withdrawInvite)(context, member);
 }
 

@@ -45,6 +45,7 @@ export async function acceptInvite(
     userId: user.id,
     status: 'active',
     statusBeforeInvite: null,
+    declinedAt: null,
   });
   if (statusBeforeInvite === 'removed') await resumeEmployment(inside, member.employeeId);
   await startTracking(inside, member.employeeId);

@@ -28,6 +28,8 @@ export interface OrganizationTables {
     statusBeforeInvite: 'active' | 'removed' | null;
     /** When they last lost access. */
     endedAt: string | null;
+    /** When the invite that added them was declined. Empty again once they accept one. */
+    declinedAt: string | null;
   };
   employees: {
     id: string;

@@ -13,16 +13,16 @@ import type { DifferenceRow } from './tables';
 const changesIn = (json: string) => JSON.parse(json) as Change[];
 
 export function toAccount(row: DifferenceRow): Account {
-  const { currency, shortfall, amount, waived } = row;
-  const [changes, waivedChanges] = [changesIn(row.changes), changesIn(row.waivedChanges)];
-  return { currency, shortfall, amount, changes, waived, waivedChanges };
+  const { currency, shortfall, amount } = row;
+  const settled = JSON.parse(row.settled) as Account['settled'];
+  return { currency, shortfall, amount, changes: changesIn(row.changes), settled };
 }
 
 export const accountColumns = (account: Account) => ({
   ...account,
   isOpen: Number(!new Big(account.amount).eq(0)),
   changes: JSON.stringify(account.changes),
-  waivedChanges: JSON.stringify(account.waivedChanges),
+  settled: JSON.stringify(account.settled),
 });
 
 const selectOpen = (db: Sql, orgId: string) =>

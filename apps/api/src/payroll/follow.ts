@@ -30,7 +30,7 @@ async function admitLateHires(context: WriteContext, staff: Person[], month: str
   const paid = new Set(
     (await readPaidMonths(context, month, hiredIds)).map((row) => row.employeeId),
   );
-  const blank = { orgId: context.actor.workspaceId, month, offeredOvertime: 0, lateOvertime: 0 };
+  const blank = { orgId: context.actor.workspaceId, month, lateOvertime: 0 };
   const rows = hiredIds
     .filter((id) => !paid.has(id))
     .map((employeeId) => ({ ...blank, employeeId }));

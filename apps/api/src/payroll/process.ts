@@ -14,6 +14,7 @@ import { settleDifference } from './differences';
 import { markMissedNamed } from './missedMonths';
 import { readRun } from './queries';
 import { loadRates } from './rates';
+import { readPaidMonths } from './repricing';
 import { inTurns } from './turns';
 
 function checkReady({ actor, now }: WriteContext, run: PayrollRun): void {
@@ -30,19 +31,21 @@ function checkReady({ actor, now }: WriteContext, run: PayrollRun): void {
 }
 
 /** What a line took over from earlier months is not carried or offered again. */
-async function settleEarlierMonths({ db }: WriteContext, line: Payslip): Promise<void> {
+async function settleEarlierMonths(context: WriteContext, line: Payslip): Promise<void> {
+  const { db } = context;
+  const { employeeId, currency, overtime } = line;
   for (const [id, outcome] of outcomesOf(line)) await settleDifference(db, id, outcome);
-  for (const { month, minutes, addedMinutes } of line.overtime.offers.filter(
-    ({ isLate }) => isLate,
-  )) {
+  for (const { month, isLate, minutes, addedMinutes, base } of overtime.offers) {
+    if (!isLate || addedMinutes === 0) continue;
+    const [paidMonth] = await readPaidMonths(context, month, [employeeId]);
+    const added = { minutes: addedMinutes, base: base ?? line.base, rate: overtime.rate, currency };
     await db
       .updateTable('paidMonths')
-      .set((row) => ({
-        offeredOvertime: row('offeredOvertime', '+', minutes),
-        paidOvertime: row('paidOvertime', '+', addedMinutes),
-        lateOvertime: 0,
-      }))
-      .where((where) => where.and({ employeeId: line.employeeId, month }))
+      .set({
+        overtimePaidLater: JSON.stringify([...(paidMonth?.overtimePaidLater ?? []), added]),
+        lateOvertime: minutes - addedMinutes,
+      })
+      .where((where) => where.and({ employeeId, month }))
       .execute();
   }
 }
@@ -56,9 +59,7 @@ async function recordPaidMonth(context: WriteContext, { orgId, month, payslips }
     return {
       ...{ orgId, month, employeeId: line.employeeId },
       paid: JSON.stringify(paidBy(line)),
-      offeredOvertime: overtime?.minutes ?? 0,
-      paidOvertime: overtime?.addedMinutes ?? 0,
-      lateOvertime: 0,
+      lateOvertime: overtime ? overtime.minutes - overtime.addedMinutes : 0,
     };
   });
   await insertAll(db, 'paidMonths', rows);
@@ -75,8 +76,8 @@ async function recordPaidMonth(context: WriteContext, { orgId, month, payslips }
 }
 
 /** A line that was there only for earlier months, and took nothing over from them, is no payslip. */
-const paysNothing = ({ salary, differences, net }: Payslip) =>
-  salary === null && differences.every(({ isWaived }) => isWaived) && isSameAmount(net, '0');
+const paysNothing = ({ salary, base, allowances }: Payslip) =>
+  salary === null && isSameAmount(base, '0') && isSameAmount(allowances, '0');
 
 /** `version` names the lines that the caller was looking at when they agreed to the totals. */
 export async function processPayroll(

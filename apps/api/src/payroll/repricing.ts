@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { rangeOfMonth } from '@ttpm/domain/calendar';
 import { emptyAccount, withShortfall, type Change } from '@ttpm/domain/payroll/account';
 import type { Rate } from '@ttpm/domain/payroll/rates';
-import { shortfallOf, type Paid } from '@ttpm/domain/payroll/settling';
+import { shortfallOf, type Paid, type PaidOvertime } from '@ttpm/domain/payroll/settling';
 import { countUnpaid } from '@ttpm/domain/payroll/unpaidDays';
 import Big from 'big.js';
 import { loadAbsences, loadApprovedOvertime } from '../attendance/figures';
@@ -10,7 +10,6 @@ import { groupsBy } from '../database/groups';
 import { announce, type ReadContext, type WriteContext } from '../http/context';
 import { accountColumns, toAccount } from './differences';
 import { loadMonthOfWork, minutesOf, termsIn } from './monthFacts';
-import { readPaySettings } from './settings';
 import type { Person } from './staff';
 import type { DifferenceRow } from './tables';
 import { inTurns } from './turns';
@@ -27,6 +26,7 @@ export async function readPaidMonths(
   return (await rows.execute()).map((row) => ({
     ...row,
     paid: JSON.parse(row.paid ?? 'null') as Paid | null,
+    overtimePaidLater: JSON.parse(row.overtimePaidLater) as PaidOvertime[],
   }));
 }
 
@@ -76,7 +76,6 @@ export async function priceMonthAgain(
   const personOf = groupsBy(staff, 'id');
   const workOf = await loadMonthOfWork(context, month, employeeIds);
   const overtimeOf = groupsBy(await loadApprovedOvertime(context, range), 'employeeId');
-  const { overtimeRate } = await readPaySettings(context);
   const ticked = lines.filter(({ paid }) => paid?.absenceDates.length).map((row) => row.employeeId);
   const absences =
     ticked.length > 0 ? await loadAbsences(context, { ...range, employeeIds: ticked }) : [];
@@ -89,36 +88,32 @@ export async function priceMonthAgain(
     .execute();
   const storedOf = groupsBy(stored, 'employeeId');
 
-  await inTurns(
-    lines,
-    async ({ employeeId, paid, offeredOvertime, paidOvertime, lateOvertime }) => {
-      const [person] = personOf(employeeId);
-      if (!person) return;
-      const work = workOf(person);
-      const approvedOvertime = minutesOf(overtimeOf(employeeId));
-      const stillAbsent = absencesOf(employeeId)
-        .map(({ date }) => date)
-        .filter((date) => paid?.absenceDates.includes(date));
-      const shortfall = shortfallOf(paid, {
-        ...termsIn(ratesOf(employeeId), month),
-        isEmployed: work.daysEmployed > 0,
-        overpaidOvertime: {
-          minutes: Math.max(0, paidOvertime - approvedOvertime),
-          rate: paid?.overtimeRate ?? overtimeRate,
-        },
-        unpaidDays: countUnpaid(work, stillAbsent).total,
-      });
-      await storeShortfall(context, { month, change, employeeId }, storedOf(employeeId), shortfall);
+  await inTurns(lines, async ({ employeeId, paid, overtimePaidLater, lateOvertime }) => {
+    const [person] = personOf(employeeId);
+    if (!person) return;
+    const work = workOf(person);
+    const approvedOvertime = minutesOf(overtimeOf(employeeId));
+    const stillAbsent = absencesOf(employeeId)
+      .map(({ date }) => date)
+      .filter((date) => paid?.absenceDates.includes(date));
+    const shortfall = shortfallOf(paid, {
+      ...termsIn(ratesOf(employeeId), month),
+      isEmployed: work.daysEmployed > 0,
+      approvedOvertime,
+      overtimePaidLater,
+      unpaidDays: countUnpaid(work, stillAbsent).total,
+    });
+    await storeShortfall(context, { month, change, employeeId }, storedOf(employeeId), shortfall);
 
-      const late = Math.max(0, approvedOvertime - offeredOvertime);
-      if (late === lateOvertime) return;
-      await db
-        .updateTable('paidMonths')
-        .set({ lateOvertime: late })
-        .where((where) => where.and({ employeeId, month }))
-        .execute();
-    },
-  );
+    const paidOvertime = (paid?.overtimeMinutes ?? 0) + minutesOf(overtimePaidLater);
+    const late = Math.max(0, approvedOvertime - paidOvertime);
+    if (late === lateOvertime) return;
+    await db
+      .updateTable('paidMonths')
+      .set({ lateOvertime: late })
+      .where((where) => where.and({ employeeId, month }))
+      .execute();
+  });
   if (change.cause === 'attendance') announce(context, 'payroll', { holding: 'managePay' });
   return hadLine;
 }

@@ -19,14 +19,14 @@ export async function loadStaff(
     .selectFrom('employees')
     .innerJoin('memberships', 'memberships.id', 'employees.membershipId')
     .select(['employees.id', 'name', 'hireDate', 'joinedOn', 'lastDay', 'gaps'])
-    .select(['status', 'memberships.createdAt'])
+    .select(['status', 'memberships.createdAt', 'declinedAt'])
     .where('employees.orgId', '=', actor.workspaceId);
   if (employeeIds) people = people.where('employees.id', 'in', employeeIds);
   const rows = await people.orderBy('name').orderBy('employees.id').execute();
-  return rows.map(({ joinedOn, gaps, status, createdAt, ...person }) => ({
+  return rows.map(({ joinedOn, gaps, status, createdAt, declinedAt, ...person }) => ({
     ...person,
     gaps: JSON.parse(gaps) as Gap[],
-    invitedOn: joinedOn ? null : dateIn(createdAt, actor.timeZone),
+    invitedOn: joinedOn && !declinedAt ? null : dateIn(createdAt, actor.timeZone),
     isWithdrawn: status === 'removed' && !joinedOn,
   }));
 }

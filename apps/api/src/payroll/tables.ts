@@ -27,8 +27,7 @@ export interface DifferenceRow {
   /** Whether the amount is other than zero. */
   isOpen: number;
   changes: string;
-  waived: string;
-  waivedChanges: string;
+  settled: string;
 }
 
 export interface PayrollTables {
@@ -47,11 +46,10 @@ export interface PayrollTables {
     month: string;
     /** JSON `Paid`. Empty for the month of a hire that was entered after it was processed. */
     paid: string | null;
-    /** Minutes of its approved overtime that a run has offered, and those approved since. */
-    offeredOvertime: number;
+    /** Minutes of its approved overtime that no run has paid. */
     lateOvertime: number;
-    /** Minutes of its overtime that were paid, by its own run or a later one. */
-    paidOvertime: Generated<number>;
+    /** A JSON list of `PaidOvertime`: what later runs paid of its overtime, oldest first. */
+    overtimePaidLater: Generated<string>;
   };
   payDifferences: DifferenceRow;
   /** JSON lists of the processed months in which a person had no line but now would. */

@@ -19,6 +19,16 @@ export const lesserOf = (a: Big, b: Big) => (a.lt(b) ? a : b);
 export const sumOf = (amounts: (Big | string)[]) =>
   amounts.reduce<Big>((sum, amount) => sum.plus(amount), new Big(0));
 
+/** Hands out an amount to one taker after another, each up to what they ask. */
+export function sharing(total: Big) {
+  let rest = atLeastZero(total);
+  return (asked: Big) => {
+    const share = lesserOf(rest, asked);
+    rest = rest.minus(share);
+    return share;
+  };
+}
+
 /** The base less its unpaid days, not yet rounded. */
 function baseEarned({ base, unpaidDays }: PayslipFigures): Big {
   return new Big(base).times(daysInPayMonth - unpaidDays).div(daysInPayMonth);

@@ -106,7 +106,8 @@ test('a processed month whose facts have not changed owes nothing', () => {
     const due = {
       ...records,
       isEmployed: true,
-      overpaidOvertime: { minutes: 0, rate: '1.5' },
+      approvedOvertime: records.overtime.offers[0].minutes,
+      overtimePaidLater: [],
       unpaidDays: records.unpaid.total,
     };
     expect(shortfallOf(paidBy(line), due).get('USD').toFixed(2)).toBe('0.00');

@@ -53,7 +53,7 @@ const lineDifferenceSchema = differenceSchema.extend({
 });
 export type LineDifference = z.infer<typeof lineDifferenceSchema>;
 
-/** Approved overtime of the line's month, or of an earlier one since that was processed. */
+/** Approved overtime of the line's month, or of a processed one that no run has paid. */
 const overtimeOfferSchema = z.object({
   month: z.string(),
   isLate: z.boolean(),

@@ -4,7 +4,7 @@ import Big from 'big.js';
 import { roundMoney } from '../money/amounts';
 import type { Outcome } from './account';
 import { isSameAmount, typedOn, type Line } from './lines';
-import { atLeastZero, carriedIn, leftOver, lesserOf, netPay, overtimePay } from './pay';
+import { atLeastZero, carriedIn, leftOver, netPay, overtimePay, sharing } from './pay';
 import { daysInPayMonth, type PayslipFigures } from './schemas';
 import { withinMonth } from './unpaidDays';
 
@@ -32,6 +32,14 @@ export function paidBy(line: Line): Paid {
   };
 }
 
+/** Some of a month's overtime, and the terms on which a run paid it. */
+export interface PaidOvertime {
+  minutes: number;
+  base: string;
+  rate: string;
+  currency: string;
+}
+
 /** The same month as the records have it now. */
 export interface Due {
   isEmployed: boolean;
@@ -39,8 +47,9 @@ export interface Due {
   salary: string | null;
   standingAllowance: string;
   unpaidDays: number;
-  /** Overtime that was paid and is no longer approved. */
-  overpaidOvertime: { minutes: number; rate: string };
+  /** In minutes, paid or not. */
+  approvedOvertime: number;
+  overtimePaidLater: PaidOvertime[];
 }
 
 /** An edited base stays until that month's salary changes. */
@@ -70,41 +79,53 @@ function pricedAgain(
   return netPay({ ...figures, deductions: paid.deductions }, paid.currency);
 }
 
+/**
+ * Overtime that later runs paid follows its month's salary. Hours that are no longer approved go
+ * back, those paid last first, at the rate and in the currency that they were paid in.
+ */
+function overtimeShortfalls(paid: Paid | null, due: Due): [string, Big][] {
+  const stillApproved = sharing(new Big(due.approvedOvertime));
+  const keptOf = (minutes: number) => stillApproved(new Big(minutes)).toNumber();
+  const shortfalls: [string, Big][] = [];
+  if (paid) {
+    const { currency, overtimeMinutes: minutes, overtimeRate: rate } = paid;
+    const base = baseNow(paid, currency === due.currency ? due.salary : paid.salary);
+    const overpaid = overtimePay(base, minutes - keptOf(minutes), rate, currency);
+    shortfalls.push([currency, new Big(overpaid).neg()]);
+  }
+  for (const { minutes, base, rate, currency } of due.overtimePaidLater) {
+    const salary = currency === due.currency ? (due.salary ?? '0') : base;
+    const now = overtimePay(salary, keptOf(minutes), rate, currency);
+    shortfalls.push([currency, new Big(now).minus(overtimePay(base, minutes, rate, currency))]);
+  }
+  return shortfalls;
+}
+
 /** What a month should have paid less what it did, by currency. `paid` is empty if it had no line. */
 export function shortfallOf(paid: Paid | null, due: Due): Map<string, Big> {
   const terms = due.isEmployed
     ? { ...due, unpaidDays: withinMonth(due.unpaidDays + (paid?.typedUnpaidDays ?? 0)) }
     : { ...due, standingAllowance: '0', unpaidDays: daysInPayMonth };
-  const shortfall = new Map<string, Big>();
+  const { salary, standingAllowance: allowances, unpaidDays } = terms;
+  const figures = { base: salary ?? '0', allowances, deductions: '0', unpaidDays };
   const changedCurrency = paid?.currency !== due.currency && paid?.salary !== null;
+  const inNewCurrency = new Big(changedCurrency ? netPay(figures, due.currency) : 0);
+
+  const shortfall = new Map<string, Big>();
   if (paid) {
     const nothing = { salary: paid.salary, standingAllowance: '0', unpaidDays: daysInPayMonth };
     const sameCurrency =
       paid.currency === due.currency ? terms : { ...terms, standingAllowance: '0' };
-    const now = pricedAgain(paid, changedCurrency ? nothing : sameCurrency);
-    shortfall.set(paid.currency, new Big(now).minus(netPay(paid, paid.currency)));
+    // Pay in the new currency covers the deductions, so the floor at zero must not swallow them.
+    const line = inNewCurrency.gt(0) ? { ...paid, deductions: '0' } : paid;
+    const now = pricedAgain(line, changedCurrency ? nothing : sameCurrency);
+    shortfall.set(paid.currency, new Big(now).minus(netPay(line, paid.currency)));
   }
-  if (changedCurrency) {
-    const { salary, standingAllowance: allowances, unpaidDays } = terms;
-    const figures = { base: salary ?? '0', allowances, deductions: '0', unpaidDays };
-    shortfall.set(due.currency, new Big(netPay(figures, due.currency)));
+  if (changedCurrency) shortfall.set(due.currency, inNewCurrency);
+  for (const [currency, amount] of overtimeShortfalls(paid, due)) {
+    shortfall.set(currency, amount.plus(shortfall.get(currency) ?? 0));
   }
-  // Overtime goes back in the currency that it was paid in.
-  const { currency, salary } =
-    paid && changedCurrency ? paid : { ...due, currency: paid?.currency ?? due.currency };
-  const { minutes, rate } = due.overpaidOvertime;
-  const overpaid = overtimePay(baseNow(paid, salary), minutes, rate, currency);
-  return shortfall.set(currency, new Big(shortfall.get(currency) ?? 0).minus(overpaid));
-}
-
-/** Hands out an amount to one taker after another, each up to what they ask. */
-function sharing(total: Big) {
-  let rest = atLeastZero(total);
-  return (asked: Big) => {
-    const share = lesserOf(rest, asked);
-    rest = rest.minus(share);
-    return share;
-  };
+  return shortfall;
 }
 
 /**

@@ -103,10 +103,10 @@ function convert(line: Line, shares: ReturnType<typeof sharesOf>, unpaidLeave: s
   const whose = { orgId, employeeId, month };
   const difference = {
     ...{ id: randomUUID(), ...whose, currency, shortfall: amount, amount, isOpen: 1 },
-    ...{ changes: '[{"cause":"leave"}]', waived: '0', waivedChanges: '[]' },
+    changes: '[{"cause":"leave"}]',
   };
   return {
-    paidMonth: { ...whose, paid: JSON.stringify(paid), offeredOvertime: 0, lateOvertime: 0 },
+    paidMonth: { ...whose, paid: JSON.stringify(paid), lateOvertime: 0 },
     differences: shortfall.eq(0) ? [] : [difference],
   };
 }

@@ -33,9 +33,8 @@ export async function createTables(schema: SchemaModule): Promise<void> {
   await ofPerson('paidMonths')
     .addColumn('month', 'text', required)
     .addColumn('paid', 'text')
-    .addColumn('offeredOvertime', 'integer', required)
     .addColumn('lateOvertime', 'integer', required)
-    .addColumn('paidOvertime', 'integer', (column) => column.notNull().defaultTo(0))
+    .addColumn('overtimePaidLater', 'text', emptyList)
     .addPrimaryKeyConstraint('onePaidMonth', ['employeeId', 'month'])
     .execute();
 
@@ -47,10 +46,11 @@ export async function createTables(schema: SchemaModule): Promise<void> {
     .addColumn('amount', 'text', required)
     .addColumn('isOpen', 'integer', required)
     .addColumn('changes', 'text', emptyList)
-    .addColumn('waived', 'text', required)
-    .addColumn('waivedChanges', 'text', emptyList)
+    .addColumn('settled', 'text', emptyList)
     .addUniqueConstraint('oneDifferencePerMonth', ['employeeId', 'month', 'currency'])
     .execute();
+
+  await schema.alterTable('memberships').addColumn('declinedAt', 'text').execute();
 
   await ofPerson('missedMonths')
     .addColumn('toName', 'text', emptyList)

@@ -14,7 +14,7 @@ import { useForecastWords } from './forecastWords';
 import { plotHeight, ProgressPlot } from './ProgressPlot';
 
 /** A date further ahead would squeeze the days that have happened into a sliver. */
-const mostDaysAhead = 120;
+const maxDaysAhead = 120;
 
 interface KeyProps {
   label: string;
@@ -75,7 +75,7 @@ export function ProgressChart({ project, days }: { project: Project; days: Proje
 
   const isRunning = !project.archived && project.done < project.total;
   const finishOn = isRunning && 'finishOn' in forecast ? forecast.finishOn : undefined;
-  const horizon = addDays(today.date, mostDaysAhead);
+  const horizon = addDays(today.date, maxDaysAhead);
   const wantedDates = [today.date, finishOn, isRunning ? project.deadline : null];
   const furthest = wantedDates.reduce<string>((a, b) => (b && b > a ? b : a), today.date);
   const to = furthest < horizon ? furthest : horizon;

@@ -54,7 +54,7 @@ export const payroll = {
   cautions: {
     attendanceOpen: 'لم يُغلق حضور هذا الشهر، فقد تتغيّر ساعاته وغياباته.',
     withoutSalary: 'موظفون بلا راتب مسجّل، ولن تصدر لهم قسيمة: {{people}}',
-    overtimeNotAdded: 'موظفون لم يُضف عملهم الإضافي المقبول، ولن يُعرض مرة أخرى: {{people}}',
+    overtimeNotAdded: 'موظفون لم يُضف عملهم الإضافي المقبول، وسيُعرض في الشهر التالي: {{people}}',
     notEntered: 'موظفون لهم مبلغ بعملة أخرى لم يُدخل بعد: {{people}}',
   },
   why: {

@@ -58,7 +58,7 @@ export const payroll = {
       'This month’s attendance is not closed, so its hours and absences can still change.',
     withoutSalary: 'People with no salary, who get no payslip: {{people}}',
     overtimeNotAdded:
-      'People whose approved overtime is not added, and will not be offered again: {{people}}',
+      'People whose approved overtime is not added, and waits for next month: {{people}}',
     notEntered: 'People with an amount in another currency still to enter: {{people}}',
   },
   why: {

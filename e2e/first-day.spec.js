@@ -1,6 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { card, choose, isLive } from './support/tasks.js';
-import { button, expect, field, goTo, signInOnScreen, test, text } from './support/test.js';
+import {
+  button,
+  expect,
+  field,
+  goTo,
+  letDoubleTapPass,
+  signInOnScreen,
+  test,
+  text,
+} from './support/test.js';
 
 test("a first day: from sign-up to the new employee's finished task and check-in", async ({
   page: boss,
@@ -67,6 +76,7 @@ test("a first day: from sign-up to the new employee's finished task and check-in
   await button(worker, 'Check in').click();
   await expect(text(worker, /^Confirmed/)).toBeVisible();
   await expect(boss.getByRole('checkbox', { name: 'Working: 1' })).toBeVisible();
+  await letDoubleTapPass(worker);
   await button(worker, 'Check in').click();
   await expect(worker.getByRole('alert')).toContainText('You already checked in today');
   await worker.close();

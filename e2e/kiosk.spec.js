@@ -5,6 +5,7 @@ import {
   button,
   confirm,
   expect,
+  letDoubleTapPass,
   field,
   goTo,
   signInOnScreen,
@@ -43,6 +44,7 @@ test('someone with no account is imported, works a day at the kiosk, and is paid
   await confirm(door, 'Give PINs');
   await expect(button(door, 'I have noted them')).toBeVisible();
   const [, given] = /Test cook\s*(\d{4})/.exec(await door.getByRole('dialog').innerText());
+  await letDoubleTapPass(door);
   await button(door, 'I have noted them').click();
   await door.getByRole('radio', { name: 'Devices' }).click();
   await setUpKiosk(door);

@@ -71,3 +71,6 @@ export async function signInOnScreen(page, server, email) {
   await field(page, 'Code').fill(await server.takeCode(email));
   await button(page, 'Sign in').click();
 }
+
+/** A button ignores a second tap for half a second, which a test can be quicker than. */
+export const letDoubleTapPass = (page) => page.waitForTimeout(600);

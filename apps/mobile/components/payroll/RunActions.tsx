@@ -10,6 +10,7 @@ import {
   useCalculate,
   useExport,
   useHasUnsentPay,
+  useIsRunBehind,
   useOvertimeRate,
 } from '@/hooks/payroll/usePayroll';
 import { useWording } from './explain';
@@ -67,7 +68,8 @@ export function RunActions({
   ];
   const [step, setStep] = useState<keyof typeof sheets | 'rate'>();
   const close = () => setStep(undefined);
-  const isBlocked = useHasUnsentPay() || !calculate.isOnline;
+  const isBehind = useIsRunBehind(run?.id);
+  const isBlocked = useHasUnsentPay() || isBehind || !calculate.isOnline;
   const isDraft = run?.status === 'draft';
   const hasBegun = month <= monthOf(format.today());
   const overtime = isDraft ? linesWithOvertime(run).length : 0;

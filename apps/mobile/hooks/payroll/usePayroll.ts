@@ -36,16 +36,19 @@ export const useOwnPayslips = () =>
 const useRuns = () =>
   useServer('GET /payroll', { orgId: useWorkspace().id, limit: 200 }, { follows: ['payroll'] });
 
+const useFetchedRun = (id: string | undefined) =>
+  useServer(
+    'GET /payroll/:id',
+    { id: id ?? '' },
+    { follows: ['payroll', 'people'], enabled: id !== undefined },
+  );
+
 /** A month's run with unsent edits laid over its lines; null if it was never calculated. */
 export function usePayrollRun(month: string): Loaded<PayrollRun | null> {
   const { id: workspaceId } = useWorkspace();
   const runs = useRuns();
   const id = runs.data?.items.find((run) => run.month === month)?.id;
-  const run = useServer(
-    'GET /payroll/:id',
-    { id: id ?? '' },
-    { follows: ['payroll', 'people'], enabled: id !== undefined },
-  );
+  const run = useFetchedRun(id);
   const recent = useRecent(workspaceId, payslips.records);
   const withUnsent = useWithUnsent(payslipEffects);
   if (!id) return { ...runs, data: runs.data && null };
@@ -84,6 +87,13 @@ export function useHasUnsentPay(): boolean {
       (command) => command.workspaceId === id && kindOf(command).areas.includes('payroll'),
     ),
   );
+}
+
+/** An edit of a line raises its run's version, which is only known once the run is fetched again. */
+export function useIsRunBehind(runId: string | undefined): boolean {
+  const { fetchedAt } = useFetchedRun(runId);
+  const recent = useRecent(useWorkspace().id, payslips.records);
+  return recent.some(({ record, at }) => record && record.runId === runId && at > fetchedAt);
 }
 
 export function useCalculate() {

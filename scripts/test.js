@@ -20,7 +20,6 @@ const tests = (script, args = '') => ({
 const smallChecks = [
   { script: 'types' },
   { script: 'lint' },
-  { script: 'format:check' },
   { script: 'unused' },
   { script: 'circles' },
   { script: 'test:domain', args: '--maxWorkers=1 --no-isolate' },
@@ -30,7 +29,8 @@ const smallChecks = [
 /** Tests that start other processes or work through thousands of cases. */
 const slowTests = [
   '{demo,cli,backups,releases}/**',
-  '{processes,guessing,caps,simulation,appConfig}.*',
+  '{processes,guessing,caps,simulation,appConfig,released,twoPeople,badInput,import}.*',
+  '*{[pP]roperties,[aA]nyOrder}*',
 ];
 const withoutSlow = slowTests.map((pattern) => `--exclude "**/${pattern}"`).join(' ');
 
@@ -51,6 +51,7 @@ const everything = [
   { script: 'export:phones', cores: half, after: 'build' },
   tests('test:sync'),
   ...smallChecks,
+  { script: 'format:check' },
   // These wait for what a page shows, so they get the machine to themselves.
   { script: 'test:browser', cores, after: 'build' },
 ];

@@ -54,15 +54,12 @@ export function conflictOf(stale: Command, onRecord: Command[]): Conflict | unde
   const differ = (name: string, values: Fields) =>
     name in values && !same(values[name], theirs[name]);
 
-  const changedByThem = withCompanions(
-    Object.keys(theirs).filter((name) => differ(name, before)),
-    fields,
-  );
+  const changedByThem = Object.keys(theirs).filter((name) => differ(name, before));
   const contested = withCompanions(
-    changedByThem.filter((name) => differ(name, mine)),
+    withCompanions(changedByThem, fields).filter((name) => differ(name, mine)),
     fields,
   );
-  const untouched = Object.keys(theirs).filter((name) => differ(name, before) && !(name in mine));
+  const untouched = changedByThem.filter((name) => !(name in mine));
   return {
     version,
     theirs,
